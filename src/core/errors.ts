@@ -1,0 +1,45 @@
+export type ErrorDetails = Readonly<Record<string, string | number>>;
+
+/**
+ * An expected failure. The UI selects its wording from `code` and `details`; `message` is for
+ * developers and is never shown. Neither holds a secret value.
+ */
+export class DomainError<Code extends string = string> extends Error {
+  constructor(
+    readonly code: Code,
+    message: string,
+    readonly details: ErrorDetails = {},
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+/** Input that a user typed, scanned or imported is invalid. */
+export class ValidationError<Code extends string = string> extends DomainError<Code> {
+  override readonly name = 'ValidationError';
+}
+
+export type VaultErrorCode =
+  | 'decryptionFailed'
+  | 'diskFull'
+  | 'freeLimitReached'
+  | 'keystoreUnavailable'
+  | 'newerFormat'
+  | 'notFound'
+  | 'ownerPinRequired'
+  | 'permissionDenied'
+  | 'readOnly'
+  | 'unreadableRow'
+  | 'vaultExists'
+  | 'vaultLocked'
+  | 'wrongRecoveryCode';
+
+/** A failure that any operation on the vault can raise. */
+export class VaultError extends DomainError<VaultErrorCode> {
+  override readonly name = 'VaultError';
+}
+
+export function hasErrorCode(error: unknown, code: string): error is DomainError {
+  return error instanceof DomainError && error.code === code;
+}

@@ -1,0 +1,12 @@
+import type { Unsubscribe } from './subscription';
+
+export type AppState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getAppState(): AppState;
+  addAppStateListener(listener: (state: AppState) => void): Unsubscribe;
+  addScreenOffListener(listener: () => void): Unsubscribe;
+  /** Blocks screen capture and covers the app switcher. Call once, after the first render. */
+  enableScreenPrivacy(): Promise<void>;
+  hideSplashScreen(): Promise<void>;
+}
