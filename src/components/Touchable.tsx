@@ -1,0 +1,58 @@
+import { useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { OPACITIES } from '../theme/metrics';
+
+/** If it returns a promise, the control ignores further presses until the promise settles. */
+export type PressHandler = () => unknown;
+
+export interface Action {
+  label: string;
+  onPress: PressHandler;
+}
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: PressHandler;
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the default feedback, which is a lower opacity. */
+  pressedStyle?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: the button role, press feedback and double-tap protection. */
+export function Touchable({
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  role = 'button',
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const isPendingRef = useRef(false);
+
+  function handlePress(): void {
+    if (isPendingRef.current) return;
+    const result = onPress();
+    if (result instanceof Promise) {
+      isPendingRef.current = true;
+      void result.finally(() => {
+        isPendingRef.current = false;
+      });
+    }
+  }
+
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: OPACITIES.pressed } });

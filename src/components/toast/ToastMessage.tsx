@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '../../theme/createStyles';
+import { DURATIONS_MS, FLOATING_SHADOW, SIZES, SPACING } from '../../theme/metrics';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { ToastOptions } from './useToast';
+
+/** Keeps the toast above the keyboard, the tab bar and a footer button. */
+export function ToastPositioner({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The library's container already applies the bottom inset on iOS.
+  const appliedInset = Platform.OS === 'ios' ? insets.bottom : 0;
+  const clearance = Math.max(keyboardHeight, Math.max(insets.bottom, SPACING.lg) + SIZES.tabBar);
+  const width = Math.min(windowWidth - 2 * SIZES.screenInset, SIZES.maxNarrowWidth);
+
+  return (
+    <View style={[styles.positioner, { width, marginBottom: clearance - appliedInset }]}>
+      {children}
+    </View>
+  );
+}
+
+interface ToastMessageProps extends ToastOptions {
+  onHide: () => void;
+}
+
+export function ToastMessage({ message, tone, action, onHide }: ToastMessageProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Animated.View entering={FadeInDown.duration(DURATIONS_MS.entrance)} style={styles.toast}>
+      {tone && <Icon icon={tone === 'danger' ? CircleAlert : CircleCheck} color="onPrimary" />}
+      <Text role="alert" variant="callout" color="onPrimary" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            onHide();
+            action.onPress();
+          }}
+        >
+          <Text variant="action" color="onPrimary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  positioner: { pointerEvents: 'box-none', paddingBottom: spacing.md },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 48,
+    paddingHorizontal: 20,
+    borderRadius: 24,
+    backgroundColor: colors.primary,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+}));
