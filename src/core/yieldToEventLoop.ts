@@ -1,0 +1,21 @@
+/** Lets the UI render between the chunks of a long operation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+export type ProgressListener = (completedCount: number, totalCount: number) => void;
+
+const BATCH_SIZE = 250;
+
+/** Calls `processBatch` on consecutive slices of `items`, yielding between them. */
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  processBatch: (batch: Item[]) => void | Promise<void>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+    if (offset > 0) await yieldToEventLoop();
+    await processBatch(items.slice(offset, offset + BATCH_SIZE));
+    onProgress?.(Math.min(offset + BATCH_SIZE, items.length), items.length);
+  }
+}
