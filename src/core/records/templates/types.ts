@@ -1,5 +1,5 @@
 import type { Recurrence } from '../../schedule/types';
-import type { CategoryId } from '../categories';
+import type { CATEGORY_IDS_BY_GROUP, CategoryGroupId, CategoryId } from '../categories';
 
 /** Selects a field's keyboard, validator, stored form and display. */
 export type FieldType =
@@ -71,3 +71,9 @@ export interface CategoryTemplate {
     reminderOffsetsDays?: readonly number[];
   };
 }
+
+/** One template for each category of a group. */
+export type GroupTemplates<GroupId extends CategoryGroupId> = Record<
+  (typeof CATEGORY_IDS_BY_GROUP)[GroupId][number],
+  CategoryTemplate
+>;

@@ -1,0 +1,107 @@
+import {
+  ADDRESS,
+  BIRTH_DATE,
+  defineChoice,
+  defineField,
+  defineSecret,
+  EMAIL,
+  HOLDER,
+  INSTITUTION,
+  listFields,
+  LOGIN_FIELDS,
+  NOMINEE,
+  ORIGINAL_LOCATION,
+  PHONE,
+  PIN,
+  TAX_ID,
+  WEBSITE,
+  withLabel,
+} from './commonFields';
+import type { GroupTemplates } from './types';
+
+const RELATIONSHIP = defineField('relationship', 'Relationship');
+
+export const PEOPLE_AND_LOGIN_TEMPLATES: GroupTemplates<'peopleAndLogins'> = {
+  digitalAccount: {
+    id: 'digitalAccount',
+    singularName: 'Digital account',
+    pluralName: 'Digital accounts',
+    titlePlaceholder: 'Personal email',
+    fields: listFields(
+      [...LOGIN_FIELDS],
+      [
+        withLabel(INSTITUTION, 'Service'),
+        HOLDER,
+        withLabel(EMAIL, 'Recovery email'),
+        withLabel(PHONE, 'Recovery phone'),
+        defineSecret('backupCodes', 'Backup codes', 'multiline'),
+        defineSecret('securityAnswers', 'Security questions', 'multiline'),
+        PIN,
+        withLabel(NOMINEE, 'Legacy contact'),
+        defineChoice('legacyWish', 'After my death', [
+          'Close it',
+          'Memorialise it',
+          'Hand it over',
+          'Save the data, then close it',
+        ]),
+      ],
+    ),
+    subtitleFieldKey: 'username',
+    hasTotp: true,
+    defaults: {},
+  },
+  beneficiary: {
+    id: 'beneficiary',
+    singularName: 'Beneficiary',
+    pluralName: 'Beneficiaries',
+    titlePlaceholder: 'Full name',
+    fields: listFields(
+      [
+        RELATIONSHIP,
+        defineChoice('kind', 'Role', ['Primary', 'Backup', 'Charity']),
+        defineField('inheritance', 'What they receive', 'multiline'),
+        defineField('inheritanceShare', 'Share (%)', 'decimal'),
+        PHONE,
+        EMAIL,
+      ],
+      [
+        BIRTH_DATE,
+        ADDRESS,
+        defineField('guardian', 'Guardian, if a minor'),
+        TAX_ID,
+        defineField('namedIn', 'Named in'),
+        withLabel(ORIGINAL_LOCATION, 'Where the nomination is kept'),
+      ],
+    ),
+    subtitleFieldKey: 'relationship',
+    kindFieldKey: 'kind',
+    hasTotp: false,
+    defaults: {},
+  },
+  contact: {
+    id: 'contact',
+    singularName: 'Contact',
+    pluralName: 'Emergency and professional contacts',
+    titlePlaceholder: 'Full name',
+    fields: listFields(
+      [
+        defineField('kind', 'Contact type', 'choice', { choices: ['Emergency', 'Professional'] }),
+        withLabel(RELATIONSHIP, 'Relationship or profession'),
+        PHONE,
+        EMAIL,
+        withLabel(INSTITUTION, 'Organisation'),
+      ],
+      [
+        defineField('alternatePhone', 'Other phone', 'phone'),
+        ADDRESS,
+        WEBSITE,
+        defineField('clientReference', 'Our client reference', 'identifier'),
+        defineField('heldItems', 'Keys or papers they hold', 'multiline'),
+      ],
+    ),
+    subtitleFieldKey: 'relationship',
+    kindFieldKey: 'kind',
+    hasTotp: false,
+    defaults: {},
+  },
+};
