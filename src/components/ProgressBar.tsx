@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import type { ColorName } from '../theme/colors';
+import { createStyles } from '../theme/createStyles';
+import { DURATIONS_MS } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+
+interface ProgressBarProps {
+  /** From 0 to 1; other values are clamped. */
+  fraction: number;
+  accessibilityLabel: string;
+  color?: ColorName;
+}
+
+export function ProgressBar({
+  fraction,
+  accessibilityLabel,
+  color = 'brand',
+}: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percent = Number.isNaN(fraction) ? 0 : clamp(fraction, 0, 1) * 100;
+  const fillWidth = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%` as const, { duration: DURATIONS_MS.stateChange }),
+  }));
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={styles.track}
+    >
+      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillWidth]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { alignSelf: 'stretch', borderRadius: 3, backgroundColor: colors.surfaceVariant },
+  fill: { height: 6, borderRadius: 3 },
+}));

@@ -1,0 +1,144 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { createStyles } from '../theme/createStyles';
+import { OPACITIES } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type PressHandler } from './Touchable';
+
+export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
+  title: string;
+  titleColor?: ColorName;
+  isTitleStrong?: boolean;
+  /** A string, or nested `Text` with the `secondary` variant for mixed colours. */
+  subtitle?: ReactNode;
+  /** Truncates the title and the subtitle. */
+  maxLineCount?: number;
+  leading?: ReactNode;
+  /** An amount, in semibold. */
+  trailingText?: string;
+  /** Small grey text, under `trailingText` or alone. */
+  trailingSubtext?: string;
+  /** Non-interactive content at the end, such as a badge. */
+  trailing?: ReactNode;
+  /** Buttons at the end, outside the row's own touch target. */
+  controls?: ReactNode;
+  /** Content under the text, such as a progress bar. */
+  children?: ReactNode;
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress?: PressHandler;
+  onLongPress?: () => void;
+}
+
+export function Row(props: RowProps): ReactNode {
+  const { controls, isSelected, isDisabled, onPress, onLongPress } = props;
+  const styles = useStyles();
+  const mainStyle = [styles.main, isDisabled && styles.disabled];
+
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      {onPress ? (
+        <Touchable
+          role={props.role}
+          aria-label={props['aria-label']}
+          aria-checked={props['aria-checked']}
+          aria-selected={isSelected}
+          disabled={isDisabled}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={mainStyle}
+          pressedStyle={styles.pressed}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View accessible aria-label={props['aria-label']} style={mainStyle}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
+    </View>
+  );
+}
+
+function RowContent(props: RowProps): ReactNode {
+  const { subtitle, trailingText, trailingSubtext, maxLineCount } = props;
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const numberOfLines = isLargeText ? undefined : maxLineCount;
+
+  return (
+    <>
+      {props.leading}
+      <View style={styles.body}>
+        <View style={isLargeText ? undefined : styles.columns}>
+          <View style={isLargeText ? undefined : styles.titles}>
+            <Text
+              variant={props.isTitleStrong ? 'bodyStrong' : 'body'}
+              color={props.titleColor}
+              numberOfLines={numberOfLines}
+            >
+              {props.title}
+            </Text>
+            {subtitle ? (
+              <Text variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailingText || trailingSubtext ? (
+            <View style={isLargeText ? undefined : styles.values}>
+              {trailingText ? (
+                <Text variant="bodyStrong" isTabular>
+                  {trailingText}
+                </Text>
+              ) : null}
+              {trailingSubtext ? (
+                <Text variant="secondary" color="textMuted">
+                  {trailingSubtext}
+                </Text>
+              ) : null}
+            </View>
+          ) : null}
+        </View>
+        {props.children}
+      </View>
+      {props.trailing}
+      {props.hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: sizes.cardPadding,
+    paddingVertical: 10,
+  },
+  body: { flex: 1, gap: 6 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  values: { maxWidth: '60%', alignItems: 'flex-end' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '55%',
+    paddingVertical: 6,
+    paddingEnd: sizes.cardPadding,
+  },
+  selected: { backgroundColor: colors.brandTint },
+  pressed: { backgroundColor: colors.surfaceVariant },
+  disabled: { opacity: OPACITIES.disabled },
+}));

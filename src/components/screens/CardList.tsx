@@ -1,0 +1,90 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/createStyles';
+import { SIZES } from '../../theme/metrics';
+import { AsyncContent, type Query } from '../AsyncContent';
+import { SectionHeader } from '../Section';
+import { ListFrameContext } from './ScreenFrame';
+
+interface CardListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'onEndReached' | 'renderScrollComponent'
+> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderRow: (item: Item) => ReactNode;
+  /** Consecutive items with the same label share a card. */
+  getSectionLabel?: (item: Item) => string;
+  /** The read behind `items`. Its error and loading states replace the rows. */
+  query?: Query<unknown>;
+  empty?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A virtualised list that looks like a `Card` of rows. Pass it as a template's `list`. */
+export function CardList<Item>({
+  items,
+  getKey,
+  renderRow,
+  getSectionLabel,
+  query,
+  empty,
+  footer,
+  ...listProps
+}: CardListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const { header, paddingBottom } = useContext(ListFrameContext);
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const label = getSectionLabel?.(item);
+    const isInSameCard = (other: Item | undefined): boolean =>
+      other !== undefined && getSectionLabel?.(other) === label;
+    const isFirst = !isInSameCard(items[index - 1]);
+    const isLast = !isInSameCard(items[index + 1]);
+    return (
+      <View style={isLast && styles.cardEnd}>
+        {isFirst && <SectionHeader label={label} />}
+        <View style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}>
+          {renderRow(item)}
+        </View>
+      </View>
+    );
+  }
+
+  const placeholder = query ? (
+    <AsyncContent query={query} empty={empty} isEmpty={() => true}>
+      {() => null}
+    </AsyncContent>
+  ) : (
+    empty
+  );
+
+  return (
+    <FlashList
+      {...listProps}
+      data={query?.error ? [] : items}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={<View style={styles.cardEnd}>{placeholder}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      // The default keeps the old first row in place, which hides a row inserted above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={{ paddingHorizontal: SIZES.screenInset, paddingBottom }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
+  row: { overflow: 'hidden', backgroundColor: colors.surface },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  cardEnd: { paddingBottom: sizes.cardGap },
+  footer: { gap: sizes.cardGap },
+}));

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/createStyles';
+import { Text } from '../Text';
+
+export function PageTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.block}>
+      <Text role="heading" variant="pageTitle">
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="secondary" color="textMuted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  block: { gap: 2, paddingHorizontal: spacing.xs },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/createStyles';
+import { SIZES, SPACING } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { PageTitle } from './PageTitle';
+import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
+
+interface TabScreenProps extends Pick<ScreenContentProps, 'children' | 'list'> {
+  title?: string;
+  subtitle?: string;
+  /** Replaces the title, as the profile switcher does on Home. */
+  header?: ReactNode;
+  /** `IconButton`s beside the title. */
+  actions?: ReactNode;
+}
+
+/** The root screen of a tab. Its content scrolls clear of the tab bar. */
+export function TabScreen({
+  title,
+  subtitle,
+  header,
+  actions,
+  list,
+  children,
+}: TabScreenProps): ReactNode {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  return (
+    <ScreenFrame list={list} bottomClearance={isWide ? 0 : SIZES.tabBar + SPACING.sm}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          {title ? <PageTitle title={title} subtitle={subtitle} /> : header}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingBottom: 2 },
+  title: { flex: 1 },
+}));
