@@ -1,0 +1,110 @@
+import initSqlJs, { type Database } from 'sql.js';
+
+import type {
+  DatabaseConnection,
+  DatabaseDriver,
+  SqlValue,
+} from '../../src/core/services/databaseDriver';
+import type { BrowserFileSystem } from './BrowserFileSystem';
+
+/** `Database.export` reopens the connection, which resets these. */
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
+
+/** `commit` stores the file after each write outside a transaction; `close` only when it closes. */
+type PersistenceMode = 'commit' | 'close';
+
+class SqlJsConnection implements DatabaseConnection {
+  private storedChangeMarker: string;
+
+  constructor(
+    private readonly database: Database,
+    private readonly path: string,
+    private readonly fileSystem: BrowserFileSystem,
+    private readonly persistenceMode: PersistenceMode,
+  ) {
+    this.storedChangeMarker = this.getChangeMarker();
+  }
+
+  async executeScript(sql: string): Promise<void> {
+    this.database.run(sql);
+    if (this.persistenceMode === 'commit') await this.persistCommittedChanges();
+  }
+
+  async executeStatement(
+    sql: string,
+    parameterLists: readonly (readonly SqlValue[])[],
+  ): Promise<void> {
+    if (parameterLists.length > 0) this.fileSystem.assertFreeSpace(this.path);
+    const statement = this.database.prepare(sql);
+    try {
+      parameterLists.forEach((parameters) => statement.run([...parameters]));
+    } finally {
+      statement.free();
+    }
+    if (this.persistenceMode === 'commit') await this.persistCommittedChanges();
+  }
+
+  async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+    const rows: Row[] = [];
+    const statement = this.database.prepare(sql, [...parameters]);
+    try {
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+    } finally {
+      statement.free();
+    }
+    return rows;
+  }
+
+  async close(): Promise<void> {
+    await this.persistCommittedChanges();
+    this.database.close();
+  }
+
+  private selectNumber(sql: string): number {
+    return Number(this.database.exec(sql)[0]?.values[0]?.[0]);
+  }
+
+  private getChangeMarker(): string {
+    return ['SELECT total_changes()', 'PRAGMA schema_version', 'PRAGMA user_version']
+      .map((sql) => this.selectNumber(sql))
+      .join();
+  }
+
+  /** sql.js does not expose sqlite3_get_autocommit, and BEGIN fails inside a transaction. */
+  private isInTransaction(): boolean {
+    try {
+      this.database.run('BEGIN; ROLLBACK');
+      return false;
+    } catch {
+      return true;
+    }
+  }
+
+  private async persistCommittedChanges(): Promise<void> {
+    if (this.isInTransaction() || this.getChangeMarker() === this.storedChangeMarker) return;
+    const pragmaStatements = CONNECTION_PRAGMAS.map(
+      (name) => `PRAGMA ${name} = ${this.selectNumber(`PRAGMA ${name}`)}`,
+    );
+    const bytes = this.database.export();
+    this.database.run(pragmaStatements.join(';'));
+    this.storedChangeMarker = this.getChangeMarker();
+    await this.fileSystem.writeFile(this.path, bytes);
+  }
+}
+
+/** SQLite in memory, saved as one file of the preview's file system. */
+export class SqlJsDatabaseDriver implements DatabaseDriver {
+  constructor(
+    private readonly fileSystem: BrowserFileSystem,
+    private readonly persistenceMode: PersistenceMode,
+  ) {}
+
+  async openDatabase(path: string): Promise<DatabaseConnection> {
+    const sqlJs = await initSqlJs({ locateFile: (fileName) => `/vendor/${fileName}` });
+    if (!(await this.fileSystem.exists(path))) {
+      await this.fileSystem.writeFile(path, new Uint8Array());
+    }
+    const database = new sqlJs.Database(this.fileSystem.readFile(path).slice());
+    return new SqlJsConnection(database, path, this.fileSystem, this.persistenceMode);
+  }
+}

@@ -1,0 +1,9 @@
+import type { Scenarios } from '../scenario';
+
+export const scenarios: Scenarios = {
+  async freshInstall({ openDevice, capture }) {
+    const device = await openDevice();
+    await device.waitForText(/Kinfolio/);
+    await capture('launch');
+  },
+};
