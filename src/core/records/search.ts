@@ -1,0 +1,116 @@
+import { memoizeByKey } from '../text/memoizeByKey';
+import { normalizeText } from '../text/normalizeText';
+import type { CategoryId } from './categories';
+import type { RecordSummary } from './record';
+
+export interface RecordFilter {
+  query?: string;
+  category?: CategoryId | null;
+  /** A record must have all of them. */
+  tags?: readonly string[];
+  kind?: string | null;
+}
+
+export interface TagCount {
+  tag: string;
+  count: number;
+}
+
+const SORT_KEY_NUMBER_WIDTH = 12;
+
+// Keyed by summary, so that the titles are collected with the summaries when the vault locks.
+const normalizedTitles = new WeakMap<RecordSummary, string>();
+
+function getNormalizedTitle(summary: RecordSummary): string {
+  let title = normalizedTitles.get(summary);
+  if (title === undefined) {
+    title = normalizeText(summary.title);
+    normalizedTitles.set(summary, title);
+  }
+  return title;
+}
+
+function includesEveryWord(text: string, words: readonly string[]): boolean {
+  // An indexed loop allocates no closure or iterator per record, which matters without a JIT.
+  for (let index = 0; index < words.length; index++) {
+    if (!text.includes(words[index] as string)) return false;
+  }
+  return true;
+}
+
+function filterByTags(summaries: RecordSummary[], tags: readonly string[]): RecordSummary[] {
+  const normalizeTag = memoizeByKey(normalizeText);
+  return tags.map(normalizeTag).reduce((matches, requiredTag) => {
+    const isRequiredTag = (tag: string): boolean => normalizeTag(tag) === requiredTag;
+    return matches.filter((summary) => summary.tags?.some(isRequiredTag));
+  }, summaries);
+}
+
+function rankByTitle(matches: RecordSummary[], query: string, words: string[]): RecordSummary[] {
+  const prefixMatches: RecordSummary[] = [];
+  const titleMatches: RecordSummary[] = [];
+  const fieldMatches: RecordSummary[] = [];
+  matches.forEach((summary) => {
+    const title = getNormalizedTitle(summary);
+    if (!includesEveryWord(title, words)) fieldMatches.push(summary);
+    else if (title.startsWith(query)) prefixMatches.push(summary);
+    else titleMatches.push(summary);
+  });
+  return prefixMatches.concat(titleMatches, fieldMatches);
+}
+
+/**
+ * Returns the records outside Trash that match every word and filter. Title matches come first;
+ * otherwise the order of `summaries` is kept, so sort once and not on each keystroke.
+ */
+export function searchRecords(
+  summaries: readonly RecordSummary[],
+  { query = '', category, tags = [], kind }: RecordFilter,
+): RecordSummary[] {
+  const normalizedQuery = normalizeText(query);
+  const words = normalizedQuery === '' ? [] : [...new Set(normalizedQuery.split(' '))];
+  const textMatches = summaries.filter(
+    (summary) =>
+      summary.deletedAt === undefined &&
+      (!category || summary.category === category) &&
+      (!kind || summary.kind === kind) &&
+      includesEveryWord(summary.searchText, words),
+  );
+  const matches = filterByTags(textMatches, tags);
+  return words.length === 0 ? matches : rankByTitle(matches, normalizedQuery, words);
+}
+
+function padNumber(digits: string): string {
+  return digits.padStart(SORT_KEY_NUMBER_WIDTH, '0');
+}
+
+/** Ignores case and accents, and puts "Flat 2" before "Flat 10". */
+export function sortByTitle(summaries: readonly RecordSummary[]): RecordSummary[] {
+  const summariesByKey = new Map<string, RecordSummary[]>();
+  for (const summary of summaries) {
+    const key = getNormalizedTitle(summary).replace(/\d+/g, padNumber);
+    const group = summariesByKey.get(key);
+    if (group) group.push(summary);
+    else summariesByKey.set(key, [summary]);
+  }
+  // The default string order runs natively; a comparator would be interpreted n log n times.
+  return [...summariesByKey.keys()].sort().flatMap((key) => summariesByKey.get(key) ?? []);
+}
+
+/** The tags in use outside Trash, most used first. Spellings that differ only in case are one tag. */
+export function listTags(summaries: readonly RecordSummary[]): TagCount[] {
+  const normalizeTag = memoizeByKey(normalizeText);
+  const countsByKey = new Map<string, TagCount>();
+  for (const { tags, deletedAt } of summaries) {
+    if (!tags || deletedAt !== undefined) continue;
+    for (const tag of tags) {
+      const entry = countsByKey.get(normalizeTag(tag));
+      if (entry) entry.count += 1;
+      else countsByKey.set(normalizeTag(tag), { tag, count: 1 });
+    }
+  }
+  return [...countsByKey.values()].sort(
+    (left, right) =>
+      right.count - left.count || (normalizeTag(left.tag) < normalizeTag(right.tag) ? -1 : 1),
+  );
+}
