@@ -1,3 +1,5 @@
+import './device/frameColorScheme';
+
 import { registerRootComponent } from 'expo';
 import { Text } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';

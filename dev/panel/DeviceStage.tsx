@@ -45,6 +45,7 @@ export function DeviceStage({ settings, selectedDeviceId }: DeviceStageProps): R
               id={deviceId}
               title={DEVICE_NAMES[deviceId]}
               src={buildDeviceUrl({ deviceId, hasSystemBars: true })}
+              data-color-scheme={settings.colorScheme}
               width={width}
               height={height}
             />
