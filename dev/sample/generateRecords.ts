@@ -11,7 +11,10 @@ import { SeededRandom } from './SeededRandom';
 const DIGITS = '0123456789';
 const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
 const PASSWORD_ALPHABET = `${BASE32_ALPHABET}abcdefghijklmnopqrstuvwxyz!#$%&*+-_`;
-const WORDS = 'Harbour Lakeside Prairie Deccan Northgate Evergreen Summit Meadow Cedar Union Atlas Orchard Granite Willow Beacon Müller Crédit São Zürich Ødegård Łódź पुणे 東京 Αθήνα'.split(' ');
+const WORDS =
+  'Harbour Lakeside Prairie Deccan Northgate Evergreen Summit Meadow Cedar Union Atlas Orchard Granite Willow Beacon Müller Crédit São Zürich Ødegård Łódź पुणे 東京 Αθήνα'.split(
+    ' ',
+  );
 const TAGS = ['joint', 'savings', 'kids', 'home', 'work', 'tax', 'travel', 'estate', 'car', 'old'];
 const REGIONS = [
   { country: 'US', currency: 'USD' },
@@ -33,8 +36,14 @@ function generateAmount(random: SeededRandom, maxUnits: number): string {
 }
 
 /** Appends the digit that makes the sum of `weighDigit` over all digits a multiple of 10. */
-function appendCheckDigit(digits: string, weighDigit: (digit: number, index: number) => number): string {
-  const sum = [...digits].reduce((total, digit, index) => total + weighDigit(Number(digit), index), 0);
+function appendCheckDigit(
+  digits: string,
+  weighDigit: (digit: number, index: number) => number,
+): string {
+  const sum = [...digits].reduce(
+    (total, digit, index) => total + weighDigit(Number(digit), index),
+    0,
+  );
   return `${digits}${(10 - (sum % 10)) % 10}`;
 }
 
@@ -61,7 +70,10 @@ const FIELD_GENERATORS: Record<FieldType, FieldGenerator> = {
   sortCode: (random) => random.getString(6, DIGITS),
   bsb: (random) => random.getString(6, DIGITS),
   routingNumber: (random) =>
-    appendCheckDigit(`12${random.getString(6, DIGITS)}`, (digit, index) => digit * [3, 7, 1][index % 3]!),
+    appendCheckDigit(
+      `12${random.getString(6, DIGITS)}`,
+      (digit, index) => digit * [3, 7, 1][index % 3]!,
+    ),
   cardNumber: (random) =>
     appendCheckDigit(`4${random.getString(14, DIGITS)}`, (digit, index) =>
       index % 2 === 0 ? digit * 2 - (digit > 4 ? 9 : 0) : digit,
@@ -92,13 +104,19 @@ function generateRecord(random: SeededRandom, today: CalendarDate, index: number
   if (random.getBoolean(0.1)) {
     const label = generateWords(random, 1, 2);
     const value = generateWords(random, 1, 4);
-    values.customFields = [{ id: `custom${index}`, label, value, isSecret: random.getBoolean(0.5) }];
+    values.customFields = [
+      { id: `custom${index}`, label, value, isSecret: random.getBoolean(0.5) },
+    ];
   }
   return values;
 }
 
 /** Valid records of every category. Equal arguments give equal records. */
-export function generateRecords(count: number, seed: number, today: CalendarDate = '2027-03-15'): RecordValues[] {
+export function generateRecords(
+  count: number,
+  seed: number,
+  today: CalendarDate = '2027-03-15',
+): RecordValues[] {
   const random = new SeededRandom(seed);
   return Array.from({ length: count }, (_, index) => generateRecord(random, today, index));
 }

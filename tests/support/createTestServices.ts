@@ -2,24 +2,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { FakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
-import { FakeBiometrics } from '../../dev/fakes/FakeBiometrics';
-import { FakeCameraPermission } from '../../dev/fakes/FakeCameraPermission';
-import { FakeClipboard } from '../../dev/fakes/FakeClipboard';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { FakeClock } from '../../dev/fakes/FakeClock';
-import { FakeDevice } from '../../dev/fakes/FakeDevice';
-import { FakeEntitlements } from '../../dev/fakes/FakeEntitlements';
-import { FakeExternalStorage } from '../../dev/fakes/FakeExternalStorage';
-import { FakeFilePicker } from '../../dev/fakes/FakeFilePicker';
-import { FakeHaptics } from '../../dev/fakes/FakeHaptics';
-import { FakeKeystore } from '../../dev/fakes/FakeKeystore';
 import { FakeNetwork } from '../../dev/fakes/FakeNetwork';
-import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
-import { FakePrinter } from '../../dev/fakes/FakePrinter';
-import { FakeRateSource } from '../../dev/fakes/FakeRateSource';
-import { FakeSettingsStore } from '../../dev/fakes/FakeSettingsStore';
-import { FakeShareSheet } from '../../dev/fakes/FakeShareSheet';
-import { FakeTextRecognizer } from '../../dev/fakes/FakeTextRecognizer';
+import { memoizeKeyDerivation } from '../../dev/fakes/memoizeKeyDerivation';
 import { nodeCryptoProvider } from '../../src/adapters/node/cryptoProvider';
 import { createNodeDatabaseDriver } from '../../src/adapters/node/databaseDriver';
 import { createNodeFileSystem } from '../../src/adapters/node/fileSystem';
@@ -60,7 +46,6 @@ export function createTestServices({
   const faults = new FaultInjector();
   const counters = new OperationCounters();
   const clock = new FakeClock({ timeMs });
-  const biometrics = new FakeBiometrics();
   const networkDevice = network.addDevice();
   const fileSystem = instrumentFileSystem(createNodeFileSystem(rootDirectory), faults);
 
@@ -69,42 +54,24 @@ export function createTestServices({
     async openDatabase(path) {
       const connection = await createNodeDatabaseDriver(rootDirectory).openDatabase(path);
       connections.push(connection);
-      // Tests cannot observe a power loss, so fsync would only slow them down.
-      await connection.executeScript('PRAGMA synchronous = OFF');
       return connection;
     },
   };
 
   const services = {
-    appLifecycle: new FakeAppLifecycle(),
-    biometrics,
-    cameraPermission: new FakeCameraPermission(),
-    clipboard: new FakeClipboard(),
-    clock,
-    crypto: instrumentCrypto(nodeCryptoProvider, counters),
+    ...createFakeServices(fileSystem, clock, networkDevice),
+    crypto: instrumentCrypto(memoizeKeyDerivation(nodeCryptoProvider), counters),
     databaseDriver: instrumentDatabaseDriver(databaseDriver, faults, counters),
-    device: new FakeDevice(),
-    discovery: networkDevice,
-    entitlements: new FakeEntitlements(),
-    externalStorage: new FakeExternalStorage(fileSystem),
-    filePicker: new FakeFilePicker(fileSystem),
     fileSystem,
-    haptics: new FakeHaptics(),
-    keystore: interceptWrites(new FakeKeystore(biometrics), 'keystore', faults, {
-      writes: ['setItem', 'setBiometricKey'],
-      deletions: ['deleteItem', 'deleteBiometricKey'],
-    }),
-    notifier: new FakeNotifier(clock),
-    printer: new FakePrinter(fileSystem),
-    rateSource: new FakeRateSource(clock),
-    settingsStore: interceptWrites(new FakeSettingsStore(), 'settingsStore', faults, {
-      writes: ['setItem'],
-      deletions: ['clearItems'],
-    }),
-    shareSheet: new FakeShareSheet(fileSystem),
-    textRecognizer: new FakeTextRecognizer(fileSystem),
-    transport: networkDevice,
   } satisfies Services;
+  interceptWrites(services.keystore, 'keystore', faults, {
+    writes: ['setItem', 'setBiometricKey'],
+    deletions: ['deleteItem', 'deleteBiometricKey'],
+  });
+  interceptWrites(services.settingsStore, 'settingsStore', faults, {
+    writes: ['setItem'],
+    deletions: ['clearItems'],
+  });
 
   /**
    * Ends the process without warning the app: open transactions roll back, timers and sockets

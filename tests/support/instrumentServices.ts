@@ -14,9 +14,6 @@ export class OperationCounters {
   }
 }
 
-const derivedKeysByInput = new Map<string, Promise<Uint8Array>>();
-
-/** Counts operations and memoises PBKDF2, which still runs with its production iterations. */
 export function instrumentCrypto(
   crypto: CryptoProvider,
   counters: OperationCounters,
@@ -31,13 +28,9 @@ export function instrumentCrypto(
       counters.decryptions += 1;
       return crypto.decryptAesGcm(parameters, ciphertext);
     },
-    async derivePbkdf2Key(password, salt, iterations) {
+    derivePbkdf2Key(password, salt, iterations) {
       counters.keyDerivations += 1;
-      const input = [password, salt, iterations].join('/');
-      const key =
-        derivedKeysByInput.get(input) ?? crypto.derivePbkdf2Key(password, salt, iterations);
-      derivedKeysByInput.set(input, key);
-      return (await key).slice();
+      return crypto.derivePbkdf2Key(password, salt, iterations);
     },
   };
 }

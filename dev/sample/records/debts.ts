@@ -1,8 +1,100 @@
 import { createPdfFile } from '../sampleFiles';
 import { type SampleRecord } from '../sampleRecord';
 
-export const DEBT_RECORDS: SampleRecord[] = [{ category: 'creditCard', title: 'Travel Visa', value: '1840.2', valueYearAgo: '2210.75', paymentAmount: '250', dueInDays: 20, totpSecret: 'JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP', tags: ["travel"], createFiles: () => [createPdfFile('Card agreement', ["Lakeside Credit Union, Travel Visa","Credit limit: $12,000","Purchase rate: 19.9%"])], fields: { institution: 'Lakeside Credit Union', cardNumber: '4242424242424242', holder: 'Maya Rao', expiryDate: '2031-08', securityCode: '318', network: 'Visa', creditLimit: '12000', phone: '+1 608 555 0199' } },
-{ category: 'creditCard', title: 'Grocery Mastercard', value: '612.35', valueYearAgo: '540.8', tags: ["joint"], fields: { institution: 'Prairie Bank', cardNumber: '5555555555554444', holder: 'Maya Rao', expiryDate: '2030-11', securityCode: '907', network: 'Mastercard' } },
-{ category: 'creditCard', title: 'Work expenses card', value: '147.45', tags: ["work"], fields: { institution: 'Prairie Bank', cardNumber: '378282246310005', expiryDate: '2032-02', network: 'American Express' } },
-{ category: 'loan', title: 'Mortgage', value: '262140', valueYearAgo: '271900', paymentAmount: '2310', dueInDays: 20, tags: ["home","joint"], createFiles: () => [createPdfFile('Mortgage agreement', ["Lender: Prairie Bank","Amount borrowed: $328,000","Fixed rate: 4.1%"])], fields: { institution: 'Prairie Bank', kind: 'Mortgage', accountNumber: '880214467', interestRate: '4.1', principal: '328000', jointHolder: 'Ravi Rao', paymentMethod: 'Joint checking' } },
-{ category: 'loan', title: 'Car loan', value: '10480', valueYearAgo: '14620', paymentAmount: '385', dueInDays: 24, tags: ["car"], fields: { institution: 'Lakeside Credit Union', kind: 'Vehicle', accountNumber: '660193052', interestRate: '5.4', paymentMethod: 'Joint checking' } },];
+export const DEBT_RECORDS: SampleRecord[] = [
+  {
+    category: 'creditCard',
+    title: 'Travel Visa',
+    value: '1840.2',
+    valueYearAgo: '2210.75',
+    paymentAmount: '250',
+    dueInDays: 20,
+    totpSecret: 'JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP',
+    tags: ['travel'],
+    createFiles: () => [
+      createPdfFile('Card agreement', [
+        'Lakeside Credit Union, Travel Visa',
+        'Credit limit: $12,000',
+        'Purchase rate: 19.9%',
+      ]),
+    ],
+    fields: {
+      institution: 'Lakeside Credit Union',
+      cardNumber: '4242424242424242',
+      holder: 'Maya Rao',
+      expiryDate: '2031-08',
+      securityCode: '318',
+      network: 'Visa',
+      creditLimit: '12000',
+      phone: '+1 608 555 0199',
+    },
+  },
+  {
+    category: 'creditCard',
+    title: 'Grocery Mastercard',
+    value: '612.35',
+    valueYearAgo: '540.8',
+    tags: ['joint'],
+    fields: {
+      institution: 'Prairie Bank',
+      cardNumber: '5555555555554444',
+      holder: 'Maya Rao',
+      expiryDate: '2030-11',
+      securityCode: '907',
+      network: 'Mastercard',
+    },
+  },
+  {
+    category: 'creditCard',
+    title: 'Work expenses card',
+    value: '147.45',
+    tags: ['work'],
+    fields: {
+      institution: 'Prairie Bank',
+      cardNumber: '378282246310005',
+      expiryDate: '2032-02',
+      network: 'American Express',
+    },
+  },
+  {
+    category: 'loan',
+    title: 'Mortgage',
+    value: '262140',
+    valueYearAgo: '271900',
+    paymentAmount: '2310',
+    dueInDays: 20,
+    tags: ['home', 'joint'],
+    createFiles: () => [
+      createPdfFile('Mortgage agreement', [
+        'Lender: Prairie Bank',
+        'Amount borrowed: $328,000',
+        'Fixed rate: 4.1%',
+      ]),
+    ],
+    fields: {
+      institution: 'Prairie Bank',
+      kind: 'Mortgage',
+      accountNumber: '880214467',
+      interestRate: '4.1',
+      principal: '328000',
+      jointHolder: 'Ravi Rao',
+      paymentMethod: 'Joint checking',
+    },
+  },
+  {
+    category: 'loan',
+    title: 'Car loan',
+    value: '10480',
+    valueYearAgo: '14620',
+    paymentAmount: '385',
+    dueInDays: 24,
+    tags: ['car'],
+    fields: {
+      institution: 'Lakeside Credit Union',
+      kind: 'Vehicle',
+      accountNumber: '660193052',
+      interestRate: '5.4',
+      paymentMethod: 'Joint checking',
+    },
+  },
+];

@@ -1,8 +1,90 @@
-import { createCardImageFile,createPdfFile } from '../sampleFiles';
-import { HOME_ADDRESS,IN_INDIA,type SampleRecord } from '../sampleRecord';
+import { createCardImageFile, createPdfFile } from '../sampleFiles';
+import { HOME_ADDRESS, IN_INDIA, type SampleRecord } from '../sampleRecord';
 
-export const INSURANCE_RECORDS: SampleRecord[] = [{ category: 'lifeInsurance', title: 'Term life policy', paymentAmount: '486', dueInDays: 104, tags: ["estate"], createFiles: () => [createPdfFile('Policy schedule', ["Evergreen Life, 20-year term","Life insured: Maya Rao","Cover: $750,000"])], fields: { institution: 'Evergreen Life', kind: 'Term', policyNumber: 'TL-4471902', insured: 'Maya Rao', coverAmount: '750000', nominee: 'Ravi Rao', phone: '+1 800 555 0117', originalLocation: 'Fire safe in the study' } },
-{ category: 'lifeInsurance', title: 'Endowment policy', ...IN_INDIA, paymentAmount: '24000', dueInDays: 210, tags: ["estate"], fields: { institution: 'Sahyadri Life', kind: 'Endowment', policyNumber: '918273645', coverAmount: '1000000', nominee: 'Ravi Rao' } },
-{ category: 'healthInsurance', title: 'Family health plan', paymentAmount: '412', dueInDays: 26, dateFields: { renewalDate: 290 }, createFiles: () => [createCardImageFile('Member card', '128ba5')], fields: { institution: 'Bluestem Health', kind: 'Medical', policyNumber: 'BH-20931775', memberId: 'RAO004418', insured: 'Maya, Ravi and Anya', deductible: '3000', phone: '+1 800 555 0163' } },
-{ category: 'autoInsurance', title: 'Car insurance', paymentAmount: '1180', dueInDays: 11, tags: ["car"], fields: { institution: 'Milepost Mutual', kind: 'Comprehensive', policyNumber: 'AU-7720561', registrationNumber: 'AKR-4172', deductible: '500', phone: '+1 800 555 0128' } },
-{ category: 'homeInsurance', title: 'Home insurance', paymentAmount: '1460', dueInDays: 163, tags: ["home"], fields: { institution: 'Milepost Mutual', kind: 'Buildings and contents', policyNumber: 'HO-3318094', address: HOME_ADDRESS, coverAmount: '450000' } },];
+export const INSURANCE_RECORDS: SampleRecord[] = [
+  {
+    category: 'lifeInsurance',
+    title: 'Term life policy',
+    paymentAmount: '486',
+    dueInDays: 104,
+    tags: ['estate'],
+    createFiles: () => [
+      createPdfFile('Policy schedule', [
+        'Evergreen Life, 20-year term',
+        'Life insured: Maya Rao',
+        'Cover: $750,000',
+      ]),
+    ],
+    fields: {
+      institution: 'Evergreen Life',
+      kind: 'Term',
+      policyNumber: 'TL-4471902',
+      insured: 'Maya Rao',
+      coverAmount: '750000',
+      nominee: 'Ravi Rao',
+      phone: '+1 800 555 0117',
+      originalLocation: 'Fire safe in the study',
+    },
+  },
+  {
+    category: 'lifeInsurance',
+    title: 'Endowment policy',
+    ...IN_INDIA,
+    paymentAmount: '24000',
+    dueInDays: 210,
+    tags: ['estate'],
+    fields: {
+      institution: 'Sahyadri Life',
+      kind: 'Endowment',
+      policyNumber: '918273645',
+      coverAmount: '1000000',
+      nominee: 'Ravi Rao',
+    },
+  },
+  {
+    category: 'healthInsurance',
+    title: 'Family health plan',
+    paymentAmount: '412',
+    dueInDays: 26,
+    dateFields: { renewalDate: 290 },
+    createFiles: () => [createCardImageFile('Member card', '128ba5')],
+    fields: {
+      institution: 'Bluestem Health',
+      kind: 'Medical',
+      policyNumber: 'BH-20931775',
+      memberId: 'RAO004418',
+      insured: 'Maya, Ravi and Anya',
+      deductible: '3000',
+      phone: '+1 800 555 0163',
+    },
+  },
+  {
+    category: 'autoInsurance',
+    title: 'Car insurance',
+    paymentAmount: '1180',
+    dueInDays: 11,
+    tags: ['car'],
+    fields: {
+      institution: 'Milepost Mutual',
+      kind: 'Comprehensive',
+      policyNumber: 'AU-7720561',
+      registrationNumber: 'AKR-4172',
+      deductible: '500',
+      phone: '+1 800 555 0128',
+    },
+  },
+  {
+    category: 'homeInsurance',
+    title: 'Home insurance',
+    paymentAmount: '1460',
+    dueInDays: 163,
+    tags: ['home'],
+    fields: {
+      institution: 'Milepost Mutual',
+      kind: 'Buildings and contents',
+      policyNumber: 'HO-3318094',
+      address: HOME_ADDRESS,
+      coverAmount: '450000',
+    },
+  },
+];

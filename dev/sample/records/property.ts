@@ -1,8 +1,86 @@
-import { HOME_ADDRESS,IN_INDIA,type SampleRecord } from '../sampleRecord';
+import { HOME_ADDRESS, IN_INDIA, type SampleRecord } from '../sampleRecord';
 
-export const PROPERTY_RECORDS: SampleRecord[] = [{ category: 'property', title: 'Family home', value: '412000', tags: ["home","joint"], fields: { kind: 'House', address: HOME_ADDRESS, holder: 'Maya Rao', jointHolder: 'Ravi Rao', ownershipType: 'Joint tenants', accessCode: '7731', originalLocation: 'Safe deposit box 214' } },
-{ category: 'property', title: 'Pune flat', ...IN_INDIA, value: '10500000', dateFields: { expiryDate: 122 }, fields: { kind: 'Rental', address: 'B-702 Gulmohar Court, Pune', holder: 'Maya Rao', tenant: 'Neha Kulkarni', originalLocation: 'With Grandpa' } },
-{ category: 'vehicle', title: 'Family car', value: '18500', dateFields: { renewalDate: 84 }, tags: ["car"], fields: { kind: 'Car', model: 'Subaru Outback', registrationNumber: 'AKR-4172', keyLocation: 'Kitchen drawer', originalLocation: 'Fire safe in the study' } },
-{ category: 'collectible', title: 'Grandmother’s gold bangles', ...IN_INDIA, value: '630000', isInvestment: true, tags: ["estate"], fields: { kind: 'Jewellery', weight: '84', nominee: 'Anya Rao', originalLocation: 'Safe deposit box 214' } },
-{ category: 'collectible', title: 'Violin', value: '10400', isInvestment: true, fields: { kind: 'Instrument', description: 'German workshop violin, about 1910, with two bows', originalLocation: 'Study' } },
-{ category: 'safeDepositBox', title: 'Safe deposit box 214', paymentAmount: '90', dueInDays: 132, tags: ["estate"], fields: { institution: 'Lakeside Credit Union', boxNumber: '214', keyLocation: 'Blue tin on the top shelf of the study', contents: 'Deeds, wills, gold bangles and the hardware wallet', jointHolder: 'Ravi Rao' } },];
+export const PROPERTY_RECORDS: SampleRecord[] = [
+  {
+    category: 'property',
+    title: 'Family home',
+    value: '412000',
+    tags: ['home', 'joint'],
+    fields: {
+      kind: 'House',
+      address: HOME_ADDRESS,
+      holder: 'Maya Rao',
+      jointHolder: 'Ravi Rao',
+      ownershipType: 'Joint tenants',
+      accessCode: '7731',
+      originalLocation: 'Safe deposit box 214',
+    },
+  },
+  {
+    category: 'property',
+    title: 'Pune flat',
+    ...IN_INDIA,
+    value: '10500000',
+    dateFields: { expiryDate: 122 },
+    fields: {
+      kind: 'Rental',
+      address: 'B-702 Gulmohar Court, Pune',
+      holder: 'Maya Rao',
+      tenant: 'Neha Kulkarni',
+      originalLocation: 'With Grandpa',
+    },
+  },
+  {
+    category: 'vehicle',
+    title: 'Family car',
+    value: '18500',
+    dateFields: { renewalDate: 84 },
+    tags: ['car'],
+    fields: {
+      kind: 'Car',
+      model: 'Subaru Outback',
+      registrationNumber: 'AKR-4172',
+      keyLocation: 'Kitchen drawer',
+      originalLocation: 'Fire safe in the study',
+    },
+  },
+  {
+    category: 'collectible',
+    title: 'Grandmother’s gold bangles',
+    ...IN_INDIA,
+    value: '630000',
+    isInvestment: true,
+    tags: ['estate'],
+    fields: {
+      kind: 'Jewellery',
+      weight: '84',
+      nominee: 'Anya Rao',
+      originalLocation: 'Safe deposit box 214',
+    },
+  },
+  {
+    category: 'collectible',
+    title: 'Violin',
+    value: '10400',
+    isInvestment: true,
+    fields: {
+      kind: 'Instrument',
+      description: 'German workshop violin, about 1910, with two bows',
+      originalLocation: 'Study',
+    },
+  },
+  {
+    category: 'safeDepositBox',
+    title: 'Safe deposit box 214',
+    paymentAmount: '90',
+    dueInDays: 132,
+    tags: ['estate'],
+    fields: {
+      institution: 'Lakeside Credit Union',
+      boxNumber: '214',
+      keyLocation: 'Blue tin on the top shelf of the study',
+      contents: 'Deeds, wills, gold bangles and the hardware wallet',
+      jointHolder: 'Ravi Rao',
+    },
+  },
+];
