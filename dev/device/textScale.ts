@@ -64,6 +64,8 @@ function scaleMutatedElements(mutations: MutationRecord[]): void {
 /** Call before the first render, so that this listener runs before those of the app. */
 export function installTextScaling(): void {
   document.adoptedStyleSheets.push(styleSheet);
+  // The first read initialises the dimensions, which would reset a `fontScale` set before it.
+  Dimensions.get('window');
   Dimensions.addEventListener('change', ({ window }) => {
     window.fontScale = textScale;
   });
