@@ -1,0 +1,55 @@
+import { fetch } from 'expo/fetch';
+
+import type { Services } from '../../core/services';
+import { createHttpRateSource } from '../http/createHttpRateSource';
+import { systemClock } from '../shared/systemClock';
+import { createAppLifecycle } from './appLifecycle';
+import { biometrics } from './biometrics';
+import { cameraPermission } from './cameraPermission';
+import { createClipboard } from './clipboard';
+import { cryptoProvider } from './cryptoProvider';
+import { databaseDriver } from './databaseDriver';
+import { device } from './device';
+import { createDiscovery } from './discovery';
+import { paidListingEntitlements } from './entitlements';
+import { externalStorage } from './externalStorage';
+import { filePicker } from './filePicker';
+import { createFileSystem } from './fileSystem';
+import { haptics } from './haptics';
+import { createKeystore } from './keystore';
+import { createNotifier } from './notifier';
+import { printer } from './printer';
+import { settingsStore } from './settingsStore';
+import { shareSheet } from './shareSheet';
+import { textRecognizer } from './textRecognizer';
+import { createTransport } from './transport';
+
+/** Call once, before the first render: some adapters register process-wide handlers. */
+export function createNativeServices(): Services {
+  const clock = systemClock;
+  const defaultUrlTemplate = device.getInfo().defaultRateUrl;
+  return {
+    appLifecycle: createAppLifecycle(),
+    biometrics,
+    cameraPermission,
+    clipboard: createClipboard(clock),
+    clock,
+    crypto: cryptoProvider,
+    databaseDriver,
+    device,
+    discovery: createDiscovery(),
+    entitlements: paidListingEntitlements,
+    externalStorage,
+    filePicker,
+    fileSystem: createFileSystem(),
+    haptics,
+    keystore: createKeystore(),
+    notifier: createNotifier(clock),
+    printer,
+    rateSource: createHttpRateSource({ fetch, clock, defaultUrlTemplate }),
+    settingsStore,
+    shareSheet,
+    textRecognizer,
+    transport: createTransport(clock),
+  };
+}

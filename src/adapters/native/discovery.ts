@@ -1,0 +1,54 @@
+import Zeroconf from 'react-native-zeroconf';
+
+import type { DiscoveredService, Discovery } from '../../core/services/discovery';
+
+/** Must match NSBonjourServices in app.config.ts. */
+const SERVICE_TYPE = { type: 'kinfolio', protocol: 'tcp' };
+
+export function createDiscovery(): Discovery {
+  const publisher = new Zeroconf();
+  // Names stay after unpublishing, because caches keep reporting a service for a while.
+  const ownNames = new Set<string>();
+
+  return {
+    async requestLocalNetworkAccess() {
+      // "unknown" (no Wi-Fi, or the prompt is still open) is no reason to skip connecting.
+      return (await publisher.checkLocalNetworkAccess(SERVICE_TYPE)) !== 'denied';
+    },
+
+    async advertiseService(name, port) {
+      ownNames.add(name);
+      // The system renames the service when the name is taken.
+      const published = await publisher.publishService({ ...SERVICE_TYPE, name, port });
+      ownNames.add(published.name);
+      return () => {
+        // Rejects when the system has already withdrawn the service.
+        publisher.unpublishService(published.name).catch(() => undefined);
+      };
+    },
+
+    browseServices(listener) {
+      // Each instance runs one scan.
+      const browser = new Zeroconf();
+      const services = new Map<string, DiscoveredService>();
+      const reportServices = (): void =>
+        listener([...services.values()].filter(({ name }) => !ownNames.has(name)));
+
+      browser.on('resolved', ({ name, ipv4, port }) => {
+        // Listeners bind to IPv4 only.
+        if (ipv4.length === 0) return;
+        services.set(name, { name, addresses: ipv4.map((host) => ({ host, port })) });
+        reportServices();
+      });
+      browser.on('remove', (name) => {
+        if (services.delete(name)) reportServices();
+      });
+      browser.scan(SERVICE_TYPE);
+
+      return () => {
+        browser.stop();
+        browser.removeDeviceListeners();
+      };
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+
+import type { TemporaryFile } from '../../core/services/fileSystem';
+import { mapDiskFullError } from './nativeErrors';
+import { createDirectory, findEntry, getFileUri, getParentPath } from './sandboxPaths';
+
+const MAX_FILE_NAME_LENGTH = 80; // At most 3 UTF-8 bytes per code unit, under the limit of 255.
+
+/** Names from document providers are arbitrary text. Keeps the end, which has the extension. */
+function sanitizeFileName(name: string): string {
+  const suffix = name.slice(-MAX_FILE_NAME_LENGTH).replace(/^[\udc00-\udfff]/, '');
+  return suffix.replace(/[/\\\0]/g, '_').replace(/^\.*$/, 'file');
+}
+
+/**
+ * Brings a file that a library returned under `cache/`. A `file://` source is the library's own
+ * plaintext copy and is removed, on failure too; a `content://` source is the user's and is kept.
+ */
+export async function createTemporaryFile(
+  sourceUri: string,
+  name: string,
+  mimeType: string,
+): Promise<TemporaryFile> {
+  const path = `cache/${randomUUID()}/${sanitizeFileName(name)}`;
+  const source = new File(sourceUri);
+  const destination = new File(getFileUri(path));
+  try {
+    await mapDiskFullError(() => {
+      createDirectory(getParentPath(path));
+      return isContentUri(sourceUri) ? source.copy(destination) : source.move(destination);
+    });
+  } catch (error) {
+    findEntry(getFileUri(getParentPath(path)))?.delete();
+    deleteLibraryCopy(sourceUri);
+    throw error;
+  }
+  return { path, name, mimeType, size: destination.size };
+}
+
+export function isContentUri(uri: string): boolean {
+  return uri.startsWith('content://');
+}
+
+export function deleteLibraryCopy(uri: string): void {
+  if (!isContentUri(uri)) findEntry(uri)?.delete();
+}
