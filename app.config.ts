@@ -127,6 +127,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    'react-native-quick-crypto',
   ],
 };
 
