@@ -1,0 +1,150 @@
+import { deleteRemovedAttachmentFiles } from '../attachments/attachmentCleanup';
+import { writeAuditEvent } from '../audit/auditLog';
+import { KEY_LENGTH } from '../crypto/encryption';
+import { createId } from '../crypto/identifiers';
+import { createMemberSlot, createOwnerSlot } from '../crypto/keySlots';
+import { ValidationError, VaultError } from '../errors';
+import type { Transaction } from '../storage/Database';
+import { assertWritable, writeEntities } from '../storage/writeEntities';
+import type { Vault } from '../vault/vault';
+import { assertProfileWithinFreeLimit } from './freeLimits';
+import { getOwnerProfile, getProfile, listProfiles, type ProfileValues } from './profile';
+import { assertOwner, getProfileLog, refreshProfileLogs, type Session } from './session';
+
+export const MAX_PROFILE_NAME_LENGTH = 60;
+
+export const DEFAULT_PROFILE_OPTIONS = {
+  canEdit: true,
+  canShare: true,
+  canExport: true,
+  showsRecordNamesInNotifications: false,
+} as const;
+
+export function parseProfileName(text: string): string {
+  const name = text.trim();
+  if (name === '') throw new ValidationError('profileNameMissing', 'name must not be empty');
+  if (name.length > MAX_PROFILE_NAME_LENGTH) {
+    const message = `name.length must be at most ${MAX_PROFILE_NAME_LENGTH}, received ${name.length}`;
+    throw new ValidationError('profileNameTooLong', message, { limit: MAX_PROFILE_NAME_LENGTH });
+  }
+  return name;
+}
+
+function isRestricted({ canEdit, canShare, canExport }: Partial<ProfileValues>): boolean {
+  return [canEdit, canShare, canExport].includes(false);
+}
+
+// Without a PIN on the owner profile, anyone could open it and reach every other profile.
+function assertOwnerHasPin(vault: Vault): void {
+  if (!getOwnerProfile(vault).hasPin) {
+    throw new VaultError('ownerPinRequired', 'the owner profile must have a PIN');
+  }
+}
+
+export async function createProfile(
+  session: Session,
+  input: Pick<ProfileValues, 'name' | 'color' | 'relationship'> & Partial<ProfileValues>,
+  pin: string | null = null,
+): Promise<string> {
+  const { vault } = session;
+  const { crypto, clock } = vault.services;
+  assertOwner(session);
+  assertWritable(vault);
+  if (input.relationship === 'owner') throw new RangeError('relationship must not be "owner"');
+  if (pin !== null || isRestricted(input)) assertOwnerHasPin(vault);
+  await assertProfileWithinFreeLimit(vault);
+
+  const name = parseProfileName(input.name);
+  const values = { ...DEFAULT_PROFILE_OPTIONS, ...input, name, createdAt: clock.getTimeMs() };
+  const id = createId(crypto);
+  const key = crypto.getRandomBytes(KEY_LENGTH);
+  const memberSlot = await createMemberSlot(vault.log, { id, key }, pin);
+  const ownerSlot = createOwnerSlot(getProfileLog(session), id, key);
+  key.fill(0);
+  await vault.database.runTransaction(async (transaction) => {
+    await vault.keySlots.writeSlot(transaction, `member/${id}`, memberSlot);
+    await vault.keySlots.writeSlot(transaction, `owner/${id}`, ownerSlot);
+    await writeEntities(transaction, vault.log, 'profile', [{ id, values }]);
+    await writeAuditEvent(transaction, vault, 'profileCreated', id);
+  });
+  await refreshProfileLogs(session);
+  return id;
+}
+
+/** A member may change only its own `showsRecordNamesInNotifications`. */
+export async function updateProfile(
+  session: Session,
+  profileId: string,
+  changes: Partial<ProfileValues>,
+): Promise<void> {
+  const { vault } = session;
+  const { showsRecordNamesInNotifications, ...ownerChanges } = changes;
+  if (profileId !== session.profileId || Object.keys(ownerChanges).length > 0) assertOwner(session);
+  const isOwnerProfile = getProfile(vault, profileId).relationship === 'owner';
+  if (changes.relationship && (changes.relationship === 'owner') !== isOwnerProfile) {
+    throw new RangeError('relationship must not change to or from "owner"');
+  }
+  if (isRestricted(changes)) {
+    if (isOwnerProfile) throw new RangeError('the owner profile must keep every permission');
+    assertOwnerHasPin(vault);
+  }
+  const values = { ...changes };
+  if (values.name !== undefined) values.name = parseProfileName(values.name);
+  await vault.database.runTransaction((transaction) =>
+    writeEntities(transaction, vault.log, 'profile', [{ id: profileId, values }]),
+  );
+}
+
+/** Sets or, with null, removes a profile's PIN: the session's own, or any for the owner. */
+export async function setProfilePin(
+  session: Session,
+  profileId: string,
+  pin: string | null,
+): Promise<void> {
+  const { vault } = session;
+  assertWritable(vault);
+  const log = getProfileLog(session, profileId);
+  const [owner, ...members] = listProfiles(vault);
+  if (profileId !== owner?.id) {
+    if (pin !== null) assertOwnerHasPin(vault);
+  } else if (pin === null && members.some((member) => member.hasPin || isRestricted(member))) {
+    throw new VaultError('ownerPinRequired', 'another profile has a PIN or lacks a permission');
+  }
+  const slot = await createMemberSlot(vault.log, log, pin);
+  await vault.database.runTransaction(async (transaction) => {
+    await vault.keySlots.writeSlot(transaction, `member/${profileId}`, slot);
+    await writeAuditEvent(transaction, vault, 'profilePinChanged', profileId);
+  });
+}
+
+/** Erases a deleted profile's rows and key slots. It needs no key. */
+export async function eraseProfileData(
+  transaction: Transaction,
+  vault: Vault,
+  profileId: string,
+): Promise<void> {
+  for (const table of ['change_sets', 'entities', 'summary_pages', 'local_secrets']) {
+    await transaction.executeStatement(`DELETE FROM ${table} WHERE log_id = ?`, [[profileId]]);
+  }
+  await transaction.executeStatement('UPDATE attachments SET is_removed = 1 WHERE log_id = ?', [
+    [profileId],
+  ]);
+  await vault.keySlots.deleteProfileSlots(transaction, profileId);
+  transaction.eraseOverwrittenData();
+}
+
+export async function deleteProfile(session: Session, profileId: string): Promise<void> {
+  const { vault } = session;
+  assertOwner(session);
+  if (getProfile(vault, profileId).relationship === 'owner') {
+    throw new RangeError('profileId must not be the owner');
+  }
+  const values = { deletedAt: vault.services.clock.getTimeMs() };
+  await vault.database.runTransaction(async (transaction) => {
+    await writeEntities(transaction, vault.log, 'profile', [{ id: profileId, values }]);
+    await eraseProfileData(transaction, vault, profileId);
+    await writeAuditEvent(transaction, vault, 'profileDeleted', profileId);
+  });
+  await refreshProfileLogs(session);
+  await deleteRemovedAttachmentFiles(vault);
+}

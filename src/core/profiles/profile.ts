@@ -1,0 +1,54 @@
+import { VaultError } from '../errors';
+import type { Vault } from '../vault/vault';
+
+export type Relationship = 'owner' | 'partner' | 'child' | 'dependent' | 'household';
+export type Permission = 'canEdit' | 'canShare' | 'canExport';
+
+export interface ProfileValues extends Record<Permission, boolean> {
+  name: string;
+  /** A hex colour from the theme's avatar palette. */
+  color: string;
+  relationship: Relationship;
+  showsRecordNamesInNotifications: boolean;
+}
+
+export interface StoredProfile extends ProfileValues {
+  createdAt: number;
+  /** Final: the profile's log and key slots are erased on every device. */
+  deletedAt?: number;
+}
+
+export interface Profile extends StoredProfile {
+  id: string;
+  hasPin: boolean;
+}
+
+/** The owner first, then in order of creation. */
+export function listProfiles(vault: Vault): Profile[] {
+  const getRank = (profile: Profile): number =>
+    profile.relationship === 'owner' ? -1 : profile.createdAt;
+  return [...vault.log.index.getCollection<StoredProfile>('profile')]
+    .filter(([id, { deletedAt }]) => !deletedAt && vault.keySlots.hasSlot(`member/${id}`))
+    .map(([id, values]) => {
+      const hasPin = vault.keySlots.getSlot(`member/${id}`).kdf !== null;
+      return { ...values, id, hasPin };
+    })
+    .sort((left, right) => getRank(left) - getRank(right));
+}
+
+export function getProfile(vault: Vault, profileId: string): Profile {
+  const profile = listProfiles(vault).find(({ id }) => id === profileId);
+  if (!profile) throw new VaultError('notFound', `profile ${profileId} does not exist`);
+  return profile;
+}
+
+export function getOwnerProfile(vault: Vault): Profile {
+  const owner = listProfiles(vault).find(({ relationship }) => relationship === 'owner');
+  if (!owner) throw new VaultError('notFound', 'the owner profile does not exist');
+  return owner;
+}
+
+export function listDeletedProfileIds(vault: Vault): string[] {
+  const profiles = [...vault.log.index.getCollection<StoredProfile>('profile')];
+  return profiles.filter(([, { deletedAt }]) => deletedAt).map(([id]) => id);
+}

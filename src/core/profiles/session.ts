@@ -1,0 +1,95 @@
+import { openOwnerSlot } from '../crypto/keySlots';
+import { VaultError } from '../errors';
+import { SummaryIndex } from '../records/SummaryIndex';
+import { applyPendingChangeSets } from '../storage/applyPendingChangeSets';
+import type { EntityLog } from '../storage/entityLog';
+import { assertWritable } from '../storage/writeEntities';
+import type { Vault } from '../vault/vault';
+import { getProfile, listProfiles, type Permission } from './profile';
+
+export type ProfileLog = EntityLog<SummaryIndex>;
+
+/** An open profile. Keep it out of Redux, navigation parameters and logs: it holds keys. */
+export interface Session {
+  readonly vault: Vault;
+  readonly profileId: string;
+  readonly isOwner: boolean;
+  /** The profile's own log and, for the owner, every other profile's. */
+  readonly profileLogs: Map<string, ProfileLog>;
+}
+
+async function openProfileLog(vault: Vault, id: string, key: Uint8Array): Promise<ProfileLog> {
+  const index = new SummaryIndex({ crypto: vault.services.crypto, key, id });
+  const log = { ...vault.log, id, key, index };
+  await vault.database.runTransaction(async (transaction) => {
+    await index.loadPages(transaction);
+    await applyPendingChangeSets(transaction, log);
+  });
+  return log;
+}
+
+/** Makes `profileId` the vault's one open profile. The session takes ownership of `profileKey`. */
+export async function startSession(
+  vault: Vault,
+  profileId: string,
+  profileKey: Uint8Array,
+): Promise<Session> {
+  const isOwner = getProfile(vault, profileId).relationship === 'owner';
+  const log = await openProfileLog(vault, profileId, profileKey);
+  const session = { vault, profileId, isOwner, profileLogs: new Map([[profileId, log]]) };
+  await refreshProfileLogs(session);
+  endSession(vault);
+  vault.session = session;
+  return session;
+}
+
+/** Opens the profiles that the owner's session lacks, and closes deleted ones. */
+export async function refreshProfileLogs(session: Session): Promise<void> {
+  const { vault, profileLogs } = session;
+  const profileIds = listProfiles(vault).map(({ id }) => id);
+  for (const [id, log] of profileLogs) {
+    if (profileIds.includes(id)) continue;
+    log.key.fill(0);
+    profileLogs.delete(id);
+    vault.changeFeed.emitChange({ source: 'device', collection: 'record' });
+  }
+  if (!session.isOwner) return;
+  for (const id of profileIds.filter((profileId) => !profileLogs.has(profileId))) {
+    const key = openOwnerSlot(getProfileLog(session), id, vault.keySlots.getSlot(`owner/${id}`));
+    profileLogs.set(id, await openProfileLog(vault, id, key));
+    vault.changeFeed.emitChange({ source: 'device', collection: 'record' });
+  }
+}
+
+/** Zeroes the open profile's keys. The vault stays unlocked. */
+export function endSession(vault: Vault): void {
+  for (const log of vault.session?.profileLogs.values() ?? []) log.key.fill(0);
+  vault.session?.profileLogs.clear();
+  vault.session = null;
+}
+
+export function getProfileLog(session: Session, profileId = session.profileId): ProfileLog {
+  const log = session.profileLogs.get(profileId);
+  if (log) return log;
+  if (session.profileLogs.size === 0) throw new VaultError('vaultLocked', 'session has ended');
+  throw new VaultError('permissionDenied', `session cannot open profile ${profileId}`);
+}
+
+export function hasPermission(session: Session, permission: Permission): boolean {
+  if (session.vault.isReadOnly && permission !== 'canExport') return false;
+  const profile = listProfiles(session.vault).find(({ id }) => id === session.profileId);
+  return profile?.[permission] ?? false;
+}
+
+export function assertPermission(session: Session, permission: Permission): void {
+  if (permission !== 'canExport') assertWritable(session.vault);
+  if (!hasPermission(session, permission)) {
+    throw new VaultError('permissionDenied', `profile lacks ${permission}`, { permission });
+  }
+}
+
+export function assertOwner(session: Session): void {
+  if (!session.isOwner) {
+    throw new VaultError('permissionDenied', 'profile is not the owner', { permission: 'owner' });
+  }
+}

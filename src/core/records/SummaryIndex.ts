@@ -1,0 +1,123 @@
+import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
+import type { Transaction } from '../storage/Database';
+import type { EntityIndex, EntityUpdate } from '../storage/entityLog';
+import { readCollection } from '../storage/readEntities';
+import { processInBatches } from '../yieldToEventLoop';
+import type { RecordSummary } from './record';
+import { summarizeEntity } from './summarizeRecord';
+
+const PAGE_COUNT = 128;
+
+type Page = readonly RecordSummary[];
+
+/** Summaries to store by record id, where null removes one, grouped by page index. */
+type PageEdits = Map<number, Map<string, RecordSummary | null>>;
+
+function getPageIndex(recordId: string): number {
+  return parseInt(recordId.slice(0, 2), 16) % PAGE_COUNT;
+}
+
+/**
+ * One profile's record summaries, stored in a fixed number of encrypted pages: unlocking decrypts
+ * the pages instead of the records, and a save rewrites one page.
+ */
+export class SummaryIndex implements EntityIndex {
+  private readonly pages: Page[] = Array.from({ length: PAGE_COUNT }, () => []);
+  private readonly uncommittedPages = new WeakMap<Transaction, Map<number, Page>>();
+  private lists: { active: Page; trashed: Page } | null = null;
+
+  constructor(private readonly profile: Cipher & { id: string }) {}
+
+  /** Rebuilds damaged pages, or all of them when none is stored (after a restore or migration). */
+  async loadPages(transaction: Transaction): Promise<void> {
+    const rows = await transaction.selectRows<{ pageIndex: number; body: Uint8Array }>(
+      'SELECT page_index AS pageIndex, body FROM summary_pages WHERE log_id = ?',
+      [this.profile.id],
+    );
+    const damagedIndexes = new Set<number>();
+    for (const { pageIndex, body } of rows) {
+      const page = tryDecryptJson<Page>(this.profile, `summaries/${pageIndex}`, body);
+      if (page) this.pages[pageIndex] = page;
+      else damagedIndexes.add(pageIndex);
+    }
+    if (rows.length > 0 && damagedIndexes.size === 0) return;
+
+    const edits: PageEdits = new Map([...damagedIndexes].map((index) => [index, new Map()]));
+    const entities = [...(await readCollection(transaction, this.profile, 'record'))].filter(
+      ([id]) => rows.length === 0 || damagedIndexes.has(getPageIndex(id)),
+    );
+    await processInBatches(entities, (batch) => {
+      for (const [id, entity] of batch)
+        addEdit(edits, id, summarizeEntity(this.profile, id, entity));
+    });
+    await this.writePages(transaction, edits);
+  }
+
+  /** Unordered. The array is replaced, never changed, so it can key a memo. */
+  getActiveSummaries(): Page {
+    return this.getLists().active;
+  }
+
+  getTrashedSummaries(): Page {
+    return this.getLists().trashed;
+  }
+
+  findSummary(recordId: string): RecordSummary | undefined {
+    return this.pages[getPageIndex(recordId)]?.find(({ id }) => id === recordId);
+  }
+
+  async updateEntities(transaction: Transaction, updates: readonly EntityUpdate[]): Promise<void> {
+    const edits: PageEdits = new Map();
+    await processInBatches(updates, (batch) => {
+      for (const { id, collection, entity } of batch) {
+        if (collection !== 'record') continue;
+        addEdit(edits, id, entity && summarizeEntity(this.profile, id, entity));
+      }
+    });
+    await this.writePages(transaction, edits);
+  }
+
+  private getLists(): { active: Page; trashed: Page } {
+    if (this.lists) return this.lists;
+    const active: RecordSummary[] = [];
+    const trashed: RecordSummary[] = [];
+    for (const page of this.pages) {
+      for (const summary of page)
+        (summary.deletedAt === undefined ? active : trashed).push(summary);
+    }
+    return (this.lists = { active, trashed });
+  }
+
+  private async writePages(transaction: Transaction, edits: PageEdits): Promise<void> {
+    if (edits.size === 0) return;
+    const uncommitted = this.uncommittedPages.get(transaction) ?? new Map<number, Page>();
+    this.uncommittedPages.set(transaction, uncommitted);
+
+    const parameterLists = [...edits].map(([pageIndex, summaries]) => {
+      const current = uncommitted.get(pageIndex) ?? this.pages[pageIndex] ?? [];
+      const page = current.filter(({ id }) => !summaries.has(id));
+      for (const summary of summaries.values()) if (summary) page.push(summary);
+      uncommitted.set(pageIndex, page);
+      return [
+        this.profile.id,
+        pageIndex,
+        encryptJson(this.profile, `summaries/${pageIndex}`, page),
+      ];
+    });
+    await transaction.executeStatement(
+      `INSERT INTO summary_pages VALUES (?, ?, ?)
+       ON CONFLICT (log_id, page_index) DO UPDATE SET body = excluded.body`,
+      parameterLists,
+    );
+    transaction.runAfterCommit(() => {
+      for (const [pageIndex, page] of uncommitted) this.pages[pageIndex] = page;
+      this.lists = null;
+    });
+  }
+}
+
+function addEdit(edits: PageEdits, recordId: string, summary: RecordSummary | null): void {
+  const pageIndex = getPageIndex(recordId);
+  const summaries = edits.get(pageIndex) ?? new Map<string, RecordSummary | null>();
+  edits.set(pageIndex, summaries.set(recordId, summary));
+}

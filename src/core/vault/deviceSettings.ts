@@ -1,0 +1,31 @@
+import type { SettingsStore } from '../services/settingsStore';
+
+export const AUTO_LOCK_SECONDS_OPTIONS = [0, 60, 300, 900] as const;
+
+/** This device's non-secret settings, readable while the vault is locked. */
+export interface DeviceSettings {
+  autoLockSeconds: (typeof AUTO_LOCK_SECONDS_OPTIONS)[number];
+  /** `invalidated` after the enrolment changed, until the user answers the offer to turn it on. */
+  biometricUnlock: 'off' | 'on' | 'invalidated';
+  appearance: 'system' | 'light' | 'dark';
+  isRateRefreshEnabled: boolean;
+  /** Null selects the build's default. */
+  rateUrlTemplate: string | null;
+}
+
+export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  autoLockSeconds: 60,
+  biometricUnlock: 'off',
+  appearance: 'system',
+  isRateRefreshEnabled: true,
+  rateUrlTemplate: null,
+};
+
+export async function readDeviceSettings(store: SettingsStore): Promise<DeviceSettings> {
+  const text = await store.getItem('deviceSettings');
+  return { ...DEFAULT_DEVICE_SETTINGS, ...(JSON.parse(text ?? '{}') as Partial<DeviceSettings>) };
+}
+
+export function writeDeviceSettings(store: SettingsStore, settings: DeviceSettings): Promise<void> {
+  return store.setItem('deviceSettings', JSON.stringify(settings));
+}

@@ -1,0 +1,125 @@
+import { Mutex } from 'async-mutex';
+
+import { deleteUnreferencedAttachmentFiles } from '../attachments/attachmentCleanup';
+import { assertValidPin, deriveWrapKey } from '../crypto/keySlots';
+import { decodeBase64 } from '../encoding';
+import { VaultError } from '../errors';
+import type { Services } from '../services';
+import type { Database } from '../storage/Database';
+import {
+  callKeystore,
+  MAX_PIN_ATTEMPTS,
+  readFailedAttemptCount,
+  writeFailedAttemptCount,
+} from './keystoreItems';
+import { readBoundPinSlot, unwrapMasterKey, type BoundPinSlot } from './pinSlot';
+import { loadVault, lockVault, openVaultDatabase, type Vault, type VaultKeys } from './vault';
+import { findVaultDirectory } from './vaultDirectories';
+import { wipeVault } from './wipeVault';
+
+export type PinFailure = { status: 'wrongPin'; failedAttemptCount: number } | { status: 'wiped' };
+
+type Unlocked = { status: 'unlocked'; vault: Vault };
+
+// Two overlapping checks would read the same count and store one increment.
+const pinCheckMutex = new Mutex();
+
+/** Opens the live vault's database for `getKeys`, and closes it again unless that yields keys. */
+export async function unlockWith<Failure extends { status: string }>(
+  services: Services,
+  getKeys: (database: Database) => Promise<VaultKeys | Failure>,
+): Promise<Unlocked | Failure> {
+  const directory = await findVaultDirectory(services.fileSystem);
+  if (!directory) throw new VaultError('notFound', 'no vault exists on this device');
+  const database = await openVaultDatabase(services, directory);
+  try {
+    const result = await getKeys(database);
+    if ('status' in result) {
+      await database.close();
+      return result;
+    }
+    const vault = await loadVault(services, { directory, database }, result);
+    await deleteUnreferencedAttachmentFiles(vault);
+    return { status: 'unlocked', vault };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+async function requirePinSlot(services: Services, database: Database): Promise<BoundPinSlot> {
+  const pinSlot = await readBoundPinSlot(services, database);
+  if (pinSlot) return pinSlot;
+  throw new VaultError('keystoreUnavailable', 'deviceSecret does not match the PIN slot');
+}
+
+function checkPin(
+  services: Services,
+  database: Database,
+  pin: string,
+): Promise<VaultKeys | PinFailure> {
+  return pinCheckMutex.runExclusive(async () => {
+    assertValidPin(pin);
+    const { slot, deviceSecret } = await requirePinSlot(services, database);
+    const failedAttemptCount = (await readFailedAttemptCount(services)) + 1;
+    if (failedAttemptCount > MAX_PIN_ATTEMPTS) return { status: 'wiped' };
+    // Persist failedAttemptCount before deriving the key, so terminating the process cannot skip it.
+    await writeFailedAttemptCount(services, failedAttemptCount);
+    const pinWrapKey = await deriveWrapKey(deviceSecret, 'pin', { pin, kdf: slot.kdf });
+    deviceSecret.key.fill(0);
+    const masterKey = unwrapMasterKey(services.crypto, slot, pinWrapKey);
+    if (masterKey) {
+      await writeFailedAttemptCount(services, 0);
+      return { masterKey, pinWrapKey };
+    }
+    return failedAttemptCount === MAX_PIN_ATTEMPTS
+      ? { status: 'wiped' }
+      : { status: 'wrongPin', failedAttemptCount };
+  });
+}
+
+export async function unlockWithPin(
+  services: Services,
+  pin: string,
+): Promise<Unlocked | PinFailure> {
+  const result = await unlockWith(services, (database) => checkPin(services, database, pin));
+  if (result.status === 'wiped') await wipeVault(services, 'wipe');
+  return result;
+}
+
+/** Checks the PIN inside an unlocked vault. It shares the counter, so it can lock and wipe. */
+export async function verifyVaultPin(
+  vault: Vault,
+  pin: string,
+): Promise<{ status: 'correct' } | PinFailure> {
+  const result = await checkPin(vault.services, vault.database, pin);
+  if (!('status' in result)) {
+    result.masterKey.fill(0);
+    result.pinWrapKey.fill(0);
+    return { status: 'correct' };
+  }
+  if (result.status === 'wiped') {
+    await lockVault(vault);
+    await wipeVault(vault.services, 'wipe');
+  }
+  return result;
+}
+
+/** `invalidated` means that the enrolment or the PIN changed. No outcome counts as an attempt. */
+export function unlockWithBiometrics(
+  services: Services,
+  prompt: string,
+): Promise<Unlocked | { status: 'refused' | 'invalidated' }> {
+  return unlockWith<{ status: 'refused' | 'invalidated' }>(services, async (database) => {
+    const { slot, deviceSecret } = await requirePinSlot(services, database);
+    deviceSecret.key.fill(0);
+    const result = await callKeystore(() => services.keystore.getBiometricKey(prompt));
+    if (result.status === 'refused') return result;
+    if (result.status === 'missing') return { status: 'invalidated' };
+    const pinWrapKey = decodeBase64(result.value);
+    const masterKey = unwrapMasterKey(services.crypto, slot, pinWrapKey);
+    if (!masterKey) return { status: 'invalidated' };
+    await writeFailedAttemptCount(services, 0);
+    return { masterKey, pinWrapKey };
+  });
+}
