@@ -1,0 +1,29 @@
+import { textRecognizer } from './textRecognizer';
+import { setUpFakeDisk, writeDiskFile } from './testing/fakeExpoFileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeExpoFileSystem'));
+
+// Each fake engine "recognises" the lines of a text file, and loads only where it is linked.
+jest.mock('@react-native-ml-kit/text-recognition', () => {
+  expect(jest.requireActual('react-native').Platform.OS).toBe('android');
+  return {
+    async recognize(uri) {
+      const path = jest.requireActual('node:url').fileURLToPath(uri);
+      const lines = jest.requireActual('node:fs').readFileSync(path, 'utf8').split('\n');
+      return { blocks: lines.map((text) => ({ lines: [{ text }] })) };
+    },
+  };
+});
+jest.mock('expo-text-extractor', () => {
+  expect(jest.requireActual('react-native').Platform.OS).toBe('ios');
+  return {
+    extractTextFromImage: async (uri) =>
+      jest.requireActual('node:fs').readFileSync(uri.replace('file://', ''), 'utf8').split('\n'),
+  };
+});
+setUpFakeDisk();
+
+test("reads an image whose name needs encoding, with the platform's engine", async () => {
+  writeDiskFile('Caches/cache/My card.jpg', 'first\nsecond');
+  expect(await textRecognizer.recognizeLines('cache/My card.jpg')).toEqual(['first', 'second']);
+});
