@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, PermissionsAndroid } from 'react-native';
 
 import { createDiscovery } from './discovery';
 
@@ -66,6 +66,8 @@ test.each([
   ['unknown', true],
   ['denied', false],
 ])('local network access %s resolves %s', async (status, expectedResult) => {
+  // On Android the library prompts before it reports a denial.
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
   nativeModule.checkLocalNetworkAccess.mockResolvedValue(status);
   expect(await createDiscovery().requestLocalNetworkAccess()).toBe(expectedResult);
 });
