@@ -12,7 +12,8 @@ const MAX_TEXT_LENGTH = 100;
 const CURRENCY_SIGN_PATTERN = /^[a-z]{0,2}[$£¤¥֏؋৳฿៛\u20a0-\u20c0﷼＄￡￥￦][a-z]{0,2}$/i;
 const CURRENCY_ABBREVIATION_PATTERN =
   /^(rs|re|kr|fr|sfr|zł|kč|ft|lei|rp|rm|r|лв|円|元|euros?)\.?$/i;
-const MULTIPLIER_PATTERN = /^([kmb]|mn|bn|cr)[^a-z]/i;
+/** "5k€" and "5€m" would otherwise pass as currency signs. */
+const MULTIPLIER_PATTERN = /^[^a-z]?([kmbl]|mn|bn|cr)[^a-z]?$/i;
 /** "1,500/-" in India and "12,-" in Germany mark an amount without a fraction. */
 const WHOLE_AMOUNT_MARK_PATTERN = /(\d) ?[/.,]--?(?!\d)/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
@@ -40,7 +41,7 @@ function isCurrencyLabel(label: string): boolean {
 /** Separates the digits and their separators from the sign and the currency around them. */
 function splitAmount(text: string): { numeral: string; isNegative: boolean } {
   // The first alternative keeps the full stop of "Rs.500" out of the numeral.
-  const match = /^(\D*?(?:rs|re|kr|fr|rp)\.|\D*?) ?([.,]?\d(?:[\d.,' ]*\d)?)[.,]?(\D*)$/i.exec(
+  const match = /^(\D*?(?:rs|re|kr|fr|rp)\.|\D*?) ?([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/i.exec(
     text,
   );
   if (!match) throw createInvalidAmountError();
@@ -96,7 +97,7 @@ export function parseAmount(text: string, locale: string): string {
   const isValid =
     (/^\d*$/.test(integer) || isGroupedInteger(integer)) &&
     /^\d*$/.test(fraction) &&
-    !(fraction !== '' && integer.includes(numeral.charAt(markIndex)));
+    (markIndex === numeral.length || !integer.includes(numeral.charAt(markIndex)));
   if (!isValid) throw createInvalidAmountError();
 
   const magnitude = new Big(`0${integer.replace(/\D/g, '')}.${fraction}0`).toFixed();

@@ -70,6 +70,23 @@ function reconcileCurrency(
   };
 }
 
+/** A number can match across categories, where an asset's value must not replace a debt's. */
+function separateOppositeValue(
+  existing: RecordValues,
+  incoming: RecordValues,
+  createId: () => string,
+): RecordValues {
+  const { category, value, currency, isLiability, customFields } = incoming;
+  if (value === null || category === existing.category || isLiability === existing.isLiability)
+    return incoming;
+  const label = `${getTemplate(category).valueLabel ?? 'Value'} (${currency})`;
+  return {
+    ...incoming,
+    value: null,
+    customFields: [...customFields, { id: createId(), label, value, isSecret: false }],
+  };
+}
+
 /** Matches by label, each existing field at most once. A field that either side masks stays secret. */
 function mergeCustomFields(existing: CustomField[], incoming: CustomField[]): CustomField[] {
   const unmatched = incoming.filter(({ value }) => value !== '');
@@ -173,7 +190,8 @@ export function mergeRecordValues(
   incoming: RecordValues,
   createId: () => string,
 ): MergeResult {
-  const converted = changeCategory(incoming, existing.category, createId);
+  const separated = separateOppositeValue(existing, incoming, createId);
+  const converted = changeCategory(separated, existing.category, createId);
   const values = applyValues(existing, reconcileCurrency(existing, converted, createId));
   return { values, changes: listChanges(existing, values) };
 }

@@ -17,6 +17,7 @@ const TIME_PATTERN =
   /(t|,? (at )?)\d{1,2}:\d{2}(:\d{2}(\.\d+)?)? ?([ap]m)? ?(z|utc|gmt)?([+-]\d{2}:?\d{2})?$/;
 const WEEKDAY_PATTERN = /^(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b/;
 const FILLER_PATTERN = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|de)\b/g;
+const COMPACT_MONTH_YEAR_PATTERN = /^((?:19|20)\d{2}|\d{2})(\d{2}|\d{4})$/;
 
 export const getDateOrder = memoizeByKey((locale): DateOrder => {
   const formatter = new Intl.DateTimeFormat(locale, {
@@ -114,7 +115,7 @@ export function parseDate(text: string, order: DateOrder | null = null): Calenda
 /** Reads "03/27", "0327", "3/2027", "2027-03" or "March 2027" as YYYY-MM. */
 export function parseMonthYear(text: string): string {
   const rawTokens = splitTokens(text);
-  const tokens = /^(\d{2})(\d{2}|\d{4})$/.exec(rawTokens.join(' '))?.slice(1) ?? rawTokens;
+  const tokens = COMPACT_MONTH_YEAR_PATTERN.exec(rawTokens.join(' '))?.slice(1) ?? rawTokens;
   const [first = '', second = ''] = tokens;
   const [month, year] = /^\d{4}$/.test(first) ? [second, first] : [first, second];
   // Month-and-year fields hold expiry dates, so a two-digit year is in this century.
