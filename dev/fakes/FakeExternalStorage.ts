@@ -1,6 +1,7 @@
 import type { ExternalDirectory, ExternalStorage } from '../../src/core/services/externalStorage';
 import type { FileSystem } from '../../src/core/services/fileSystem';
-import { getFileName, readFileBytes, writeFileBytes } from './fileContents';
+import { readFileBytes, writeFileBytes } from '../../src/core/storage/files';
+import { getFileName } from './fileContents';
 import type { KeyValueStore } from './keyValueStore';
 
 export class FakeExternalStorage implements ExternalStorage {

@@ -1,7 +1,7 @@
 import { encodeUtf8 } from '../../src/core/encoding';
 import type { FileSystem, TemporaryFile } from '../../src/core/services/fileSystem';
 import type { Printer } from '../../src/core/services/printer';
-import { writeFileBytes } from './fileContents';
+import { writeFileBytes } from '../../src/core/storage/files';
 
 export class FakePrinter implements Printer {
   outcome: 'printed' | 'cancelled' | 'failed' = 'printed';

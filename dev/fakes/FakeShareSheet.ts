@@ -1,6 +1,7 @@
 import type { FileSystem } from '../../src/core/services/fileSystem';
 import type { ShareSheet } from '../../src/core/services/shareSheet';
-import { getFileName, readFileBytes, type FileContents } from './fileContents';
+import { readFileBytes } from '../../src/core/storage/files';
+import { getFileName, type FileContents } from './fileContents';
 
 export class FakeShareSheet implements ShareSheet {
   isAvailable = true;

@@ -1,0 +1,58 @@
+import { createConfirmedVault } from '../../dev/sample/createConfirmedVault';
+import { openOwnerSession } from '../../dev/sample/openOwnerSession';
+import type { Session } from '../../src/core/profiles/session';
+import type { RecordValues } from '../../src/core/records/record';
+import { createRecord } from '../../src/core/records/recordStore';
+import { createRecordValues } from '../../src/core/records/templates';
+import type { NewVault } from '../../src/core/vault/createVault';
+import {
+  createTestServices,
+  type TestServices,
+  type TestServicesOptions,
+} from './createTestServices';
+
+export type TestRecord = Partial<RecordValues>;
+
+export interface TestVaultOptions extends TestServicesOptions, Partial<NewVault> {
+  records?: TestRecord[];
+  /** False applies the free limits. */
+  isPurchased?: boolean;
+}
+
+/** A US bank account unless `overrides` say otherwise. */
+export function createTestRecordValues(overrides: TestRecord = {}): RecordValues {
+  const { category = 'bankAccount', dueDate } = overrides;
+  return {
+    ...createRecordValues(category, { country: 'US', currency: 'USD' }),
+    title: 'Test record',
+    anchorDay: dueDate ? Number(dueDate.slice(8)) : null,
+    ...overrides,
+  };
+}
+
+/** A device with an unlocked vault, a confirmed kit and the owner's profile open. */
+export async function createTestVault({
+  records = [],
+  isPurchased = true,
+  timeMs,
+  network,
+  ...newVault
+}: TestVaultOptions = {}) {
+  const services = createTestServices({ timeMs, network });
+  services.entitlements.setUnlocked(isPurchased);
+  const { session, recoveryCode } = await createConfirmedVault(services, newVault);
+  const recordIds: string[] = [];
+  for (const record of records) {
+    recordIds.push(await createRecord(session, createTestRecordValues(record)));
+  }
+  return { services, session, vault: session.vault, recoveryCode, recordIds };
+}
+
+/** Restarts the process and returns a new owner session, which reads only what was stored. */
+export async function reopenTestVault(
+  services: TestServices,
+  pins?: { pin?: string; profilePin?: string },
+): Promise<Session> {
+  await services.restartProcess();
+  return openOwnerSession(services, pins);
+}
