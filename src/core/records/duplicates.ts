@@ -53,9 +53,11 @@ export function findDuplicate(
 ): DuplicateMatch | null {
   const candidateHashes = new Set(candidate.numberHashes);
   const isCandidateHash = (hash: string): boolean => candidateHashes.has(hash);
+  // searchText starts with the normalised title, which spares normalising every title here.
+  const title = normalizeText(candidate.title);
   const possibleMatches = summaries.filter(
-    ({ category, numberHashes }) =>
-      category === candidate.category || numberHashes?.some(isCandidateHash),
+    ({ searchText, numberHashes }) =>
+      searchText.startsWith(title) || numberHashes?.some(isCandidateHash),
   );
   return new DuplicateIndex(possibleMatches).findDuplicate(candidate);
 }

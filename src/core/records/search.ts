@@ -18,17 +18,8 @@ export interface TagCount {
 
 const SORT_KEY_NUMBER_WIDTH = 12;
 
-// Keyed by summary, so that the titles are collected with the summaries when the vault locks.
-const normalizedTitles = new WeakMap<RecordSummary, string>();
-
-function getNormalizedTitle(summary: RecordSummary): string {
-  let title = normalizedTitles.get(summary);
-  if (title === undefined) {
-    title = normalizeText(summary.title);
-    normalizedTitles.set(summary, title);
-  }
-  return title;
-}
+// Keyed by summary, so that the keys are collected with the summaries when the vault locks.
+const sortKeys = new WeakMap<RecordSummary, string>();
 
 function includesEveryWord(text: string, words: readonly string[]): boolean {
   // An indexed loop allocates no closure or iterator per record, which matters without a JIT.
@@ -46,12 +37,13 @@ function filterByTags(summaries: RecordSummary[], tags: readonly string[]): Reco
   }, summaries);
 }
 
+/** `searchText` starts with the title, so no title has to be normalised on a keystroke. */
 function rankByTitle(matches: RecordSummary[], query: string, words: string[]): RecordSummary[] {
   const prefixMatches: RecordSummary[] = [];
   const titleMatches: RecordSummary[] = [];
   const fieldMatches: RecordSummary[] = [];
   matches.forEach((summary) => {
-    const title = getNormalizedTitle(summary);
+    const title = summary.searchText.slice(0, summary.title.length);
     if (!includesEveryWord(title, words)) fieldMatches.push(summary);
     else if (title.startsWith(query)) prefixMatches.push(summary);
     else titleMatches.push(summary);
@@ -84,11 +76,20 @@ function padNumber(digits: string): string {
   return digits.padStart(SORT_KEY_NUMBER_WIDTH, '0');
 }
 
+function getSortKey(summary: RecordSummary): string {
+  let key = sortKeys.get(summary);
+  if (key === undefined) {
+    key = normalizeText(summary.title).replace(/\d+/g, padNumber);
+    sortKeys.set(summary, key);
+  }
+  return key;
+}
+
 /** Ignores case and accents, and puts "Flat 2" before "Flat 10". */
 export function sortByTitle(summaries: readonly RecordSummary[]): RecordSummary[] {
   const summariesByKey = new Map<string, RecordSummary[]>();
   for (const summary of summaries) {
-    const key = getNormalizedTitle(summary).replace(/\d+/g, padNumber);
+    const key = getSortKey(summary);
     const group = summariesByKey.get(key);
     if (group) group.push(summary);
     else summariesByKey.set(key, [summary]);
