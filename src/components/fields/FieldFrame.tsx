@@ -34,6 +34,14 @@ export function FieldFrame({
 }: FieldFrameProps): ReactNode {
   const styles = useStyles();
   const restingLabelColor: ColorName = isFocused ? 'brand' : 'textMuted';
+  const content = (
+    <>
+      <Text variant="label" color={error ? 'danger' : restingLabelColor}>
+        {label}
+      </Text>
+      {children}
+    </>
+  );
 
   return (
     <View
@@ -44,17 +52,18 @@ export function FieldFrame({
       ]}
     >
       <View style={styles.row}>
-        <View style={styles.main}>
-          {onPressBackground && (
-            <Pressable aria-hidden tabIndex={-1} onPress={onPressBackground} style={styles.cover} />
-          )}
-          <View style={styles.label}>
-            <Text variant="label" color={error ? 'danger' : restingLabelColor}>
-              {label}
-            </Text>
-          </View>
-          {children}
-        </View>
+        {onPressBackground ? (
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onPressBackground}
+            style={styles.main}
+          >
+            {content}
+          </Pressable>
+        ) : (
+          <View style={styles.main}>{content}</View>
+        )}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {error || hint ? (
@@ -82,8 +91,6 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: 10,
   },
-  cover: { position: 'absolute', inset: 0 },
-  label: { pointerEvents: 'none' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingEnd: sizes.cardPadding },
   message: { marginTop: -6, paddingHorizontal: sizes.cardPadding, paddingBottom: 10 },
 }));

@@ -37,13 +37,5 @@ export function Input({ variant = 'body', style, ...inputProps }: InputProps): R
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // Each field draws its own focus state.
-  input: {
-    minWidth: 0,
-    padding: 0,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    position: 'relative',
-  },
+  input: { minWidth: 0, padding: 0, color: colors.text },
 }));

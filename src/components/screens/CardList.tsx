@@ -54,13 +54,7 @@ export function CardList<Item>({
     );
   }
 
-  const placeholder = query ? (
-    <AsyncContent query={query} empty={empty} isEmpty={() => true}>
-      {() => null}
-    </AsyncContent>
-  ) : (
-    empty
-  );
+  const placeholder = query ? <AsyncContent query={query}>{() => empty}</AsyncContent> : empty;
 
   return (
     <FlashList

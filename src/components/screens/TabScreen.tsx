@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { BottomFade } from './BottomFade';
 import { PageTitle } from './PageTitle';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
 
@@ -28,19 +29,22 @@ export function TabScreen({
   const styles = useStyles();
   const { isWide } = useLayout();
   return (
-    <ScreenFrame list={list} bottomClearance={isWide ? 0 : SIZES.tabBar + SPACING.sm}>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          {title ? <PageTitle title={title} subtitle={subtitle} /> : header}
+    <View style={styles.fill}>
+      <ScreenFrame list={list} bottomClearance={isWide ? 0 : SIZES.tabBar + SPACING.sm}>
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            {title ? <PageTitle title={title} subtitle={subtitle} /> : header}
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
-      {children}
-    </ScreenFrame>
+        {children}
+      </ScreenFrame>
+      {!isWide && <BottomFade />}
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingBottom: 2 },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 }));
