@@ -78,7 +78,12 @@ export function ChipRow({ isWrapping, children }: ChipRowProps): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: 5,
+    justifyContent: 'center',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -99,7 +104,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    rowGap: 2,
   },
   scroller: {
     flexGrow: 0,

@@ -39,10 +39,11 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label'
 export function Row(props: RowProps): ReactNode {
   const { controls, isSelected, isDisabled, onPress, onLongPress } = props;
   const styles = useStyles();
-  const mainStyle = [styles.main, isDisabled && styles.disabled];
+  const { isLargeText } = useLayout();
+  const mainStyle = [styles.main, !isLargeText && styles.mainColumn, isDisabled && styles.disabled];
 
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
+    <View style={[!isLargeText && styles.row, isSelected && styles.selected]}>
       {onPress ? (
         <Touchable
           role={props.role}
@@ -62,7 +63,13 @@ export function Row(props: RowProps): ReactNode {
           <RowContent {...props} />
         </View>
       )}
-      {controls ? <View style={styles.controls}>{controls}</View> : null}
+      {controls ? (
+        <View
+          style={[styles.controls, isLargeText ? styles.stackedControls : styles.controlsColumn]}
+        >
+          {controls}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -117,8 +124,8 @@ function RowContent(props: RowProps): ReactNode {
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  mainColumn: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -134,10 +141,10 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: '55%',
-    paddingVertical: 6,
     paddingEnd: sizes.cardPadding,
   },
+  controlsColumn: { maxWidth: '55%', paddingVertical: 6 },
+  stackedControls: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: 10 },
   selected: { backgroundColor: colors.brandTint },
   pressed: { backgroundColor: colors.surfaceVariant },
   disabled: { opacity: OPACITIES.disabled },

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { SIZES } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { IconButton } from '../IconButton';
 import { StepIndicator, type StepIndicatorProps } from '../StepIndicator';
 import { Text } from '../Text';
@@ -41,6 +42,8 @@ export function FlowScreen({
   ...contentProps
 }: FlowScreenProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const titleVariant = isTitleLarge ? 'pageTitle' : 'flowTitle';
   const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   useAndroidBack(onBack);
 
@@ -64,11 +67,7 @@ export function FlowScreen({
         ]}
       >
         {picture ? <View style={isTall && styles.picture}>{picture}</View> : null}
-        <Text
-          role="heading"
-          variant={isTitleLarge ? 'pageTitle' : 'flowTitle'}
-          isCentered={isCentered}
-        >
+        <Text role="heading" variant={isLargeText ? 'title' : titleVariant} isCentered={isCentered}>
           {title}
         </Text>
         {message ? (

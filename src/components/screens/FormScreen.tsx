@@ -4,6 +4,7 @@ import { useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -11,6 +12,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Text } from '../Text';
 import type { PressHandler } from '../Touchable';
 import { useAndroidBack } from '../useAndroidBack';
+import { PageTitle } from './PageTitle';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
 
 interface FormScreenProps extends ScreenContentProps {
@@ -36,9 +38,11 @@ export function FormScreen({
   isSaving,
   isSaveDisabled,
   error,
+  children,
   ...contentProps
 }: FormScreenProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const isInNavigator = useContext(NavigationContext) !== undefined;
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -56,9 +60,11 @@ export function FormScreen({
         <View style={styles.side}>
           <IconButton icon={X} label="Close" onPress={requestClose} />
         </View>
-        <Text role="heading" variant="button" isCentered numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
+        {!isLargeText && (
+          <Text role="heading" variant="button" isCentered numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        )}
         <View style={styles.side}>
           {onSave && (
             <Button
@@ -77,7 +83,10 @@ export function FormScreen({
 
   return (
     <>
-      <ScreenFrame {...contentProps} topBar={topBar} />
+      <ScreenFrame {...contentProps} topBar={topBar}>
+        {isLargeText && <PageTitle title={title} />}
+        {children}
+      </ScreenFrame>
       {isInNavigator && <BackGestureGuard isEnabled={hasChanges} onGesture={requestClose} />}
       <ConfirmSheet
         isOpen={isConfirming}
@@ -115,7 +124,12 @@ function BackGestureGuard({ isEnabled, onGesture }: BackGestureGuardProps): null
 
 const useStyles = createStyles(({ spacing }) => ({
   topBar: { flex: 1, gap: spacing.sm, paddingBottom: 2 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   side: { minWidth: 68 },
   title: { flex: 1 },
 }));

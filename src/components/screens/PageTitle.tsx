@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 import { Text } from '../Text';
 
 export function PageTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   const styles = useStyles();
+  // At 200%, the page title size would break words on a narrow phone.
+  const { isLargeText } = useLayout();
   return (
     <View style={styles.block}>
-      <Text role="heading" variant="pageTitle">
+      <Text role="heading" variant={isLargeText ? 'title' : 'pageTitle'}>
         {title}
       </Text>
       {subtitle ? (
