@@ -31,7 +31,7 @@ function buildExpoArguments(extraArguments: string[]): string[] {
   return [
     'start',
     '--dev-client',
-    ...(hasOption(/^(-p|--port)\b/) ? [] : ['--port', process.env.PORT ?? '8081']),
+    ...(hasOption(/^(-p|--port)\b/) ? [] : ['--port', String(process.env.PORT ?? 8081)]),
     ...(hasOption(/^(-m|--host|--lan|--localhost)\b/) ? [] : ['--localhost']),
     ...extraArguments,
   ];
