@@ -1,26 +1,26 @@
 import { InstrumentSans_400Regular } from '@expo-google-fonts/instrument-sans/400Regular';
 import { InstrumentSans_600SemiBold } from '@expo-google-fonts/instrument-sans/600SemiBold';
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import type { TextStyle } from 'react-native';
+
+// The build without ligatures: the standard one draws "!=" in a password as one glyph, and React
+// Native cannot turn contextual alternates off.
+import JetBrainsMonoNL_500Medium from '../../assets/fonts/JetBrainsMonoNL-Medium.ttf';
 
 /** The argument of expo-font's `useFonts`. */
 export const FONT_ASSETS = {
   InstrumentSans_400Regular,
   InstrumentSans_600SemiBold,
-  JetBrainsMono_500Medium,
+  JetBrainsMonoNL_500Medium,
 };
 
 // Each weight is its own family, because Android does not select a loaded font by `fontWeight`.
 export const FONT_FAMILIES = {
   regular: 'InstrumentSans_400Regular',
   semibold: 'InstrumentSans_600SemiBold',
-  mono: 'JetBrainsMono_500Medium',
+  mono: 'JetBrainsMonoNL_500Medium',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
 const { regular, semibold, mono } = FONT_FAMILIES;
-
-// Ligatures would draw a secret such as "a!=b" with other glyphs than were typed.
-const MONO_STYLE: TextStyle = { fontFamily: mono, fontVariant: ['no-contextual'] };
 
 export const TEXT_STYLES = {
   display: { fontFamily: semibold, fontSize: 38, lineHeight: 44, letterSpacing: -0.8 },
@@ -39,9 +39,9 @@ export const TEXT_STYLES = {
   label: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: regular, fontSize: 11, lineHeight: 14 },
   captionStrong: { fontFamily: semibold, fontSize: 11, lineHeight: 14 },
-  mono: { ...MONO_STYLE, fontSize: 16, lineHeight: 21 },
-  code: { ...MONO_STYLE, fontSize: 20, lineHeight: 26, letterSpacing: 2 },
-  codeLarge: { ...MONO_STYLE, fontSize: 26, lineHeight: 32 },
+  mono: { fontFamily: mono, fontSize: 16, lineHeight: 21 },
+  code: { fontFamily: mono, fontSize: 20, lineHeight: 26, letterSpacing: 2 },
+  codeLarge: { fontFamily: mono, fontSize: 26, lineHeight: 32 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -8,10 +8,7 @@ import { AsyncContent, type Query } from '../AsyncContent';
 import { SectionHeader } from '../Section';
 import { ListFrameContext } from './ScreenFrame';
 
-interface CardListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'onEndReached' | 'renderScrollComponent'
-> {
+interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Rows are recycled, so they keep no state of their own. */

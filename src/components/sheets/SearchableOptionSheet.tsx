@@ -1,4 +1,3 @@
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -66,7 +65,6 @@ function OptionList<Value extends string | null>({
   onSelect,
 }: OptionListProps<Value>): ReactNode {
   const styles = useStyles();
-  const SheetScrollView = useBottomSheetScrollableCreator();
   const [query, setQuery] = useState('');
 
   return (
@@ -74,7 +72,6 @@ function OptionList<Value extends string | null>({
       <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
       <View style={styles.list}>
         <CardList
-          renderScrollComponent={SheetScrollView}
           items={searchOptions(options, query, selectedValue)}
           getKey={(option) => String(option.value)}
           renderRow={(option) => (

@@ -111,6 +111,7 @@ function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose={isDismissible}
+        enableContentPanningGesture={!isFullHeight}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         animationConfigs={ANIMATION_CONFIG}
