@@ -9,8 +9,7 @@ export interface VaultChange {
 
 /** Announces committed changes. */
 export class ChangeFeed {
-  /** Increases with every change. */
-  revision = 0;
+  private readonly revisions = new Map<VaultChange['collection'], number>();
   private readonly listeners = new Set<(change: VaultChange) => void>();
 
   addListener(listener: (change: VaultChange) => void): Unsubscribe {
@@ -18,8 +17,13 @@ export class ChangeFeed {
     return () => this.listeners.delete(listener);
   }
 
+  /** Increases with every change to one of `collections`, or by default to any. */
+  getRevision(collections: Iterable<VaultChange['collection']> = this.revisions.keys()): number {
+    return [...collections].reduce((sum, name) => sum + (this.revisions.get(name) ?? 0), 0);
+  }
+
   emitChange(change: VaultChange): void {
-    this.revision++;
+    this.revisions.set(change.collection, this.getRevision([change.collection]) + 1);
     for (const listener of [...this.listeners]) listener(change);
   }
 }

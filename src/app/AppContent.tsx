@@ -1,0 +1,62 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ComponentProvider } from '../components/ComponentProvider';
+import type { NativeViews } from '../components/nativeViews';
+import { ReadOnlyNoticeProvider } from '../components/screens/ReadOnlyNotice';
+import { useAppDispatch, useAppSelector, useAppState, useRuntime } from '../state/hooks';
+import { lockApp } from '../state/sessionThunks';
+import { useTheme } from '../theme/ThemeProvider';
+import { FONT_ASSETS } from '../theme/typography';
+import { ErrorBoundary } from './ErrorBoundary';
+import { PrivacyCover } from './PrivacyCover';
+import { RootNavigator } from './RootNavigator';
+
+export function AppContent({ views }: { views: NativeViews }): ReactNode {
+  const { services, autoLock } = useRuntime();
+  const dispatch = useAppDispatch();
+  const { colorScheme } = useTheme();
+  const { status, navigatorKey, isReadOnly } = useAppSelector((state) => state.session);
+  const isActive = useAppState() === 'active';
+  // A font that fails to load falls back to the system's, which must not block the vault.
+  const isFontLoadFinished = useFonts(FONT_ASSETS).some(Boolean);
+  const hasStarted = isFontLoadFinished && navigatorKey > 0;
+  const isUnlocked = status.state === 'open' || status.state === 'selectingProfile';
+
+  useEffect(() => {
+    if (!hasStarted) return;
+    void services.appLifecycle.enableScreenPrivacy();
+    void services.appLifecycle.hideSplashScreen();
+  }, [hasStarted, services]);
+
+  if (!hasStarted) return null;
+  return (
+    <View
+      style={styles.root}
+      onStartShouldSetResponderCapture={() => {
+        autoLock.recordActivity();
+        return false;
+      }}
+    >
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {/* The key also discards open sheets and toasts, which can name a record. */}
+      <ComponentProvider
+        key={navigatorKey}
+        haptics={services.haptics}
+        views={views}
+        locale={services.device.getInfo().locale}
+      >
+        <ReadOnlyNoticeProvider isReadOnly={isReadOnly}>
+          <ErrorBoundary onRestart={() => void dispatch(lockApp())}>
+            {status.state !== 'loading' && <RootNavigator status={status} />}
+          </ErrorBoundary>
+        </ReadOnlyNoticeProvider>
+      </ComponentProvider>
+      {(status.state === 'loading' || (isUnlocked && !isActive)) && <PrivacyCover />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import {
+  DEFAULT_DEVICE_SETTINGS,
+  writeDeviceSettings,
+  type DeviceSettings,
+} from '../core/vault/deviceSettings';
+import { deleteBiometricKey, storeBiometricKey } from '../core/vault/unlockMethods';
+import type { Vault } from '../core/vault/vault';
+import type { AppThunk } from './store';
+
+export const deviceSettingsSlice = createSlice({
+  name: 'deviceSettings',
+  initialState: DEFAULT_DEVICE_SETTINGS,
+  reducers: {
+    setDeviceSettings: (_state, { payload }: PayloadAction<DeviceSettings>) => payload,
+  },
+});
+
+export const { setDeviceSettings } = deviceSettingsSlice.actions;
+
+export function updateDeviceSettings(changes: Partial<DeviceSettings>): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    await writeDeviceSettings(services.settingsStore, { ...getState().deviceSettings, ...changes });
+    dispatch(setDeviceSettings({ ...getState().deviceSettings, ...changes }));
+  };
+}
+
+/** Rejects when the system prompt is cancelled. */
+export function enableBiometricUnlock(vault: Vault): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await storeBiometricKey(vault, 'Turn on quick unlock for Kinfolio');
+    await dispatch(updateDeviceSettings({ biometricUnlock: 'on' }));
+  };
+}
+
+export function disableBiometricUnlock(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await deleteBiometricKey(services);
+    await dispatch(updateDeviceSettings({ biometricUnlock: 'off' }));
+  };
+}
