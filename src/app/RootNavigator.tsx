@@ -20,9 +20,11 @@ const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bott
 
 function renderScreens(kind: 'publicScreens' | 'screens' | 'forms'): ReactNode {
   const options = kind === 'forms' ? FORM_OPTIONS : undefined;
-  return FEATURES.flatMap((feature) => Object.entries(feature[kind] ?? {})).map(([name, screen]) => (
-    <Stack.Screen key={name} name={name} component={screen as ComponentType} options={options} />
-  ));
+  return FEATURES.flatMap((feature) => Object.entries(feature[kind] ?? {})).map(
+    ([name, screen]) => (
+      <Stack.Screen key={name} name={name} component={screen as ComponentType} options={options} />
+    ),
+  );
 }
 
 function getInitialRouteName(status: AppStatus): RouteName {

@@ -51,5 +51,7 @@ export function useSlotComponents<Name extends keyof SlotProps>(
 export function FeatureSlot<Name extends keyof SlotProps>(
   props: { name: Name } & SlotProps[Name],
 ): ReactNode {
-  return useSlotComponents(props.name).map((Component, index) => <Component key={index} {...props} />);
+  return useSlotComponents(props.name).map((Component, index) => (
+    <Component key={index} {...props} />
+  ));
 }

@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { CategoryId } from '../core/records/categories';
@@ -47,7 +51,9 @@ export interface RouteParams {
 
 export type RouteName = keyof RouteParams;
 export type RouteParamList = { [Name in RouteName]: RouteParams[Name] };
-export type RouteTarget = { [Name in RouteName]: { name: Name; params?: RouteParams[Name] } }[RouteName];
+export type RouteTarget = {
+  [Name in RouteName]: { name: Name; params?: RouteParams[Name] };
+}[RouteName];
 
 export interface ScreenProps<Name extends RouteName> {
   route: RouteProp<RouteParamList, Name>;

@@ -23,6 +23,7 @@ export function createStore(runtime: Runtime): Store<RootState> & { dispatch: Ap
   return configureStore({
     reducer,
     devTools: false,
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: runtime } }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: runtime } }),
   });
 }

@@ -65,7 +65,10 @@ export class AutoLock {
       const period = this.backgroundPeriod;
       if (period && this.target && this.exemptions.size === 0) {
         const remainingMs = Math.max(this.target.getDelayMs(), RETURN_GRACE_MS);
-        period.allowedMs = Math.min(period.allowedMs, this.getElapsedMs(period.start) + remainingMs);
+        period.allowedMs = Math.min(
+          period.allowedMs,
+          this.getElapsedMs(period.start) + remainingMs,
+        );
         this.lockOrSchedule();
       }
     }
@@ -73,7 +76,9 @@ export class AutoLock {
 
   private handleAppState(state: AppState): void {
     if (state === 'background' && !this.backgroundPeriod) {
-      const exemptMs = [...this.exemptions].map((start) => MAX_EXEMPTION_MS - this.getElapsedMs(start));
+      const exemptMs = [...this.exemptions].map(
+        (start) => MAX_EXEMPTION_MS - this.getElapsedMs(start),
+      );
       const allowedMs = Math.max(this.target?.getDelayMs() ?? 0, ...exemptMs);
       this.backgroundPeriod = { start: this.getInstant(), allowedMs };
     } else if (state === 'active' && this.backgroundPeriod) {
@@ -94,7 +99,8 @@ export class AutoLock {
     };
     const remainingMs = allowedMs - this.getElapsedMs(start);
     if (remainingMs <= 0) this.target.lock();
-    else this.cancelTimer = this.services.clock.startTimer(() => this.lockOrSchedule(), remainingMs);
+    else
+      this.cancelTimer = this.services.clock.startTimer(() => this.lockOrSchedule(), remainingMs);
   }
 
   private getInstant(): Instant {

@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from './Banner';
+import { describeError, type MessagesByCode } from './describeError';
+import { PinPad } from './PinPad';
+import { FlowScreen } from './screens/FlowScreen';
+import type { StepIndicatorProps } from './StepIndicator';
+
+interface NewPinFlowProps {
+  title?: string;
+  message?: string;
+  step?: StepIndicatorProps;
+  onBack?: () => void;
+  /** Receives the PIN once it was entered twice. A rejection is shown, and the flow starts again. */
+  onChoose: (pin: string) => void | Promise<void>;
+  messagesByCode?: MessagesByCode;
+}
+
+/** Asks for a new PIN twice. The default wording is for the vault PIN. */
+export function NewPinFlow({
+  title = 'Choose a 6-digit PIN',
+  message = 'It unlocks the vault on this device.\nFive wrong tries erase the vault.',
+  step,
+  onBack,
+  onChoose,
+  messagesByCode,
+}: NewPinFlowProps): ReactNode {
+  const [firstPin, setFirstPin] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function restartFlow(reason: string): false {
+    setFirstPin(null);
+    setErrorMessage(reason);
+    return false;
+  }
+
+  async function submitPin(pin: string): Promise<boolean> {
+    if (firstPin === null) {
+      setFirstPin(pin);
+      setErrorMessage(null);
+      return true;
+    }
+    if (pin !== firstPin) return restartFlow('Those two PINs didn’t match. Choose one again.');
+    try {
+      await onChoose(pin);
+      return true;
+    } catch (error) {
+      return restartFlow(describeError(error, messagesByCode));
+    }
+  }
+
+  return (
+    <FlowScreen
+      isCentered
+      step={step}
+      title={firstPin === null ? title : 'Enter it once more'}
+      message={firstPin === null ? message : 'Type the same 6 digits,\nto be sure of them.'}
+      onBack={firstPin === null ? onBack : () => setFirstPin(null)}
+    >
+      <PinPad onComplete={submitPin}>
+        {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      </PinPad>
+    </FlowScreen>
+  );
+}
