@@ -1,19 +1,12 @@
 import './device/frameColorScheme';
 
 import { registerRootComponent } from 'expo';
-import { Text } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { App } from '../src/app/App';
 import { createDeviceControls } from './device/createDeviceControls';
 import { launchDevice } from './device/launchDevice';
 
 void launchDevice().then((device) => {
-  registerRootComponent(() => (
-    <SafeAreaProvider>
-      <SafeAreaView>
-        <Text>Kinfolio</Text>
-      </SafeAreaView>
-    </SafeAreaProvider>
-  ));
+  registerRootComponent(() => <App services={device.services} views={device.views} />);
   window.deviceControls = createDeviceControls(device);
 });

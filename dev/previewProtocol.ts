@@ -17,8 +17,8 @@ export const DEVICE_SIZES = {
 };
 export type DeviceSize = keyof typeof DEVICE_SIZES;
 
-/** `none` is a fresh install, and `empty` a vault without records. */
-export type VaultPreset = 'none' | 'empty' | 'sample' | 'large';
+/** `none` is a fresh install, `sample` the sample family's owner, and `family` all its profiles. */
+export type VaultPreset = 'none' | 'empty' | 'sample' | 'family' | 'large';
 
 /** The simulated state of the phone and its surroundings. It survives a reload and a reinstall. */
 export interface DeviceConditions {
@@ -54,6 +54,8 @@ export interface DeviceState {
   printedHtml: string[];
   openedUrls: string[];
   externalFileNames: string[];
+  /** The code that the last preset was created with. */
+  recoveryCode: string | null;
 }
 
 /** Arguments and results are serialisable, so that a test can call these from Node. */

@@ -25,6 +25,7 @@ export function createDeviceControls(device: PreviewDevice): DeviceControls {
         printedHtml: services.printer.printedHtml,
         openedUrls: services.device.openedUrls,
         externalFileNames: externalFiles.map((file) => file.name),
+        recoveryCode: device.presetStore.get('recoveryCode') ?? null,
       };
     },
     setConditions: (changes) => updateConditions(device, changes),

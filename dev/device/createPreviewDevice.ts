@@ -56,6 +56,7 @@ export interface PreviewDevice {
   cameraImage: ObservableValue<string | null>;
   conditions: ObservableValue<DeviceConditions>;
   conditionStore: KeyValueStore;
+  presetStore: KeyValueStore;
 }
 
 /** Joins the network of the panel page that framed or opened this page, if there is one. */
@@ -123,5 +124,6 @@ export async function createPreviewDevice(deviceId: DeviceId): Promise<PreviewDe
     cameraImage,
     conditions,
     conditionStore,
+    presetStore: createStore('preset'),
   };
 }

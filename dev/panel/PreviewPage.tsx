@@ -32,7 +32,7 @@ export function PreviewPage(): ReactElement {
             />
           )}
         </header>
-        <VaultSection deviceId={deviceId} />
+        <VaultSection deviceId={deviceId} recoveryCode={connection?.state.recoveryCode} />
         <DisplaySection settings={settings} onChange={updateSettings} connection={connection} />
         {connection ? (
           <>

@@ -1,17 +1,36 @@
 import type { ReactElement } from 'react';
 
 import type { DeviceId } from '../previewProtocol';
+import { TEST_PIN } from '../testPin';
 import { relaunchDevice } from './deviceConnection';
-import { ButtonRow, Section } from './inputs';
+import { ButtonRow, Row, Section } from './inputs';
 
-export function VaultSection({ deviceId }: { deviceId: DeviceId }): ReactElement {
+interface VaultSectionProps {
+  deviceId: DeviceId;
+  recoveryCode?: string | null;
+}
+
+export function VaultSection({ deviceId, recoveryCode }: VaultSectionProps): ReactElement {
   return (
     <Section title="Replace the app’s data">
       <ButtonRow
         actions={{
+          'Load sample family': () => relaunchDevice(deviceId, 'family'),
           'Reset to fresh install': () => relaunchDevice(deviceId, 'none'),
+          'One profile': () => relaunchDevice(deviceId, 'sample'),
+          'Empty vault': () => relaunchDevice(deviceId, 'empty'),
+          'Large vault': () => relaunchDevice(deviceId, 'large'),
         }}
       />
+      <Row label="Test PIN of these vaults">
+        <code>{TEST_PIN}</code>
+      </Row>
+      {recoveryCode && (
+        <details>
+          <summary>Recovery code of the loaded vault</summary>
+          <code>{recoveryCode}</code>
+        </details>
+      )}
     </Section>
   );
 }

@@ -207,3 +207,16 @@ button {
     background-position: right;
   }
 }
+
+summary {
+  padding: 8px 0;
+  cursor: pointer;
+}
+
+code {
+  display: block;
+  padding: 4px 0;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+  user-select: all;
+}

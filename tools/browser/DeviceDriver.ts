@@ -4,6 +4,7 @@ import type { Locator, Page } from 'playwright-core';
 import { toDataURL } from 'qrcode';
 
 import type { DeviceControls } from '../../dev/previewProtocol';
+import { TEST_PIN } from '../../dev/testPin';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
 
@@ -81,6 +82,13 @@ export class DeviceDriver {
 
   async enterPin(pin: string): Promise<void> {
     for (const digit of pin) await this.pressButton(digit);
+  }
+
+  /** Goes from the lock screen to the tabs. Pass `profileName` if the profile picker appears. */
+  async unlockVault(profileName?: string): Promise<void> {
+    await this.enterPin(TEST_PIN);
+    if (profileName) await this.pressText(profileName);
+    await this.getByRole('tab', 'Home').waitFor();
   }
 
   /** Sets the open date picker to `date`, given as YYYY-MM-DD. */

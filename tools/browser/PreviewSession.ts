@@ -25,7 +25,7 @@ const FAILURE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.expo/failures');
 export interface DeviceOptions {
   /** Defaults to `none`, a fresh install. */
   vault?: VaultPreset;
-  /** Stays on the lock screen. By default the driver unlocks the vault. */
+  /** Stays on the lock screen. By default the driver opens the owner's profile. */
   isLocked?: boolean;
   /** Applied before the app starts. Biometric prompts are accepted by default. */
   conditions?: Partial<DeviceConditions>;
@@ -144,7 +144,7 @@ export class PreviewSession {
   private async launchDevice(
     page: Page,
     deviceId: DeviceId,
-    { conditions }: DeviceOptions,
+    { vault = 'none', isLocked = false, conditions }: DeviceOptions,
   ): Promise<DeviceDriver> {
     const device = new DeviceDriver(page);
     this.devices.push(device);
@@ -156,6 +156,8 @@ export class PreviewSession {
     });
     await page.goto(this.previewUrl + deviceUrl, { waitUntil: 'commit' });
     await device.waitForLaunch();
+    if (vault !== 'none' && !isLocked)
+      await device.unlockVault(vault === 'family' ? 'Maya' : undefined);
     return device;
   }
 }

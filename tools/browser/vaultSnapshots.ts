@@ -27,7 +27,6 @@ export interface VaultRequest {
 function hashSources(): string {
   const hash = createHash('sha256');
   for (const directory of SOURCE_DIRECTORIES.map((name) => path.join(PROJECT_DIRECTORY, name))) {
-    if (!existsSync(directory)) continue;
     for (const name of readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
       if (/(?<!\.test)\.ts$/.test(name)) hash.update(readFileSync(path.join(directory, name)));
     }
