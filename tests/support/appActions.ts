@@ -1,0 +1,38 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { TEST_PIN } from '../../dev/testPin';
+import type { AppState } from '../../src/core/services/appLifecycle';
+import type { TestServices } from './createTestServices';
+
+/** The global `screen`, or that of one device from `renderApps`. */
+type Queries = Pick<typeof screen, 'findByRole'>;
+
+/** Waits for an enabled control and presses it, without `userEvent`'s 130 ms press duration. */
+async function pressControl(role: string, name: string | RegExp, queries: Queries) {
+  const control = await queries.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp, queries: Queries = screen): Promise<void> {
+  return pressControl('button', name, queries);
+}
+
+export function openTab(
+  name: 'Home' | 'Records' | 'Reminders' | 'Safety',
+  queries: Queries = screen,
+): Promise<void> {
+  return pressControl('tab', name, queries);
+}
+
+/** Waits until the PIN pad is enabled. It returns before the PIN has been checked. */
+export async function enterPin(pin = TEST_PIN, queries: Queries = screen): Promise<void> {
+  for (const digit of pin) await pressButton(digit, queries);
+}
+
+export async function advanceTime(services: TestServices, durationMs: number): Promise<void> {
+  await act(async () => services.clock.advanceTime(durationMs));
+}
+
+export async function setAppState(services: TestServices, state: AppState): Promise<void> {
+  await act(async () => services.appLifecycle.setAppState(state));
+}
