@@ -1,3 +1,5 @@
+import { cpSync } from 'node:fs';
+
 import { createConfirmedVault } from '../../dev/sample/createConfirmedVault';
 import { openOwnerSession } from '../../dev/sample/openOwnerSession';
 import type { Session } from '../../src/core/profiles/session';
@@ -55,4 +57,20 @@ export async function reopenTestVault(
 ): Promise<Session> {
   await services.restartProcess();
   return openOwnerSession(services, pins);
+}
+
+/**
+ * Copies a device's storage, identity included, and opens the owner's profile on the copy. It
+ * derives no key, so it is the quick `setUp` for `failEachWrite`.
+ */
+export async function cloneTestVault(source: TestServices) {
+  const services = createTestServices({ timeMs: source.clock.getTimeMs() });
+  cpSync(source.rootDirectory, services.rootDirectory, { recursive: true });
+  for (const name of ['keystore', 'settingsStore'] as const) {
+    const { items } = source[name];
+    for (const key of items.keys()) services[name].items.set(key, items.get(key)!);
+  }
+  services.entitlements.setUnlocked(await source.entitlements.isUnlocked());
+  const session = await openOwnerSession(services);
+  return { services, session, vault: session.vault };
 }

@@ -3,7 +3,7 @@ import type { FaultMode } from './FaultInjector';
 
 interface FaultScenario<Context> {
   mode: FaultMode;
-  /** Builds the state before the operation. Runs once for each write. */
+  /** Builds the state before the operation. Runs once for each write: see `cloneTestVault`. */
   setUp: () => Promise<Context>;
   runOperation: (context: Context) => Promise<unknown>;
   /**

@@ -136,4 +136,21 @@ export const DOCUMENT_RECORDS: SampleRecord[] = [
       ownershipShare: '100',
     },
   },
+  {
+    category: 'legalDocument',
+    title: 'Anya’s birth certificate',
+    tags: ['kids'],
+    fields: {
+      kind: 'Birth certificate',
+      holder: 'Anya Rao',
+      issueDate: '2016-02-23',
+      originalLocation: 'Fire safe in the study',
+    },
+  },
+  {
+    category: 'legalDocument',
+    title: 'Health care directive',
+    tags: ['estate'],
+    fields: { kind: 'Health care directive', executor: 'Ravi Rao', copyHolders: 'Dr Elena Marsh' },
+  },
 ];

@@ -119,4 +119,21 @@ export const PEOPLE_AND_LOGIN_RECORDS: SampleRecord[] = [
     tags: ['tax'],
     fields: { kind: 'Professional', relationship: 'Accountant', phone: '+1 608 555 0158' },
   },
+  {
+    category: 'digitalAccount',
+    title: 'Laptop',
+    tags: ['estate'],
+    fields: { username: 'maya', password: 'copper-violin-harbor-58' },
+  },
+  {
+    category: 'contact',
+    title: 'Suresh Patil',
+    country: 'IN',
+    fields: {
+      kind: 'Professional',
+      relationship: 'Property manager',
+      email: 'suresh@example.com',
+      heldItems: 'Keys to the Pune flat',
+    },
+  },
 ];
