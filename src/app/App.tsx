@@ -32,7 +32,7 @@ export function App({ services, views }: AppProps): ReactNode {
   const [store] = useState(() => createStore(runtime));
 
   useEffect(() => {
-    void store.dispatch(lockApp());
+    void store.dispatch(lockApp({ promptsBiometrics: true }));
     const removeListener = runtime.services.notifier.addResponseListener((id) =>
       store.dispatch(setTappedNotificationId(id)),
     );

@@ -1,9 +1,10 @@
+import { createId } from '../core/crypto/identifiers';
 import { setAuthenticationRequest } from './sessionSlice';
 import type { AppThunk } from './store';
 
 /**
  * Asks for biometrics or, where they are off or refused, the vault PIN, and resolves whether the
- * user passed. `reason` completes "Enter your PIN to …".
+ * user passed. `reason` completes "Use the vault’s PIN to …".
  */
 export function authenticateUser(
   reason: string,
@@ -20,7 +21,7 @@ export function authenticateUser(
     dispatch(finishAuthentication(false));
     return new Promise((resolve) => {
       runtime.resolveAuthentication = resolve;
-      dispatch(setAuthenticationRequest({ reason }));
+      dispatch(setAuthenticationRequest({ id: createId(runtime.services.crypto), reason }));
     });
   };
 }

@@ -17,6 +17,8 @@ export interface RouteParams {
   // While no profile is open.
   Welcome: undefined;
   Lock: undefined;
+  /** "Use recovery code" on the live vault, which must be locked. */
+  RecoverVault: undefined;
   ProfilePicker: undefined;
   JoinVault: undefined;
   // With or without an open profile.

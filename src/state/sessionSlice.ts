@@ -14,7 +14,8 @@ export type AppStatus =
   | { state: 'open'; profileId: string; isKitSetupPending: boolean };
 
 export interface AuthenticationRequest {
-  /** Completes "Enter your PIN to …", such as "show this password". */
+  id: string;
+  /** Completes "Use the vault’s PIN to …", such as "show this password". */
   reason: string;
 }
 
@@ -23,6 +24,8 @@ interface SessionState {
   /** Changes whenever the navigator must start again. */
   navigatorKey: number;
   isReadOnly: boolean;
+  /** False after the user locks the app, where face recognition would reopen it at once. */
+  isBiometricPromptDue: boolean;
   isNetWorthRevealed: boolean;
   /** Whose records Home and Reminders cover. */
   scope: RecordScope;
@@ -37,6 +40,7 @@ const initialState: SessionState = {
   status: { state: 'loading' },
   navigatorKey: 0,
   isReadOnly: false,
+  isBiometricPromptDue: false,
   isNetWorthRevealed: false,
   scope: 'profile',
   authenticationRequest: null,
@@ -54,11 +58,15 @@ export const sessionSlice = createSlice({
       status: payload,
       navigatorKey: state.navigatorKey + 1,
       isReadOnly: state.isReadOnly,
+      isBiometricPromptDue: state.isBiometricPromptDue,
       pendingRoute: state.pendingRoute,
       tappedNotificationId: state.tappedNotificationId,
     }),
     setReadOnly(state, { payload }: PayloadAction<boolean>) {
       state.isReadOnly = payload;
+    },
+    setBiometricPromptDue(state, { payload }: PayloadAction<boolean>) {
+      state.isBiometricPromptDue = payload;
     },
     setNetWorthRevealed(state, { payload }: PayloadAction<boolean>) {
       state.isNetWorthRevealed = payload;
@@ -81,6 +89,7 @@ export const sessionSlice = createSlice({
 export const {
   setStatus,
   setReadOnly,
+  setBiometricPromptDue,
   setNetWorthRevealed,
   setScope,
   setAuthenticationRequest,

@@ -7,7 +7,7 @@ import { lockVault, type Vault } from '../core/vault/vault';
 import { inspectVault } from '../core/vault/vaultStatus';
 import { finishAuthentication } from './authentication';
 import { setDeviceSettings } from './deviceSettingsSlice';
-import { setReadOnly, setStatus } from './sessionSlice';
+import { setBiometricPromptDue, setReadOnly, setStatus } from './sessionSlice';
 import type { AppThunk } from './store';
 
 function loadStatus(): AppThunk<Promise<void>> {
@@ -47,8 +47,9 @@ export function stopApp(): AppThunk<Promise<void>> {
 }
 
 /** Locks and shows what is on the device now. It also starts the app, and follows a wipe. */
-export function lockApp(): AppThunk<Promise<void>> {
+export function lockApp({ promptsBiometrics = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    dispatch(setBiometricPromptDue(promptsBiometrics));
     await dispatch(stopApp());
     await dispatch(loadStatus());
   };
@@ -69,7 +70,7 @@ function watchVault(vault: Vault): AppThunk {
     };
     runtime.autoLock.startWatching(
       () => getState().deviceSettings.autoLockSeconds * 1000,
-      () => void dispatch(lockApp()),
+      () => void dispatch(lockApp({ promptsBiometrics: true })),
     );
   };
 }

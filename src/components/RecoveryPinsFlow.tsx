@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+
+import type { RecoveryPins } from '../core/vault/recoverVault';
+import type { MessagesByCode } from './describeError';
+import { NewPinFlow } from './NewPinFlow';
+
+interface RecoveryPinsFlowProps {
+  hasOwnerPin: boolean;
+  onBack: () => void;
+  onChoose: (pins: RecoveryPins) => void | Promise<void>;
+  messagesByCode?: MessagesByCode;
+}
+
+/** Asks for the PINs that a recovery replaces: the vault's, and the owner's if it had one. */
+export function RecoveryPinsFlow({
+  hasOwnerPin,
+  onBack,
+  onChoose,
+  messagesByCode,
+}: RecoveryPinsFlowProps): ReactNode {
+  const [pin, setPin] = useState<string | null>(null);
+  if (pin === null) {
+    return (
+      <NewPinFlow
+        title="Choose a new PIN"
+        onBack={onBack}
+        onChoose={hasOwnerPin ? setPin : (newPin) => onChoose({ pin: newPin, ownerPin: null })}
+        messagesByCode={messagesByCode}
+      />
+    );
+  }
+  return (
+    <NewPinFlow
+      key="owner"
+      title="Choose the owner’s PIN"
+      message="The owner’s profile has a PIN of its own, which this one replaces."
+      onBack={() => setPin(null)}
+      onChoose={(ownerPin) => onChoose({ pin, ownerPin })}
+      messagesByCode={messagesByCode}
+    />
+  );
+}

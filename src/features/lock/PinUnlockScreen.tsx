@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { getBiometricLabel } from '../../components/biometricLabels';
+import { Button } from '../../components/Button';
+import { Logo } from '../../components/Logo';
+import { PinPad } from '../../components/PinPad';
+import { FlowScreen } from '../../components/screens/FlowScreen';
+import { unlockWithBiometrics, unlockWithPin } from '../../core/vault/unlockVault';
+import { updateDeviceSettings } from '../../state/deviceSettingsSlice';
+import { useAppDispatch, useAppSelector, useAppState, useServices } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { setBiometricPromptDue } from '../../state/sessionSlice';
+import { enterVault } from '../../state/sessionThunks';
+import { useBiometricType } from '../../state/useBiometricType';
+import { PinAttemptNotice } from './PinAttemptNotice';
+import { usePinAttempts } from './usePinAttempts';
+
+export function PinUnlockScreen({
+  initialAttemptCount,
+}: {
+  initialAttemptCount: number;
+}): ReactNode {
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { runAttempt, ...attemptState } = usePinAttempts(initialAttemptCount);
+  const biometricType = useBiometricType();
+  const biometricUnlock = useAppSelector((state) => state.deviceSettings.biometricUnlock);
+  const isPromptDue = useAppSelector((state) => state.session.isBiometricPromptDue);
+  const isActive = useAppState() === 'active';
+  const biometricLabel =
+    biometricType && biometricUnlock === 'on' ? getBiometricLabel(biometricType) : null;
+
+  const submitPin = (pin: string): Promise<boolean> =>
+    runAttempt(async () => {
+      const result = await unlockWithPin(services, pin);
+      if (result.status !== 'unlocked') return result;
+      await dispatch(enterVault(result.vault));
+      return null;
+    });
+
+  const promptBiometrics = (): Promise<boolean> =>
+    runAttempt(async () => {
+      const result = await unlockWithBiometrics(services, 'Unlock Kinfolio');
+      if (result.status === 'unlocked') await dispatch(enterVault(result.vault));
+      if (result.status === 'invalidated') {
+        await dispatch(updateDeviceSettings({ biometricUnlock: 'invalidated' }));
+      }
+      return null;
+    });
+
+  // The prompt itself makes the app inactive, so it must not show again on every return.
+  const shouldPrompt = biometricLabel !== null && isPromptDue && isActive;
+  const promptOnce = useEffectEvent(() => {
+    dispatch(setBiometricPromptDue(false));
+    void promptBiometrics();
+  });
+  useEffect(() => {
+    if (shouldPrompt) promptOnce();
+  }, [shouldPrompt]);
+
+  return (
+    <FlowScreen
+      isCentered
+      picture={<Logo size={52} />}
+      title="Enter your PIN"
+      footer={
+        <Button
+          label="Use recovery code"
+          variant="text"
+          onPress={() => navigation.navigate('RecoverVault')}
+        />
+      }
+    >
+      <PinPad
+        onComplete={submitPin}
+        biometricKey={
+          biometricLabel
+            ? {
+                icon: biometricLabel.icon,
+                label: `Use ${biometricLabel.name}`,
+                onPress: promptBiometrics,
+              }
+            : undefined
+        }
+      >
+        <PinAttemptNotice {...attemptState} />
+        {biometricUnlock === 'invalidated' && attemptState.failedAttemptCount === 0 && (
+          <Banner
+            tone="brand"
+            message="The faces or fingerprints on this device changed, so your PIN is needed."
+          />
+        )}
+      </PinPad>
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { describeError } from '../../components/describeError';
+import { StatusIcon } from '../../components/IconTile';
+import { FlowScreen } from '../../components/screens/FlowScreen';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { wipeVault } from '../../core/vault/wipeVault';
+import { useAppDispatch, useServices } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { lockApp } from '../../state/sessionThunks';
+
+const CONTENT_BY_CAUSE = {
+  recoveryRequired: {
+    icon: LifeBuoy,
+    title: 'This vault needs its recovery code',
+    message:
+      'Your records are still here, but this device no longer has the key that goes with your PIN. That can happen after a phone is restored or reset.',
+  },
+  newerFormat: {
+    icon: CircleArrowUp,
+    title: 'Update Kinfolio to open this vault',
+    message: 'A newer version of the app saved it. Nothing has been changed.',
+  },
+  failed: {
+    icon: TriangleAlert,
+    title: 'The vault couldn’t be read',
+    message:
+      'Nothing has been changed. Try again, or restart the device. If that doesn’t help, restore a backup.',
+  },
+};
+
+export function UnopenableVaultScreen({
+  cause,
+}: {
+  cause: keyof typeof CONTENT_BY_CAUSE;
+}): ReactNode {
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const [eraseError, setEraseError] = useState<string>();
+  const { icon, title, message } = CONTENT_BY_CAUSE[cause];
+
+  async function eraseVault(): Promise<void> {
+    try {
+      await wipeVault(services, 'discard');
+      await dispatch(lockApp());
+    } catch (error) {
+      setEraseError(describeError(error));
+    }
+  }
+
+  return (
+    <FlowScreen
+      isCentered
+      picture={<StatusIcon icon={icon} tone={cause === 'failed' ? 'warning' : 'brand'} size={88} />}
+      title={title}
+      message={message}
+      footer={
+        <>
+          {cause === 'recoveryRequired' ? (
+            <Button label="Use recovery code" onPress={() => navigation.navigate('RecoverVault')} />
+          ) : (
+            <Button label="Try again" onPress={() => dispatch(lockApp())} />
+          )}
+          {cause !== 'newerFormat' && (
+            <>
+              <Button
+                label="Restore from a backup"
+                variant="text"
+                onPress={() => navigation.navigate('Restore')}
+              />
+              <Button
+                label="Erase and start again"
+                variant="dangerText"
+                onPress={() => setIsConfirmingErase(true)}
+              />
+            </>
+          )}
+        </>
+      }
+    >
+      <ConfirmSheet
+        isDestructive
+        isOpen={isConfirmingErase}
+        onClose={() => setIsConfirmingErase(false)}
+        title="Erase this vault?"
+        message="Every record and file in it is deleted from this device for good. Backups are kept, and only the recovery code opens them."
+        confirmLabel="Erase the vault"
+        error={eraseError}
+        onConfirm={eraseVault}
+      />
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { describeError } from '../../components/describeError';
+import { MAX_PIN_ATTEMPTS, readFailedAttemptCount } from '../../core/vault/keystoreItems';
+import type { PinFailure } from '../../core/vault/unlockVault';
+import { useAppDispatch, useServices } from '../../state/hooks';
+import { lockApp } from '../../state/sessionThunks';
+
+interface PinAttempts {
+  failedAttemptCount: number;
+  errorMessage: string | null;
+  /** Runs a check that resolves to null for success, and resolves whether it succeeded. */
+  runAttempt: (check: () => Promise<PinFailure | null>) => Promise<boolean>;
+}
+
+/** The counter, error and wipe handling that every prompt for the vault PIN shares. */
+export function usePinAttempts(initialAttemptCount: number): PinAttempts {
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const [latestCount, setLatestCount] = useState<number | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function runAttempt(check: () => Promise<PinFailure | null>): Promise<boolean> {
+    setErrorMessage(null);
+    try {
+      const failure = await check();
+      if (failure?.status === 'wrongPin') setLatestCount(failure.failedAttemptCount);
+      if (failure?.status === 'wiped') await dispatch(lockApp());
+      return failure === null;
+    } catch (error) {
+      // The error may have interrupted a wipe, which locking the app resumes.
+      const storedCount = await readFailedAttemptCount(services).catch(() => latestCount);
+      if (storedCount === MAX_PIN_ATTEMPTS) await dispatch(lockApp());
+      setLatestCount(storedCount);
+      setErrorMessage(describeError(error));
+      return false;
+    }
+  }
+
+  return { failedAttemptCount: latestCount ?? initialAttemptCount, errorMessage, runAttempt };
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+
+import { NewPinFlow } from '../../components/NewPinFlow';
+import { getOnboardingStep } from '../../components/onboardingSteps';
+import { createVault } from '../../core/vault/createVault';
+import { enableBiometricUnlock } from '../../state/deviceSettingsSlice';
+import { useAppDispatch, useServices } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { enterSession } from '../../state/sessionThunks';
+import { useBiometricType } from '../../state/useBiometricType';
+import { BiometricsStep } from './BiometricsStep';
+import { OwnerStep, type OwnerDetails } from './OwnerStep';
+
+/** Steps 1 to 3. The vault exists after them, so the Emergency Kit step runs inside a session. */
+export function CreateVaultScreen(): ReactNode {
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const biometricType = useBiometricType();
+  const [pin, setPin] = useState<string | null>(null);
+  const [usesBiometrics, setUsesBiometrics] = useState<boolean | null>(null);
+
+  if (pin === null) {
+    return (
+      <NewPinFlow
+        step={getOnboardingStep('pin')}
+        onBack={() => navigation.goBack()}
+        onChoose={setPin}
+      />
+    );
+  }
+  if (biometricType && usesBiometrics === null) {
+    return (
+      <BiometricsStep
+        type={biometricType}
+        onBack={() => setPin(null)}
+        onChoose={setUsesBiometrics}
+      />
+    );
+  }
+
+  const finishSetup = async (owner: OwnerDetails): Promise<void> => {
+    const session = await createVault(services, { pin, ...owner });
+    // A cancelled system prompt leaves biometrics off, and the vault is complete without them.
+    if (usesBiometrics) await dispatch(enableBiometricUnlock(session.vault)).catch(() => undefined);
+    await dispatch(enterSession(session));
+  };
+
+  return (
+    <OwnerStep
+      onBack={() => (biometricType ? setUsesBiometrics(null) : setPin(null))}
+      onSubmit={finishSetup}
+    />
+  );
+}

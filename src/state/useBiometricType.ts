@@ -1,0 +1,11 @@
+import { useCallback } from 'react';
+
+import type { BiometricType } from '../core/services/biometrics';
+import { useServices } from './hooks';
+import { useQuery } from './useQuery';
+
+/** Null while it loads, and on a device without enrolled biometrics. */
+export function useBiometricType(): BiometricType | null {
+  const { biometrics } = useServices();
+  return useQuery(useCallback(() => biometrics.getBiometricType(), [biometrics])).data ?? null;
+}
