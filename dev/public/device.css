@@ -20,6 +20,15 @@ body {
   display: flex;
 }
 
+#root:empty::before {
+  content: 'Starting the preview…';
+  margin: auto;
+  color: light-dark(#66625b, #a39e95);
+  font:
+    15px system-ui,
+    sans-serif;
+}
+
 /* A phone draws neither scroll bars that take up space nor a focus ring around a text field. */
 * {
   scrollbar-width: none;
