@@ -10,7 +10,7 @@ import { decodeRecord } from './recordRegisters';
 /** `family` covers every profile that the session can open: all for the owner, else its own. */
 export type RecordScope = 'profile' | 'family';
 
-function listScopeLogs(session: Session, scope: RecordScope): ProfileLog[] {
+export function listScopeLogs(session: Session, scope: RecordScope): ProfileLog[] {
   return scope === 'family' ? [...session.profileLogs.values()] : [getProfileLog(session)];
 }
 

@@ -1,3 +1,8 @@
 import type { Feature } from '../../state/feature';
+import { HomeScreen } from './HomeScreen';
+import { MoneyEffects } from './MoneyEffects';
 
-export const homeFeature: Feature = {};
+export const homeFeature: Feature = {
+  tabs: { Home: HomeScreen },
+  slots: { SessionEffects: MoneyEffects },
+};

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { RingChart } from '../../components/charts/RingChart';
+import { useLocale } from '../../components/componentContext';
+import { SectionHeader } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { NetWorth } from '../../core/money/computeNetWorth';
+import { sumAmounts } from '../../core/money/DecimalSum';
+import { formatMoney } from '../../core/money/formatMoney';
+import { getTemplate } from '../../core/records/templates';
+import { ACCENT_COLORS } from '../../theme/colors';
+import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
+import { useOpenFigure } from './routes';
+import { useFormatTotal } from './useFormatTotal';
+
+/** Assigned by rank, because several categories share an icon colour. */
+const SEGMENT_ACCENTS = ['indigo', 'teal', 'gold', 'rose', 'purple', 'blue'] as const;
+
+export function AllocationSection({ netWorth }: { netWorth: NetWorth }): ReactNode {
+  const { allocation, currency } = netWorth;
+  const styles = useStyles();
+  const locale = useLocale();
+  const { isLargeText } = useLayout();
+  const openFigure = useOpenFigure();
+  const formatTotal = useFormatTotal(currency);
+  if (allocation.length === 0) return null;
+
+  const total = sumAmounts(allocation.map(({ amount }) => amount));
+  const segments = allocation.map((share, index) => ({
+    ...share,
+    name: getTemplate(share.category).pluralName,
+    color: ACCENT_COLORS[SEGMENT_ACCENTS[index] ?? 'gray'],
+  }));
+  return (
+    <View>
+      <SectionHeader heading="Investments" />
+      <Card isPadded style={[styles.card, !isLargeText && styles.row]}>
+        <Touchable
+          aria-label={`All investments, ${formatTotal(total)}`}
+          onPress={() => openFigure({ kind: 'investments' })}
+          style={styles.ring}
+        >
+          <RingChart
+            segments={segments}
+            centerLabel={formatMoney(total, currency, locale, { form: 'compact' })}
+          />
+        </Touchable>
+        <View style={!isLargeText && styles.fill}>
+          {segments.map(({ category, name, color, percent, amount }) => (
+            <Touchable
+              key={category}
+              aria-label={`${name}, ${percent}%, ${formatTotal(amount)}`}
+              onPress={() => openFigure({ kind: 'investments', category })}
+              style={styles.legendRow}
+            >
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <Text variant="callout" style={styles.fill}>
+                {name}
+              </Text>
+              <Text variant="calloutStrong" isTabular>
+                {percent}%
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  card: { columnGap: spacing.lg, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  ring: { alignSelf: 'center', paddingVertical: spacing.md },
+  fill: { flex: 1 },
+  legendRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  swatch: { width: 10, height: 10, borderRadius: 5 },
+}));

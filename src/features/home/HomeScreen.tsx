@@ -1,0 +1,79 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { TabScreen } from '../../components/screens/TabScreen';
+import { FeatureSlot } from '../../state/feature';
+import { useAppSelector } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { usePermission } from '../../state/vaultHooks';
+import { Columns } from './Columns';
+import { FirstRecordPrompt } from './FirstRecordPrompt';
+import { HiddenNetWorthCard } from './HiddenNetWorthCard';
+import { HomeHeader } from './HomeHeader';
+import { RevealedOverview } from './RevealedOverview';
+import { ScopeSwitch } from './ScopeSwitch';
+import { useScopedSummaries } from './useNetWorth';
+
+function EmptyOverview(): ReactNode {
+  return (
+    <>
+      <FirstRecordPrompt />
+      <FeatureSlot name="HomeNotices" />
+    </>
+  );
+}
+
+function HiddenOverview(): ReactNode {
+  return (
+    <Columns
+      start={
+        <>
+          <HiddenNetWorthCard />
+          <FeatureSlot name="HomeNotices" />
+        </>
+      }
+      end={<FeatureSlot name="HomeTimeline" areAmountsVisible={false} />}
+    />
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const summaries = useScopedSummaries();
+  const canEdit = usePermission('canEdit');
+  const isRevealed = useAppSelector((state) => state.session.isNetWorthRevealed);
+  const isEmpty = summaries.length === 0;
+
+  function renderOverview(): ReactNode {
+    if (isEmpty) return <EmptyOverview />;
+    return isRevealed ? <RevealedOverview summaries={summaries} /> : <HiddenOverview />;
+  }
+
+  return (
+    <TabScreen
+      header={<HomeHeader isEmpty={isEmpty} />}
+      actions={
+        <>
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+          {canEdit && (
+            <IconButton
+              icon={Plus}
+              label="Add record"
+              variant="filled"
+              onPress={() => navigation.navigate('NewRecord')}
+            />
+          )}
+        </>
+      }
+    >
+      <ScopeSwitch />
+      {renderOverview()}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { AsyncContent } from '../../components/AsyncContent';
+import type { RecordSummary } from '../../core/records/record';
+import { FeatureSlot } from '../../state/feature';
+import { AllocationSection } from './AllocationSection';
+import { Columns } from './Columns';
+import { CountrySection } from './CountrySection';
+import { ExcludedBanner } from './ExcludedBanner';
+import { HealthCards } from './HealthCards';
+import { NetWorthCard } from './NetWorthCard';
+import { RatesRow } from './RatesRow';
+import { useNetWorth } from './useNetWorth';
+
+export function RevealedOverview({
+  summaries,
+}: {
+  summaries: readonly RecordSummary[];
+}): ReactNode {
+  return (
+    <AsyncContent query={useNetWorth(summaries)} errorTitle="Net worth couldn’t be worked out">
+      {(netWorth) => (
+        <Columns
+          start={
+            <>
+              <NetWorthCard netWorth={netWorth} />
+              <ExcludedBanner netWorth={netWorth} />
+              <HealthCards netWorth={netWorth} />
+              <FeatureSlot name="HomeNotices" />
+              <FeatureSlot name="HomeTimeline" areAmountsVisible />
+            </>
+          }
+          end={
+            <>
+              <AllocationSection netWorth={netWorth} />
+              <CountrySection netWorth={netWorth} />
+              <RatesRow netWorth={netWorth} />
+            </>
+          }
+        />
+      )}
+    </AsyncContent>
+  );
+}
