@@ -1,8 +1,9 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActivityContext } from '../components/componentContext';
 import { ComponentProvider } from '../components/ComponentProvider';
 import type { NativeViews } from '../components/nativeViews';
 import { ReadOnlyNoticeProvider } from '../components/screens/ReadOnlyNotice';
@@ -24,6 +25,7 @@ export function AppContent({ views }: { views: NativeViews }): ReactNode {
   const isFontLoadFinished = useFonts(FONT_ASSETS).some(Boolean);
   const hasStarted = isFontLoadFinished && navigatorKey > 0;
   const isUnlocked = status.state === 'open' || status.state === 'selectingProfile';
+  const recordActivity = useCallback(() => autoLock.recordActivity(), [autoLock]);
 
   useEffect(() => {
     if (!hasStarted) return;
@@ -36,24 +38,26 @@ export function AppContent({ views }: { views: NativeViews }): ReactNode {
     <View
       style={styles.root}
       onStartShouldSetResponderCapture={() => {
-        autoLock.recordActivity();
+        recordActivity();
         return false;
       }}
     >
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {/* The key also discards open sheets and toasts, which can name a record. */}
-      <ComponentProvider
-        key={navigatorKey}
-        haptics={services.haptics}
-        views={views}
-        locale={services.device.getInfo().locale}
-      >
-        <ReadOnlyNoticeProvider isReadOnly={isReadOnly}>
-          <ErrorBoundary onRestart={() => void dispatch(lockApp())}>
-            {status.state !== 'loading' && <RootNavigator status={status} />}
-          </ErrorBoundary>
-        </ReadOnlyNoticeProvider>
-      </ComponentProvider>
+      <ActivityContext value={recordActivity}>
+        {/* The key also discards open sheets and toasts, which can name a record. */}
+        <ComponentProvider
+          key={navigatorKey}
+          haptics={services.haptics}
+          views={views}
+          locale={services.device.getInfo().locale}
+        >
+          <ReadOnlyNoticeProvider isReadOnly={isReadOnly}>
+            <ErrorBoundary onRestart={() => void dispatch(lockApp())}>
+              {status.state !== 'loading' && <RootNavigator status={status} />}
+            </ErrorBoundary>
+          </ReadOnlyNoticeProvider>
+        </ComponentProvider>
+      </ActivityContext>
       {(status.state === 'loading' || (isUnlocked && !isActive)) && <PrivacyCover />}
     </View>
   );

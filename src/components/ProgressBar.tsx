@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { DURATIONS_MS } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { ActivityContext } from './componentContext';
 
 interface ProgressBarProps {
   /** From 0 to 1; other values are clamped. */
@@ -22,6 +23,8 @@ export function ProgressBar({
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Number.isNaN(fraction) ? 0 : clamp(fraction, 0, 1) * 100;
+  const recordActivity = useContext(ActivityContext);
+  useEffect(() => recordActivity(), [recordActivity, percent]);
   const fillWidth = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: DURATIONS_MS.stateChange }),
   }));

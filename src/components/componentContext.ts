@@ -30,3 +30,6 @@ export function useNativeViews(): NativeViews {
 export function useLocale(): string {
   return useProvidedContext(ComponentContext).locale;
 }
+
+/** Restarts the idle timeout, for activity that is not a touch: typing, and work in progress. */
+export const ActivityContext = createContext<() => void>(() => undefined);

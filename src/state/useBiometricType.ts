@@ -7,5 +7,6 @@ import { useQuery } from './useQuery';
 /** Null while it loads, and on a device without enrolled biometrics. */
 export function useBiometricType(): BiometricType | null {
   const { biometrics } = useServices();
-  return useQuery(useCallback(() => biometrics.getBiometricType(), [biometrics])).data ?? null;
+  const loadType = useCallback(() => biometrics.getBiometricType(), [biometrics]);
+  return useQuery(loadType).data ?? null;
 }

@@ -1,9 +1,10 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { ActivityContext } from '../componentContext';
 
 /** For codes and secrets, which the keyboard must neither correct nor suggest. */
 export const VERBATIM_INPUT_PROPS = {
@@ -20,6 +21,7 @@ interface InputProps extends TextInputProps {
 /** A bare themed text input. Autofill is off, so the system never offers to store vault data. */
 export function Input({ variant = 'body', style, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
+  const recordActivity = useContext(ActivityContext);
   const { colors, colorScheme } = useTheme();
   // iOS misaligns the text of a single-line input that has a line height.
   const { lineHeight, ...font } = TEXT_STYLES[variant];
@@ -30,6 +32,7 @@ export function Input({ variant = 'body', style, ...inputProps }: InputProps): R
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.brand}
+      onChange={recordActivity}
       {...inputProps}
       style={[styles.input, font, { minHeight: lineHeight }, style]}
     />

@@ -42,7 +42,8 @@ export class SummaryIndex implements EntityIndex {
     }
     if (rows.length > 0 && damagedIndexes.size === 0) return;
 
-    const edits: PageEdits = new Map([...damagedIndexes].map((index) => [index, new Map()]));
+    const edits: PageEdits = new Map();
+    for (const pageIndex of damagedIndexes) edits.set(pageIndex, new Map());
     const entities = [...(await readCollection(transaction, this.profile, 'record'))].filter(
       ([id]) => rows.length === 0 || damagedIndexes.has(getPageIndex(id)),
     );
