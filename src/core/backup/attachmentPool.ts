@@ -1,0 +1,77 @@
+import { getAttachmentDirectory } from '../attachments/attachmentCleanup';
+import type { AttachmentRow } from '../storage/attachmentTable';
+import { removeQuietly, writeFileWith } from '../storage/files';
+import type { Vault } from '../vault/vault';
+import type { ProgressListener } from '../yieldToEventLoop';
+import { BackupError } from './BackupError';
+import { hashSource, openFileSource } from './byteSources';
+import { getPoolDirectory, readFileSizes } from './localBackups';
+import { createProgressCounter, sumSizes } from './progress';
+
+type AddProgress = (byteCount: number) => void;
+
+async function hashFile({ services }: Vault, path: string): Promise<string> {
+  return hashSource(services.crypto, await openFileSource(services.fileSystem, path));
+}
+
+/** Returns false when the vault's own file is damaged, which must not block every backup. */
+async function copyToPool(
+  vault: Vault,
+  { id, hash }: AttachmentRow,
+  addProgress: AddProgress,
+): Promise<boolean> {
+  const { fileSystem, crypto } = vault.services;
+  const path = `${getPoolDirectory(vault.vaultId)}/${id}`;
+  const partialPath = `${path}.partial`;
+  const source = await openFileSource(fileSystem, `${getAttachmentDirectory(vault)}/${id}`);
+  try {
+    let sourceHash = '';
+    await writeFileWith(fileSystem, partialPath, async (sink) => {
+      sourceHash = await hashSource(crypto, source, (bytes) => {
+        addProgress(bytes.length);
+        return sink(bytes);
+      });
+    });
+    if (sourceHash !== hash) return false;
+    if ((await hashFile(vault, partialPath)) !== hash) {
+      throw new BackupError(
+        'verificationFailed',
+        `copy of attachment ${id} does not match its hash`,
+      );
+    }
+    await fileSystem.remove(path);
+    await fileSystem.move(partialPath, path);
+    return true;
+  } finally {
+    await removeQuietly(fileSystem, partialPath);
+  }
+}
+
+/**
+ * Copies the files of `rows` that the backups' shared directory lacks, and returns the ids that it
+ * then holds. With `verifiesPool`, files that are already there are hashed, and replaced if damaged.
+ */
+export async function fillAttachmentPool(
+  vault: Vault,
+  rows: readonly AttachmentRow[],
+  { verifiesPool, onProgress }: { verifiesPool: boolean; onProgress?: ProgressListener },
+): Promise<Set<string>> {
+  const { fileSystem } = vault.services;
+  const poolDirectory = getPoolDirectory(vault.vaultId);
+  const poolSizes = await readFileSizes(fileSystem, poolDirectory);
+  const vaultSizes = await readFileSizes(fileSystem, getAttachmentDirectory(vault));
+  const addProgress = createProgressCounter(onProgress, sumSizes(rows));
+  const pooledIds = new Set<string>();
+
+  for (const row of rows) {
+    const { id, size, hash } = row;
+    const isPooled =
+      poolSizes.get(id) === size &&
+      (!verifiesPool || (await hashFile(vault, `${poolDirectory}/${id}`)) === hash);
+    if (isPooled) addProgress(size);
+    if (isPooled || (vaultSizes.get(id) === size && (await copyToPool(vault, row, addProgress)))) {
+      pooledIds.add(id);
+    }
+  }
+  return pooledIds;
+}

@@ -1,0 +1,77 @@
+import type { StoredProfile } from '../profiles/profile';
+import type { VaultRecord } from '../records/record';
+import { decodeRecord } from '../records/recordRegisters';
+import { getFieldValues, type Entity, type FieldValues } from '../storage/entity';
+import type { VaultSettings } from '../vault/vaultSettings';
+import type { ProgressListener } from '../yieldToEventLoop';
+import { decryptBackupSecret, readBackupTables, type OpenedBackup } from './openBackup';
+import { readBackupEntities } from './readBackupEntities';
+
+export interface BackupProfile extends StoredProfile {
+  id: string;
+}
+
+export interface BackupContents<Item = VaultRecord> {
+  /** The owner first, then in order of creation. Deleted profiles are left out. */
+  profiles: BackupProfile[];
+  settings: VaultSettings;
+  /** The vault-log local secret `rates`: the table that was last fetched. */
+  fetchedRates: unknown;
+  /** The field values of the `rate` entities by id: the rates that were set by hand. */
+  manualRates: Map<string, FieldValues>;
+  /** Of every profile, unordered. Those in Trash have a `deletedAt`. */
+  records: Item[];
+  /** Records whose row and history are both damaged. */
+  unreadableCount: number;
+}
+
+/** Like `readBackupContents`, but keeps only what `mapRecord` returns, which saves memory. */
+export async function mapBackupContents<Item extends { profileId: string }>(
+  backup: OpenedBackup,
+  mapRecord: (id: string, profileId: string, entity: Entity) => Item,
+  onProgress?: ProgressListener,
+): Promise<BackupContents<Item>> {
+  const profiles: BackupProfile[] = [];
+  const settings: VaultSettings = { preferredCurrency: 'USD' };
+  const manualRates = new Map<string, FieldValues>();
+  const records: Item[] = [];
+  const unreadableLogIds: string[] = [];
+
+  await readBackupEntities(
+    backup,
+    ['profile', 'settings', 'rate', 'record'],
+    ({ id, logId, collection, entity }) => {
+      if (collection === 'record') {
+        if (entity?.registers.category) records.push(mapRecord(id, logId, entity));
+        else unreadableLogIds.push(logId);
+      } else if (entity) {
+        if (collection === 'settings') Object.assign(settings, getFieldValues(entity));
+        else if (collection === 'rate') manualRates.set(id, getFieldValues(entity));
+        else profiles.push({ ...getFieldValues<StoredProfile>(entity), id });
+      }
+    },
+    onProgress,
+  );
+
+  const getRank = ({ relationship, createdAt }: BackupProfile): number =>
+    relationship === 'owner' ? -1 : createdAt;
+  const deletedIds = new Set(profiles.filter(({ deletedAt }) => deletedAt).map(({ id }) => id));
+  return {
+    profiles: profiles
+      .filter(({ id }) => !deletedIds.has(id))
+      .sort((left, right) => getRank(left) - getRank(right)),
+    settings,
+    fetchedRates: decryptBackupSecret(backup, await readBackupTables(backup), 'rates'),
+    manualRates,
+    records: records.filter(({ profileId }) => !deletedIds.has(profileId)),
+    unreadableCount: unreadableLogIds.filter((logId) => !deletedIds.has(logId)).length,
+  };
+}
+
+/** Decrypts everything but the attachments, which `decryptBackupAttachment` streams. */
+export function readBackupContents(
+  backup: OpenedBackup,
+  onProgress?: ProgressListener,
+): Promise<BackupContents> {
+  return mapBackupContents(backup, decodeRecord, onProgress);
+}
