@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { splitRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import type { DeviceId } from '../previewProtocol';
 import { TEST_PIN } from '../testPin';
 import { relaunchDevice } from './deviceConnection';
@@ -28,7 +29,7 @@ export function VaultSection({ deviceId, recoveryCode }: VaultSectionProps): Rea
       {recoveryCode && (
         <details>
           <summary>Recovery code of the loaded vault</summary>
-          <code>{recoveryCode}</code>
+          <code>{splitRecoveryCode(recoveryCode).join(' ')}</code>
         </details>
       )}
     </Section>

@@ -3,7 +3,7 @@ import type { Scenarios } from '../scenario';
 export const scenarios: Scenarios = {
   async freshInstall({ openDevice, capture }) {
     const device = await openDevice();
-    await device.waitForText(/Kinfolio/);
+    await device.waitForText('Create my vault');
     await capture('launch');
   },
 };
