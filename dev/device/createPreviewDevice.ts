@@ -33,7 +33,7 @@ import type { KeyValueStore } from '../fakes/keyValueStore';
 import type { DeviceConditions, DeviceId } from '../previewProtocol';
 import { loadConditions } from './conditions';
 
-export interface PreviewServices extends Services {
+interface PreviewServices extends Services {
   appLifecycle: FakeAppLifecycle;
   biometrics: FakeBiometrics;
   cameraPermission: FakeCameraPermission;
