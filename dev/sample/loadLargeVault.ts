@@ -1,3 +1,4 @@
+import { refreshRates } from '../../src/core/money/rateStore';
 import { writeRecords } from '../../src/core/records/recordStore';
 import { toCalendarDate } from '../../src/core/schedule/calendarDate';
 import type { Services } from '../../src/core/services';
@@ -14,6 +15,7 @@ export async function loadLargeVault(
   const records = generateRecords(recordCount, seed, toCalendarDate(services.clock.getTimeMs()));
   const { session, recoveryCode } = await createConfirmedVault(services);
   await writeRecords(session, (writer) => writer.createRecords(records));
+  await refreshRates(session.vault, null);
   await lockVault(session.vault);
   return { recoveryCode };
 }
