@@ -3,16 +3,19 @@ import { compareVersions, getVersionDeviceId, type Version } from './version';
 export const VAULT_LOG_ID = 'vault';
 
 /** `record`, `snapshot` and `share` belong to a profile's log; the others to the vault log. */
-export type Collection =
-  | 'record'
-  | 'snapshot'
-  | 'share'
-  | 'profile'
-  | 'settings'
-  | 'device'
-  | 'rate'
-  | 'audit'
-  | 'revocation';
+export const COLLECTIONS = [
+  'record',
+  'snapshot',
+  'share',
+  'profile',
+  'settings',
+  'device',
+  'rate',
+  'audit',
+  'revocation',
+] as const;
+
+export type Collection = (typeof COLLECTIONS)[number];
 
 /** JSON values by field name. Null clears a field. */
 export type FieldValues = Record<string, unknown>;

@@ -55,9 +55,9 @@ export async function mergeRemoteChanges(
       await applyPendingChangeSets(transaction, log, onProgress);
     }
     // A locked profile's change sets emit nothing else, and other devices must still receive them.
-    transaction.runAfterCommit(() =>
-      vault.changeFeed.emitChange({ source: 'sync', collection: 'record' }),
-    );
+    for (const collection of new Set(changeSets.map((row) => row.collection))) {
+      transaction.runAfterCommit(() => vault.changeFeed.emitChange({ source: 'sync', collection }));
+    }
   });
 
   if (vault.session) await refreshProfileLogs(vault.session);

@@ -1,0 +1,150 @@
+import { concatBytes } from '../encoding';
+import { selectChangeSets } from '../storage/changeSetTable';
+import type { ChangeSetRow } from '../storage/rowEncryption';
+import type { RemoteChanges } from '../vault/mergeRemoteChanges';
+import type { Vault } from '../vault/vault';
+import { assertValidKeySlot, type Message } from './messages';
+import { readReplicaState, type ReplicaState } from './replicaState';
+import type { ReceivedMessage, SecureChannel } from './SecureChannel';
+import { SyncError } from './syncError';
+import type { SyncProgressListener } from './syncProgress';
+
+const PAGE_ROW_COUNT = 250;
+/** A push ends with the change set that passes this, which keeps it under the message limit. */
+const PUSH_PAYLOAD_LENGTH = 1024 * 1024;
+
+interface SequenceRange {
+  logId: string;
+  deviceId: string;
+  /** Exclusive. */
+  afterSequence: number;
+  lastSequence: number;
+}
+
+export function countRecordChanges(rows: readonly ChangeSetRow[]): number {
+  return rows.filter(({ collection }) => collection === 'record').length;
+}
+
+function listMissingRanges(state: ReplicaState, pull: Message<'pull'>): SequenceRange[] {
+  const deletedIds = [...state.deletedProfileIds, ...pull.deletedProfileIds];
+  return Object.entries(state.versionVector)
+    .filter(([logId]) => !deletedIds.includes(logId))
+    .flatMap(([logId, sequences]) =>
+      Object.entries(sequences).map(([deviceId, lastSequence]) => {
+        const afterSequence = pull.versionVector[logId]?.[deviceId] ?? 0;
+        return { logId, deviceId, afterSequence, lastSequence };
+      }),
+    )
+    .filter(({ afterSequence, lastSequence }) => afterSequence < lastSequence);
+}
+
+/** Returns the rows of one push: none at the end of the range, or if its log was just deleted. */
+async function readNextRows(vault: Vault, range: SequenceRange): Promise<ChangeSetRow[]> {
+  const rows = await selectChangeSets(
+    vault.database,
+    `WHERE log_id = ? AND device_id = ? AND sequence > ? AND sequence <= ?
+     ORDER BY sequence LIMIT ${PAGE_ROW_COUNT}`,
+    [range.logId, range.deviceId, range.afterSequence, range.lastSequence],
+  );
+  let payloadLength = 0;
+  for (const [index, { body }] of rows.entries()) {
+    payloadLength += body?.length ?? 0;
+    if (payloadLength >= PUSH_PAYLOAD_LENGTH) return rows.slice(0, index + 1);
+  }
+  return rows;
+}
+
+/** Answers the peer's pull, and returns the number of record changes sent. */
+export async function sendChanges(
+  vault: Vault,
+  channel: SecureChannel,
+  onProgress?: SyncProgressListener,
+): Promise<number> {
+  const pull = await channel.readMessage('pull');
+  const state = await readReplicaState(vault);
+  const ranges = listMissingRanges(state, pull);
+  const totalCount = ranges.reduce((sum, item) => sum + item.lastSequence - item.afterSequence, 0);
+  let completedCount = 0;
+  let recordChangeCount = 0;
+
+  for (const range of ranges) {
+    const { logId, deviceId } = range;
+    while (range.afterSequence < range.lastSequence) {
+      const rows = await readNextRows(vault, range);
+      if (rows.length === 0) break;
+      const changeSets = rows.map(({ collection, entityId, attachmentChanges, body }) => ({
+        collection,
+        entityId,
+        attachmentChanges,
+        bodyLength: body?.length ?? null,
+      }));
+      const firstSequence = range.afterSequence + 1;
+      await channel.sendMessage(
+        { type: 'push', logId, deviceId, firstSequence, changeSets, totalCount },
+        concatBytes(rows.flatMap(({ body }) => (body ? [body] : []))),
+      );
+      range.afterSequence += rows.length;
+      completedCount += rows.length;
+      recordChangeCount += countRecordChanges(rows);
+      onProgress?.({ stage: 'sending', completedCount, totalCount });
+    }
+  }
+
+  const keySlots = state.keySlots.filter(
+    ({ id, version }) =>
+      version > (pull.keySlotVersions[id] ?? '') &&
+      !pull.deletedProfileIds.some((profileId) => id.endsWith(profileId)),
+  );
+  await channel.sendMessage({ type: 'pushEnd', keySlots });
+  return recordChangeCount;
+}
+
+function decodePush(push: ReceivedMessage<'push'>): ChangeSetRow[] {
+  const { logId, deviceId, firstSequence, payload } = push;
+  let offset = 0;
+  const rows = push.changeSets.map(
+    ({ collection, entityId, attachmentChanges, bodyLength }, index) => {
+      const body = bodyLength === null ? null : payload.slice(offset, offset + bodyLength);
+      offset += bodyLength ?? 0;
+      const sequence = firstSequence + index;
+      return { logId, deviceId, sequence, collection, entityId, attachmentChanges, body };
+    },
+  );
+  if (offset !== payload.length) {
+    throw new SyncError(
+      'invalidMessage',
+      `payload has ${payload.length} bytes, expected ${offset}`,
+    );
+  }
+  return rows;
+}
+
+/** Pulls everything that this device lacks, and stores none of it. */
+export async function receiveChanges(
+  vault: Vault,
+  channel: SecureChannel,
+  onProgress?: SyncProgressListener,
+): Promise<RemoteChanges> {
+  const { versionVector, keySlots, deletedProfileIds } = await readReplicaState(vault);
+  const keySlotVersions = Object.fromEntries(keySlots.map(({ id, version }) => [id, version]));
+  await channel.sendMessage({ type: 'pull', versionVector, keySlotVersions, deletedProfileIds });
+
+  const changeSets: ChangeSetRow[] = [];
+  for (;;) {
+    const message = await channel.readMessage('push', 'pushEnd');
+    if (message.type === 'pushEnd') {
+      message.keySlots.forEach(assertValidKeySlot);
+      return { changeSets, keySlots: message.keySlots };
+    }
+    const { logId, deviceId, firstSequence, totalCount } = message;
+    const sequences = (versionVector[logId] ??= {});
+    const expectedSequence = (sequences[deviceId] ?? 0) + 1;
+    if (firstSequence !== expectedSequence) {
+      const text = `firstSequence must be ${expectedSequence}, received ${firstSequence}`;
+      throw new SyncError('invalidMessage', text);
+    }
+    sequences[deviceId] = firstSequence + message.changeSets.length - 1;
+    for (const row of decodePush(message)) changeSets.push(row);
+    onProgress?.({ stage: 'receiving', completedCount: changeSets.length, totalCount });
+  }
+}
