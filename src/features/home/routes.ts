@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../state/navigation';
 /** What Home shows a number for. Each opens the records behind it. */
 export type Figure =
   | Exclude<ValueFigure, { kind: 'netWorth' | 'owned' | 'owed' | 'liquid' }>
-  | { kind: 'netWorth' | 'owned' | 'owed' | 'debtRatio' | 'liquidity' | 'excluded' };
+  | { kind: 'netWorth' | 'owned' | 'owed' | 'debtRatio' | 'liquidity' };
 
 declare module '../../state/navigation' {
   interface RouteParams {
