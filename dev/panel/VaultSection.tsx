@@ -21,6 +21,7 @@ export function VaultSection({ deviceId, recoveryCode }: VaultSectionProps): Rea
           'One profile': () => relaunchDevice(deviceId, 'sample'),
           'Empty vault': () => relaunchDevice(deviceId, 'empty'),
           'Large vault': () => relaunchDevice(deviceId, 'large'),
+          'Extreme totals': () => relaunchDevice(deviceId, 'extremeTotals'),
         }}
       />
       <Row label="Test PIN of these vaults">

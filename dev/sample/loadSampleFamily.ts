@@ -1,4 +1,6 @@
 import { storeAttachment } from '../../src/core/attachments/attachmentStore';
+import { refreshRates } from '../../src/core/money/rateStore';
+import { writeSnapshots } from '../../src/core/money/snapshots';
 import { createProfile } from '../../src/core/profiles/manageProfiles';
 import type { Session } from '../../src/core/profiles/session';
 import type { Attachment } from '../../src/core/records/record';
@@ -11,6 +13,7 @@ import { lockVault } from '../../src/core/vault/vault';
 import { ACCENT_COLORS } from '../../src/theme/colors';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeEntitlements } from '../fakes/FakeEntitlements';
+import { FakeRateSource } from '../fakes/FakeRateSource';
 import { writeTemporaryFile } from '../fakes/fileContents';
 import { createConfirmedVault } from './createConfirmedVault';
 import { BILL_RECORDS } from './records/bills';
@@ -120,6 +123,7 @@ export async function loadSampleFamily(
     ...services,
     clock,
     entitlements,
+    rateSource: new FakeRateSource(services.clock),
   });
   const samples = await createSampleRecords(session, session.profileId, OWNER_RECORDS, today);
   for (const { records, ...profile } of includesRelatives ? RELATIVES : []) {
@@ -129,9 +133,12 @@ export async function loadSampleFamily(
     samples.push(...(await createSampleRecords(session, profileId, records, today)));
   }
 
+  await refreshRates(session.vault, null);
   for (let date = startDate; date <= today; date = addDays(date, 1)) {
     clock.setTime(Math.min(toLocalTimeMs(date, EDIT_HOUR + 1), nowMs));
     await writeDailyChanges(session, samples, date);
+    const hasNewValue = samples.some(({ valuesByDate }) => valuesByDate.has(date));
+    if (hasNewValue || date === startDate) await writeSnapshots(session);
   }
 
   await lockVault(session.vault);

@@ -15,6 +15,8 @@ interface TabScreenProps extends Pick<ScreenContentProps, 'children' | 'list'> {
   header?: ReactNode;
   /** `IconButton`s beside the title. */
   actions?: ReactNode;
+  /** Raises the width cap, for content in columns. */
+  maxWidth?: number;
 }
 
 /** The root screen of a tab. Its content scrolls clear of the tab bar. */
@@ -23,6 +25,7 @@ export function TabScreen({
   subtitle,
   header,
   actions,
+  maxWidth,
   list,
   children,
 }: TabScreenProps): ReactNode {
@@ -30,7 +33,11 @@ export function TabScreen({
   const { isWide } = useLayout();
   return (
     <View style={styles.fill}>
-      <ScreenFrame list={list} bottomClearance={isWide ? 0 : SIZES.tabBar + SPACING.sm}>
+      <ScreenFrame
+        list={list}
+        maxWidth={maxWidth}
+        bottomClearance={isWide ? 0 : SIZES.tabBar + SPACING.sm}
+      >
         <View style={styles.header}>
           <View style={styles.fill}>
             {title ? <PageTitle title={title} subtitle={subtitle} /> : header}

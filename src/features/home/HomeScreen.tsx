@@ -16,6 +16,8 @@ import { RevealedOverview } from './RevealedOverview';
 import { ScopeSwitch } from './ScopeSwitch';
 import { useScopedSummaries } from './useNetWorth';
 
+const MAX_COLUMNS_WIDTH = 1080;
+
 function EmptyOverview(): ReactNode {
   return (
     <>
@@ -53,6 +55,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <TabScreen
+      maxWidth={isEmpty ? undefined : MAX_COLUMNS_WIDTH}
       header={<HomeHeader isEmpty={isEmpty} />}
       actions={
         <>
