@@ -96,9 +96,9 @@ test('unlocking decrypts the summary pages and not the records', async () => {
   const { services, session } = await createTestVault();
   const valuesList = Array.from({ length: 1000 }, () => createTestRecordValues());
   await writeRecords(session, (writer) => writer.createRecords(valuesList));
-  const countBefore = services.counters.decryptionCount;
+  const countBefore = services.counters.decryptions;
   expect(listTitles(await reopenTestVault(services))).toHaveLength(1000);
-  expect(services.counters.decryptionCount - countBefore).toBeLessThan(140);
+  expect(services.counters.decryptions - countBefore).toBeLessThan(140);
 });
 
 test.each([
