@@ -1,6 +1,17 @@
-import { createContext, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme/createStyles';
@@ -20,6 +31,11 @@ export const ListFrameContext = createContext<{ header: ReactNode; paddingBottom
   paddingBottom: 0,
 });
 
+export interface ScrollController {
+  /** Scrolls a descendant of the screen's `children` to near the top. */
+  scrollToView: (view: View) => void;
+}
+
 export interface ScreenContentProps {
   /** Stacked with the gap between cards. */
   children?: ReactNode;
@@ -29,6 +45,7 @@ export interface ScreenContentProps {
   footer?: ReactNode;
   /** False gives `children` the remaining height, for a camera or a document view. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollController>;
 }
 
 interface ScreenFrameProps extends ScreenContentProps {
@@ -46,6 +63,7 @@ export function ScreenFrame({
   list,
   footer,
   isScrollable = true,
+  scrollRef,
   maxWidth = SIZES.maxContentWidth,
   bottomClearance = 0,
 }: ScreenFrameProps): ReactNode {
@@ -55,6 +73,17 @@ export function ScreenFrame({
   const { isLargeText } = useLayout();
   const bottomInset = useBottomInset() + bottomClearance;
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  useImperativeHandle(scrollRef, () => ({
+    scrollToView(view) {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SIZES.row) }),
+      );
+    },
+  }));
 
   const hasScrollView = isScrollable && !list;
   const isCramped = isLargeText || height < MIN_HEIGHT_FOR_PINNED_FOOTER;
@@ -77,13 +106,14 @@ export function ScreenFrame({
     }
     return (
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={FOCUSED_FIELD_CLEARANCE + (isFooterAboveKeyboard ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >
-        <View style={[column, styles.grow, { paddingBottom }]}>
+        <View ref={contentRef} collapsable={false} style={[column, styles.grow, { paddingBottom }]}>
           {children}
           {footer && !isFooterPinned ? <View style={styles.inlineFooter}>{footer}</View> : null}
         </View>
