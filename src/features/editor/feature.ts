@@ -1,3 +1,16 @@
 import type { Feature } from '../../state/feature';
+import { DraftOffer } from './drafts/DraftOffer';
+import { GeneratorRow } from './generator/GeneratorRow';
+import { PasswordGeneratorScreen } from './generator/PasswordGeneratorScreen';
+import { NewRecordScreen } from './NewRecordScreen';
+import { RecordEditorScreen } from './RecordEditorScreen';
 
-export const editorFeature: Feature = {};
+export const editorFeature: Feature = {
+  screens: { PasswordGenerator: PasswordGeneratorScreen },
+  forms: {
+    NewRecord: NewRecordScreen,
+    RecordEditor: RecordEditorScreen,
+    ResumeDraft: RecordEditorScreen,
+  },
+  slots: { SessionEffects: DraftOffer, SafetyRow: GeneratorRow },
+};

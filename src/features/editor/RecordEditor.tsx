@@ -1,0 +1,150 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useHaptics } from '../../components/componentContext';
+import { FormScreen } from '../../components/screens/FormScreen';
+import type { ScrollController } from '../../components/screens/ScreenFrame';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { hasErrorCode } from '../../core/errors';
+import { FREE_LIMITS } from '../../core/profiles/freeLimits';
+import { diffDraft } from '../../core/records/draftChanges';
+import type { RecordValues } from '../../core/records/record';
+import { getTemplate } from '../../core/records/templates';
+import type { TemporaryFile } from '../../core/services/fileSystem';
+import { useSlotComponents } from '../../state/feature';
+import { useAppNavigation } from '../../state/navigation';
+import { AttachBar } from './attachments/AttachBar';
+import { PhotoCapture } from './attachments/PhotoCapture';
+import { SavedAttachments } from './attachments/SavedAttachments';
+import { useAttachments } from './attachments/useAttachments';
+import { describeEditorError } from './describeEditorError';
+import { useStoredDraft } from './drafts/useStoredDraft';
+import { DuplicateSheet } from './DuplicateSheet';
+import { FormSections } from './fields/FormSections';
+import { updateAnchorDay } from './form/recordForm';
+import { ScrollRequestContext, type ScrollRequest } from './form/ScrollTarget';
+import { useRecordForm } from './form/useRecordForm';
+import type { EditorSource } from './loadEditorSource';
+import { useRecordSaver } from './useRecordSaver';
+
+function getScreenTitle({ category }: RecordValues, isNew: boolean): string {
+  // The pattern leaves an abbreviation such as "ID" in capitals.
+  const name = getTemplate(category).singularName.replace(/^[A-Z][a-z]/, (start) =>
+    start.toLowerCase(),
+  );
+  return `${isNew ? 'New' : 'Edit'} ${name}`;
+}
+
+export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
+  const { draftId, recordId, base, initialValues } = source;
+  const navigation = useAppNavigation();
+  const haptics = useHaptics();
+  const [Scanner] = useSlotComponents('RecordScanner');
+  const scrollRef = useRef<ScrollController>(null);
+  const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(null);
+  const [overlay, setOverlay] = useState<'scanner' | 'camera' | null>(null);
+
+  const form = useRecordForm(initialValues, recordId === null);
+  const changes = diffDraft(base, form.values);
+  const newFiles = changes?.attachments.items ?? [];
+  const attachments = useAttachments(form);
+  const draft = useStoredDraft({ id: draftId, recordId, category: base.category }, changes);
+  const saver = useRecordSaver(draft, leaveAfterSave);
+  const isAtFreeLimit = hasErrorCode(saver.error, 'freeLimitReached');
+
+  function leaveAfterSave(savedId: string): void {
+    haptics.playFeedback('success');
+    void attachments.deleteOriginals();
+    if (recordId === null) navigation.replace('RecordDetail', { recordId: savedId });
+    else if (savedId === recordId) navigation.goBack();
+    else navigation.popTo('RecordDetail', { recordId: savedId });
+  }
+
+  async function saveRecord(): Promise<void> {
+    Keyboard.dismiss();
+    const [name] = form.validate().keys();
+    if (name === undefined) {
+      return saver.saveEdit({ recordId, base, edited: updateAnchorDay(base, form.values) });
+    }
+    haptics.playFeedback('warning');
+    setScrollRequest({ name, scrollToView: (view) => scrollRef.current?.scrollToView(view) });
+  }
+
+  function openOverlay(name: 'scanner' | 'camera'): void {
+    Keyboard.dismiss();
+    form.finishTyping();
+    setOverlay(name);
+  }
+
+  function acceptPhoto(photo: TemporaryFile, scannedValues: Partial<RecordValues> = {}): void {
+    setOverlay(null);
+    form.changeValues(scannedValues);
+    void attachments.attachPhoto(photo);
+  }
+
+  return (
+    <>
+      <View aria-hidden={overlay !== null} style={styles.fill}>
+        <FormScreen
+          title={getScreenTitle(form.values, recordId === null)}
+          scrollRef={scrollRef}
+          hasChanges={changes !== null || attachments.progress !== null}
+          isSaving={saver.isSaving}
+          isSaveDisabled={attachments.progress !== null}
+          error={
+            saver.error && !isAtFreeLimit
+              ? `Not saved. ${describeEditorError(saver.error)}`
+              : undefined
+          }
+          onSave={saveRecord}
+          onClose={() => {
+            void draft.discardDraft();
+            navigation.goBack();
+          }}
+        >
+          <AttachBar
+            attachments={attachments}
+            files={newFiles}
+            onScan={Scanner && (() => openOverlay('scanner'))}
+            onOpenCamera={() => openOverlay('camera')}
+          />
+          <ScrollRequestContext value={scrollRequest}>
+            <FormSections form={form} />
+          </ScrollRequestContext>
+          <SavedAttachments
+            files={form.values.attachments.filter((file) => !newFiles.includes(file))}
+            onRemove={attachments.removeAttachment}
+          />
+        </FormScreen>
+      </View>
+      {overlay && (
+        <View style={StyleSheet.absoluteFill}>
+          {overlay === 'scanner' && Scanner ? (
+            <Scanner
+              values={form.values}
+              onConfirm={(scannedValues, photo) => acceptPhoto(photo, scannedValues)}
+              onClose={() => setOverlay(null)}
+            />
+          ) : (
+            <PhotoCapture onCapture={acceptPhoto} onClose={() => setOverlay(null)} />
+          )}
+        </View>
+      )}
+      <DuplicateSheet saver={saver} />
+      <ConfirmSheet
+        isOpen={isAtFreeLimit}
+        onClose={saver.clearError}
+        title="You’ve reached the free limit"
+        message={`The free version holds ${FREE_LIMITS.records} records. Unlock Kinfolio once to add as many as you like. What you entered stays here.`}
+        confirmLabel="Unlock Kinfolio"
+        cancelLabel="Not now"
+        onConfirm={() => {
+          saver.clearError();
+          navigation.navigate('Purchase');
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

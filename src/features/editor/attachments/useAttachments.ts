@@ -1,0 +1,109 @@
+import { useState } from 'react';
+
+import { useToast } from '../../../components/toast/useToast';
+import { MAX_ATTACHMENT_BYTES, storeAttachment } from '../../../core/attachments/attachmentStore';
+import type { Attachment } from '../../../core/records/record';
+import type { PickedFile } from '../../../core/services/filePicker';
+import type { TemporaryFile } from '../../../core/services/fileSystem';
+import { removeQuietly } from '../../../core/storage/files';
+import { useServices, useSession } from '../../../state/hooks';
+import { describeEditorError } from '../describeEditorError';
+import type { RecordForm } from '../form/useRecordForm';
+
+/** The unencrypted file that an attachment was picked from. */
+export interface OriginalFile {
+  attachment: Attachment;
+  deleteOriginal: PickedFile['deleteOriginal'];
+  /** `undecided` only where `deleteOriginal` exists. */
+  choice: 'undecided' | 'keep' | 'delete';
+}
+
+export interface Attachments {
+  /** The file that is being encrypted. */
+  progress: { name: string; fraction: number } | null;
+  error: string | undefined;
+  originals: OriginalFile[];
+  pickFile: (method: 'pickDocument' | 'pickPhoto') => Promise<void>;
+  /** Attaches a camera photo, which has no original, and deletes it. */
+  attachPhoto: (photo: TemporaryFile) => Promise<void>;
+  removeAttachment: (attachmentId: string) => void;
+  setOriginalChoice: (original: OriginalFile, choice: 'keep' | 'delete') => void;
+  /** Call only after the record is saved: until then an original is the only lasting copy. */
+  deleteOriginals: () => Promise<void>;
+}
+
+export function useAttachments({ setValues }: RecordForm): Attachments {
+  const session = useSession();
+  const { filePicker, fileSystem } = useServices();
+  const { showToast } = useToast();
+  const [progress, setProgress] = useState<Attachments['progress']>(null);
+  const [error, setError] = useState<string>();
+  const [originals, setOriginals] = useState<OriginalFile[]>([]);
+
+  async function attachFile(file: TemporaryFile): Promise<Attachment> {
+    try {
+      setProgress({ name: file.name, fraction: 0 });
+      const attachment = await storeAttachment(session, file, (completedCount, totalCount) =>
+        setProgress({ name: file.name, fraction: completedCount / totalCount }),
+      );
+      setValues((values) => ({ ...values, attachments: [...values.attachments, attachment] }));
+      return attachment;
+    } finally {
+      await removeQuietly(fileSystem, file.path);
+      setProgress(null);
+    }
+  }
+
+  async function reportErrors(attach: () => Promise<unknown>): Promise<void> {
+    setError(undefined);
+    await attach().catch((attachError: unknown) => setError(describeEditorError(attachError)));
+  }
+
+  return {
+    progress,
+    error,
+    originals,
+
+    pickFile: (method) =>
+      reportErrors(async () => {
+        const file = await filePicker[method]({ maxBytes: MAX_ATTACHMENT_BYTES });
+        if (!file) return;
+        const { deleteOriginal } = file;
+        const original: OriginalFile = {
+          attachment: await attachFile(file),
+          deleteOriginal,
+          choice: deleteOriginal ? 'undecided' : 'keep',
+        };
+        setOriginals((current) => [...current, original]);
+      }),
+
+    attachPhoto: (photo) => reportErrors(() => attachFile(photo)),
+
+    removeAttachment(attachmentId) {
+      setValues((values) => ({
+        ...values,
+        attachments: values.attachments.filter(({ id }) => id !== attachmentId),
+      }));
+      setOriginals(originals.filter(({ attachment }) => attachment.id !== attachmentId));
+    },
+
+    setOriginalChoice: (original, choice) =>
+      setOriginals(originals.map((other) => (other === original ? { ...other, choice } : other))),
+
+    async deleteOriginals() {
+      const chosen = originals.filter(({ choice }) => choice === 'delete');
+      const remainingNames: string[] = [];
+      for (const { attachment, deleteOriginal } of chosen) {
+        const isDeleted = await deleteOriginal?.().catch(() => false);
+        if (!isDeleted) remainingNames.push(attachment.name);
+      }
+      if (remainingNames.length > 0) {
+        const message = `Saved, but the original of ${remainingNames.join(', ')} couldn’t be deleted. It remains where it was.`;
+        showToast({ tone: 'danger', message });
+      } else if (chosen.length > 0) {
+        const message = chosen.length === 1 ? 'Original deleted' : 'Originals deleted';
+        showToast({ tone: 'success', message });
+      }
+    },
+  };
+}

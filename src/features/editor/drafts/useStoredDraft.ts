@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { deleteDraft, storeDraft, type Draft } from '../../../core/records/draftStore';
+import { useBeforeProfileClose, useSession } from '../../../state/hooks';
+
+export interface StoredDraft {
+  /** Runs `save` and, when it succeeds, deletes the draft. A lock waits for it. */
+  finishDraft: <Result>(save: () => Promise<Result>) => Promise<Result>;
+  discardDraft: () => Promise<void>;
+}
+
+/**
+ * Stores the editor's changes on entering the background and before the profile closes. It also
+ * stores them when the files change, because only a stored draft keeps its files from cleanup.
+ */
+export function useStoredDraft(
+  draft: Omit<Draft, 'changes'>,
+  changes: Draft['changes'] | null,
+): StoredDraft {
+  const session = useSession();
+  const { appLifecycle } = session.vault.services;
+  const isFinishedRef = useRef(false);
+  const pendingSaveRef = useRef<Promise<unknown>>(Promise.resolve());
+
+  async function writeDraft(): Promise<void> {
+    await pendingSaveRef.current;
+    if (isFinishedRef.current) return;
+    await (changes ? storeDraft(session, { ...draft, changes }) : deleteDraft(session, draft.id));
+  }
+
+  // The form still holds the changes after a failed write, and the next trigger tries again.
+  const writeDraftQuietly = useEffectEvent(() => void writeDraft().catch(() => undefined));
+
+  useBeforeProfileClose(writeDraft);
+
+  useEffect(
+    () =>
+      appLifecycle.addAppStateListener((state) => {
+        // iOS can end an app from the app switcher, where its state is still `inactive`.
+        if (state !== 'active') writeDraftQuietly();
+      }),
+    [appLifecycle],
+  );
+
+  const attachmentCount = changes?.attachments.items.length ?? 0;
+  useEffect(() => {
+    if (attachmentCount > 0) writeDraftQuietly();
+  }, [attachmentCount]);
+
+  async function discardDraft(): Promise<void> {
+    isFinishedRef.current = true;
+    // A draft that remains is offered when the profile next opens, and can be discarded then.
+    await deleteDraft(session, draft.id).catch(() => undefined);
+  }
+
+  return {
+    discardDraft,
+    finishDraft(save) {
+      const pendingSave = save().then(async (result) => {
+        await discardDraft();
+        return result;
+      });
+      pendingSaveRef.current = pendingSave.catch(() => undefined);
+      return pendingSave;
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { useState, type Dispatch, type SetStateAction } from 'react';
+
+import { useLocale } from '../../../components/componentContext';
+import type { RecordValues } from '../../../core/records/record';
+import { isFieldOffered } from '../../../core/records/templates';
+import { formatFieldValue } from '../../../core/records/validation/formatFieldValue';
+import { authenticateUser } from '../../../state/authentication';
+import { useAppDispatch } from '../../../state/hooks';
+import { getInputValue, listInputs, type FormInput } from './formInputs';
+import { applyText, listErrors, type FormErrors } from './recordForm';
+
+export interface RecordForm {
+  values: RecordValues;
+  setValues: Dispatch<SetStateAction<RecordValues>>;
+  changeValues(changes: Partial<RecordValues>): void;
+  visibleInputs: FormInput[];
+  /** The inputs that `expand` would add. */
+  collapsedInputs: FormInput[];
+  expand(): void;
+  getText(input: FormInput): string;
+  setText(input: FormInput, text: string): void;
+  isTyping(input: FormInput): boolean;
+  /** Replaces the typed text with the value as it was understood, or shows its error. */
+  finishTyping(): void;
+  getError(input: FormInput): string | undefined;
+  /** Shows every error, and returns them. */
+  validate(): FormErrors;
+  hasValidated: boolean;
+  isMasked(input: FormInput): boolean;
+  /** Authenticates once per editor, and resolves whether secrets may be shown. */
+  unmaskSecrets(): Promise<boolean>;
+}
+
+export function useRecordForm(initialValues: RecordValues, isNew: boolean): RecordForm {
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const [values, setValues] = useState(initialValues);
+  const [typing, setTyping] = useState<{ name: string; text: string } | null>(null);
+  const [editedNames, setEditedNames] = useState<ReadonlySet<string>>(new Set());
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [hasValidated, setHasValidated] = useState(false);
+  const [canShowSecrets, setCanShowSecrets] = useState(isNew);
+
+  const errors = listErrors(values, locale);
+  const hasValue = (input: FormInput): boolean => getInputValue(values, input) !== '';
+  const isInUse = (input: FormInput): boolean => hasValue(input) || editedNames.has(input.name);
+  const isCollapsed = (input: FormInput): boolean =>
+    input.isUncommon === true && !isExpanded && !isInUse(input);
+  const inputs = listInputs(values).filter(
+    (input) => isInUse(input) || isFieldOffered(input, values.country),
+  );
+
+  return {
+    values,
+    setValues,
+    changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
+    visibleInputs: inputs.filter((input) => !isCollapsed(input)),
+    collapsedInputs: inputs.filter(isCollapsed),
+    expand: () => setIsExpanded(true),
+
+    getText(input) {
+      if (typing?.name === input.name) return typing.text;
+      const value = getInputValue(values, input);
+      if (errors.has(input.name)) return value;
+      return formatFieldValue(input, value, { locale, currency: values.currency, form: 'edit' });
+    },
+    setText(input, text) {
+      setTyping({ name: input.name, text });
+      setEditedNames((names) => new Set(names).add(input.name));
+      setValues((current) => applyText(current, input, text, locale));
+    },
+    isTyping: (input) => typing?.name === input.name,
+    finishTyping: () => setTyping(null),
+
+    getError(input) {
+      const isShown = typing?.name !== input.name && (hasValidated || isInUse(input));
+      return isShown ? errors.get(input.name) : undefined;
+    },
+    validate() {
+      setTyping(null);
+      setHasValidated(true);
+      return errors;
+    },
+    hasValidated,
+
+    isMasked: (input) =>
+      input.isSecret === true && !canShowSecrets && hasValue(input) && !editedNames.has(input.name),
+    async unmaskSecrets() {
+      const isAllowed =
+        canShowSecrets || (await dispatch(authenticateUser('edit this record’s secrets')));
+      setCanShowSecrets(isAllowed);
+      return isAllowed;
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { useRef, useState } from 'react';
+
+import { createId } from '../../core/crypto/identifiers';
+import {
+  findIntroducedDuplicate,
+  mergeIntoRecord,
+  type RecordEdit,
+} from '../../core/records/draftDuplicates';
+import type { DuplicateMatch } from '../../core/records/duplicates';
+import { mergeRecordValues, type MergeChange } from '../../core/records/mergeRecordValues';
+import { getRecord } from '../../core/records/readRecords';
+import { createRecord, updateRecord } from '../../core/records/recordStore';
+import { useServices, useSession } from '../../state/hooks';
+import type { StoredDraft } from './drafts/useStoredDraft';
+
+export interface Duplicate extends DuplicateMatch {
+  edit: RecordEdit;
+  /** What a merge would change in the existing record. */
+  changes: MergeChange[];
+}
+
+export interface RecordSaver {
+  isSaving: boolean;
+  error: unknown;
+  clearError: () => void;
+  duplicate: Duplicate | null;
+  /** Saves, or sets `duplicate` and waits for one of the three answers below. */
+  saveEdit: (edit: RecordEdit) => Promise<void>;
+  mergeDuplicate: (duplicate: Duplicate) => Promise<void>;
+  keepBoth: (duplicate: Duplicate) => Promise<void>;
+  cancelDuplicate: () => void;
+}
+
+export function useRecordSaver(
+  { finishDraft }: StoredDraft,
+  onSaved: (recordId: string) => void,
+): RecordSaver {
+  const session = useSession();
+  const { crypto } = useServices();
+  const [isSaving, setIsSaving] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
+  // Stays set after a save, because Save can still be pressed while the screen slides away.
+  const isBlockedRef = useRef(false);
+
+  async function writeEdit({ recordId, ...versions }: RecordEdit): Promise<string> {
+    if (recordId === null) return createRecord(session, versions.edited);
+    await updateRecord(session, recordId, versions);
+    return recordId;
+  }
+
+  /** `step` resolves to the id of the saved record, or null when nothing was written. */
+  async function runStep(step: () => Promise<string | null>): Promise<void> {
+    if (isBlockedRef.current) return;
+    isBlockedRef.current = true;
+    setIsSaving(true);
+    setError(null);
+    const savedId = await step().catch((cause: unknown) => {
+      setError(cause);
+      setDuplicate(null);
+      return null;
+    });
+    isBlockedRef.current = savedId !== null;
+    setIsSaving(false);
+    if (savedId === null) return;
+    setDuplicate(null);
+    onSaved(savedId);
+  }
+
+  return {
+    isSaving,
+    error,
+    clearError: () => setError(null),
+    duplicate,
+    saveEdit: (edit) =>
+      runStep(async () => {
+        const match = findIntroducedDuplicate(session, edit);
+        if (!match) return finishDraft(() => writeEdit(edit));
+        const existing = await getRecord(session, match.summary.id);
+        const { changes } = mergeRecordValues(existing, edit.edited, () => createId(crypto));
+        setDuplicate({ ...match, edit, changes });
+        return null;
+      }),
+    mergeDuplicate: ({ summary, edit }) =>
+      runStep(async () => {
+        await finishDraft(() => mergeIntoRecord(session, summary.id, edit));
+        return summary.id;
+      }),
+    keepBoth: ({ edit }) => runStep(() => finishDraft(() => writeEdit(edit))),
+    cancelDuplicate: () => setDuplicate(null),
+  };
+}
