@@ -1,4 +1,4 @@
-import { decodeHex, encodeHex } from '../../core/encoding';
+import { decodeHex, encodeHex, encodeUtf8 } from '../../core/encoding';
 import { cryptoProvider } from './cryptoProvider';
 
 // node:crypto with react-native-quick-crypto's differences, which the library's own mock hides.
@@ -7,6 +7,7 @@ jest.mock('react-native-quick-crypto', () => {
   return {
     ...nodeCrypto,
     hkdfSync: (...args) => Buffer.from(nodeCrypto.hkdfSync(...args)),
+    bufferToString: (buffer, ...args) => Buffer.from(buffer).toString(...args),
     // Accepts a tag of any length.
     createDecipheriv: (algorithm, key, iv) => nodeCrypto.createDecipheriv(algorithm, key, iv),
   };
@@ -38,4 +39,8 @@ test('derives an X25519 public key through DER (RFC 7748, section 6.1)', () => {
   expect(encodeHex(cryptoProvider.deriveX25519PublicKey(privateKey))).toBe(
     '8520f0098930a754748b7ddcb43ef75a0dbf3a0d26381af4eba4a98eaa9b4e6a',
   );
+});
+
+test('decodes only the bytes of a view into a larger buffer', () => {
+  expect(cryptoProvider.decodePlaintext(encodeUtf8('[₹5]').subarray(1, 5))).toBe('₹5');
 });

@@ -6,6 +6,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { randomBytes } from '@noble/hashes/utils.js';
 import * as webCrypto from '@noble/hashes/webcrypto.js';
 
+import { decodeUtf8 } from '../../core/encoding';
 import type { CryptoProvider } from '../../core/services/cryptoProvider';
 
 const KEY_LENGTH = 32;
@@ -15,6 +16,7 @@ const MAX_RANDOM_LENGTH = 65_536;
 
 /** For browsers. WebCrypto is asynchronous, so it serves only PBKDF2 and randomness. */
 export const portableCryptoProvider: CryptoProvider = {
+  decodePlaintext: decodeUtf8,
   getRandomBytes(length) {
     const bytes = new Uint8Array(length);
     for (let offset = 0; offset < length; offset += MAX_RANDOM_LENGTH) {

@@ -71,7 +71,10 @@ function toPlainBytes(buffer: Uint8Array): Uint8Array {
     : new Uint8Array(buffer);
 }
 
-export function createOpenSslCryptoProvider(openSsl: OpenSslModule): CryptoProvider {
+export function createOpenSslCryptoProvider(
+  openSsl: OpenSslModule,
+  decodePlaintext: CryptoProvider['decodePlaintext'],
+): CryptoProvider {
   function importPrivateKey(privateKey: Uint8Array): object {
     const key = concatBytes([X25519_PKCS8_PREFIX, privateKey]);
     return openSsl.createPrivateKey({ key, format: 'der', type: 'pkcs8' });
@@ -87,6 +90,8 @@ export function createOpenSslCryptoProvider(openSsl: OpenSslModule): CryptoProvi
   }
 
   return {
+    decodePlaintext,
+
     getRandomBytes: (length) => toPlainBytes(openSsl.randomBytes(length)),
 
     encryptAesGcm({ key, iv, associatedData }, plaintext) {

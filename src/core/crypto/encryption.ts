@@ -1,4 +1,4 @@
-import { concatBytes, decodeJson, encodeHex, encodeJson, encodeUtf8 } from '../encoding';
+import { concatBytes, encodeHex, encodeJson, encodeUtf8 } from '../encoding';
 import { VaultError } from '../errors';
 import type { CryptoProvider } from '../services/cryptoProvider';
 
@@ -63,7 +63,7 @@ export function tryDecryptJson<Value>(
   ciphertext: Uint8Array,
 ): Value | null {
   const plaintext = tryDecryptBytes(cipher, context, ciphertext);
-  return plaintext && decodeJson<Value>(plaintext);
+  return plaintext && (JSON.parse(cipher.crypto.decodePlaintext(plaintext)) as Value);
 }
 
 /** A 128-bit hex identifier that is stable for `name` and reveals nothing without the key. */

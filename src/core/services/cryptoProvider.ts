@@ -16,6 +16,8 @@ export interface CryptoProvider {
   encryptAesGcm(parameters: AesGcmParameters, plaintext: Uint8Array): Uint8Array;
   /** Throws unless `ciphertext` ends in a valid 16-byte tag. */
   decryptAesGcm(parameters: AesGcmParameters, ciphertext: Uint8Array): Uint8Array;
+  /** Decodes decrypted UTF-8 in native code: the phone's `TextDecoder` is 20 times slower. */
+  decodePlaintext(plaintext: Uint8Array): string;
   /** PBKDF2-SHA256 with a 32-byte result. */
   derivePbkdf2Key(password: Uint8Array, salt: Uint8Array, iterations: number): Promise<Uint8Array>;
   /** HKDF-SHA256 with a 32-byte result. */
