@@ -16,7 +16,6 @@ interface ChoiceRowProps extends Omit<RowProps, 'role' | 'trailing' | 'hasChevro
 }
 
 export function ChoiceRow({ isChecked, onPress, ...rowProps }: ChoiceRowProps): ReactNode {
-  const styles = useStyles();
   const haptics = useHaptics();
   return (
     <Row
@@ -26,12 +25,20 @@ export function ChoiceRow({ isChecked, onPress, ...rowProps }: ChoiceRowProps): 
         haptics.playFeedback('selection');
         return onPress();
       }}
-      trailing={
-        <View style={[styles.mark, styles[rowProps.role], isChecked && styles.checked]}>
-          {isChecked && <Icon icon={Check} size={16} color="onPrimary" />}
-        </View>
-      }
+      trailing={<ChoiceMark role={rowProps.role} isChecked={isChecked} />}
     />
+  );
+}
+
+export function ChoiceMark({
+  role,
+  isChecked,
+}: Pick<ChoiceRowProps, 'role' | 'isChecked'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, styles[role], isChecked && styles.checked]}>
+      {isChecked && <Icon icon={Check} size={16} color="onPrimary" />}
+    </View>
   );
 }
 
