@@ -1,0 +1,147 @@
+import { getCountryName } from '../money/countries';
+import { formatDecimal, formatMoney } from '../money/formatMoney';
+import { formatLongDate, formatShortDate, RECURRENCE_LABELS } from '../schedule/formatDate';
+import type { Recurrence } from '../schedule/types';
+import { formatCount } from '../text/formatCount';
+import type { CategoryId } from './categories';
+import type { Attachment, CustomField, Payment } from './record';
+import { parseRegisterName, type ScalarRegisterName } from './recordRegisters';
+import { getFieldDefinition, getTemplate } from './templates';
+import { formatFieldValue } from './validation/formatFieldValue';
+
+export interface RegisterContext {
+  category: CategoryId;
+  currency: string | null;
+  locale: string;
+}
+
+export interface RegisterDescription {
+  label: string;
+  /** Null when the register is empty. It holds the plaintext of a secret, for the caller to mask. */
+  text: string | null;
+  isSecret: boolean;
+}
+
+const BOOKKEEPING_REGISTERS: readonly string[] = ['createdAt', 'valueUpdatedAt', 'anchorDay'];
+
+const FLAG_LABELS = {
+  isLiability: 'Counts as debt',
+  isLiquid: 'Counts as cash',
+  isInvestment: 'Counts as an investment',
+};
+
+/** A label for a key that has no definition: "cardNumber" becomes "Card number". */
+export function formatFieldKey(key: string): string {
+  const words = key.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+function describePlainValue(label: string, text: string | null): RegisterDescription {
+  return { label, text, isSecret: false };
+}
+
+function describeUnknownValue(key: string, value: unknown): RegisterDescription {
+  const text = typeof value === 'string' || value === null ? value : JSON.stringify(value);
+  return { label: formatFieldKey(key), text, isSecret: true };
+}
+
+function formatAmount(
+  amount: string | null,
+  currency: string | null,
+  locale: string,
+): string | null {
+  if (amount === null) return null;
+  return currency ? formatMoney(amount, currency, locale) : formatDecimal(amount, locale);
+}
+
+function formatReminderOffsets(offsetsDays: number[] | null): string {
+  if (!offsetsDays?.length) return 'None';
+  return offsetsDays
+    .map((days) => (days === 0 ? 'on the day' : `${formatCount(days, 'day')} before`))
+    .join(', ');
+}
+
+function formatPayment({ isPaid, amount, currency, paidOn }: Payment, locale: string): string {
+  if (!isPaid) return 'Not paid';
+  const amountText = formatAmount(amount, currency, locale);
+  return `${amountText ? `Paid ${amountText}` : 'Paid'} on ${formatShortDate(paidOn, locale)}`;
+}
+
+function describeScalar(
+  key: ScalarRegisterName,
+  value: unknown,
+  { category, currency, locale }: RegisterContext,
+): RegisterDescription {
+  const text = value as string | null;
+  const { valueLabel = 'Value', paymentLabel = 'Payment' } = getTemplate(category);
+  switch (key) {
+    case 'title':
+      return describePlainValue('Title', text);
+    case 'category':
+      return describePlainValue('Category', text && getTemplate(text as CategoryId).singularName);
+    case 'country':
+      return describePlainValue('Country', text && getCountryName(text));
+    case 'currency':
+      return describePlainValue('Currency', text);
+    case 'value':
+      return describePlainValue(valueLabel, formatAmount(text, currency, locale));
+    case 'paymentAmount':
+      return describePlainValue(paymentLabel, formatAmount(text, currency, locale));
+    case 'isLiability':
+    case 'isLiquid':
+    case 'isInvestment':
+      return describePlainValue(FLAG_LABELS[key], value ? 'Yes' : 'No');
+    case 'dueDate':
+      return describePlainValue('Due date', text && formatLongDate(text, locale));
+    case 'recurrence':
+      return describePlainValue('Repeats', RECURRENCE_LABELS[(text ?? 'none') as Recurrence]);
+    case 'reminderOffsetsDays':
+      return describePlainValue('Reminders', formatReminderOffsets(value as number[] | null));
+    case 'deletedAt':
+      return describePlainValue('Trash', value === null ? 'Restored from Trash' : 'Moved to Trash');
+    case 'totpSecret':
+      return { label: 'One-time code setup key', text, isSecret: true };
+    default:
+      return describeUnknownValue(key, value);
+  }
+}
+
+/**
+ * Words one register of a record, or returns null for a bookkeeping register that users never see.
+ * A register that this version does not know is treated as a secret.
+ */
+export function describeRegister(
+  name: string,
+  value: unknown,
+  context: RegisterContext,
+): RegisterDescription | null {
+  if (BOOKKEEPING_REGISTERS.includes(name)) return null;
+  const register = parseRegisterName(name);
+  const { key } = register;
+  switch (register.kind) {
+    case 'scalar':
+      return describeScalar(register.key, value, context);
+    case 'field': {
+      const definition = getFieldDefinition(context.category, key);
+      if (!definition) return describeUnknownValue(key, value);
+      const text = value === null ? null : formatFieldValue(definition, value as string, context);
+      return { label: definition.label, text, isSecret: definition.isSecret === true };
+    }
+    case 'custom': {
+      const field = value as CustomField | null;
+      if (!field) return describePlainValue('Custom field', null);
+      return { label: field.label, text: field.value, isSecret: field.isSecret };
+    }
+    case 'tag':
+      return describePlainValue('Tag', value ? key : null);
+    case 'attachment':
+      return describePlainValue('Attachment', (value as Attachment | null)?.name ?? null);
+    case 'payment':
+      return describePlainValue(
+        `Payment due ${formatShortDate(key, context.locale)}`,
+        value === null ? null : formatPayment(value as Payment, context.locale),
+      );
+    default:
+      return describeUnknownValue(key, value);
+  }
+}
