@@ -1,0 +1,115 @@
+import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { useLocale } from '../../../components/componentContext';
+import { IconTile } from '../../../components/IconTile';
+import { RecordFields } from '../../../components/record/RecordFields';
+import { RecordHeader } from '../../../components/record/RecordHeader';
+import { TotpCard } from '../../../components/record/TotpCard';
+import { Row } from '../../../components/Row';
+import type { VaultRecord } from '../../../core/records/record';
+import { formatDateTime } from '../../../core/schedule/formatDate';
+import { FeatureSlot } from '../../../state/feature';
+import { useServices, useSession } from '../../../state/hooks';
+import { useAppNavigation } from '../../../state/navigation';
+import { useNow } from '../../../state/useNow';
+import { useSecretAccess } from '../../../state/useSecretAccess';
+import { usePermission, useProfiles } from '../../../state/vaultHooks';
+import { HistoryLink } from '../history/HistoryLink';
+import { PurgeSheet } from '../trash/PurgeSheet';
+import { useTrashActions } from '../trash/useTrashActions';
+import { AttachmentLink } from './AttachmentLink';
+
+/** Confines the render of each second to the card. */
+function LiveTotpCard(props: Omit<ComponentProps<typeof TotpCard>, 'nowMs'>): ReactNode {
+  return <TotpCard {...props} nowMs={useNow(1000)} />;
+}
+
+export function RecordContent({
+  record,
+  onClose,
+}: {
+  record: VaultRecord;
+  onClose: () => void;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const { device } = useServices();
+  const { isOwner, profileId } = useSession();
+  const profiles = useProfiles();
+  const canEdit = usePermission('canEdit');
+  const access = useSecretAccess();
+  const { moveToTrash, restoreFromTrash } = useTrashActions();
+  const [isPurgeSheetOpen, setIsPurgeSheetOpen] = useState(false);
+  const { id: recordId, deletedAt, totpSecret } = record;
+  const isTrashed = deletedAt !== null;
+  const otherProfile = profiles.find(({ id }) => id === record.profileId && id !== profileId);
+
+  async function deleteRecord(): Promise<void> {
+    if (await moveToTrash([record])) onClose();
+  }
+
+  return (
+    <>
+      <RecordHeader values={record} />
+      {otherProfile && (
+        <Banner
+          tone="brand"
+          icon={User}
+          message={`This record is in ${otherProfile.name}’s profile.`}
+        />
+      )}
+      {isTrashed ? (
+        <Banner
+          tone="warning"
+          icon={Trash}
+          title="This record is in Trash."
+          message={`Deleted ${formatDateTime(deletedAt, locale)}.`}
+          action={
+            canEdit ? { label: 'Restore', onPress: () => restoreFromTrash([record]) } : undefined
+          }
+        />
+      ) : (
+        <FeatureSlot name="RecordCards" record={record} />
+      )}
+      {totpSecret !== null && <LiveTotpCard totpSecret={totpSecret} copyText={access.copyText} />}
+      <RecordFields
+        values={record}
+        isScheduleHidden={!isTrashed && record.dueDate !== null}
+        access={access}
+        onOpenUrl={(url) => device.openUrl(url)}
+      />
+      <Card>
+        {record.attachments.map((attachment) => (
+          <AttachmentLink key={attachment.id} recordId={recordId} attachment={attachment} />
+        ))}
+        <HistoryLink record={record} />
+        {canEdit && isOwner && !isTrashed && profiles.length > 1 && (
+          <Row
+            leading={<IconTile icon={ArrowRightLeft} accent="gray" />}
+            title="Move to another profile"
+            hasChevron
+            onPress={() => navigation.navigate('MoveRecord', { recordId })}
+          />
+        )}
+      </Card>
+      {canEdit && (
+        <Button
+          label={isTrashed ? 'Delete for good' : 'Delete record'}
+          variant="dangerText"
+          onPress={isTrashed ? () => setIsPurgeSheetOpen(true) : deleteRecord}
+        />
+      )}
+      <PurgeSheet
+        records={isPurgeSheetOpen ? [record] : []}
+        onClose={() => setIsPurgeSheetOpen(false)}
+        onPurged={onClose}
+      />
+    </>
+  );
+}

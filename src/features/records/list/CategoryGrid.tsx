@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CategoryIcon } from '../../../components/CategoryIcon';
+import { useLocale } from '../../../components/componentContext';
+import { SectionHeader } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { formatDecimal } from '../../../core/money/formatMoney';
+import {
+  CATEGORY_IDS_BY_GROUP,
+  type CategoryGroupId,
+  type CategoryId,
+} from '../../../core/records/categories';
+import { CATEGORY_GROUP_NAMES, getTemplate } from '../../../core/records/templates';
+import { formatCount } from '../../../core/text/formatCount';
+import { createStyles } from '../../../theme/createStyles';
+import { useLayout } from '../../../theme/useLayout';
+
+const GROUP_IDS = Object.keys(CATEGORY_IDS_BY_GROUP) as CategoryGroupId[];
+const MIN_FOUR_COLUMN_WIDTH = 820;
+
+function CategoryTile({
+  category,
+  count,
+  onPress,
+}: {
+  category: CategoryId;
+  count: number;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const locale = useLocale();
+  const { pluralName } = getTemplate(category);
+  return (
+    <Touchable
+      aria-label={`${pluralName}, ${formatCount(count, 'record')}`}
+      onPress={onPress}
+      style={styles.tile}
+      pressedStyle={styles.pressed}
+    >
+      <View style={styles.tileTop}>
+        <CategoryIcon category={category} size={30} />
+        <Text variant="heading" color={count === 0 ? 'textMuted' : 'text'} isTabular>
+          {formatDecimal(count, locale)}
+        </Text>
+      </View>
+      <Text variant="action">{pluralName}</Text>
+    </Touchable>
+  );
+}
+
+function useColumnCount(): number {
+  const { width } = useWindowDimensions();
+  const { isWide, isLargeText } = useLayout();
+  if (isLargeText) return isWide ? 2 : 1;
+  return width >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2;
+}
+
+interface CategoryGridProps {
+  counts: ReadonlyMap<CategoryId, number>;
+  onSelect: (category: CategoryId) => void;
+}
+
+export function CategoryGrid({ counts, onSelect }: CategoryGridProps): ReactNode {
+  const styles = useStyles();
+  const width = `${100 / useColumnCount()}%` as const;
+  return GROUP_IDS.map((groupId) => (
+    <View key={groupId}>
+      <View style={styles.groupHeader}>
+        <SectionHeader label={CATEGORY_GROUP_NAMES[groupId]} />
+      </View>
+      <View style={styles.grid}>
+        {CATEGORY_IDS_BY_GROUP[groupId].map((category) => (
+          <View key={category} style={[styles.cell, { width }]}>
+            <CategoryTile
+              category={category}
+              count={counts.get(category) ?? 0}
+              onPress={() => onSelect(category)}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  ));
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  groupHeader: { marginHorizontal: spacing.xs - sizes.cardPadding },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    gap: 6,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.surfaceVariant },
+  tileTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+}));

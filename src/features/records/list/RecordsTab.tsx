@@ -1,0 +1,112 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { Row } from '../../../components/Row';
+import { TabScreen } from '../../../components/screens/TabScreen';
+import { Section } from '../../../components/Section';
+import type { CategoryId } from '../../../core/records/categories';
+import type { RecordSummary } from '../../../core/records/record';
+import { formatCount } from '../../../core/text/formatCount';
+import { useAppNavigation } from '../../../state/navigation';
+import { usePermission, useSummaries } from '../../../state/vaultHooks';
+import { useLayout } from '../../../theme/useLayout';
+import { useTrashedSummaries } from '../recordHooks';
+import { CategoryGrid } from './CategoryGrid';
+import { RecordListView } from './RecordListScreen';
+
+/** From this width the sidebar, a list and a record fit side by side. */
+const MIN_THREE_PANE_WIDTH = 1000;
+
+function countByCategory(summaries: readonly RecordSummary[]): {
+  counts: Map<CategoryId, number>;
+  damagedCount: number;
+} {
+  const counts = new Map<CategoryId, number>();
+  let damagedCount = 0;
+  for (const { category, isUnreadable } of summaries) {
+    if (isUnreadable) damagedCount += 1;
+    else counts.set(category, (counts.get(category) ?? 0) + 1);
+  }
+  return { counts, damagedCount };
+}
+
+function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => void }): ReactNode {
+  const navigation = useAppNavigation();
+  const canEdit = usePermission('canEdit');
+  const summaries = useSummaries();
+  const trashedCount = useTrashedSummaries().length;
+  const { counts, damagedCount } = useMemo(() => countByCategory(summaries), [summaries]);
+  const recordCount = summaries.length - damagedCount;
+  const subtitle =
+    recordCount === 0
+      ? 'No records yet'
+      : `${formatCount(recordCount, 'record')} in ${formatCount(counts.size, 'category', 'categories')}`;
+
+  return (
+    <TabScreen
+      title="Records"
+      subtitle={subtitle}
+      actions={
+        canEdit && (
+          <IconButton
+            icon={Plus}
+            label="Add a record"
+            variant="filled"
+            onPress={() => navigation.navigate('NewRecord')}
+          />
+        )
+      }
+    >
+      {damagedCount > 0 && (
+        <Banner
+          tone="danger"
+          title={`${formatCount(damagedCount, 'record is', 'records are')} damaged.`}
+          message="The rest of your vault is fine."
+          action={{ label: 'Review', onPress: () => navigation.navigate('DamagedRecords') }}
+        />
+      )}
+      <CategoryGrid counts={counts} onSelect={onSelect} />
+      <Section label="Manage">
+        {canEdit && (
+          <Row
+            leading={<IconTile icon={FileInput} accent="gray" />}
+            title="Import"
+            subtitle="From a spreadsheet or a password manager"
+            hasChevron
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
+        <Row
+          leading={<IconTile icon={Trash} accent="gray" />}
+          title="Trash"
+          subtitle={trashedCount === 0 ? 'Empty' : formatCount(trashedCount, 'record')}
+          hasChevron
+          onPress={() => navigation.navigate('Trash')}
+        />
+      </Section>
+    </TabScreen>
+  );
+}
+
+export function RecordsTab(): ReactNode {
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  const { isWide } = useLayout();
+  const [inlineCategory, setInlineCategory] = useState<CategoryId | null>(null);
+
+  function openCategory(category: CategoryId): void {
+    if (width >= MIN_THREE_PANE_WIDTH) setInlineCategory(category);
+    else navigation.navigate('RecordList', { category });
+  }
+
+  if (inlineCategory && isWide) {
+    return <RecordListView category={inlineCategory} onBack={() => setInlineCategory(null)} />;
+  }
+  return <CategoryOverview onSelect={openCategory} />;
+}

@@ -1,0 +1,100 @@
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+
+import { Chip, ChipRow } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchField } from '../../../components/fields/SearchField';
+import type { RecordSummary } from '../../../core/records/record';
+import { searchRecords, sortByTitle } from '../../../core/records/search';
+import { formatCount } from '../../../core/text/formatCount';
+import { useSession } from '../../../state/hooks';
+import { useAppNavigation } from '../../../state/navigation';
+import { useProfiles, useSummaries } from '../../../state/vaultHooks';
+import { EMPTY_FILTER, type ListFilter } from './ListFilters';
+import { NoMatches } from './NoMatches';
+import { RecordResults } from './RecordResults';
+import { TagChips, useCommonTags } from './TagChips';
+
+/** More matches than this are ranked but not alphabetised, which would take longer than a frame. */
+const MAX_SORTED_MATCH_COUNT = 1000;
+
+function isFilterActive({ query, tags }: ListFilter): boolean {
+  return query.trim() !== '' || tags.length > 0;
+}
+
+function findMatches(summaries: readonly RecordSummary[], filter: ListFilter): RecordSummary[] {
+  if (!isFilterActive(filter)) return [];
+  const matches = searchRecords(summaries, filter);
+  return matches.length > MAX_SORTED_MATCH_COUNT
+    ? matches
+    : searchRecords(sortByTitle(matches), filter);
+}
+
+export function SearchScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const { isOwner, profileId } = useSession();
+  const profiles = useProfiles();
+  const [isFamilyScope, setIsFamilyScope] = useState(false);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const deferredFilter = useDeferredValue(filter);
+  const summaries = useSummaries(isFamilyScope ? 'family' : 'profile');
+  const matches = useMemo(
+    () => findMatches(summaries, deferredFilter),
+    [summaries, deferredFilter],
+  );
+  const tags = useCommonTags(summaries);
+  const hasScopeChip = isOwner && profiles.length > 1;
+  const isActive = isFilterActive(deferredFilter);
+
+  const introduction = (
+    <EmptyState
+      icon={Search}
+      title={summaries.length > 0 ? 'Find any record' : 'Nothing to search yet'}
+      message="Search by title, bank, person or tag, or by the last 4 digits of a card or account."
+    />
+  );
+
+  return (
+    <RecordResults
+      title="Search"
+      subtitle={
+        isActive
+          ? formatCount(matches.length, 'match', 'matches')
+          : formatCount(summaries.length, 'record')
+      }
+      onBack={navigation.goBack}
+      summaries={matches}
+      empty={isActive ? <NoMatches onClear={() => setFilter(EMPTY_FILTER)} /> : introduction}
+      getProfileName={(summary) =>
+        summary.profileId === profileId
+          ? undefined
+          : profiles.find(({ id }) => id === summary.profileId)?.name
+      }
+    >
+      <SearchField
+        label="Search records"
+        autoFocus
+        value={filter.query}
+        onChangeText={(query) => setFilter({ ...filter, query })}
+      />
+      {(hasScopeChip || tags.length + filter.tags.length > 0) && (
+        <ChipRow>
+          {hasScopeChip && (
+            <Chip
+              label="Whole family"
+              icon={Users}
+              isSelected={isFamilyScope}
+              onPress={() => setIsFamilyScope(!isFamilyScope)}
+            />
+          )}
+          <TagChips
+            tags={tags}
+            selectedTags={filter.tags}
+            onChange={(selected) => setFilter({ ...filter, tags: selected })}
+          />
+        </ChipRow>
+      )}
+    </RecordResults>
+  );
+}
