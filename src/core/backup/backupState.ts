@@ -21,20 +21,22 @@ export interface BackupLocation {
 
 export type BackupFailure = 'diskFull' | 'locationUnavailable' | 'verificationFailed' | 'unknown';
 
+/** Why the last in-app backup and the last outside copy failed; null after a success. */
+export type BackupFailures = Record<'backup' | 'location', BackupFailure | null>;
+
 /** This device's bookkeeping. It is a local value, and holds nothing about the vault's contents. */
 export interface BackupState {
   /** Of the newest in-app backup that was written from this database. */
   latestBackup: { path: string; marker: ChangeMarker } | null;
   location: BackupLocation | null;
-  /** Why the last attempt to copy to `location` failed; null after a success. */
-  locationFailure: BackupFailure | null;
+  failures: BackupFailures;
   lastSharedAt: number | null;
 }
 
 const INITIAL_STATE: BackupState = {
   latestBackup: null,
   location: null,
-  locationFailure: null,
+  failures: { backup: null, location: null },
   lastSharedAt: null,
 };
 

@@ -7,6 +7,7 @@ import type { ProgressListener } from '../yieldToEventLoop';
 import { getAttachmentEntryName, type BackupArchive } from './archive';
 import { BackupError } from './BackupError';
 import { findBackupKey, readBackupKeys } from './backupKeys';
+import { assertAvailableBytes } from './byteSources';
 import type { BackupHeader } from './header';
 import {
   closeBackup,
@@ -62,6 +63,7 @@ export async function exportBackup(
     .map(([name, source]) => createTarEntry(name, source));
   const entries = [...fixedEntries, ...attachmentEntries];
 
+  await assertAvailableBytes(fileSystem, sumSizes(entries));
   const hasher = crypto.createSha256Hasher();
   const addProgress = createProgressCounter(onProgress, sumSizes(entries));
   await writeFileWith(fileSystem, path, (sink) => {

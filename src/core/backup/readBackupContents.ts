@@ -23,6 +23,7 @@ export interface BackupContents<Item = VaultRecord> {
   records: Item[];
   /** Records whose row and history are both damaged. */
   unreadableCount: number;
+  hasPairedDevices: boolean;
 }
 
 /** Like `readBackupContents`, but keeps only what `mapRecord` returns, which saves memory. */
@@ -36,10 +37,11 @@ export async function mapBackupContents<Item extends { profileId: string }>(
   const manualRates = new Map<string, FieldValues>();
   const records: Item[] = [];
   const unreadableLogIds: string[] = [];
+  let hasPairedDevices = false;
 
   await readBackupEntities(
     backup,
-    ['profile', 'settings', 'rate', 'record'],
+    ['profile', 'settings', 'rate', 'device', 'record'],
     ({ id, logId, collection, entity }) => {
       if (collection === 'record') {
         if (entity?.registers.category) records.push(mapRecord(id, logId, entity));
@@ -47,6 +49,7 @@ export async function mapBackupContents<Item extends { profileId: string }>(
       } else if (entity) {
         if (collection === 'settings') Object.assign(settings, getFieldValues(entity));
         else if (collection === 'rate') manualRates.set(id, getFieldValues(entity));
+        else if (collection === 'device') hasPairedDevices ||= !getFieldValues(entity).removedAt;
         else profiles.push({ ...getFieldValues<StoredProfile>(entity), id });
       }
     },
@@ -63,6 +66,7 @@ export async function mapBackupContents<Item extends { profileId: string }>(
     settings,
     fetchedRates: decryptBackupSecret(backup, await readBackupTables(backup), 'rates'),
     manualRates,
+    hasPairedDevices,
     records: records.filter(({ profileId }) => !deletedIds.has(profileId)),
     unreadableCount: unreadableLogIds.filter((logId) => !deletedIds.has(logId)).length,
   };

@@ -4,7 +4,7 @@ import type { Collection } from './entity';
 export interface VaultChange {
   /** `edit` and `sync` change data that syncs; `device` changes data that stays here. */
   source: 'edit' | 'sync' | 'device';
-  collection: Collection | 'keySlot' | 'localSecret' | 'attachmentFile';
+  collection: Collection | 'keySlot' | 'localSecret' | 'attachmentFile' | 'backup';
 }
 
 /** Announces committed changes. */

@@ -1,0 +1,85 @@
+import { getAttachmentPath } from '../../attachments/attachmentStore';
+import { insertChangeSets } from '../../storage/changeSetTable';
+import type { Transaction } from '../../storage/Database';
+import { VAULT_LOG_ID } from '../../storage/entity';
+import { writeFileWith } from '../../storage/files';
+import type { Vault } from '../../vault/vault';
+import type { ProgressListener } from '../../yieldToEventLoop';
+import { BackupError } from '../BackupError';
+import type { BodyChunk } from '../body';
+import { hashSource, openFileSource } from '../byteSources';
+import {
+  copyBackupAttachment,
+  readBackupChunks,
+  readBackupTables,
+  type BackupBody,
+} from '../openBackup';
+import { createProgressCounter, sumSizes } from '../progress';
+
+async function insertChunk(
+  transaction: Transaction,
+  vault: Vault,
+  { type, rows }: BodyChunk,
+): Promise<void> {
+  if (type === 'keySlots') {
+    await vault.keySlots.mergeRows(transaction, rows, 'device');
+  } else if (type === 'changeSets' || type === 'pendingChangeSets') {
+    await insertChangeSets(transaction, rows, { isPending: type === 'pendingChangeSets' });
+  } else if (type === 'entities') {
+    await transaction.executeStatement(
+      'INSERT INTO entities (id, log_id, collection, body) VALUES (?, ?, ?, ?)',
+      rows.map(({ id, logId, collection, body }) => [id, logId, collection, body]),
+    );
+  } else if (type === 'localSecrets') {
+    await transaction.executeStatement(
+      'INSERT INTO local_secrets (log_id, name, body) VALUES (?, ?, ?)',
+      rows.map(({ name, body }) => [VAULT_LOG_ID, name, body]),
+    );
+  }
+}
+
+/** Fills the empty `vault` with the backup's rows, as they were stored. */
+export async function copyBackupRows(
+  backup: BackupBody,
+  vault: Vault,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const { database, log } = vault;
+  // One transaction for each chunk keeps the write-ahead log small.
+  await readBackupChunks(
+    backup,
+    (chunk) => database.runTransaction((transaction) => insertChunk(transaction, vault, chunk)),
+    onProgress,
+  );
+  // The change sets have recreated a row for every file that a record ever held.
+  const savedIds = [...backup.header.attachmentIds, ...backup.header.missingAttachmentIds];
+  await database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      'UPDATE attachments SET is_removed = 1 WHERE id NOT IN (SELECT value FROM json_each(?))',
+      [[JSON.stringify(savedIds)]],
+    ),
+  );
+  await log.index.loadEntities(database, log);
+}
+
+export async function copyBackupAttachments(
+  backup: BackupBody,
+  vault: Vault,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const { fileSystem, crypto } = vault.services;
+  const { attachments } = await readBackupTables(backup);
+  const addProgress = createProgressCounter(onProgress, sumSizes(attachments));
+  for (const row of attachments) {
+    const path = getAttachmentPath(vault, row.id);
+    await writeFileWith(fileSystem, path, (sink) =>
+      copyBackupAttachment(backup, row, (bytes) => {
+        addProgress(bytes.length);
+        return sink(bytes);
+      }),
+    );
+    if ((await hashSource(crypto, await openFileSource(fileSystem, path))) !== row.hash) {
+      throw new BackupError('verificationFailed', `attachment ${row.id} does not read back`);
+    }
+  }
+}
