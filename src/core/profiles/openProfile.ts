@@ -68,3 +68,15 @@ export async function openProfile(
   if ('status' in result) return result;
   return { status: 'opened', session: await startSession(vault, profileId, result) };
 }
+
+/** Checks a profile's PIN without opening it. It shares the counter, so it can block the profile. */
+export async function verifyProfilePin(
+  vault: Vault,
+  profileId: string,
+  pin: string,
+): Promise<{ status: 'correct' } | ProfilePinFailure> {
+  const result = await unwrapProfileKey(vault, profileId, pin);
+  if ('status' in result) return result;
+  result.fill(0);
+  return { status: 'correct' };
+}

@@ -1,3 +1,6 @@
 import type { Feature } from '../../state/feature';
+import { ProfilePickerScreen } from './ProfilePickerScreen';
 
-export const profilesFeature: Feature = {};
+export const profilesFeature: Feature = {
+  publicScreens: { ProfilePicker: ProfilePickerScreen },
+};

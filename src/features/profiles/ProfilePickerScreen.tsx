@@ -1,0 +1,90 @@
+import Lock from 'lucide-react-native/icons/lock';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { describeError } from '../../components/describeError';
+import { IconButton } from '../../components/IconButton';
+import { FlowScreen } from '../../components/screens/FlowScreen';
+import { openProfile, type ProfilePinFailure } from '../../core/profiles/openProfile';
+import { getOwnerProfile, type Profile } from '../../core/profiles/profile';
+import { useAppDispatch, useVault } from '../../state/hooks';
+import { setPendingRoute } from '../../state/sessionSlice';
+import { enterSession, lockApp } from '../../state/sessionThunks';
+import { useProfiles } from '../../state/vaultHooks';
+import { ProfileGrid } from './ProfileGrid';
+import { ProfilePinPrompt } from './ProfilePinPrompt';
+
+interface Selection {
+  profileId: string;
+  isAddingMember: boolean;
+}
+
+export function ProfilePickerScreen(): ReactNode {
+  const vault = useVault();
+  const dispatch = useAppDispatch();
+  const profiles = useProfiles();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const selectedProfile = profiles.find(({ id }) => id === selection?.profileId);
+
+  async function enterProfile(target: Selection, pin?: string): Promise<ProfilePinFailure | null> {
+    const result = await openProfile(vault, target.profileId, pin);
+    if (result.status !== 'opened') return result;
+    if (target.isAddingMember) dispatch(setPendingRoute({ name: 'NewProfile' }));
+    await dispatch(enterSession(result.session));
+    return null;
+  }
+
+  async function selectProfile(profile: Profile, isAddingMember = false): Promise<void> {
+    // A second openProfile call would end the session that the first one is starting.
+    if (selectedProfile) return;
+    const target = { profileId: profile.id, isAddingMember };
+    setSelection(target);
+    setErrorMessage(null);
+    if (profile.hasPin) return;
+    try {
+      await enterProfile(target);
+    } catch (error) {
+      setSelection(null);
+      setErrorMessage(describeError(error));
+    }
+  }
+
+  if (selection && selectedProfile?.hasPin) {
+    return (
+      <ProfilePinPrompt
+        profile={selectedProfile}
+        title={`Enter ${selectedProfile.name}’s PIN`}
+        message={selection.isAddingMember ? 'Only the owner can add a family member.' : undefined}
+        onBack={() => setSelection(null)}
+        submitPin={(pin) => enterProfile(selection, pin)}
+      />
+    );
+  }
+  return (
+    <FlowScreen
+      isTitleLarge
+      title="Who’s using Kinfolio?"
+      actions={<IconButton icon={Lock} label="Lock" onPress={() => dispatch(lockApp())} />}
+      footer={
+        !vault.isReadOnly && (
+          <Button
+            label="Add a family member"
+            icon={UserPlus}
+            variant="outlined"
+            onPress={() => selectProfile(getOwnerProfile(vault), true)}
+          />
+        )
+      }
+    >
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ProfileGrid
+        profiles={profiles}
+        openingProfileId={selectedProfile?.id ?? null}
+        onSelect={selectProfile}
+      />
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { describeError } from '../../components/describeError';
+import { PinPad } from '../../components/PinPad';
+import { FlowScreen } from '../../components/screens/FlowScreen';
+import { MAX_PROFILE_PIN_ATTEMPTS, type ProfilePinFailure } from '../../core/profiles/openProfile';
+import type { Profile } from '../../core/profiles/profile';
+import { BlockedProfileScreen } from './BlockedProfileScreen';
+import { useProfileAttemptCount } from './useProfileAttemptCount';
+import { useStartRecovery } from './useStartRecovery';
+
+interface ProfilePinPromptProps {
+  profile: Profile;
+  title: string;
+  message?: string;
+  onBack: () => void;
+  /** Resolves null when `pin` is correct. */
+  submitPin: (pin: string) => Promise<ProfilePinFailure | null>;
+}
+
+function AttemptNotice({ failedAttemptCount }: { failedAttemptCount: number }): ReactNode {
+  const isLastAttempt = failedAttemptCount === MAX_PROFILE_PIN_ATTEMPTS - 1;
+  return (
+    <Banner
+      tone={isLastAttempt ? 'danger' : 'warning'}
+      title={`${failedAttemptCount} of ${MAX_PROFILE_PIN_ATTEMPTS} tries used.`}
+      message={
+        isLastAttempt
+          ? 'One more wrong PIN blocks this profile.'
+          : 'Use this profile’s own PIN, not the vault’s.'
+      }
+    />
+  );
+}
+
+/** It has no biometric key, because biometrics identify a device's users and not one person. */
+export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
+  const { profile, title, message, onBack, submitPin } = props;
+  const startRecovery = useStartRecovery();
+  const storedCount = useProfileAttemptCount(profile.id);
+  const [latestCount, setLatestCount] = useState<number | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const failedAttemptCount = latestCount ?? storedCount;
+
+  async function runAttempt(pin: string): Promise<boolean> {
+    setErrorMessage(null);
+    try {
+      const failure = await submitPin(pin);
+      if (!failure) return true;
+      const isBlocked = failure.status === 'blocked';
+      setLatestCount(isBlocked ? MAX_PROFILE_PIN_ATTEMPTS : failure.failedAttemptCount);
+    } catch (error) {
+      setErrorMessage(describeError(error));
+    }
+    return false;
+  }
+
+  if (failedAttemptCount >= MAX_PROFILE_PIN_ATTEMPTS) {
+    return <BlockedProfileScreen profile={profile} onBack={onBack} />;
+  }
+  return (
+    <FlowScreen
+      isCentered
+      onBack={onBack}
+      picture={<Avatar name={profile.name} color={profile.color} size={56} />}
+      title={title}
+      message={message}
+    >
+      <PinPad onComplete={runAttempt}>
+        {errorMessage ? (
+          <Banner tone="danger" message={errorMessage} />
+        ) : (
+          failedAttemptCount > 0 && <AttemptNotice failedAttemptCount={failedAttemptCount} />
+        )}
+      </PinPad>
+      {profile.relationship === 'owner' && (
+        <Button label="Use recovery code" variant="text" onPress={startRecovery} />
+      )}
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,7 @@
+export {};
+
+declare module '../../state/navigation' {
+  interface RouteParams {
+    NewProfile: undefined;
+  }
+}
