@@ -19,6 +19,8 @@ afterEach(() => {
  * Testing Library sends events to one tree only, so the devices share it: use each one's `screen`.
  */
 export async function renderApps(devices: TestServices[]) {
+  // The app updates after real I/O at any time, so tests wait for results instead of using act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await unmountApps?.();
   for (const services of devices) {
     await services.restartProcess();
