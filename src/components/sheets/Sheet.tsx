@@ -13,6 +13,8 @@ import { Text } from '../Text';
 import { useAndroidBack } from '../useAndroidBack';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.entrance };
+/** Only a vertical drag moves the sheet, which leaves horizontal ones to a slider inside it. */
+const DRAG_THRESHOLDS: [number, number] = [-12, 12];
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetProps {
@@ -112,6 +114,7 @@ function SheetPanel({
         accessibilityLabel={null}
         enablePanDownToClose={isDismissible}
         enableContentPanningGesture={!isFullHeight}
+        activeOffsetY={DRAG_THRESHOLDS}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         animationConfigs={ANIMATION_CONFIG}
