@@ -26,7 +26,8 @@ export async function listDrafts(
   return (await readLocalSecret<Draft[]>(reader, getProfileLog(session), SECRET_NAME)) ?? [];
 }
 
-function replaceDraft(session: Session, draftId: string, draft: Draft | null): Promise<void> {
+/** Null removes the draft and leaves its files, which an open editor may still be adding. */
+export function writeDraft(session: Session, draftId: string, draft: Draft | null): Promise<void> {
   return session.vault.database.runTransaction(async (transaction) => {
     const stored = await listDrafts(session, transaction);
     const others = stored.filter(({ id }) => id !== draftId);
@@ -35,10 +36,6 @@ function replaceDraft(session: Session, draftId: string, draft: Draft | null): P
     const value = drafts.length > 0 ? drafts : null;
     await writeLocalSecret(transaction, getProfileLog(session), SECRET_NAME, value);
   });
-}
-
-export function storeDraft(session: Session, draft: Draft): Promise<void> {
-  return replaceDraft(session, draft.id, draft);
 }
 
 /** Deletes the encrypted files that neither a saved record nor a stored draft holds. */
@@ -54,6 +51,6 @@ export async function deleteOrphanedAttachments(session: Session): Promise<void>
 
 /** Deletes the draft, if it is stored, and those of its files that were not saved. */
 export async function deleteDraft(session: Session, draftId: string): Promise<void> {
-  await replaceDraft(session, draftId, null);
+  await writeDraft(session, draftId, null);
   await deleteOrphanedAttachments(session);
 }

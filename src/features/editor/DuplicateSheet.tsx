@@ -17,8 +17,9 @@ function describeMerge({ changes, edit }: Duplicate): string {
   const replaced = listLabels('replaced');
   const addedCount = listLabels('added').length;
   const effects = [
-    replaced.length > 0 && `updates ${replaced.join(', ')}`,
     addedCount > 0 && `adds ${formatCount(addedCount, 'detail')}`,
+    replaced.length > 0 &&
+      `updates ${formatCount(replaced.length, 'field')} (${replaced.join(', ')})`,
   ].filter(Boolean);
   return [
     effects.length > 0 ? `Merging ${effects.join(' and ')}.` : 'Merging adds nothing new to it.',

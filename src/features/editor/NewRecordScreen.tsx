@@ -10,8 +10,9 @@ import { Section } from '../../components/Section';
 import { getTemplate } from '../../core/records/templates';
 import { useAppNavigation } from '../../state/navigation';
 import { usePermission } from '../../state/vaultHooks';
+import { CATEGORY_EXAMPLES } from './categoryExamples';
 import { EditingDenied } from './EditingDenied';
-import { listKinds, searchCategories } from './searchCategories';
+import { searchCategories } from './searchCategories';
 
 export function NewRecordScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -31,8 +32,7 @@ export function NewRecordScreen(): ReactNode {
               leading={<CategoryIcon category={category} />}
               title={getTemplate(category).singularName}
               aria-label={getTemplate(category).singularName}
-              subtitle={listKinds(category).slice(0, 3).join(', ')}
-              maxLineCount={1}
+              subtitle={CATEGORY_EXAMPLES[category]}
               hasChevron
               onPress={() => navigation.replace('RecordEditor', { category })}
             />

@@ -5,6 +5,7 @@ import {
 } from '../../core/records/categories';
 import { CATEGORY_GROUP_NAMES, getTemplate } from '../../core/records/templates';
 import { normalizeText } from '../../core/text/normalizeText';
+import { CATEGORY_EXAMPLES } from './categoryExamples';
 
 export interface CategoryGroup {
   name: string;
@@ -12,27 +13,25 @@ export interface CategoryGroup {
 }
 
 /** The kinds of thing that a category holds, such as "Passport" for ID cards. */
-export function listKinds(category: CategoryId): string[] {
+function listKinds(category: CategoryId): string[] {
   const { fields, kindFieldKey } = getTemplate(category);
   const choices = fields.find(({ key }) => key === kindFieldKey)?.choices ?? [];
   return choices.filter((choice) => choice !== 'Other');
 }
 
-/** Matches every word of `query` against a category's names, example title and kinds. */
+/** Matches every word of `query` against a category's names, examples and kinds. */
 export function searchCategories(query: string): CategoryGroup[] {
   const words = normalizeText(query).split(' ');
   return Object.entries(CATEGORY_IDS_BY_GROUP)
     .map(([groupId, categoryIds]) => {
       const name = CATEGORY_GROUP_NAMES[groupId as CategoryGroupId];
       const categories = categoryIds.filter((category) => {
-        const { singularName, pluralName, titlePlaceholder } = getTemplate(category);
-        const synonyms = category === 'digitalAccount' ? ['login', 'password'] : [];
+        const { singularName, pluralName } = getTemplate(category);
         const terms = [
           singularName,
           pluralName,
-          titlePlaceholder,
+          CATEGORY_EXAMPLES[category],
           ...listKinds(category),
-          ...synonyms,
         ];
         const searchText = normalizeText(terms.join(' '));
         return words.every((word) => searchText.includes(word));

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { deleteDraft, storeDraft, type Draft } from '../../../core/records/draftStore';
+import { deleteDraft, writeDraft, type Draft } from '../../../core/records/draftStore';
 import { useBeforeProfileClose, useSession } from '../../../state/hooks';
 
 export interface StoredDraft {
@@ -22,29 +22,29 @@ export function useStoredDraft(
   const isFinishedRef = useRef(false);
   const pendingSaveRef = useRef<Promise<unknown>>(Promise.resolve());
 
-  async function writeDraft(): Promise<void> {
+  async function storeChanges(): Promise<void> {
     await pendingSaveRef.current;
     if (isFinishedRef.current) return;
-    await (changes ? storeDraft(session, { ...draft, changes }) : deleteDraft(session, draft.id));
+    await writeDraft(session, draft.id, changes && { ...draft, changes });
   }
 
   // The form still holds the changes after a failed write, and the next trigger tries again.
-  const writeDraftQuietly = useEffectEvent(() => void writeDraft().catch(() => undefined));
+  const storeChangesQuietly = useEffectEvent(() => void storeChanges().catch(() => undefined));
 
-  useBeforeProfileClose(writeDraft);
+  useBeforeProfileClose(storeChanges);
 
   useEffect(
     () =>
       appLifecycle.addAppStateListener((state) => {
         // iOS can end an app from the app switcher, where its state is still `inactive`.
-        if (state !== 'active') writeDraftQuietly();
+        if (state !== 'active') storeChangesQuietly();
       }),
     [appLifecycle],
   );
 
   const attachmentCount = changes?.attachments.items.length ?? 0;
   useEffect(() => {
-    if (attachmentCount > 0) writeDraftQuietly();
+    if (attachmentCount > 0) storeChangesQuietly();
   }, [attachmentCount]);
 
   async function discardDraft(): Promise<void> {

@@ -13,7 +13,12 @@ import { ToggleRow } from '../../../components/ToggleRow';
 import { getTemplate } from '../../../core/records/templates';
 import { RECURRENCE_LABELS } from '../../../core/schedule/formatDate';
 import { RECURRENCES } from '../../../core/schedule/types';
-import { getInputValue, type FormInput, type InputSection } from '../form/formInputs';
+import {
+  getInputValue,
+  startsWithSchedule,
+  type FormInput,
+  type InputSection,
+} from '../form/formInputs';
 import { changeCountry } from '../form/recordForm';
 import type { RecordForm } from '../form/useRecordForm';
 import { CategoryField } from './CategoryField';
@@ -161,12 +166,14 @@ function NetWorthSection({ form }: SectionProps): ReactNode {
 
 export function FormSections({ form }: SectionProps): ReactNode {
   const [totpInput] = listSectionInputs(form, 'twoFactor');
+  const isScheduleFirst = startsWithSchedule(form.values.category);
   return (
     <>
       <SummaryCard form={form} />
+      {isScheduleFirst && <ScheduleSection form={form} />}
       <DetailsSection form={form} />
       <UnmatchedSection form={form} />
-      <ScheduleSection form={form} />
+      {!isScheduleFirst && <ScheduleSection form={form} />}
       {totpInput && (
         <Section label="One-time codes">
           <TotpField form={form} input={totpInput} />

@@ -75,6 +75,7 @@ export function RemindersField({ offsetsDays, onChange }: RemindersFieldProps): 
         <TextField
           isOutlined
           label="Another number of days"
+          placeholder="Such as 45"
           keyboardType="number-pad"
           value={text}
           error={error}

@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '../../../core/records/categories';
+import { CATEGORY_IDS, type CategoryId } from '../../../core/records/categories';
 import type { RecordValues } from '../../../core/records/record';
 import { getFieldDefinition, getTemplate } from '../../../core/records/templates';
 import type { FieldDefinition } from '../../../core/records/templates/types';
@@ -36,54 +36,73 @@ function defineUnmatchedField(key: string): FieldDefinition {
   };
 }
 
-/** Every input of the record, in screen order. A value that the template lacks gets one too. */
-export function listInputs(values: RecordValues): FormInput[] {
-  const { fields, valueLabel, paymentLabel, hasTotp } = getTemplate(values.category);
-  const unmatchedKeys = Object.keys(values.fields).filter(
-    (key) => !getFieldDefinition(values.category, key),
-  );
-  const hasValue = valueLabel !== undefined || values.value !== null;
-  const hasPayment = paymentLabel !== undefined || values.paymentAmount !== null;
+/** The amount and the due date are the main facts of a bill or a subscription. */
+export function startsWithSchedule(category: CategoryId): boolean {
+  return category === 'bill' || category === 'subscription';
+}
 
+function listDetailInputs({ category, fields }: RecordValues): FormInput[] {
+  const unmatchedKeys = Object.keys(fields).filter((key) => !getFieldDefinition(category, key));
   return [
-    createInput('property', 'summary', { key: 'title', label: 'Title', type: 'text' }),
-    hasValue &&
-      createInput('property', 'summary', {
-        key: 'value',
-        label: valueLabel ?? 'Value',
-        type: 'amount',
-      }),
-    ...fields.map((field) => createInput('field', 'details', field)),
+    ...getTemplate(category).fields.map((field) => createInput('field', 'details', field)),
     ...unmatchedKeys.map((key) => createInput('field', 'unmatched', defineUnmatchedField(key))),
-    hasPayment &&
-      createInput('property', 'schedule', {
-        key: 'paymentAmount',
-        label: paymentLabel ?? 'Payment',
-        type: 'amount',
-      }),
+  ];
+}
+
+function listAmountInputs(
+  values: RecordValues,
+  section: InputSection,
+  key: 'value' | 'paymentAmount',
+): FormInput[] {
+  const { valueLabel, paymentLabel } = getTemplate(values.category);
+  const [label, fallbackLabel] =
+    key === 'value' ? [valueLabel, 'Value'] : [paymentLabel, 'Payment'];
+  if (label === undefined && values[key] === null) return [];
+  return [createInput('property', section, { key, label: label ?? fallbackLabel, type: 'amount' })];
+}
+
+function listScheduleInputs(values: RecordValues): FormInput[] {
+  const paymentInputs = listAmountInputs(values, 'schedule', 'paymentAmount');
+  const isUncommon = paymentInputs.length === 0 && values.category !== 'taxRecord';
+  return [
+    ...paymentInputs,
     createInput('property', 'schedule', {
       key: 'dueDate',
       label: 'Due date',
       type: 'date',
-      isUncommon: !hasPayment && values.category !== 'taxRecord',
+      isUncommon,
     }),
-    (hasTotp || values.totpSecret !== null) &&
-      createInput('property', 'twoFactor', {
-        key: 'totpSecret',
-        label: 'Two-factor key',
-        type: 'password',
-        isSecret: true,
-        isUncommon: values.category !== 'digitalAccount',
-      }),
+  ];
+}
+
+function listTotpInputs({ category, totpSecret }: RecordValues): FormInput[] {
+  if (!getTemplate(category).hasTotp && totpSecret === null) return [];
+  return [
+    createInput('property', 'twoFactor', {
+      key: 'totpSecret',
+      label: 'Two-factor key',
+      type: 'password',
+      isSecret: true,
+      isUncommon: category !== 'digitalAccount',
+    }),
+  ];
+}
+
+/** Every input of the record, in screen order. A value that the template lacks gets one too. */
+export function listInputs(values: RecordValues): FormInput[] {
+  const details = listDetailInputs(values);
+  const schedule = listScheduleInputs(values);
+  return [
+    createInput('property', 'summary', { key: 'title', label: 'Title', type: 'text' }),
+    ...listAmountInputs(values, 'summary', 'value'),
+    ...(startsWithSchedule(values.category)
+      ? [...schedule, ...details]
+      : [...details, ...schedule]),
+    ...listTotpInputs(values),
     ...values.customFields.map(({ id, label, isSecret }) =>
-      createInput('custom', 'custom', {
-        key: id,
-        label,
-        type: isSecret ? 'password' : 'text',
-        isSecret,
-      }),
+      createInput('custom', 'custom', { key: id, label, type: 'text', isSecret }),
     ),
-  ].filter((input) => input !== false);
+  ];
 }
 
 /** An empty string means no value. */

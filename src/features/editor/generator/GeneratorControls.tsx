@@ -96,7 +96,7 @@ export function GeneratorControls({ generator }: { generator: PasswordGenerator 
         </View>
         <ToggleRow
           title="Avoid look-alikes"
-          subtitle="Leaves out 0, O, 1, I and l"
+          subtitle="No zero or one, capital O or I, or small L"
           isOn={options.excludesAmbiguous === true}
           onChange={(excludesAmbiguous) => regeneratePassword({ excludesAmbiguous })}
         />

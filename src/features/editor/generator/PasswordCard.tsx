@@ -37,13 +37,15 @@ export function PasswordCard({ generator }: { generator: PasswordGenerator }): R
 
   return (
     <Card isPadded>
-      <Text testID="generated-password" variant="code" style={styles.password}>
-        {[...generator.password].map((character, index) => (
-          <Text key={index} variant="code" color={getCharacterColor(character)}>
-            {character}
-          </Text>
-        ))}
-      </Text>
+      <View style={styles.password}>
+        <Text testID="generated-password" variant="code" isCentered>
+          {[...generator.password].map((character, index) => (
+            <Text key={index} variant="code" color={getCharacterColor(character)}>
+              {character}
+            </Text>
+          ))}
+        </Text>
+      </View>
       <View aria-hidden style={styles.meter}>
         {Object.keys(LEVELS).map((name, index) => (
           <View
@@ -74,7 +76,7 @@ export function PasswordCard({ generator }: { generator: PasswordGenerator }): R
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   // Three lines hold the longest password, so the slider stays in place while it is dragged.
-  password: { minHeight: 84 },
+  password: { minHeight: 84, justifyContent: 'center' },
   meter: { flexDirection: 'row', gap: spacing.xs },
   segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.surfaceVariant },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
