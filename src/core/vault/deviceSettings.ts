@@ -8,6 +8,7 @@ export interface DeviceSettings {
   /** `invalidated` after the enrolment changed, until the user answers the offer to turn it on. */
   biometricUnlock: 'off' | 'on' | 'invalidated';
   appearance: 'system' | 'light' | 'dark';
+  hasRequestedNotifications: boolean;
   isRateRefreshEnabled: boolean;
   /** Null selects the build's default. */
   rateUrlTemplate: string | null;
@@ -17,6 +18,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   autoLockSeconds: 60,
   biometricUnlock: 'off',
   appearance: 'system',
+  hasRequestedNotifications: false,
   isRateRefreshEnabled: true,
   rateUrlTemplate: null,
 };

@@ -1,0 +1,24 @@
+import Big from 'big.js';
+
+import type { Converter } from '../money/converter';
+import type { TimelineItem } from './timeline';
+
+/** `isComplete` is false when an amount was left out for want of a rate. */
+export function sumAmountsDue(
+  items: readonly TimelineItem[],
+  converter: Converter,
+): { total: Big; isComplete: boolean } {
+  const subtotals = new Map<string, Big>();
+  for (const { amount, summary } of items) {
+    const { currency } = summary;
+    if (amount && currency)
+      subtotals.set(currency, (subtotals.get(currency) ?? Big(0)).plus(amount));
+  }
+  const converted = [...subtotals].map(([currency, subtotal]) =>
+    converter.convert(subtotal, currency),
+  );
+  return {
+    total: converted.reduce<Big>((sum, amount) => sum.plus(amount ?? 0), Big(0)),
+    isComplete: !converted.includes(null),
+  };
+}

@@ -1,0 +1,88 @@
+import type { RecordSummary } from '../records/record';
+import { getNextDueDate } from './getNextDueDate';
+import type { CalendarDate } from './types';
+
+export interface TimelineItem {
+  /** Unique among all items, and free of record text. */
+  id: string;
+  summary: RecordSummary;
+  date: CalendarDate;
+  /** `deadline` is a due date that neither recurs nor has an amount. */
+  kind: 'payment' | 'deadline' | 'renewal' | 'expiry';
+  /** The template field that holds the date; absent for the record's due date. */
+  fieldKey?: string;
+  /** In the record's currency. */
+  amount?: string;
+  /** True for the first unpaid occurrence of a recurring payment. */
+  isPayable: boolean;
+}
+
+/** The first unpaid occurrence, however late, then the unpaid ones from `today` to `endDate`. */
+function listDueDates(
+  { dueDate, recurrence, anchorDay, paidDueDates }: RecordSummary,
+  today: CalendarDate,
+  endDate: CalendarDate,
+): CalendarDate[] {
+  if (!dueDate) return [];
+  const dates = [dueDate];
+  if (!recurrence) return dates;
+  const schedule = { dueDate, recurrence, anchorDay: anchorDay ?? Number(dueDate.slice(8)) };
+  while (schedule.dueDate < endDate) {
+    const date = (schedule.dueDate = getNextDueDate(schedule));
+    if (date >= today && date <= endDate && !paidDueDates?.includes(date)) dates.push(date);
+  }
+  return dates;
+}
+
+/** `projectionEndDate` limits only the repeats of a recurring payment. */
+export function listRecordTimeline(
+  summary: RecordSummary,
+  today: CalendarDate,
+  projectionEndDate: CalendarDate,
+): TimelineItem[] {
+  const { id, dueDate, recurrence, paymentAmount, timelineDates = [] } = summary;
+  const items: TimelineItem[] = listDueDates(summary, today, projectionEndDate).map((date) => ({
+    id: `${id}/due/${date}`,
+    summary,
+    date,
+    kind: recurrence || paymentAmount ? 'payment' : 'deadline',
+    amount: paymentAmount,
+    isPayable: recurrence !== undefined && date === dueDate,
+  }));
+  for (const { kind, date, fieldKey } of timelineDates) {
+    // A premium that is due on the renewal date is one event, not two.
+    const premium =
+      kind === 'renewal' && items.find((item) => item.date === date && !item.fieldKey);
+    if (premium) premium.kind = 'renewal';
+    else items.push({ id: `${id}/${fieldKey}`, summary, date, kind, fieldKey, isPayable: false });
+  }
+  return items;
+}
+
+/** Groups by date instead of comparing items, which is several times faster without a JIT. */
+export function sortByDate<Item extends { date: CalendarDate }>(items: readonly Item[]): Item[] {
+  const itemsByDate = new Map<CalendarDate, Item[]>();
+  for (const item of items) {
+    const group = itemsByDate.get(item.date);
+    if (group) group.push(item);
+    else itemsByDate.set(item.date, [item]);
+  }
+  return [...itemsByDate.keys()].sort().flatMap((date) => itemsByDate.get(date) ?? []);
+}
+
+/** Every overdue and upcoming item, earliest first. */
+export function listTimeline(
+  summaries: readonly RecordSummary[],
+  today: CalendarDate,
+  projectionEndDate: CalendarDate,
+): TimelineItem[] {
+  return sortByDate(
+    summaries
+      .filter(hasTimelineDate)
+      .flatMap((summary) => listRecordTimeline(summary, today, projectionEndDate)),
+  );
+}
+
+export function hasTimelineDate({ dueDate, timelineDates }: RecordSummary): boolean {
+  return dueDate !== undefined || timelineDates !== undefined;
+}

@@ -1,0 +1,57 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactNode } from 'react';
+
+import { StatusIcon } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { addDays } from '../../core/schedule/calendarDate';
+import type { SlotProps } from '../../state/feature';
+import { useAppNavigation } from '../../state/navigation';
+import { NotificationsBanner } from './NotificationsBanner';
+import { TimelineRow } from './TimelineRow';
+import { UPCOMING_DAY_COUNT, useTimeline } from './useTimeline';
+
+const MAX_ROW_COUNT = 5;
+
+export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): ReactNode {
+  const navigation = useAppNavigation();
+  const { items, today } = useTimeline(UPCOMING_DAY_COUNT);
+  const endDate = addDays(today, UPCOMING_DAY_COUNT);
+  const nearItems = items.filter(({ date }) => date <= endDate);
+  const hiddenCount = nearItems.length - MAX_ROW_COUNT;
+  const openReminders = (): void => navigation.navigate('Tabs', { screen: 'Reminders' });
+
+  return (
+    <>
+      <Section
+        heading={`Next ${UPCOMING_DAY_COUNT} days`}
+        action={{ label: 'See all', onPress: openReminders }}
+      >
+        {nearItems.slice(0, MAX_ROW_COUNT).map((item) => (
+          <TimelineRow
+            key={item.id}
+            item={item}
+            today={today}
+            isAmountVisible={areAmountsVisible}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Row
+            title={`${hiddenCount} more`}
+            titleColor="textMuted"
+            hasChevron
+            onPress={openReminders}
+          />
+        )}
+        {nearItems.length === 0 && (
+          <Row
+            leading={<StatusIcon icon={CalendarCheck} tone="success" size={36} />}
+            title="Nothing is due"
+            subtitle="Payments, renewals and expiries show here."
+          />
+        )}
+      </Section>
+      {nearItems.length > 0 && <NotificationsBanner />}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { CategoryIcon } from '../../components/CategoryIcon';
+import { describeError } from '../../components/describeError';
+import { EmptyState } from '../../components/EmptyState';
+import { describeOffsets, ReminderOffsetsSheet } from '../../components/ReminderOffsetsSheet';
+import { Row } from '../../components/Row';
+import { CardList } from '../../components/screens/CardList';
+import { DetailScreen } from '../../components/screens/DetailScreen';
+import { useToast } from '../../components/toast/useToast';
+import { patchRecord } from '../../core/records/recordStore';
+import { sortByTitle } from '../../core/records/search';
+import { hasTimelineDate } from '../../core/schedule/timeline';
+import { useAppSelector, useSession } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { usePermission, useSummaries } from '../../state/vaultHooks';
+
+export function ReminderTimesScreen(): ReactNode {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const canEdit = usePermission('canEdit');
+  const summaries = useSummaries(useAppSelector((state) => state.session.scope));
+  const datedSummaries = useMemo(() => sortByTitle(summaries.filter(hasTimelineDate)), [summaries]);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selected = datedSummaries.find(({ id }) => id === selectedId);
+
+  function saveOffsets(reminderOffsetsDays: number[]): void {
+    if (!selected) return;
+    patchRecord(session, selected.id, { reminderOffsetsDays }).catch((error: unknown) =>
+      showToast({ tone: 'danger', message: describeError(error) }),
+    );
+  }
+
+  return (
+    <>
+      <DetailScreen
+        title="Reminder times"
+        subtitle="Each alert comes at 9:00 in the morning"
+        backLabel="Reminders"
+        onBack={() => navigation.goBack()}
+        list={
+          <CardList
+            items={datedSummaries}
+            getKey={({ id }) => id}
+            renderRow={({ id, category, title, reminderOffsetsDays = [] }) => (
+              <Row
+                leading={<CategoryIcon category={category} />}
+                title={title}
+                subtitle={describeOffsets(reminderOffsetsDays)}
+                maxLineCount={2}
+                hasChevron={canEdit}
+                onPress={canEdit ? () => setSelectedId(id) : undefined}
+              />
+            )}
+            empty={<EmptyState icon={Bell} title="No record has a date" />}
+          />
+        }
+      />
+      <ReminderOffsetsSheet
+        isOpen={selected !== undefined}
+        onClose={() => setSelectedId(null)}
+        title={selected?.title}
+        offsetsDays={selected?.reminderOffsetsDays ?? []}
+        onChange={saveOffsets}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useLocale } from '../../components/componentContext';
+import { describeError } from '../../components/describeError';
+import { useToast } from '../../components/toast/useToast';
+import { formatShortDate } from '../../core/schedule/formatDate';
+import { markPaid, undoPayment } from '../../core/schedule/payments';
+import type { CalendarDate } from '../../core/schedule/types';
+import { useSession } from '../../state/hooks';
+import { useToday } from '../../state/useNow';
+
+type PaymentAction = (recordId: string, dueDate: CalendarDate) => Promise<void>;
+
+/** Each action reports its outcome in a toast and never rejects. */
+export function usePaymentActions(): Record<
+  'markOccurrencePaid' | 'markOccurrenceUnpaid',
+  PaymentAction
+> {
+  const session = useSession();
+  const locale = useLocale();
+  const today = useToday();
+  const { showToast } = useToast();
+  const showError = (error: unknown): void =>
+    showToast({ tone: 'danger', message: describeError(error) });
+  const describePayment = (dueDate: CalendarDate): string =>
+    `${formatShortDate(dueDate, locale, today)} payment`;
+
+  const markOccurrenceUnpaid: PaymentAction = (recordId, dueDate) =>
+    undoPayment(session, recordId, dueDate).then(
+      () => showToast({ message: `${describePayment(dueDate)} marked unpaid` }),
+      showError,
+    );
+
+  const markOccurrencePaid: PaymentAction = (recordId, dueDate) =>
+    markPaid(session, recordId, dueDate).then(
+      () =>
+        showToast({
+          tone: 'success',
+          message: `${describePayment(dueDate)} marked paid`,
+          action: { label: 'Undo', onPress: () => void markOccurrenceUnpaid(recordId, dueDate) },
+        }),
+      showError,
+    );
+
+  return { markOccurrencePaid, markOccurrenceUnpaid };
+}

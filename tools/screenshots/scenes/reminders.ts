@@ -1,0 +1,50 @@
+import { TEST_PIN } from '../../../dev/testPin';
+import type { Scenarios } from '../scenario';
+
+export const scenarios: Scenarios = {
+  async timeline({ openDevice, capture }) {
+    const device = await openDevice({
+      vault: 'sample',
+      conditions: { notificationPermission: 'denied' },
+    });
+    await device.pressTab('Reminders');
+    await device.waitForText(/Notifications are off/);
+    await capture('reminders');
+    await device.pressButton(/^Mark paid/);
+    await device.waitForText(/marked paid/);
+    await capture('reminders-marked-paid');
+    await device.pressButton('Reminder times');
+    await device.waitForText(/Each alert comes/);
+    await capture('reminders-times');
+    await device.pressText(/days before/);
+    await device.waitForText('Done');
+    await capture('reminders-times-sheet');
+  },
+
+  async payments({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.pressText('Electricity');
+    await device.waitForText('Mark paid');
+    await capture('reminders-record');
+    await device.pressText(/^\d+ payments$/);
+    await device.waitForText(/^Paid /);
+    await capture('reminders-payments');
+  },
+
+  async overdueExpiry({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample', isLocked: true });
+    await device.controls.moveClock(40 * 86_400_000);
+    await device.enterPin(TEST_PIN);
+    await device.pressTab('Reminders');
+    await device.pressButton(/^Change, /);
+    await device.waitForText('Clear the date');
+    await capture('reminders-change-date');
+  },
+
+  async empty({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty' });
+    await device.pressTab('Reminders');
+    await device.waitForText('Add a bill');
+    await capture('reminders-empty');
+  },
+};
