@@ -1,6 +1,7 @@
 import type { Session } from '../core/profiles/session';
 import type { Services } from '../core/services';
 import type { Unsubscribe } from '../core/services/subscription';
+import type { SyncEngine } from '../core/sync/SyncEngine';
 import { AutoLock } from '../core/vault/AutoLock';
 import type { Vault } from '../core/vault/vault';
 
@@ -14,6 +15,7 @@ export interface Runtime {
   vault: Vault | null;
   session: Session | null;
   stopWatchingVault: Unsubscribe | null;
+  syncEngine: SyncEngine | null;
   resolveAuthentication: ((isAuthenticated: boolean) => void) | null;
 }
 
@@ -56,6 +58,7 @@ export function createRuntime(services: Services): Runtime {
     vault: null,
     session: null,
     stopWatchingVault: null,
+    syncEngine: null,
     resolveAuthentication: null,
   };
 }

@@ -66,6 +66,7 @@ export class SecureChannel {
 
   /** Tells the peer why the connection ends, if it is still there. */
   async refusePeer(reason: Message<'refuse'>['reason']): Promise<void> {
+    if (this.isClosing) return;
     this.closeAfterPeer();
     await this.sendMessage({ type: 'refuse', reason }).catch(() => undefined);
   }

@@ -1,3 +1,21 @@
-import type { Feature } from '../../state/feature';
+import './routes';
 
-export const syncFeature: Feature = {};
+import type { Feature } from '../../state/feature';
+import { ConflictScreen } from './ConflictScreen';
+import { DeviceScreen } from './DeviceScreen';
+import { JoinVaultScreen } from './JoinVaultScreen';
+import { PairDeviceScreen } from './PairDeviceScreen';
+import { SyncEffects } from './SyncEffects';
+import { SyncSafetyRow } from './SyncSafetyRow';
+import { SyncScreen } from './SyncScreen';
+
+export const syncFeature: Feature = {
+  publicScreens: { JoinVault: JoinVaultScreen },
+  screens: {
+    Sync: SyncScreen,
+    PairDevice: PairDeviceScreen,
+    SyncDevice: DeviceScreen,
+    SyncConflict: ConflictScreen,
+  },
+  slots: { SessionEffects: SyncEffects, SafetyRow: SyncSafetyRow },
+};

@@ -1,0 +1,129 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FlowScreen } from '../../components/screens/FlowScreen';
+import { Text } from '../../components/Text';
+import { cancelPairing, type PairingLink } from '../../core/sync/pairingLink';
+import type { SyncProgress, SyncProgressListener } from '../../core/sync/syncProgress';
+import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+import { DeviceIcon } from './DeviceIcon';
+import { PICTURE_SIZE } from './PairingFailure';
+import { SyncProgressBar } from './SyncProgressBar';
+import { describeProgress } from './syncText';
+
+export interface VerifyStepProps {
+  link: PairingLink;
+  /** Runs after the owner confirms, or at once on a device that waits for the owner. */
+  finishPairing: (link: PairingLink, onProgress: SyncProgressListener) => Promise<void>;
+  onError: (error: unknown) => void;
+  onCancel: () => void;
+}
+
+function VerificationDigits({ code }: { code: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card isPadded>
+      <Text
+        variant="display"
+        isCentered
+        isTabular
+        aria-label={`Verification code ${[...code].join(' ')}`}
+        style={styles.digits}
+      >
+        {`${code.slice(0, 3)} ${code.slice(3)}`}
+      </Text>
+    </Card>
+  );
+}
+
+/** Shows the six digits, then the transfer. Leaving it cancels the pairing on both devices. */
+export function VerifyStep({ link, finishPairing, onError, onCancel }: VerifyStepProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const peerName = link.peer.deviceName;
+  const [needsConfirmation, setNeedsConfirmation] = useState(
+    link.endpoint.session?.isOwner === true,
+  );
+  const [progress, setProgress] = useState<SyncProgress | null>(null);
+  const runPairing = useEffectEvent(() => finishPairing(link, setProgress));
+  const reportError = useEffectEvent(onError);
+
+  useEffect(() => () => void cancelPairing(link), [link]);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const step = needsConfirmation ? link.peerConfirmation : runPairing();
+    step.catch((error: unknown) => isCurrent && reportError(error));
+    return () => {
+      isCurrent = false;
+    };
+  }, [link, needsConfirmation]);
+
+  const picture = <DeviceIcon name={peerName} size={PICTURE_SIZE} />;
+  const cancelButton = <Button label="Cancel" variant="text" onPress={onCancel} />;
+
+  if (progress) {
+    return (
+      <FlowScreen
+        isCentered
+        picture={picture}
+        title={`Syncing with ${peerName}`}
+        message="Keep Kinfolio open on both devices."
+        footer={cancelButton}
+      >
+        <Card isPadded>
+          <View style={styles.progress}>
+            <SyncProgressBar progress={progress} />
+            <Text variant="secondary" color="textMuted" isCentered isTabular>
+              {describeProgress(progress)}
+            </Text>
+          </View>
+        </Card>
+      </FlowScreen>
+    );
+  }
+  if (needsConfirmation) {
+    return (
+      <FlowScreen
+        isCentered
+        picture={picture}
+        title="Do the numbers match?"
+        message={`Check that ${peerName} shows the same six digits.`}
+        onBack={onCancel}
+        footer={
+          <>
+            <Button label="They match" onPress={() => setNeedsConfirmation(false)} />
+            <Button label="They don’t match" variant="text" onPress={onCancel} />
+          </>
+        }
+      >
+        <VerificationDigits code={link.verificationCode} />
+        <Text variant="secondary" color="textMuted" isCentered>
+          That device gets a complete copy of the vault.{'\n'}Go on only if you can see its screen.
+        </Text>
+      </FlowScreen>
+    );
+  }
+  return (
+    <FlowScreen
+      isCentered
+      picture={picture}
+      title={link.peer.vault?.isOwner ? `Confirm on ${peerName}` : `Waiting for ${peerName}`}
+      message="Both devices should show these six digits."
+      onBack={onCancel}
+      footer={cancelButton}
+    >
+      <VerificationDigits code={link.verificationCode} />
+      <ActivityIndicator aria-label="Waiting" color={colors.brand} style={styles.spinner} />
+    </FlowScreen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  digits: { letterSpacing: 4, paddingVertical: spacing.lg },
+  progress: { gap: spacing.md, paddingVertical: spacing.sm },
+  spinner: { paddingTop: spacing.lg },
+}));

@@ -1,0 +1,9 @@
+export {};
+
+declare module '../../state/navigation' {
+  interface RouteParams {
+    PairDevice: undefined;
+    SyncDevice: { deviceId: string };
+    SyncConflict: { recordId: string; registerName: string };
+  }
+}
