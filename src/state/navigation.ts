@@ -22,7 +22,7 @@ export interface RouteParams {
   ProfilePicker: undefined;
   JoinVault: undefined;
   // With or without an open profile.
-  Restore: undefined;
+  Restore: { backupPath: string } | undefined;
   // While a profile is open.
   Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
   /** Steps 4 and 5 of onboarding. */

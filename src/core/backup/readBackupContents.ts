@@ -1,7 +1,8 @@
+import type { ManualRate, Rates } from '../money/converter';
 import type { StoredProfile } from '../profiles/profile';
 import type { VaultRecord } from '../records/record';
 import { decodeRecord } from '../records/recordRegisters';
-import { getFieldValues, type Entity, type FieldValues } from '../storage/entity';
+import { getFieldValues, type Entity } from '../storage/entity';
 import type { VaultSettings } from '../vault/vaultSettings';
 import type { ProgressListener } from '../yieldToEventLoop';
 import { decryptBackupSecret, readBackupTables, type OpenedBackup } from './openBackup';
@@ -15,15 +16,18 @@ export interface BackupContents<Item = VaultRecord> {
   /** The owner first, then in order of creation. Deleted profiles are left out. */
   profiles: BackupProfile[];
   settings: VaultSettings;
-  /** The vault-log local secret `rates`: the table that was last fetched. */
-  fetchedRates: unknown;
-  /** The field values of the `rate` entities by id: the rates that were set by hand. */
-  manualRates: Map<string, FieldValues>;
+  rates: Rates;
   /** Of every profile, unordered. Those in Trash have a `deletedAt`. */
   records: Item[];
   /** Records whose row and history are both damaged. */
   unreadableCount: number;
   hasPairedDevices: boolean;
+}
+
+/** A rate that was cleared leaves its entity empty. */
+function listManualRate(entity: Entity): ManualRate[] {
+  const { rate } = getFieldValues<{ rate?: ManualRate }>(entity);
+  return rate ? [rate] : [];
 }
 
 /** Like `readBackupContents`, but keeps only what `mapRecord` returns, which saves memory. */
@@ -34,7 +38,7 @@ export async function mapBackupContents<Item extends { profileId: string }>(
 ): Promise<BackupContents<Item>> {
   const profiles: BackupProfile[] = [];
   const settings: VaultSettings = { preferredCurrency: 'USD' };
-  const manualRates = new Map<string, FieldValues>();
+  const manualRates: ManualRate[] = [];
   const records: Item[] = [];
   const unreadableLogIds: string[] = [];
   let hasPairedDevices = false;
@@ -48,7 +52,7 @@ export async function mapBackupContents<Item extends { profileId: string }>(
         else unreadableLogIds.push(logId);
       } else if (entity) {
         if (collection === 'settings') Object.assign(settings, getFieldValues(entity));
-        else if (collection === 'rate') manualRates.set(id, getFieldValues(entity));
+        else if (collection === 'rate') manualRates.push(...listManualRate(entity));
         else if (collection === 'device') hasPairedDevices ||= !getFieldValues(entity).removedAt;
         else profiles.push({ ...getFieldValues<StoredProfile>(entity), id });
       }
@@ -64,8 +68,10 @@ export async function mapBackupContents<Item extends { profileId: string }>(
       .filter(({ id }) => !deletedIds.has(id))
       .sort((left, right) => getRank(left) - getRank(right)),
     settings,
-    fetchedRates: decryptBackupSecret(backup, await readBackupTables(backup), 'rates'),
-    manualRates,
+    rates: {
+      table: decryptBackupSecret(backup, await readBackupTables(backup), 'rates'),
+      manualRates,
+    },
     hasPairedDevices,
     records: records.filter(({ profileId }) => !deletedIds.has(profileId)),
     unreadableCount: unreadableLogIds.filter((logId) => !deletedIds.has(logId)).length,

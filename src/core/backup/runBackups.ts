@@ -1,5 +1,6 @@
 import { recordAuditEvent } from '../audit/auditLog';
 import { hasErrorCode } from '../errors';
+import { DAY_MS } from '../schedule/calendarDate';
 import type { ExternalDirectory } from '../services/externalStorage';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { Vault } from '../vault/vault';
@@ -14,12 +15,10 @@ import { listLocalBackups, readLocalBackup, runBackupExclusive } from './localBa
 import { callLocation, pruneOutsideCopies, writeOutsideCopy } from './outsideCopy';
 import { scaleProgress } from './progress';
 
-const BACKUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
-
 /** A time in the future counts as expired, or a clock that was ahead would suspend backups. */
 function isExpired(vault: Vault, createdAt: number): boolean {
   const ageMs = vault.services.clock.getTimeMs() - createdAt;
-  return ageMs < 0 || ageMs > BACKUP_INTERVAL_MS;
+  return ageMs < 0 || ageMs > DAY_MS;
 }
 
 /**
