@@ -54,15 +54,30 @@ function scaleQuote(quote: Quote, multiplier: string, divisor: string, updatedAt
   };
 }
 
+/** Drops each rate that newer ones already imply, so that no two chains of rates disagree. */
+function removeSupersededRates(manualRates: readonly ManualRate[]): ManualRate[] {
+  const linkedCurrencies = new Map<string, Set<string>>();
+  const getLinked = (currency: string): Set<string> =>
+    linkedCurrencies.get(currency) ?? new Set([currency]);
+  const currentRates: ManualRate[] = [];
+  for (const rate of [...manualRates].sort((left, right) => right.updatedAt - left.updatedAt)) {
+    if (getLinked(rate.currency).has(rate.referenceCurrency)) continue;
+    const union = new Set([...getLinked(rate.currency), ...getLinked(rate.referenceCurrency)]);
+    for (const currency of union) linkedCurrencies.set(currency, union);
+    currentRates.push(rate);
+  }
+  return currentRates;
+}
+
 function resolveQuotes({ table, manualRates }: Rates, targetCurrency: string): Map<string, Quote> {
   const quotes = new Map<string, Quote>();
-  const newestFirst = [...manualRates].sort((left, right) => right.updatedAt - left.updatedAt);
+  const currentRates = removeSupersededRates(manualRates);
 
   /** Also prices every currency that manual rates link to `currency`. The first price stands. */
   function addQuote(currency: string, quote: Quote): void {
     if (quotes.has(currency)) return;
     quotes.set(currency, quote);
-    for (const rate of newestFirst) {
+    for (const rate of currentRates) {
       const { amount, referenceAmount, updatedAt } = rate;
       if (rate.referenceCurrency === currency) {
         addQuote(rate.currency, scaleQuote(quote, referenceAmount, amount, updatedAt));
