@@ -157,7 +157,7 @@ export class PreviewSession {
     await page.goto(this.previewUrl + deviceUrl, { waitUntil: 'commit' });
     await device.waitForLaunch();
     if (vault !== 'none' && !isLocked)
-      await device.unlockVault(vault === 'family' ? 'Maya' : undefined);
+      await device.unlockVault(['family', 'extremeTotals'].includes(vault) ? 'Maya' : undefined);
     return device;
   }
 }

@@ -101,6 +101,7 @@ describe('a manual rate', () => {
     [{ referenceAmount: '0' }, 'rateNotPositive'],
     [{ amount: '-2' }, 'rateNotPositive'],
     [{ amount: 'abc' }, 'rateNotPositive'],
+    [{ amount: '0.00000000000001' }, 'rateOutOfRange'],
     [{ currency: 'USD' }, 'invalidCurrency'],
     [{ currency: 'ZZZ' }, 'invalidCurrency'],
   ])('with %j is refused as %s', async (overrides, code) => {

@@ -15,6 +15,7 @@ import { isPlainDecimal } from './parseAmount';
 const RATE_TABLE_SECRET_NAME = 'rates';
 /** The same for every vault, so that the request says nothing about this one. */
 const REQUESTED_BASE = 'USD';
+const MAX_MANUAL_RATE = 1e12;
 const STALE_AGE_MS = 7 * DAY_MS;
 
 export function isRateStale(updatedAt: number, nowMs: number): boolean {
@@ -82,6 +83,13 @@ export async function setManualRate(
   }
   if (![amount, referenceAmount].every((value) => isPlainDecimal(value) && new Big(value).gt(0))) {
     throw new ValidationError('rateNotPositive', 'amount and referenceAmount must be above 0');
+  }
+  const price = Number(referenceAmount) / Number(amount);
+  if (Math.max(price, 1 / price) > MAX_MANUAL_RATE) {
+    throw new ValidationError(
+      'rateOutOfRange',
+      `the rate and its inverse must be at most ${MAX_MANUAL_RATE}`,
+    );
   }
   const updatedAt = session.vault.services.clock.getTimeMs();
   const rate = { currency, amount, referenceCurrency, referenceAmount, updatedAt };

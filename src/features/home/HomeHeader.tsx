@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
@@ -15,8 +15,10 @@ import { useAppNavigation } from '../../state/navigation';
 import { leaveProfile } from '../../state/sessionThunks';
 import { useOpenProfile, useProfiles } from '../../state/vaultHooks';
 import { createStyles } from '../../theme/createStyles';
+import { TEXT_STYLES } from '../../theme/typography';
 
 const AVATAR_SIZE = 44;
+const AVATAR_GAP = 10;
 
 export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const styles = useStyles();
@@ -25,31 +27,34 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const { name, color } = useOpenProfile();
   const hasFamily = useProfiles().length > 1;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  // The status sits beside the avatar but outside the button, so that it is read out separately.
+  const statusOffset = Math.min(0, TEXT_STYLES.heading.lineHeight * fontScale - AVATAR_SIZE);
 
   return (
-    <View>
+    <View style={styles.header}>
       <Touchable
         aria-label={`${name}, ${hasFamily ? 'switch profile' : 'family profiles'}`}
         onPress={() => (hasFamily ? dispatch(leaveProfile()) : setIsSheetOpen(true))}
         style={styles.switcher}
       >
         <Avatar name={name} color={color} size={AVATAR_SIZE} />
-        <View style={styles.titles}>
-          <View style={styles.nameLine}>
-            <Text variant="heading" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            <Icon icon={ChevronDown} size={18} />
-          </View>
-          {isEmpty ? (
-            <Text variant="secondary" color="textMuted">
-              Nothing stored yet
-            </Text>
-          ) : (
-            <FeatureSlot name="HomeStatus" />
-          )}
+        <View style={styles.nameLine}>
+          <Text variant="heading" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Icon icon={ChevronDown} size={18} />
         </View>
       </Touchable>
+      <View style={[styles.status, { marginTop: statusOffset }]}>
+        {isEmpty ? (
+          <Text variant="secondary" color="textMuted">
+            Nothing stored yet
+          </Text>
+        ) : (
+          <FeatureSlot name="HomeStatus" />
+        )}
+      </View>
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -70,8 +75,9 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  switcher: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
-  titles: { flex: 1, minHeight: AVATAR_SIZE, justifyContent: 'center' },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  header: { minHeight: AVATAR_SIZE },
+  switcher: { flexDirection: 'row', alignItems: 'flex-start', gap: AVATAR_GAP },
+  status: { marginStart: AVATAR_SIZE + AVATAR_GAP, pointerEvents: 'box-none' },
+  nameLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 }));

@@ -15,7 +15,9 @@ import { useSession } from '../../state/hooks';
 import { AmountSheet } from './AmountSheet';
 
 const EXAMPLE_AMOUNT = '100';
-const PREFILL_DIGIT_COUNT = 10;
+const FETCHED_RATE_DIGITS = 6;
+/** Enough to give a typed rate back unchanged. */
+const MANUAL_RATE_DIGITS = 14;
 
 interface ManualRateSheetProps {
   isOpen: boolean;
@@ -70,11 +72,16 @@ export function ManualRateSheet(props: ManualRateSheetProps): ReactNode {
       title={getCurrencyName(currency)}
       message="A rate that you set stays until you change or remove it."
       label={`1 ${unitCurrency} in ${quoteCurrency}`}
-      initialAmount={currentRate?.prec(PREFILL_DIGIT_COUNT).toFixed() ?? null}
+      initialAmount={
+        currentRate?.prec(manualRate ? MANUAL_RATE_DIGITS : FETCHED_RATE_DIGITS).toFixed() ?? null
+      }
       keyboardType="decimal-pad"
       describeAmount={describeRate}
       onSave={saveRate}
-      errorMessages={{ rateNotPositive: 'Enter a rate above zero.' }}
+      errorMessages={{
+        rateNotPositive: 'Enter a rate above zero.',
+        rateOutOfRange: 'No currency has a rate like that. Check the number of zeros.',
+      }}
       trailing={
         <IconButton
           variant="plain"

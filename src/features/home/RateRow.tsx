@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { useLocale } from '../../components/componentContext';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import type { Converter, ManualRate } from '../../core/money/converter';
 import { getCurrencyName } from '../../core/money/currencies';
 import { isRateStale } from '../../core/money/rateStore';
 import { formatTimeAgo } from '../../core/schedule/formatDate';
+import { createStyles } from '../../theme/createStyles';
 import { formatRate } from './formatRate';
 
 interface RateRowProps {
@@ -19,6 +22,17 @@ interface RateRowProps {
   onPress?: () => void;
 }
 
+function CurrencyTile({ currency }: { currency: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <Text variant="captionStrong" color="brand" allowFontScaling={false}>
+        {currency}
+      </Text>
+    </View>
+  );
+}
+
 export function RateRow({
   currency,
   converter,
@@ -29,7 +43,7 @@ export function RateRow({
 }: RateRowProps): ReactNode {
   const locale = useLocale();
   const rate = converter.getRate(currency);
-  const rateText = rate ? formatRate(currency, rate.price, converter.currency, locale) : currency;
+  const rateText = rate ? formatRate(currency, rate.price, converter.currency, locale) : 'Not set';
 
   function renderBadge(): ReactNode {
     if (!isInUse) return null;
@@ -39,6 +53,7 @@ export function RateRow({
 
   return (
     <Row
+      leading={<CurrencyTile currency={currency} />}
       title={getCurrencyName(currency)}
       subtitle={
         manualRate
@@ -51,3 +66,14 @@ export function RateRow({
     />
   );
 }
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  tile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.brandTint,
+  },
+}));

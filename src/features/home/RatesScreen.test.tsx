@@ -42,7 +42,7 @@ test('a rate can be typed in the other direction', async () => {
   await openMissingRate();
   await pressButton('Swap currencies');
   await saveRate('1 USD in ISK', '125');
-  expect(await screen.findByText(/^1 USD = 125 ISK · Set by hand/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 USD = 125.00 ISK · Set by hand/)).toBeOnTheScreen();
 });
 
 test('a rate of zero is refused beside the field', async () => {
@@ -57,17 +57,17 @@ test('removing a manual rate returns to the fetched one', async () => {
   await pressButton(/^Exchange rates/);
   await pressButton(/^Euro/);
   await saveRate('1 EUR in USD', '2');
-  await pressButton(/^Euro.*Set by hand/);
+  await pressButton(/Set by hand/);
   await pressButton('Remove my rate');
-  expect(await screen.findByText('1 EUR = 1.1 USD')).toBeOnTheScreen();
+  expect(await screen.findByText('1 EUR = 1.10 USD')).toBeOnTheScreen();
 });
 
 test('Home keeps using old rates and marks them stale', async () => {
   await renderWithOldRates();
   expect(screen.getByRole('button', { name: 'Net worth, $1,100' })).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: /^Exchange rates.*9 days ago.*Stale/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Exchange rates' })).toHaveTextContent(
+    /9 days agoStale/,
+  );
 });
 
 test('a failed refresh says so and keeps the rates', async () => {
@@ -75,7 +75,7 @@ test('a failed refresh says so and keeps the rates', async () => {
   await pressButton(/^Exchange rates/);
   await pressButton('Refresh');
   expect(await screen.findByText(/couldn’t be reached/)).toBeOnTheScreen();
-  expect(screen.getByText('1 EUR = 1.1 USD')).toBeOnTheScreen();
+  expect(screen.getByText('1 EUR = 1.10 USD')).toBeOnTheScreen();
 });
 
 test('a refresh shows the new rates', async () => {
@@ -83,7 +83,7 @@ test('a refresh shows the new rates', async () => {
   Object.assign(services.rateSource, { isReachable: true, rates: { USD: '1.2' } });
   await pressButton(/^Exchange rates/);
   await pressButton('Refresh');
-  expect(await screen.findByText('1 EUR = 1.2 USD')).toBeOnTheScreen();
+  expect(await screen.findByText('1 EUR = 1.20 USD')).toBeOnTheScreen();
 });
 
 test('without a URL the screen says that rates are manual', async () => {

@@ -31,13 +31,15 @@ export function RatesScreen({ route }: ScreenProps<'Rates'>): ReactNode {
   const nowMs = useNow();
   const canEdit = usePermission('canEdit');
   const { preferredCurrency } = useVaultSettings();
-  const usedCurrencies = useNetWorth(useSummaries('family')).data?.foreignCurrencies ?? [];
+  const { foreignCurrencies: usedCurrencies = [], missingCurrencies = [] } =
+    useNetWorth(useSummaries('family')).data ?? {};
   const [searchText, setSearchText] = useState('');
   const [selectedCurrency, setSelectedCurrency] = useState(route.params?.currency);
   const [isSheetOpen, setIsSheetOpen] = useState(canEdit && selectedCurrency !== undefined);
 
   const manualRates = query.data?.manualRates ?? [];
   const currencies = new Set([
+    ...missingCurrencies,
     ...usedCurrencies,
     ...manualRates.map(({ currency }) => currency).sort(),
     ...CURRENCIES.map(({ code }) => code),

@@ -6,6 +6,7 @@ import { FeatureSlot } from '../../state/feature';
 import { AllocationSection } from './AllocationSection';
 import { Columns } from './Columns';
 import { CountrySection } from './CountrySection';
+import { DamagedRecordsBanner } from './DamagedRecordsBanner';
 import { ExcludedBanner } from './ExcludedBanner';
 import { HealthCards } from './HealthCards';
 import { NetWorthCard } from './NetWorthCard';
@@ -25,6 +26,7 @@ export function RevealedOverview({
             <>
               <NetWorthCard netWorth={netWorth} />
               <ExcludedBanner netWorth={netWorth} />
+              <DamagedRecordsBanner summaries={summaries} />
               <HealthCards netWorth={netWorth} />
               <FeatureSlot name="HomeNotices" />
               <FeatureSlot name="HomeTimeline" areAmountsVisible />

@@ -69,6 +69,22 @@ export const scenarios: Scenarios = {
     await capture('rates-manual');
   },
 
+  async value({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await revealNetWorth(device);
+    await device.pressButton(/^Cash covers, /);
+    await device.pressText('Everyday account');
+    await device.getByRole('button', 'Update balance').waitFor();
+    await capture('value-card');
+    await device.pressButton('Update balance');
+    await device.waitForText('Confirm unchanged');
+    await capture('value-update');
+    await device.fillField('Balance in GBP', '12abc');
+    await device.pressButton('Save');
+    await device.getByRole('alert').first().waitFor();
+    await capture('value-invalid');
+  },
+
   async family({ openDevice, capture }) {
     const device = await openDevice({ vault: 'family' });
     await device.pressButton('Whole family');
