@@ -147,15 +147,3 @@ export async function prunePool(services: BackupServices, vaultId: string): Prom
     if (!listedIds.has(name)) await services.fileSystem.remove(`${directory}/${name}`);
   }
 }
-
-export function deleteLocalBackups(
-  services: BackupServices,
-  backups: readonly Pick<LocalBackup, 'path' | 'vaultId'>[],
-): Promise<void> {
-  return runBackupExclusive(services, async () => {
-    for (const { path } of backups) await services.fileSystem.remove(path);
-    for (const vaultId of new Set(backups.map((backup) => backup.vaultId))) {
-      await prunePool(services, vaultId);
-    }
-  });
-}

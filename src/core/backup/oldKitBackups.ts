@@ -1,11 +1,11 @@
 import { assertOwner, type Session } from '../profiles/session';
 import { getCurrentKitId } from '../vault/emergencyKit';
 import type { Vault } from '../vault/vault';
-import { announceBackupChange } from './backupFailures';
 import { readBackupKeys } from './backupKeys';
 import { readBackupState } from './backupState';
+import { deleteBackups } from './deleteBackups';
 import { getBackupFileNamePrefix } from './exportBackup';
-import { deleteLocalBackups, listLocalBackups, type LocalBackup } from './localBackups';
+import { listLocalBackups, type LocalBackup } from './localBackups';
 import { callLocation } from './outsideCopy';
 import { runDueBackups } from './runBackups';
 
@@ -41,13 +41,10 @@ export async function deleteOldKitBackups(session: Session): Promise<void> {
   await runDueBackups(vault, { includesOutsideCopy: true });
   const { localBackups, outsideFileNames } = await listOldKitBackups(vault);
   const { location } = await readBackupState(vault.database);
-  try {
-    await deleteLocalBackups(vault.services, localBackups);
-    if (!location) return;
+  if (location) {
     for (const name of outsideFileNames) {
       await callLocation(() => vault.services.externalStorage.deleteFile(location.directory, name));
     }
-  } finally {
-    announceBackupChange(vault);
   }
+  await deleteBackups(session, localBackups);
 }

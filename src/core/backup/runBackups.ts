@@ -1,12 +1,10 @@
 import { recordAuditEvent } from '../audit/auditLog';
 import { hasErrorCode } from '../errors';
 import { DAY_MS } from '../schedule/calendarDate';
-import type { ExternalDirectory } from '../services/externalStorage';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
-import { BackupError } from './BackupError';
-import { announceBackupChange, readFailures, storeFailure, trackOutcome } from './backupFailures';
+import { announceBackupChange, readFailures, trackOutcome } from './backupFailures';
 import { readBackupState, updateBackupState, type BackupLocation } from './backupState';
 import { countStoredRecords, readChangesSince } from './changeMarker';
 import { createLocalBackup, type WrittenBackup } from './createLocalBackup';
@@ -61,7 +59,7 @@ async function exportWithRepair<Result>(
 }
 
 /** Makes `location` the current one only once a copy in it is verified. */
-async function copyToLocation(
+export async function copyToLocation(
   vault: Vault,
   location: BackupLocation,
   backup: WrittenBackup,
@@ -136,39 +134,4 @@ export async function shareBackup(vault: Vault, onProgress?: ProgressListener): 
   await services.shareSheet.shareFile(path, 'application/x-tar');
   await updateBackupState(database, { lastSharedAt: services.clock.getTimeMs() });
   announceBackupChange(vault);
-}
-
-/** Writes and verifies a first copy in `directory`. If that fails, the current location stays. */
-export function setBackupLocation(
-  vault: Vault,
-  directory: ExternalDirectory,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  return runBackupExclusive(vault.services, async () => {
-    const backup = await ensureCurrentBackup(vault, scaleProgress(onProgress, 0, 50));
-    const { location: previous } = await readBackupState(vault.database);
-    const location =
-      previous?.directory.token === directory.token
-        ? previous
-        : { directory, isOffDevice: false, copies: [] };
-    await copyToLocation(vault, location, backup, scaleProgress(onProgress, 50, 100));
-    await storeFailure(vault, 'location', null);
-  });
-}
-
-/** Stops copying. The files that are already there stay. */
-export function clearBackupLocation(vault: Vault): Promise<void> {
-  return runBackupExclusive(vault.services, async () => {
-    await updateBackupState(vault.database, { location: null });
-    await storeFailure(vault, 'location', null);
-  });
-}
-
-export function setLocationOffDevice(vault: Vault, isOffDevice: boolean): Promise<void> {
-  return runBackupExclusive(vault.services, async () => {
-    const { location } = await readBackupState(vault.database);
-    if (!location) throw new BackupError('locationUnavailable', 'no location is set');
-    await updateBackupState(vault.database, { location: { ...location, isOffDevice } });
-    announceBackupChange(vault);
-  });
 }

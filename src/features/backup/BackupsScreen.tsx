@@ -1,0 +1,171 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+
+import { BACKUP_MESSAGES } from '../../components/backupMessages';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { describeError } from '../../components/describeError';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import { DetailScreen } from '../../components/screens/DetailScreen';
+import { Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
+import { StatusHeader } from '../../components/StatusHeader';
+import { useToast } from '../../components/toast/useToast';
+import type { BackupStatus } from '../../core/backup/backupStatus';
+import { createManualBackup, shareBackup } from '../../core/backup/runBackups';
+import { formatTimeAgo } from '../../core/schedule/formatDate';
+import { useBackupBanner, useBackupStatus } from '../../state/backupHooks';
+import { useSession } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { useNow } from '../../state/useNow';
+import { BackupList } from './BackupList';
+import { describeBackupStatus } from './describeBackups';
+import { ProgressRow } from './ProgressRow';
+import { useProgress } from './useProgress';
+
+const STATUS_ICONS = { success: Check, neutral: Archive, danger: TriangleAlert };
+
+function describeLocation({ location, outsideCopy }: BackupStatus, nowMs: number): string {
+  if (!location) return 'Not chosen yet';
+  if (!outsideCopy) return `${location.name} · no copy yet`;
+  return `${location.name} · checked ${formatTimeAgo(outsideCopy.createdAt, nowMs)}`;
+}
+
+function StatusSummary({ status, nowMs }: { status: BackupStatus; nowMs: number }): ReactNode {
+  const { text, tone } = describeBackupStatus(status, nowMs);
+  return (
+    <StatusHeader
+      icon={STATUS_ICONS[tone]}
+      tone={tone}
+      title={text}
+      message="Kinfolio backs up every day, and soon after each change."
+    />
+  );
+}
+
+function TransferSection(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Section label="Export and import" footer="Unlike a backup, an exported file isn’t encrypted.">
+      <Row
+        hasChevron
+        title="Export a spreadsheet"
+        subtitle="Your records as a CSV file"
+        leading={<IconTile icon={FileSpreadsheet} accent="teal" />}
+        onPress={() => navigation.navigate('Export', { format: 'csv' })}
+      />
+      <Row
+        hasChevron
+        title="Export a report"
+        subtitle="A PDF to print or file away"
+        leading={<IconTile icon={FileText} accent="rose" />}
+        onPress={() => navigation.navigate('Export', { format: 'pdf' })}
+      />
+      <Row
+        hasChevron
+        title="Import"
+        subtitle="From a spreadsheet or a password manager"
+        leading={<IconTile icon={FileInput} accent="gray" />}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Section>
+  );
+}
+
+export function BackupsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const { vault, isOwner } = useSession();
+  const { showToast } = useToast();
+  const status = useBackupStatus();
+  const banner = useBackupBanner();
+  const nowMs = useNow();
+  const { fraction, runWithProgress } = useProgress();
+  const [task, setTask] = useState<'backup' | 'share'>('backup');
+  const isBusy = fraction !== null;
+
+  async function runTask(nextTask: typeof task): Promise<void> {
+    setTask(nextTask);
+    try {
+      const operation = nextTask === 'backup' ? createManualBackup : shareBackup;
+      await runWithProgress((onProgress) => operation(vault, onProgress));
+      if (nextTask === 'backup') showToast({ message: 'Backed up and checked', tone: 'success' });
+    } catch (error) {
+      showToast({ message: describeError(error, BACKUP_MESSAGES), tone: 'danger' });
+    }
+  }
+
+  return (
+    <DetailScreen
+      title="Backup and export"
+      subtitle="Backups are encrypted and hold every profile"
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          label="Backup now"
+          isLoading={isBusy && task === 'backup'}
+          isDisabled={isBusy}
+          onPress={() => runTask('backup')}
+        />
+      }
+    >
+      {status ? (
+        <Card>
+          <StatusSummary status={status} nowMs={nowMs} />
+          {isBusy && (
+            <ProgressRow
+              label={task === 'backup' ? 'Backing up' : 'Preparing the copy'}
+              fraction={fraction}
+            />
+          )}
+        </Card>
+      ) : (
+        <Skeleton rowCount={1} />
+      )}
+      {banner && (
+        <Banner {...banner} action={status?.failures.backup ? undefined : banner.action} />
+      )}
+      <Card>
+        <Row
+          hasChevron
+          title="Backup location"
+          subtitle={status && describeLocation(status, nowMs)}
+          leading={<IconTile icon={Folder} accent="blue" />}
+          isDisabled={isBusy}
+          onPress={() => navigation.navigate('BackupLocation', { isOnboarding: false })}
+        />
+        <Row
+          hasChevron
+          title="Save a copy"
+          subtitle={
+            status?.lastSharedAt
+              ? `Last used ${formatTimeAgo(status.lastSharedAt, nowMs)}`
+              : 'Send it to a drive, a computer or yourself'
+          }
+          leading={<IconTile icon={Share} accent="indigo" />}
+          isDisabled={isBusy}
+          onPress={() => runTask('share')}
+        />
+        <Row
+          hasChevron
+          title="Restore"
+          subtitle={isOwner ? 'From a backup below, or from a file' : 'Only the owner can restore'}
+          leading={<IconTile icon={ArchiveRestore} accent="gold" />}
+          isDisabled={isBusy || !isOwner}
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </Card>
+      <BackupList isDisabled={isBusy} />
+      <TransferSection />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { BACKUP_MESSAGES } from '../../../components/backupMessages';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useLocale } from '../../../components/componentContext';
+import { describeError } from '../../../components/describeError';
+import { StatusIcon } from '../../../components/IconTile';
+import { Row } from '../../../components/Row';
+import { FlowScreen } from '../../../components/screens/FlowScreen';
+import { Section } from '../../../components/Section';
+import type { LocalBackup } from '../../../core/backup/localBackups';
+import { hasErrorCode } from '../../../core/errors';
+import { useNow } from '../../../state/useNow';
+import { formatBackupTime } from '../describeBackups';
+import type { RestoreFailure } from './useRestoreFlow';
+
+interface FailureStepProps {
+  failure: RestoreFailure;
+  /** Newest first within a vault. */
+  backups: readonly LocalBackup[];
+  onSelect: (backup: LocalBackup) => Promise<void>;
+  onPickFile: () => Promise<void>;
+  onRetry?: () => void;
+  onBack: () => void;
+}
+
+function findOlderBackup(
+  backups: readonly LocalBackup[],
+  { vaultId, sequence }: LocalBackup,
+): LocalBackup | undefined {
+  return backups.find(
+    (backup) => backup.header && backup.vaultId === vaultId && backup.sequence < sequence,
+  );
+}
+
+export function FailureStep({
+  failure: { error, localBackup },
+  backups,
+  onSelect,
+  onPickFile,
+  onRetry,
+  onBack,
+}: FailureStepProps): ReactNode {
+  const locale = useLocale();
+  const nowMs = useNow();
+  const isDamaged = hasErrorCode(error, 'backupDamaged') || hasErrorCode(error, 'backupTruncated');
+  const olderBackup = isDamaged && localBackup ? findOlderBackup(backups, localBackup) : undefined;
+
+  return (
+    <FlowScreen
+      isCentered
+      picture={<StatusIcon icon={TriangleAlert} tone="warning" size={88} />}
+      title={onRetry ? 'The restore didn’t finish' : 'This can’t be restored'}
+      message={`${describeError(error, BACKUP_MESSAGES)} Nothing has been changed.`}
+      onBack={onBack}
+      footer={
+        onRetry ? (
+          <Button label="Try again" onPress={onRetry} />
+        ) : (
+          <Button
+            label={localBackup ? 'Choose a backup file' : 'Choose another file'}
+            variant={olderBackup ? 'tonal' : 'filled'}
+            onPress={onPickFile}
+          />
+        )
+      }
+    >
+      {olderBackup?.header && (
+        <Section>
+          <Row
+            hasChevron
+            isTitleStrong
+            title="Try the backup before it"
+            subtitle={formatBackupTime(olderBackup.header.createdAt, nowMs, locale)}
+            onPress={() => onSelect(olderBackup)}
+          />
+        </Section>
+      )}
+      {isDamaged && !localBackup && (
+        <Banner
+          tone="neutral"
+          message="The folder that it came from may hold an older copy. The date is in each file’s name."
+        />
+      )}
+    </FlowScreen>
+  );
+}
