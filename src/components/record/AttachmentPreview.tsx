@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { AsyncContent, type Query } from '../AsyncContent';
 import { useNativeViews } from '../componentContext';
 import { EmptyState } from '../EmptyState';
+import { ZoomableView } from './ZoomableView';
 
 export function getPreviewType({ mimeType }: Attachment): 'image' | 'pdf' | 'none' {
   if (mimeType === 'application/pdf') return 'pdf';
@@ -37,8 +38,17 @@ export function AttachmentPreview({ attachment, pathQuery }: AttachmentPreviewPr
   const { colors } = useTheme();
   const { PdfView, ImageView } = useNativeViews();
   const [hasFailed, setHasFailed] = useState(false);
-  const FileView = getPreviewType(attachment) === 'pdf' ? PdfView : ImageView;
   if (hasFailed) return <NoPreview />;
+
+  function renderFile(path: string): ReactNode {
+    const props = { path, accessibilityLabel: attachment.name, onError: () => setHasFailed(true) };
+    if (getPreviewType(attachment) === 'pdf') return <PdfView {...props} />;
+    return (
+      <ZoomableView>
+        <ImageView {...props} />
+      </ZoomableView>
+    );
+  }
 
   const loading = (
     <View style={styles.frame}>
@@ -47,15 +57,7 @@ export function AttachmentPreview({ attachment, pathQuery }: AttachmentPreviewPr
   );
   return (
     <AsyncContent query={pathQuery} errorTitle="This file didn’t open" loading={loading}>
-      {(path) => (
-        <View style={styles.frame}>
-          <FileView
-            path={path}
-            accessibilityLabel={attachment.name}
-            onError={() => setHasFailed(true)}
-          />
-        </View>
-      )}
+      {(path) => <View style={styles.frame}>{renderFile(path)}</View>}
     </AsyncContent>
   );
 }
