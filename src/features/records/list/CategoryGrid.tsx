@@ -88,7 +88,7 @@ export function CategoryGrid({ counts, onSelect }: CategoryGridProps): ReactNode
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   groupHeader: { marginHorizontal: spacing.xs - sizes.cardPadding },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { padding: spacing.xs },
+  cell: { flexGrow: 1, padding: spacing.xs },
   tile: {
     flexGrow: 1,
     gap: 6,

@@ -5,11 +5,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { TabScreen } from '../../../components/screens/TabScreen';
-import { Section } from '../../../components/Section';
 import type { CategoryId } from '../../../core/records/categories';
 import type { RecordSummary } from '../../../core/records/record';
 import { formatCount } from '../../../core/text/formatCount';
@@ -72,12 +72,12 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
         />
       )}
       <CategoryGrid counts={counts} onSelect={onSelect} />
-      <Section label="Manage">
+      <Card>
         {canEdit && (
           <Row
             leading={<IconTile icon={FileInput} accent="gray" />}
             title="Import"
-            subtitle="From a spreadsheet or a password manager"
+            subtitle="From a spreadsheet or another app"
             hasChevron
             onPress={() => navigation.navigate('Import')}
           />
@@ -89,7 +89,7 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
           hasChevron
           onPress={() => navigation.navigate('Trash')}
         />
-      </Section>
+      </Card>
     </TabScreen>
   );
 }

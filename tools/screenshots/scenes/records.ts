@@ -1,0 +1,97 @@
+import { TEST_PIN } from '../../../dev/testPin';
+import type { DeviceDriver } from '../../browser/DeviceDriver';
+import type { Scenarios } from '../scenario';
+
+async function openCategory(device: DeviceDriver, name: string): Promise<void> {
+  await device.pressTab('Records');
+  await device.pressButton(new RegExp(`^${name}, `));
+}
+
+export const scenarios: Scenarios = {
+  async lists({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.pressTab('Records');
+    await device.waitForText(/records in \d+ categories/);
+    await capture('records-categories');
+    await device.scrollToText('Trash');
+    await capture('records-categories-end');
+    await openCategory(device, 'Bank accounts');
+    await device.waitForText('Berlin current account');
+    await capture('records-list');
+    await device.pressButton('Select records');
+    await device.pressText('Anya’s college fund');
+    await device.pressText('Berlin current account');
+    await capture('records-list-selection');
+    await device.pressButton('Delete');
+    await device.waitForText('2 records moved to Trash');
+    await capture('records-list-undo');
+    await device.fillField('Search bank accounts', 'zebra');
+    await device.waitForText('No records match');
+    await capture('records-list-no-match');
+    await device.pressButton('Back');
+    await device.pressText('Trash');
+    await device.waitForText('Berlin current account');
+    await capture('records-trash');
+    await device.pressButton('Empty Trash');
+    await device.waitForText(/for good\?$/);
+    await capture('records-trash-confirm');
+    await device.pressButton('Cancel');
+    await device.pressText('Berlin current account');
+    await device.waitForText(/This record is in Trash/);
+    await capture('records-detail-trashed');
+  },
+
+  async detail({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await openCategory(device, 'Credit cards');
+    await device.pressText('Travel Visa');
+    await device.waitForText('One-time code');
+    await capture('records-detail');
+    await device.pressButton('Show Card number');
+    await device.enterPin(TEST_PIN);
+    await device.waitForText('4242 4242 4242 4242');
+    await capture('records-detail-revealed');
+    await device.scrollToText('Delete record');
+    await capture('records-detail-end');
+    await device.pressText('History');
+    await device.waitForText(/^Was /);
+    await capture('records-history');
+  },
+
+  async attachment({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await openCategory(device, 'ID cards');
+    await device.pressText('Passport');
+    await device.pressText(/ · encrypted$/);
+    await device.getByRole('button', 'Save a copy').waitFor();
+    await capture('records-attachment');
+    await device.pressButton('Remove file');
+    await device.waitForText('Remove for good');
+    await capture('records-attachment-remove');
+  },
+
+  async search({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'family' });
+    await device.pressButton('Search');
+    await device.waitForText('Find any record');
+    await capture('records-search');
+    await device.pressButton('Whole family');
+    await device.fillField('Search records', 'passport');
+    await device.waitForText(/^\d+ matches$/);
+    await capture('records-search-results');
+    await device.pressText('Ravi');
+    await device.waitForText(/Ravi’s profile/);
+    await capture('records-detail-other-profile');
+  },
+
+  async empty({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty' });
+    await openCategory(device, 'Bank accounts');
+    await device.waitForText('Nothing here yet');
+    await capture('records-list-empty');
+    await device.pressButton('Back');
+    await device.pressText('Trash');
+    await device.waitForText('Trash is empty');
+    await capture('records-trash-empty');
+  },
+};
