@@ -30,7 +30,8 @@ export interface RouteParams {
   BackupLocation: { isOnboarding: boolean };
   EmergencyKit: undefined;
   TestRecovery: undefined;
-  FamilySummary: undefined;
+  /** After a restore, the recovery code has just proved who the user is, so amounts show. */
+  FamilySummary: { isAfterRestore: boolean } | undefined;
   Backups: undefined;
   Search: undefined;
   NewRecord: undefined;

@@ -3,6 +3,8 @@ import { normalizeText } from '../text/normalizeText';
 import type { CategoryId } from './categories';
 import type { RecordSummary } from './record';
 
+type Titled = Pick<RecordSummary, 'title'>;
+
 export interface RecordFilter {
   query?: string;
   category?: CategoryId | null;
@@ -19,7 +21,7 @@ export interface TagCount {
 const SORT_KEY_NUMBER_WIDTH = 12;
 
 // Keyed by summary, so that the keys are collected with the summaries when the vault locks.
-const sortKeys = new WeakMap<RecordSummary, string>();
+const sortKeys = new WeakMap<Titled, string>();
 
 function includesEveryWord(text: string, words: readonly string[]): boolean {
   // An indexed loop allocates no closure or iterator per record, which matters without a JIT.
@@ -76,7 +78,7 @@ function padNumber(digits: string): string {
   return digits.padStart(SORT_KEY_NUMBER_WIDTH, '0');
 }
 
-function getSortKey(summary: RecordSummary): string {
+function getSortKey(summary: Titled): string {
   let key = sortKeys.get(summary);
   if (key === undefined) {
     key = normalizeText(summary.title).replace(/\d+/g, padNumber);
@@ -86,8 +88,8 @@ function getSortKey(summary: RecordSummary): string {
 }
 
 /** Ignores case and accents, and puts "Flat 2" before "Flat 10". */
-export function sortByTitle(summaries: readonly RecordSummary[]): RecordSummary[] {
-  const summariesByKey = new Map<string, RecordSummary[]>();
+export function sortByTitle<Item extends Titled>(summaries: readonly Item[]): Item[] {
+  const summariesByKey = new Map<string, Item[]>();
   for (const summary of summaries) {
     const key = getSortKey(summary);
     const group = summariesByKey.get(key);
