@@ -15,6 +15,8 @@ interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'>
   renderRow: (item: Item) => ReactNode;
   /** Consecutive items with the same label share a card. */
   getSectionLabel?: (item: Item) => string;
+  /** Splits the rows into cards that have no label. */
+  getCardKey?: (item: Item) => string;
   /** The read behind `items`. Its error and loading states replace the rows. */
   query?: Query<unknown>;
   empty?: ReactNode;
@@ -27,6 +29,7 @@ export function CardList<Item>({
   getKey,
   renderRow,
   getSectionLabel,
+  getCardKey = getSectionLabel,
   query,
   empty,
   footer,
@@ -38,7 +41,7 @@ export function CardList<Item>({
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const label = getSectionLabel?.(item);
     const isInSameCard = (other: Item | undefined): boolean =>
-      other !== undefined && getSectionLabel?.(other) === label;
+      other !== undefined && getCardKey?.(other) === getCardKey?.(item);
     const isFirst = !isInSameCard(items[index - 1]);
     const isLast = !isInSameCard(items[index + 1]);
     return (

@@ -1,5 +1,6 @@
 import { readBackupState } from '../backup/backupState';
 import { getOwnerProfile } from '../profiles/profile';
+import { listPeerDevices } from '../sync/devices';
 import type { PendingKit } from '../vault/emergencyKit';
 import type { Vault } from '../vault/vault';
 import { renderKit } from './renderKit';
@@ -13,6 +14,7 @@ export async function printKit(vault: Vault, kit: PendingKit): Promise<boolean> 
       ...kit,
       ownerName: getOwnerProfile(vault).name,
       locationName: location?.directory.name,
+      pairedDeviceNames: listPeerDevices(vault).map(({ name }) => name),
       locale: device.getInfo().locale,
     }),
   );

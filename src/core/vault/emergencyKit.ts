@@ -7,7 +7,7 @@ import { assertOwner, getProfileLog, type Session } from '../profiles/session';
 import type { Services } from '../services';
 import type { Transaction } from '../storage/Database';
 import type { EntityLog } from '../storage/entityLog';
-import { readLocalSecret, writeLocalSecret } from '../storage/localData';
+import { readLocalSecret, writeLocalSecret, writeLocalValue } from '../storage/localData';
 import { assertWritable } from '../storage/writeEntities';
 import type { Vault } from './vault';
 import { writeVaultSettings } from './vaultSettings';
@@ -43,6 +43,11 @@ export function writePendingKit(
   kit: PendingKit | null,
 ): Promise<void> {
   return writeLocalSecret(transaction, ownerLog, 'pendingKit', kit);
+}
+
+/** Stores the kit that this device's users know to be valid. Sync can bring a different one. */
+export function writeAcknowledgedKitId(transaction: Transaction, kitId: string): Promise<void> {
+  return writeLocalValue(transaction, 'acknowledgedKitId', kitId);
 }
 
 /** Null for every profile but the owner. A new vault's first kit has the current `kitId`. */
@@ -97,6 +102,7 @@ export async function confirmKit(session: Session, typedGroups: [string, string]
     await writeVaultSettings(transaction, vault, { confirmedKit });
     if (newSlot) await vault.keySlots.writeSlot(transaction, 'recovery', newSlot);
     await writePendingKit(transaction, ownerLog, null);
+    await writeAcknowledgedKitId(transaction, kit.kitId);
     await writeAuditEvent(transaction, vault, newSlot ? 'kitReplaced' : 'kitConfirmed', kit.kitId);
   });
 }

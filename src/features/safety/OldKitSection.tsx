@@ -1,0 +1,107 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+
+import { describeError } from '../../components/describeError';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useToast } from '../../components/toast/useToast';
+import { deleteOldKitBackups } from '../../core/backup/oldKitBackups';
+import { readOldKitStatus, type OldKitStatus } from '../../core/kit/oldKitStatus';
+import type { Session } from '../../core/profiles/session';
+import { formatCount } from '../../core/text/formatCount';
+import { useSession } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { useVaultQuery } from '../../state/vaultHooks';
+import { StepRow } from './StepRow';
+
+function loadStatus({ vault }: Session): Promise<OldKitStatus> {
+  return readOldKitStatus(vault);
+}
+
+function DeleteOldBackupsRow({ oldBackupCount }: OldKitStatus): ReactNode {
+  const session = useSession();
+  const { showToast } = useToast();
+  const [isOpen, setIsOpen] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [error, setError] = useState<string>();
+  const backupsText = formatCount(oldBackupCount, 'old backup');
+
+  async function deleteBackups(): Promise<void> {
+    setIsDeleting(true);
+    setError(undefined);
+    try {
+      await deleteOldKitBackups(session);
+      setIsOpen(false);
+      showToast({ message: 'Old backups deleted' });
+    } catch (cause) {
+      const locationUnavailable = 'The backup folder can’t be reached. Reconnect it and try again.';
+      setError(describeError(cause, { locationUnavailable }));
+    } finally {
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <>
+      <Row
+        title={`Delete ${backupsText}`}
+        titleColor="danger"
+        subtitle="Do this if someone else may have the old code"
+        leading={<Icon icon={Trash} size={22} color="danger" />}
+        onPress={() => setIsOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={`Delete ${backupsText}?`}
+        message="They are deleted for good from this phone and the backup folder, once a backup for the new kit has been checked. Delete any copies that you sent elsewhere yourself."
+        confirmLabel="Delete"
+        isDestructive
+        isLoading={isDeleting}
+        error={error}
+        onConfirm={deleteBackups}
+      />
+    </>
+  );
+}
+
+/** Shown while a replaced code still opens a backup. */
+export function OldKitSection(): ReactNode {
+  const navigation = useAppNavigation();
+  const { data: status } = useVaultQuery(loadStatus);
+  if (!status || status.oldBackupCount === 0) return null;
+  const { unsyncedDeviceNames, pairedDeviceCount, hasLocation, hasNewOutsideCopy } = status;
+  const haveDevicesSynced = unsyncedDeviceNames.length === 0;
+  const isOldKitNeeded = !haveDevicesSynced || !hasNewOutsideCopy;
+
+  function openCopyStep(): void {
+    if (hasLocation) navigation.navigate('Backups');
+    else navigation.navigate('BackupLocation', { isOnboarding: false });
+  }
+
+  return (
+    <Section
+      label={
+        isOldKitNeeded ? 'Keep the old kit until these are done' : 'You can destroy the old kit'
+      }
+      footer="The old code still opens the backups that were made before it was replaced."
+    >
+      <StepRow
+        title="A backup for the new kit is in your folder"
+        isDone={hasNewOutsideCopy}
+        onPress={openCopyStep}
+      />
+      {pairedDeviceCount > 0 && (
+        <StepRow
+          title="Every paired device has the new kit"
+          isDone={haveDevicesSynced}
+          note={haveDevicesSynced ? null : `Sync with ${unsyncedDeviceNames.join(', ')}`}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      )}
+      {!isOldKitNeeded && <DeleteOldBackupsRow {...status} />}
+    </Section>
+  );
+}

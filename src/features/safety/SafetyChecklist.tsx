@@ -1,0 +1,76 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+import { Card } from '../../components/Card';
+import { useLocale } from '../../components/componentContext';
+import { StatusHeader } from '../../components/StatusHeader';
+import { toCalendarDate } from '../../core/schedule/calendarDate';
+import { formatLongDate, formatShortDate, formatTimeAgo } from '../../core/schedule/formatDate';
+import { useAppNavigation } from '../../state/navigation';
+import { useNow } from '../../state/useNow';
+import { describeProgress, describeUncopiedChanges, type SafetyStep } from './safetySteps';
+import { StepRow } from './StepRow';
+import type { SafetyStatus } from './useSafetySteps';
+
+function SafetyAnswer({ facts, steps }: SafetyStatus): ReactNode {
+  const locale = useLocale();
+  const missingSteps = steps.filter(({ check }) => check.problem !== null);
+  if (missingSteps.length === 0 && facts.recoveryTest) {
+    const date = formatLongDate(toCalendarDate(facts.recoveryTest.testedAt), locale);
+    return (
+      <StatusHeader
+        icon={ShieldCheck}
+        tone="success"
+        title="Yes, they could"
+        message={`Your code opened a backup on ${date}.`}
+      />
+    );
+  }
+  const lacksOnlyTest = missingSteps.every(({ check }) => check.id === 'recoveryTest');
+  return (
+    <StatusHeader
+      icon={ShieldAlert}
+      tone="warning"
+      title={lacksOnlyTest ? 'Probably, but it’s untested' : 'Not yet'}
+      message={`${describeProgress(steps)}.`}
+    />
+  );
+}
+
+export function SafetyChecklist({ facts, steps }: SafetyStatus): ReactNode {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const nowMs = useNow();
+
+  function formatPassedAt({ check }: SafetyStep): string | undefined {
+    if (check.problem !== null) return undefined;
+    if (check.id === 'backup' || check.id === 'offDevice')
+      return formatTimeAgo(check.passedAt, nowMs);
+    return formatShortDate(toCalendarDate(check.passedAt), locale, toCalendarDate(nowMs));
+  }
+
+  function renderStep(step: SafetyStep): ReactNode {
+    const { check, title, note, route } = step;
+    const notes = [note, check.id === 'offDevice' && describeUncopiedChanges(facts)];
+    return (
+      <StepRow
+        key={check.id}
+        title={title}
+        isDone={check.problem === null}
+        note={notes.filter(Boolean).join('. ')}
+        trailingSubtext={formatPassedAt(step)}
+        onPress={
+          route ? () => navigation.dispatch({ type: 'NAVIGATE', payload: route }) : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <SafetyAnswer facts={facts} steps={steps} />
+      {steps.map(renderStep)}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { describeError } from '../../components/describeError';
+import { StatusIcon } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import { useToast } from '../../components/toast/useToast';
+import { acknowledgeKit, readKitChange, type KitChange } from '../../core/kit/kitAcknowledgement';
+import type { Session } from '../../core/profiles/session';
+import { useVault } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { useVaultQuery } from '../../state/vaultHooks';
+import { describeProgress } from './safetySteps';
+import { useSafetySteps, type SafetyStatus } from './useSafetySteps';
+
+function loadKitChange({ vault }: Session): Promise<KitChange | null> {
+  return readKitChange(vault);
+}
+
+function KitChangeNotice(): ReactNode {
+  const vault = useVault();
+  const { showToast } = useToast();
+  const { data: change, refetch } = useVaultQuery(loadKitChange, ['keySlot']);
+  if (!change) return null;
+
+  const acknowledge = (): Promise<void> =>
+    acknowledgeKit(vault, change.kitId).then(refetch, (error: unknown) =>
+      showToast({ message: describeError(error), tone: 'danger' }),
+    );
+  return (
+    <Banner
+      tone="warning"
+      icon={LifeBuoy}
+      title={`Kit ${change.kitId} is now the valid Emergency Kit.`}
+      message={`The code was replaced on another device. Kit ${change.previousKitId} opens only older backups.`}
+      action={{ label: 'Got it', onPress: acknowledge }}
+    />
+  );
+}
+
+function PendingKitNotice({ facts: { kitId, pendingKitId } }: SafetyStatus): ReactNode {
+  const navigation = useAppNavigation();
+  const { isReadOnly } = useVault();
+  if (pendingKitId === null || pendingKitId === kitId || isReadOnly) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={LifeBuoy}
+      title={`Kit ${pendingKitId} doesn’t work yet.`}
+      message={`Kit ${kitId} stays valid until you finish replacing it.`}
+      action={{ label: 'Finish', onPress: () => navigation.navigate('ReplaceKit') }}
+    />
+  );
+}
+
+function NextStepNotice({ steps }: SafetyStatus): ReactNode {
+  const navigation = useAppNavigation();
+  const step = steps.find(({ check, route }) => check.problem !== null && route);
+  if (!step?.route) return null;
+  const { title, route } = step;
+  return (
+    <Card>
+      <Row
+        title={describeProgress(steps)}
+        isTitleStrong
+        subtitle={`Next: ${title.charAt(0).toLowerCase()}${title.slice(1)}`}
+        leading={<StatusIcon icon={ShieldAlert} tone="warning" size={40} />}
+        hasChevron
+        onPress={() => navigation.dispatch({ type: 'NAVIGATE', payload: route })}
+      />
+    </Card>
+  );
+}
+
+export function SafetyNotices(): ReactNode {
+  const { data: status } = useSafetySteps();
+  return (
+    <>
+      <KitChangeNotice />
+      {status && <PendingKitNotice {...status} />}
+      {status && <NextStepNotice {...status} />}
+    </>
+  );
+}
