@@ -17,7 +17,7 @@ import { readArchiveFile } from './localBackups';
 import { readBackupChunks } from './openBackup';
 import { scaleProgress } from './progress';
 import { formatReadme } from './readme';
-import { RECOVERY_PAGE_HTML } from './recoveryPage';
+import { RECOVERY_PAGE_HTML } from './recoveryPage.generated';
 import { writeTar, type TarEntry } from './tar';
 import { writeVaultRows } from './writeVaultRows';
 
