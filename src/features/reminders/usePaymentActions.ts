@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useLocale } from '../../components/componentContext';
 import { describeError } from '../../components/describeError';
 import { useToast } from '../../components/toast/useToast';
@@ -6,6 +8,9 @@ import { markPaid, undoPayment } from '../../core/schedule/payments';
 import type { CalendarDate } from '../../core/schedule/types';
 import { useSession } from '../../state/hooks';
 import { useToday } from '../../state/useNow';
+
+/** After a mark, the same button pays the next occurrence, which a double tap must not reach. */
+const DOUBLE_TAP_INTERVAL_MS = 700;
 
 type PaymentAction = (recordId: string, dueDate: CalendarDate) => Promise<void>;
 
@@ -17,6 +22,7 @@ export function usePaymentActions(): Record<
   const session = useSession();
   const locale = useLocale();
   const today = useToday();
+  const lastMarkMsRef = useRef(-Infinity);
   const { showToast } = useToast();
   const showError = (error: unknown): void =>
     showToast({ tone: 'danger', message: describeError(error) });
@@ -29,8 +35,11 @@ export function usePaymentActions(): Record<
       showError,
     );
 
-  const markOccurrencePaid: PaymentAction = (recordId, dueDate) =>
-    markPaid(session, recordId, dueDate).then(
+  const markOccurrencePaid: PaymentAction = async (recordId, dueDate) => {
+    const nowMs = session.vault.services.clock.getMonotonicMs();
+    if (nowMs - lastMarkMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastMarkMsRef.current = nowMs;
+    await markPaid(session, recordId, dueDate).then(
       () =>
         showToast({
           tone: 'success',
@@ -39,6 +48,7 @@ export function usePaymentActions(): Record<
         }),
       showError,
     );
+  };
 
   return { markOccurrencePaid, markOccurrenceUnpaid };
 }

@@ -26,7 +26,7 @@ export const scenarios: Scenarios = {
     await device.pressText('Electricity');
     await device.waitForText('Mark paid');
     await capture('reminders-record');
-    await device.pressText(/^\d+ payments$/);
+    await device.pressText(/^Last paid/);
     await device.waitForText(/^Paid /);
     await capture('reminders-payments');
   },
