@@ -6,6 +6,7 @@ import { ReplaceKitScreen } from './ReplaceKitScreen';
 import { SafetyEffects } from './SafetyEffects';
 import { SafetyNotices } from './SafetyNotices';
 import { SafetyScreen } from './SafetyScreen';
+import { TestRecoveryScreen } from './TestRecoveryScreen';
 
 declare module '../../state/navigation' {
   interface RouteParams {
@@ -19,6 +20,7 @@ export const safetyFeature: Feature = {
     KitSetup: KitSetupScreen,
     EmergencyKit: EmergencyKitScreen,
     ReplaceKit: ReplaceKitScreen,
+    TestRecovery: TestRecoveryScreen,
     FamilySummary: FamilySummaryScreen,
   },
   slots: { HomeNotices: SafetyNotices, SessionEffects: SafetyEffects },
