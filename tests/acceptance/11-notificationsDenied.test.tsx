@@ -12,7 +12,7 @@ test('acceptance 11: with notifications denied, the timeline shows a due date an
   await openTab('Reminders');
   await pressButton('Add a bill');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Water');
-  fireEvent.changeText(screen.getByLabelText(/due date$/i), '03/20/2027');
+  fireEvent.changeText(screen.getByLabelText(/^(next )?due date$/i), '03/20/2027');
   await pressButton('Save');
   await screen.findByText('Mark paid');
   await pressButton('Back');

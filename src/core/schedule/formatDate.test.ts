@@ -1,32 +1,20 @@
-import { execFileSync } from 'node:child_process';
-
+/** @jest-environment ./tests/support/jest/TimeZoneEnvironment.js */
 import { getMonthEndDate, toLocalTimeMs } from './calendarDate';
 import {
   formatDateParts,
   formatDateTime,
+  formatLongDate,
   formatMonthYear,
   formatRelativeDate,
   formatShortDate,
   formatTimeAgo,
 } from './formatDate';
 
-/** Jest cannot change the time zone of a running test, so `expression` runs in a child process. */
-function evaluateInTimeZone(timeZone, expression) {
-  const script = `const dates = { ...require('./calendarDate'), ...require('./formatDate') }; ${expression}`;
-  const options = { cwd: __dirname, env: { ...process.env, TZ: timeZone }, encoding: 'utf8' };
-  return execFileSync(
-    process.execPath,
-    ['--require', 'tsx/cjs', '--print', script],
-    options,
-  ).trim();
-}
-
 test.each(['America/Los_Angeles', 'Asia/Kolkata'])(
   'shows a due date as the same day in %s',
   (timeZone) => {
-    expect(evaluateInTimeZone(timeZone, `dates.formatLongDate('2027-03-01', 'en-GB')`)).toBe(
-      '1 March 2027',
-    );
+    setTimeZone(timeZone);
+    expect(formatLongDate('2027-03-01', 'en-GB')).toBe('1 March 2027');
   },
 );
 
@@ -34,15 +22,13 @@ test.each([
   ['America/Los_Angeles', '28 Feb 2027, 18:00'],
   ['Australia/Sydney', '1 Mar 2027, 13:00'],
 ])('shows an instant in the local time of %s', (timeZone, expected) => {
-  expect(
-    evaluateInTimeZone(timeZone, `dates.formatDateTime(Date.UTC(2027, 2, 1, 2), 'en-GB')`),
-  ).toBe(expected);
+  setTimeZone(timeZone);
+  expect(formatDateTime(Date.UTC(2027, 2, 1, 2), 'en-GB')).toBe(expected);
 });
 
 test('counts whole days across a daylight saving change', () => {
-  expect(
-    evaluateInTimeZone('Europe/London', `dates.formatRelativeDate('2027-03-30', '2027-03-23')`),
-  ).toBe('in 7 days');
+  setTimeZone('Europe/London');
+  expect(formatRelativeDate('2027-03-30', '2027-03-23')).toBe('in 7 days');
 });
 
 test('joins the date and the time', () => {

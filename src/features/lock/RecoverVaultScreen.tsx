@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { describeError } from '../../components/describeError';
-import { RecoveryCodeInput } from '../../components/fields/RecoveryCodeInput';
+import { RecoveryCodeEntry } from '../../components/RecoveryCodeEntry';
 import { RecoveryPinsFlow } from '../../components/RecoveryPinsFlow';
-import { FlowScreen } from '../../components/screens/FlowScreen';
 import { checkRecoveryCode, recoverVault } from '../../core/vault/recoverVault';
 import { updateDeviceSettings } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
@@ -15,8 +12,6 @@ export function RecoverVaultScreen(): ReactNode {
   const services = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [groups, setGroups] = useState<string[]>([]);
-  const [errorMessage, setErrorMessage] = useState<string>();
   const [accepted, setAccepted] = useState<{ code: string; hasOwnerPin: boolean } | null>(null);
 
   if (accepted) {
@@ -34,22 +29,12 @@ export function RecoverVaultScreen(): ReactNode {
     );
   }
 
-  async function submitCode(code: string): Promise<void> {
-    try {
-      setAccepted({ code, ...(await checkRecoveryCode(services, code)) });
-    } catch (error) {
-      setErrorMessage(describeError(error));
-    }
-  }
-
   return (
-    <FlowScreen
+    <RecoveryCodeEntry
+      services={services}
+      submitLabel="Continue"
       onBack={() => navigation.goBack()}
-      title="Enter the recovery code"
-      message="It is printed on the Emergency Kit."
-      footer={<Button label="Continue" onPress={() => submitCode(groups.join(''))} />}
-    >
-      <RecoveryCodeInput groups={groups} onChange={setGroups} error={errorMessage} />
-    </FlowScreen>
+      onSubmit={async (code) => setAccepted({ code, ...(await checkRecoveryCode(services, code)) })}
+    />
   );
 }

@@ -1,16 +1,10 @@
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-jest.mock('@gorhom/bottom-sheet', () => {
-  const { createElement } = jest.requireActual('react');
-  const { ScrollView } = jest.requireActual('react-native');
-  const renderScrollView = (props: object) => createElement(ScrollView, props);
-  return {
-    __esModule: true,
-    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-    useBottomSheetScrollableCreator: () => renderScrollView,
-  };
-});
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
