@@ -1,5 +1,5 @@
 import { createId } from '../crypto/identifiers';
-import type { Session } from '../profiles/session';
+import { assertSessionActive, type Session } from '../profiles/session';
 import type { Transaction } from '../storage/Database';
 import { getFieldValues } from '../storage/entity';
 import { readCollection } from '../storage/readEntities';
@@ -64,6 +64,7 @@ export function recordAuditEvent(
 
 /** Newest first: every event for the owner, and a member's own for a member. */
 export async function listAuditEvents(session: Session): Promise<AuditEvent[]> {
+  assertSessionActive(session);
   const { database, log } = session.vault;
   const events: AuditEvent[] = [];
   for (const [id, entity] of await readCollection(database, log, 'audit')) {

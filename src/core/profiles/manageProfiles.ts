@@ -4,12 +4,19 @@ import { KEY_LENGTH } from '../crypto/encryption';
 import { createId } from '../crypto/identifiers';
 import { createMemberSlot, createOwnerSlot } from '../crypto/keySlots';
 import { ValidationError, VaultError } from '../errors';
+import { listSavedAttachments } from '../storage/attachmentTable';
 import type { Transaction } from '../storage/Database';
 import { assertWritable, writeEntities } from '../storage/writeEntities';
 import type { Vault } from '../vault/vault';
 import { assertProfileWithinFreeLimit } from './freeLimits';
 import { getOwnerProfile, getProfile, listProfiles, type ProfileValues } from './profile';
-import { assertOwner, getProfileLog, refreshProfileLogs, type Session } from './session';
+import {
+  assertOwner,
+  assertSessionActive,
+  getProfileLog,
+  refreshProfileLogs,
+  type Session,
+} from './session';
 
 export const MAX_PROFILE_NAME_LENGTH = 60;
 
@@ -30,6 +37,16 @@ export function parseProfileName(text: string): string {
   return name;
 }
 
+// The picker and the activity log tell profiles apart by name.
+function parseUniqueName(vault: Vault, text: string, profileId?: string): string {
+  const name = parseProfileName(text);
+  const isTaken = listProfiles(vault).some(
+    (profile) => profile.id !== profileId && profile.name.toLowerCase() === name.toLowerCase(),
+  );
+  if (isTaken) throw new ValidationError('profileNameTaken', 'name is used by another profile');
+  return name;
+}
+
 function isRestricted({ canEdit, canShare, canExport }: Partial<ProfileValues>): boolean {
   return [canEdit, canShare, canExport].includes(false);
 }
@@ -39,6 +56,13 @@ function assertOwnerHasPin(vault: Vault): void {
   if (!getOwnerProfile(vault).hasPin) {
     throw new VaultError('ownerPinRequired', 'the owner profile must have a PIN');
   }
+}
+
+/** Whether another profile's PIN or missing permission depends on the owner's PIN. */
+export function isOwnerPinRequired(vault: Vault): boolean {
+  return listProfiles(vault).some(
+    (profile) => profile.relationship !== 'owner' && (profile.hasPin || isRestricted(profile)),
+  );
 }
 
 export async function createProfile(
@@ -52,9 +76,9 @@ export async function createProfile(
   assertWritable(vault);
   if (input.relationship === 'owner') throw new RangeError('relationship must not be "owner"');
   if (pin !== null || isRestricted(input)) assertOwnerHasPin(vault);
+  const name = parseUniqueName(vault, input.name);
   await assertProfileWithinFreeLimit(vault);
 
-  const name = parseProfileName(input.name);
   const values = { ...DEFAULT_PROFILE_OPTIONS, ...input, name, createdAt: clock.getTimeMs() };
   const id = createId(crypto);
   const key = crypto.getRandomBytes(KEY_LENGTH);
@@ -79,6 +103,7 @@ export async function updateProfile(
 ): Promise<void> {
   const { vault } = session;
   const { showsRecordNamesInNotifications, ...ownerChanges } = changes;
+  assertSessionActive(session);
   if (profileId !== session.profileId || Object.keys(ownerChanges).length > 0) assertOwner(session);
   const isOwnerProfile = getProfile(vault, profileId).relationship === 'owner';
   if (changes.relationship && (changes.relationship === 'owner') !== isOwnerProfile) {
@@ -89,7 +114,7 @@ export async function updateProfile(
     assertOwnerHasPin(vault);
   }
   const values = { ...changes };
-  if (values.name !== undefined) values.name = parseProfileName(values.name);
+  if (values.name !== undefined) values.name = parseUniqueName(vault, values.name, profileId);
   await vault.database.runTransaction((transaction) =>
     writeEntities(transaction, vault.log, 'profile', [{ id: profileId, values }]),
   );
@@ -104,10 +129,12 @@ export async function setProfilePin(
   const { vault } = session;
   assertWritable(vault);
   const log = getProfileLog(session, profileId);
-  const [owner, ...members] = listProfiles(vault);
-  if (profileId !== owner?.id) {
+  const { relationship } = getProfile(vault, profileId);
+  // Everyone shares a household profile, so one of its users must not lock the others out.
+  if (relationship === 'household') assertOwner(session);
+  if (relationship !== 'owner') {
     if (pin !== null) assertOwnerHasPin(vault);
-  } else if (pin === null && members.some((member) => member.hasPin || isRestricted(member))) {
+  } else if (pin === null && isOwnerPinRequired(vault)) {
     throw new VaultError('ownerPinRequired', 'another profile has a PIN or lacks a permission');
   }
   const slot = await createMemberSlot(vault.log, log, pin);
@@ -131,6 +158,20 @@ export async function eraseProfileData(
   ]);
   await vault.keySlots.deleteProfileSlots(transaction, profileId);
   transaction.eraseOverwrittenData();
+}
+
+/** What `deleteProfile` would erase. */
+export async function countProfileContents(
+  session: Session,
+  profileId: string,
+): Promise<{ recordCount: number; trashedCount: number; fileCount: number }> {
+  const { index } = getProfileLog(session, profileId);
+  const attachments = await listSavedAttachments(session.vault.database);
+  return {
+    recordCount: index.getActiveSummaries().length,
+    trashedCount: index.getTrashedSummaries().length,
+    fileCount: attachments.filter(({ logId }) => logId === profileId).length,
+  };
 }
 
 export async function deleteProfile(session: Session, profileId: string): Promise<void> {

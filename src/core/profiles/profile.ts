@@ -42,6 +42,11 @@ export function getProfile(vault: Vault, profileId: string): Profile {
   return profile;
 }
 
+/** Also finds the name of a deleted profile, which audit events still refer to. */
+export function findProfileName(vault: Vault, profileId: string): string | undefined {
+  return vault.log.index.getCollection<StoredProfile>('profile').get(profileId)?.name;
+}
+
 export function getOwnerProfile(vault: Vault): Profile {
   const owner = listProfiles(vault).find(({ relationship }) => relationship === 'owner');
   if (!owner) throw new VaultError('notFound', 'the owner profile does not exist');

@@ -35,9 +35,15 @@ export async function startSession(
   profileKey: Uint8Array,
 ): Promise<Session> {
   const isOwner = getProfile(vault, profileId).relationship === 'owner';
-  const log = await openProfileLog(vault, profileId, profileKey);
-  const session = { vault, profileId, isOwner, profileLogs: new Map([[profileId, log]]) };
-  await refreshProfileLogs(session);
+  const session: Session = { vault, profileId, isOwner, profileLogs: new Map() };
+  try {
+    session.profileLogs.set(profileId, await openProfileLog(vault, profileId, profileKey));
+    await refreshProfileLogs(session);
+  } catch (error) {
+    profileKey.fill(0);
+    for (const log of session.profileLogs.values()) log.key.fill(0);
+    throw error;
+  }
   endSession(vault);
   vault.session = session;
   return session;
@@ -68,10 +74,15 @@ export function endSession(vault: Vault): void {
   vault.session = null;
 }
 
+/** An ended session still reaches the unlocked vault, where another profile may now be open. */
+export function assertSessionActive(session: Session): void {
+  if (session.profileLogs.size === 0) throw new VaultError('vaultLocked', 'session has ended');
+}
+
 export function getProfileLog(session: Session, profileId = session.profileId): ProfileLog {
+  assertSessionActive(session);
   const log = session.profileLogs.get(profileId);
   if (log) return log;
-  if (session.profileLogs.size === 0) throw new VaultError('vaultLocked', 'session has ended');
   throw new VaultError('permissionDenied', `session cannot open profile ${profileId}`);
 }
 
@@ -82,6 +93,7 @@ export function hasPermission(session: Session, permission: Permission): boolean
 }
 
 export function assertPermission(session: Session, permission: Permission): void {
+  assertSessionActive(session);
   if (permission !== 'canExport') assertWritable(session.vault);
   if (!hasPermission(session, permission)) {
     throw new VaultError('permissionDenied', `profile lacks ${permission}`, { permission });
@@ -89,6 +101,7 @@ export function assertPermission(session: Session, permission: Permission): void
 }
 
 export function assertOwner(session: Session): void {
+  assertSessionActive(session);
   if (!session.isOwner) {
     throw new VaultError('permissionDenied', 'profile is not the owner', { permission: 'owner' });
   }
