@@ -6,7 +6,7 @@ import { ACCENT_COLORS, FIXED_COLORS } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { Touchable } from './Touchable';
 
-const PROFILE_COLORS = {
+export const PROFILE_COLORS = {
   Indigo: ACCENT_COLORS.indigo,
   Teal: ACCENT_COLORS.teal,
   Rose: ACCENT_COLORS.rose,

@@ -44,6 +44,11 @@ export interface RouteParams {
   PasswordGenerator: undefined;
   Rates: { currency: string } | undefined;
   Settings: undefined;
+  Family: undefined;
+  NewProfile: undefined;
+  ProfileDetail: { profileId: string };
+  /** Sets or changes a profile's PIN, or with `isRemoval` removes it. */
+  ProfilePin: { profileId: string; isRemoval?: boolean };
   Purchase: undefined;
   Sync: undefined;
   Shares: undefined;

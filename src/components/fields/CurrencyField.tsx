@@ -6,7 +6,7 @@ import { SearchableOptionSheet } from '../sheets/SearchableOptionSheet';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
+export const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
   value: code,
   label: name,
   description: code,

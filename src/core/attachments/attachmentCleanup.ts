@@ -48,3 +48,17 @@ export async function discardUnsavedAttachments(
   );
   await deleteRemovedAttachmentFiles(session.vault);
 }
+
+/** Deletes those of `attachmentIds` that no saved record holds. */
+export async function discardAttachments(
+  vault: Vault,
+  attachmentIds: readonly string[],
+): Promise<void> {
+  await vault.database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      'UPDATE attachments SET is_removed = 1 WHERE entity_id IS NULL AND id = ?',
+      attachmentIds.map((id) => [id]),
+    ),
+  );
+  await deleteRemovedAttachmentFiles(vault);
+}

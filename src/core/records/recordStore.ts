@@ -45,7 +45,7 @@ export interface RecordWriter {
   setTrashed(recordIds: readonly string[], isTrashed: boolean): Promise<void>;
 }
 
-function createWrite(id: string, entity: Entity | null, values: FieldValues): EntityWrite {
+export function createWrite(id: string, entity: Entity | null, values: FieldValues): EntityWrite {
   const attachmentChanges: AttachmentChange[] = [];
   for (const [name, value] of Object.entries(values)) {
     const { kind, key } = parseRegisterName(name);

@@ -1,18 +1,18 @@
 import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
 import { IconButton } from '../../components/IconButton';
 import { FlowScreen } from '../../components/screens/FlowScreen';
-import { openProfile, type ProfilePinFailure } from '../../core/profiles/openProfile';
+import type { ProfilePinFailure } from '../../core/profiles/openProfile';
 import { getOwnerProfile, type Profile } from '../../core/profiles/profile';
 import { useAppDispatch, useVault } from '../../state/hooks';
-import { setPendingRoute } from '../../state/sessionSlice';
-import { enterSession, lockApp } from '../../state/sessionThunks';
+import { lockApp } from '../../state/sessionThunks';
 import { useProfiles } from '../../state/vaultHooks';
+import { enterProfile } from './enterProfile';
 import { ProfileGrid } from './ProfileGrid';
 import { ProfilePinPrompt } from './ProfilePinPrompt';
 
@@ -27,25 +27,28 @@ export function ProfilePickerScreen(): ReactNode {
   const profiles = useProfiles();
   const [selection, setSelection] = useState<Selection | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isOpeningRef = useRef(false);
   const selectedProfile = profiles.find(({ id }) => id === selection?.profileId);
 
-  async function enterProfile(target: Selection, pin?: string): Promise<ProfilePinFailure | null> {
-    const result = await openProfile(vault, target.profileId, pin);
-    if (result.status !== 'opened') return result;
-    if (target.isAddingMember) dispatch(setPendingRoute({ name: 'NewProfile' }));
-    await dispatch(enterSession(result.session));
-    return null;
+  async function openSelection(target: Selection, pin?: string): Promise<ProfilePinFailure | null> {
+    const nextRoute = target.isAddingMember ? ({ name: 'NewProfile' } as const) : null;
+    isOpeningRef.current = true;
+    try {
+      return await dispatch(enterProfile(vault, { profileId: target.profileId, pin, nextRoute }));
+    } finally {
+      isOpeningRef.current = false;
+    }
   }
 
   async function selectProfile(profile: Profile, isAddingMember = false): Promise<void> {
     // A second openProfile call would end the session that the first one is starting.
-    if (selectedProfile) return;
+    if (isOpeningRef.current) return;
     const target = { profileId: profile.id, isAddingMember };
     setSelection(target);
     setErrorMessage(null);
     if (profile.hasPin) return;
     try {
-      await enterProfile(target);
+      await openSelection(target);
     } catch (error) {
       setSelection(null);
       setErrorMessage(describeError(error));
@@ -59,7 +62,7 @@ export function ProfilePickerScreen(): ReactNode {
         title={`Enter ${selectedProfile.name}’s PIN`}
         message={selection.isAddingMember ? 'Only the owner can add a family member.' : undefined}
         onBack={() => setSelection(null)}
-        submitPin={(pin) => enterProfile(selection, pin)}
+        submitPin={(pin) => openSelection(selection, pin)}
       />
     );
   }

@@ -8,9 +8,8 @@ import { PinPad } from '../../components/PinPad';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { MAX_PROFILE_PIN_ATTEMPTS, type ProfilePinFailure } from '../../core/profiles/openProfile';
 import type { Profile } from '../../core/profiles/profile';
-import { BlockedProfileScreen } from './BlockedProfileScreen';
+import { PinResetHelp } from './PinResetHelp';
 import { useProfileAttemptCount } from './useProfileAttemptCount';
-import { useStartRecovery } from './useStartRecovery';
 
 interface ProfilePinPromptProps {
   profile: Profile;
@@ -39,7 +38,7 @@ function AttemptNotice({ failedAttemptCount }: { failedAttemptCount: number }): 
 /** It has no biometric key, because biometrics identify a device's users and not one person. */
 export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
   const { profile, title, message, onBack, submitPin } = props;
-  const startRecovery = useStartRecovery();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const storedCount = useProfileAttemptCount(profile.id);
   const [latestCount, setLatestCount] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -59,8 +58,9 @@ export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
   }
 
   if (failedAttemptCount >= MAX_PROFILE_PIN_ATTEMPTS) {
-    return <BlockedProfileScreen profile={profile} onBack={onBack} />;
+    return <PinResetHelp profile={profile} isBlocked onBack={onBack} />;
   }
+  if (isHelpOpen) return <PinResetHelp profile={profile} onBack={() => setIsHelpOpen(false)} />;
   return (
     <FlowScreen
       isCentered
@@ -76,9 +76,7 @@ export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
           failedAttemptCount > 0 && <AttemptNotice failedAttemptCount={failedAttemptCount} />
         )}
       </PinPad>
-      {profile.relationship === 'owner' && (
-        <Button label="Use recovery code" variant="text" onPress={startRecovery} />
-      )}
+      <Button label="Forgot this PIN?" variant="text" onPress={() => setIsHelpOpen(true)} />
     </FlowScreen>
   );
 }

@@ -1,6 +1,22 @@
 import type { Feature } from '../../state/feature';
+import { EditProfileScreen } from './EditProfileScreen';
+import { FamilyScreen } from './FamilyScreen';
+import { MoveRecordScreen } from './MoveRecordScreen';
+import { NewProfileScreen } from './NewProfileScreen';
+import { ProfileDetailScreen } from './ProfileDetailScreen';
 import { ProfilePickerScreen } from './ProfilePickerScreen';
+import { ProfilePinScreen } from './ProfilePinScreen';
 
 export const profilesFeature: Feature = {
   publicScreens: { ProfilePicker: ProfilePickerScreen },
+  screens: {
+    Family: FamilyScreen,
+    ProfileDetail: ProfileDetailScreen,
+    ProfilePin: ProfilePinScreen,
+  },
+  forms: {
+    NewProfile: NewProfileScreen,
+    EditProfile: EditProfileScreen,
+    MoveRecord: MoveRecordScreen,
+  },
 };

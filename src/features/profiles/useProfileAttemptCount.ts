@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { readProfileAttemptCount } from '../../core/profiles/openProfile';
+import { MAX_PROFILE_PIN_ATTEMPTS, readProfileAttemptCount } from '../../core/profiles/openProfile';
 import { useVault } from '../../state/hooks';
 import { useQuery } from '../../state/useQuery';
 import { useVaultRevision } from '../../state/vaultHooks';
@@ -13,4 +13,8 @@ export function useProfileAttemptCount(profileId: string): number {
     [vault, profileId],
   );
   return useQuery(loadCount, useVaultRevision(['keySlot'])).data ?? 0;
+}
+
+export function useIsProfileBlocked(profileId: string): boolean {
+  return useProfileAttemptCount(profileId) >= MAX_PROFILE_PIN_ATTEMPTS;
 }

@@ -1,0 +1,72 @@
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { AsyncContent } from '../../components/AsyncContent';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { describeError } from '../../components/describeError';
+import { Row } from '../../components/Row';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useToast } from '../../components/toast/useToast';
+import { countProfileContents, deleteProfile } from '../../core/profiles/manageProfiles';
+import type { Profile } from '../../core/profiles/profile';
+import type { Session } from '../../core/profiles/session';
+import { formatCount } from '../../core/text/formatCount';
+import { useSession } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+import { useVaultQuery } from '../../state/vaultHooks';
+
+export function DeleteProfileButton({ profile: { id, name } }: { profile: Profile }): ReactNode {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const loadCounts = useCallback((owner: Session) => countProfileContents(owner, id), [id]);
+  const counts = useVaultQuery(loadCounts, ['record']);
+
+  async function confirmDeletion(): Promise<void> {
+    setIsDeleting(true);
+    try {
+      await deleteProfile(session, id);
+      showToast({ message: `${name}’s profile was deleted` });
+      navigation.goBack();
+    } catch (error) {
+      setErrorMessage(describeError(error));
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <>
+      <Button label="Delete profile" variant="dangerText" onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={`Delete ${name}’s profile?`}
+        message="This deletes the following for good, here and on every paired device. Backups made before now still hold copies."
+        confirmLabel="Delete for good"
+        isDestructive
+        isLoading={isDeleting}
+        isConfirmDisabled={!counts.data}
+        error={errorMessage}
+        onConfirm={confirmDeletion}
+      >
+        <AsyncContent query={counts}>
+          {({ recordCount, trashedCount, fileCount }) => (
+            <Card>
+              <Row
+                title={formatCount(recordCount, 'record')}
+                subtitle="With history and payments"
+              />
+              {trashedCount > 0 && (
+                <Row title={`${formatCount(trashedCount, 'record')} in Trash`} />
+              )}
+              <Row title={formatCount(fileCount, 'attached file')} />
+            </Card>
+          )}
+        </AsyncContent>
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,7 +1,0 @@
-export {};
-
-declare module '../../state/navigation' {
-  interface RouteParams {
-    NewProfile: undefined;
-  }
-}
