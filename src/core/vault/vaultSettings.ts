@@ -1,3 +1,6 @@
+import { ValidationError } from '../errors';
+import { isCurrencyCode } from '../money/currencies';
+import { assertPermission, type Session } from '../profiles/session';
 import type { Transaction } from '../storage/Database';
 import { writeEntities } from '../storage/writeEntities';
 import type { Vault } from './vault';
@@ -24,4 +27,15 @@ export function writeVaultSettings(
   values: Partial<VaultSettings>,
 ): Promise<void> {
   return writeEntities(transaction, vault.log, 'settings', [{ id: SETTINGS_ID, values }]);
+}
+
+/** The whole family shares it, so it requires `canEdit`. */
+export async function setPreferredCurrency(session: Session, currency: string): Promise<void> {
+  assertPermission(session, 'canEdit');
+  if (!isCurrencyCode(currency)) {
+    throw new ValidationError('invalidCurrency', `currency must be ISO 4217, received ${currency}`);
+  }
+  await session.vault.database.runTransaction((transaction) =>
+    writeVaultSettings(transaction, session.vault, { preferredCurrency: currency }),
+  );
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { NewPinFlow } from '../../components/NewPinFlow';
+import { useToast } from '../../components/toast/useToast';
+import { changeVaultPin } from '../../core/vault/unlockMethods';
+import { disableBiometricUnlock, enableBiometricUnlock } from '../../state/deviceSettingsSlice';
+import { useAppDispatch, useAppSelector, useVault } from '../../state/hooks';
+import { useAppNavigation } from '../../state/navigation';
+
+/** Opened only after the current vault PIN was verified. */
+export function ChangePinScreen(): ReactNode {
+  const vault = useVault();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const usesBiometrics = useAppSelector((state) => state.deviceSettings.biometricUnlock === 'on');
+
+  /** Never rejects, because the PIN has already changed. Resolves whether biometrics still work. */
+  async function renewBiometricKey(): Promise<boolean> {
+    try {
+      await dispatch(enableBiometricUnlock(vault));
+      return true;
+    } catch {
+      // If this fails too, the next unlock finds the key stale and falls back to the PIN.
+      await dispatch(disableBiometricUnlock()).catch(() => undefined);
+      return false;
+    }
+  }
+
+  async function savePin(pin: string): Promise<void> {
+    await changeVaultPin(vault, pin);
+    const hasLostBiometrics = usesBiometrics && !(await renewBiometricKey());
+    const message = hasLostBiometrics
+      ? 'PIN changed. Quick unlock is off until you turn it on again.'
+      : 'PIN changed';
+    showToast({ message, tone: 'success' });
+    navigation.goBack();
+  }
+
+  return <NewPinFlow title="Choose a new PIN" onBack={navigation.goBack} onChoose={savePin} />;
+}
