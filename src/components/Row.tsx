@@ -1,14 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { OPACITIES } from '../theme/metrics';
+import { TEXT_STYLES } from '../theme/typography';
 import { useLayout } from '../theme/useLayout';
+import { AmountText, estimateAmountWidth } from './AmountText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type PressHandler } from './Touchable';
+
+/** The share of the window's width beyond which an amount moves under the title. */
+const MAX_AMOUNT_WIDTH_RATIO = 0.42;
 
 export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -78,14 +83,17 @@ function RowContent(props: RowProps): ReactNode {
   const { subtitle, trailingText, trailingSubtext, maxLineCount } = props;
   const styles = useStyles();
   const { isLargeText } = useLayout();
+  const { width } = useWindowDimensions();
   const numberOfLines = isLargeText ? undefined : maxLineCount;
+  const amountWidth = estimateAmountWidth(trailingText ?? '', TEXT_STYLES.bodyStrong.fontSize);
+  const isStacked = isLargeText || amountWidth > width * MAX_AMOUNT_WIDTH_RATIO;
 
   return (
     <>
       {props.leading}
       <View style={styles.body}>
-        <View style={isLargeText ? undefined : styles.columns}>
-          <View style={isLargeText ? undefined : styles.titles}>
+        <View style={isStacked ? undefined : styles.columns}>
+          <View style={isStacked ? undefined : styles.titles}>
             <Text
               variant={props.isTitleStrong ? 'bodyStrong' : 'body'}
               color={props.titleColor}
@@ -100,12 +108,8 @@ function RowContent(props: RowProps): ReactNode {
             ) : null}
           </View>
           {trailingText || trailingSubtext ? (
-            <View style={isLargeText ? undefined : styles.values}>
-              {trailingText ? (
-                <Text variant="bodyStrong" isTabular>
-                  {trailingText}
-                </Text>
-              ) : null}
+            <View style={isStacked ? undefined : styles.values}>
+              {trailingText ? <AmountText>{trailingText}</AmountText> : null}
               {trailingSubtext ? (
                 <Text variant="secondary" color="textMuted">
                   {trailingSubtext}

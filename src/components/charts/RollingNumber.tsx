@@ -8,12 +8,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TEXT_STYLES } from '../../theme/typography';
+import { estimateAmountWidth } from '../AmountText';
 import { Text } from '../Text';
 import { useMeasuredWidth } from './useMeasuredWidth';
 import { useRevealProgress } from './useRevealProgress';
 
-/** A generous mean for tabular digits, separators and symbols, in ems. */
-const CHARACTER_WIDTH = 0.6;
 const LINE_HEIGHT = TEXT_STYLES.display.lineHeight / TEXT_STYLES.display.fontSize;
 
 type GlyphStyle = TextStyle & { lineHeight: number };
@@ -61,7 +60,7 @@ export function RollingNumber({ text, color }: { text: string; color: string }):
     },
   );
 
-  const fittingSize = width > 0 ? width / (text.length * CHARACTER_WIDTH) : Infinity;
+  const fittingSize = width > 0 ? width / estimateAmountWidth(text, 1) : Infinity;
   const fontSize = Math.min(TEXT_STYLES.display.fontSize * fontScale, fittingSize);
   const style = { color, fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) };
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { RingChart } from '../../components/charts/RingChart';
@@ -13,18 +13,19 @@ import { formatMoney } from '../../core/money/formatMoney';
 import { getTemplate } from '../../core/records/templates';
 import { ACCENT_COLORS } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
-import { useLayout } from '../../theme/useLayout';
 import { useOpenFigure } from './routes';
 import { useFormatTotal } from './useFormatTotal';
 
 /** Assigned by rank, because several categories share an icon colour. */
 const SEGMENT_ACCENTS = ['indigo', 'teal', 'gold', 'rose', 'purple', 'blue'] as const;
+/** With less room, the legend moves under the ring. */
+const MIN_LEGEND_WIDTH = 150;
 
 export function AllocationSection({ netWorth }: { netWorth: NetWorth }): ReactNode {
   const { allocation, currency } = netWorth;
   const styles = useStyles();
   const locale = useLocale();
-  const { isLargeText } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const openFigure = useOpenFigure();
   const formatTotal = useFormatTotal(currency);
   if (allocation.length === 0) return null;
@@ -38,7 +39,7 @@ export function AllocationSection({ netWorth }: { netWorth: NetWorth }): ReactNo
   return (
     <View>
       <SectionHeader heading="Investments" />
-      <Card isPadded style={[styles.card, !isLargeText && styles.row]}>
+      <Card isPadded style={styles.card}>
         <Touchable
           aria-label={`All investments, ${formatTotal(total)}`}
           onPress={() => openFigure({ kind: 'investments' })}
@@ -49,7 +50,7 @@ export function AllocationSection({ netWorth }: { netWorth: NetWorth }): ReactNo
             centerLabel={formatMoney(total, currency, locale, { form: 'compact' })}
           />
         </Touchable>
-        <View style={!isLargeText && styles.fill}>
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
           {segments.map(({ category, name, color, percent, amount }) => (
             <Touchable
               key={category}
@@ -73,9 +74,17 @@ export function AllocationSection({ netWorth }: { netWorth: NetWorth }): ReactNo
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  card: { columnGap: spacing.lg, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  ring: { alignSelf: 'center', paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    rowGap: 0,
+    columnGap: spacing.xl,
+    paddingVertical: spacing.xs,
+  },
+  legend: { flexGrow: 1, flexShrink: 1 },
+  ring: { paddingVertical: spacing.md },
   fill: { flex: 1 },
   legendRow: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AmountText } from '../../components/AmountText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
@@ -28,9 +29,9 @@ export function BreakdownSummary({
     <Card>
       <View style={styles.block}>
         <View style={styles.headline}>
-          <Text variant={isCompact ? 'button' : 'flowTitle'} style={styles.figure}>
+          <AmountText variant={isCompact ? 'button' : 'flowTitle'} style={styles.figure}>
             {text}
-          </Text>
+          </AmountText>
           {rating && <Badge {...rating.badge} />}
         </View>
         <Text variant="callout" color="textBody">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { useLocale } from '../../components/componentContext';
@@ -8,19 +8,21 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { NetWorth } from '../../core/money/computeNetWorth';
 import { createStyles } from '../../theme/createStyles';
-import { useLayout } from '../../theme/useLayout';
 import { describeDebtRatio, describeLiquidity, type HealthMetric } from './healthMetrics';
 import { useOpenFigure } from './routes';
 
+/** Fits the label beside its badge. Narrower cards stack. */
+const MIN_CARD_WIDTH = 158;
+
 function HealthCard({ kind, label, text, rating }: HealthMetric): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const openFigure = useOpenFigure();
   return (
     <Touchable
       aria-label={[label, text, rating?.badge.label].filter(Boolean).join(', ')}
       onPress={() => openFigure({ kind })}
-      style={[styles.card, !isLargeText && styles.column]}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
       <View style={styles.header}>
         <Text variant="secondary" color="textMuted">
@@ -47,9 +49,8 @@ function HealthCard({ kind, label, text, rating }: HealthMetric): ReactNode {
 export function HealthCards({ netWorth }: { netWorth: NetWorth }): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
-  const { isLargeText } = useLayout();
   return (
-    <View style={[styles.cards, !isLargeText && styles.row]}>
+    <View style={styles.cards}>
       <HealthCard {...describeDebtRatio(netWorth, locale)} />
       <HealthCard {...describeLiquidity(netWorth, locale)} />
     </View>
@@ -57,10 +58,10 @@ export function HealthCards({ netWorth }: { netWorth: NetWorth }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  cards: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: {
+    flexGrow: 1,
+    flexShrink: 1,
     gap: spacing.xs,
     padding: sizes.cardPadding,
     paddingTop: spacing.md,

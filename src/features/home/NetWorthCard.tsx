@@ -2,6 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AmountText } from '../../components/AmountText';
 import { RollingNumber } from '../../components/charts/RollingNumber';
 import { TREND_CHART_HEIGHT, TrendChart } from '../../components/charts/TrendChart';
 import { useHaptics, useLocale } from '../../components/componentContext';
@@ -90,9 +91,7 @@ export function NetWorthCard({ netWorth }: { netWorth: NetWorth }): ReactNode {
             <Text variant="secondary" style={surfaceTextStyles.label}>
               {label}
             </Text>
-            <Text variant="bodyStrong" isTabular style={surfaceTextStyles.text}>
-              {formatTotal(netWorth[kind])}
-            </Text>
+            <AmountText style={surfaceTextStyles.text}>{formatTotal(netWorth[kind])}</AmountText>
           </Touchable>
         ))}
       </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { AmountText } from '../../components/AmountText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -74,9 +75,7 @@ export function ValueCard({ record }: { record: VaultRecord }): ReactNode {
           {value === null ? (
             <Text color="textMuted">Not entered yet</Text>
           ) : (
-            <Text variant="heading" isTabular>
-              {formatMoney(value, currency, locale)}
-            </Text>
+            <AmountText variant="heading">{formatMoney(value, currency, locale)}</AmountText>
           )}
           {details.length > 0 && (
             <Text variant="secondary" color="textMuted">
