@@ -79,6 +79,8 @@ export async function createPreviewDevice(deviceId: DeviceId): Promise<PreviewDe
     baseClock: {
       ...systemClock,
       getTimeMs: () => conditions.getValue().frozenTimeMs ?? systemClock.getTimeMs(),
+      // Auto-lock reads a wall clock that lags the monotonic one as having been set back.
+      getMonotonicMs: () => conditions.getValue().frozenTimeMs ?? systemClock.getMonotonicMs(),
     },
     store: createStore('clock'),
   });
