@@ -63,7 +63,10 @@ describe('readRecordHistory', () => {
       isPaid: true,
     };
 
-    const { changes } = await createEditedRecord({}, { payments: [payment] });
+    const { changes } = await createEditedRecord(
+      {},
+      { payments: [payment], dueDate: '2027-02-28' },
+    );
 
     expect(changes).toMatchObject([
       { label: 'Payment due Jan 31, 2027', newValue: { text: 'Paid $250.00 on Jan 30, 2027' } },

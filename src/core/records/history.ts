@@ -149,6 +149,13 @@ function getEntryKind({ baseVersion, changes }: ChangeSet): HistoryEntry['kind']
   return Object.keys(changes).some((name) => name.startsWith('payment.')) ? 'payment' : 'edit';
 }
 
+function listShownRegisters(changeSet: ChangeSet): string[] {
+  const kind = getEntryKind(changeSet);
+  if (kind === 'creation') return [];
+  // A payment advances the due date, which is not an edit of its own.
+  return Object.keys(changeSet.changes).filter((name) => kind === 'edit' || name !== 'dueDate');
+}
+
 function describeHistory(
   entity: Entity,
   changeSets: readonly ChangeSet[],
@@ -169,8 +176,9 @@ function describeHistory(
       states.after[name] = newValue;
       if (['category', 'currency', 'anchorDay'].includes(name)) shared[name] = newValue;
     }
-    const names = kind === 'creation' ? [] : Object.keys(changeSet.changes);
-    const changes = names.flatMap((name) => describeChange(name, version, states, context) ?? []);
+    const changes = listShownRegisters(changeSet).flatMap(
+      (name) => describeChange(name, version, states, context) ?? [],
+    );
     if (kind === 'creation' || changes.length > 0) {
       entries.push({
         id: version,

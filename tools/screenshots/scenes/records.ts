@@ -58,6 +58,19 @@ export const scenarios: Scenarios = {
     await capture('records-history');
   },
 
+  async secretHistory({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await openCategory(device, 'Digital accounts');
+    await device.pressText('Personal email');
+    await device.pressButton('Edit');
+    await device.fillField('Username', 'maya.rao@example.com');
+    await device.fillField('Password', 'a new password');
+    await device.pressButton('Save');
+    await device.pressText('History');
+    await device.waitForText('Record added');
+    await capture('records-history-secret');
+  },
+
   async attachment({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
     await openCategory(device, 'ID cards');

@@ -34,13 +34,13 @@ export function FieldChangeRow({
   const getText = ({ text }: HistoryValue): string => (isMasked ? MASKED_TEXT : text);
   const getSpokenText = ({ text }: HistoryValue): string => (isMasked ? 'hidden' : text);
 
-  function renderRestoreAction(value: HistoryValue | null): ReactNode {
+  function renderRestoreAction(value: HistoryValue | null, actionLabel: string): ReactNode {
     if (!onRestore || !value?.registers) return null;
     return (
       <InlineAction
-        label="Put back"
+        label={actionLabel}
         color="brand"
-        accessibilityLabel={`Put back ${label}: ${getSpokenText(value)}`}
+        accessibilityLabel={`${actionLabel}, ${label}: ${getSpokenText(value)}`}
         onPress={() => onRestore(value)}
       />
     );
@@ -48,8 +48,8 @@ export function FieldChangeRow({
 
   return (
     <View style={styles.row}>
-      <View style={styles.line}>
-        <View style={styles.fill}>
+      <View style={lineStyle}>
+        <View style={[styles.texts, textStyle]}>
           <Text variant="label" color="textMuted">
             {label}
           </Text>
@@ -60,33 +60,28 @@ export function FieldChangeRow({
           ) : (
             <Text color="textMuted">Removed</Text>
           )}
+          {oldValue && (
+            <Text variant="callout" color="textMuted" aria-label={`Was ${getSpokenText(oldValue)}`}>
+              Was{' '}
+              <Text variant={isSecret ? 'mono' : 'callout'} color="textBody">
+                {getText(oldValue)}
+              </Text>
+            </Text>
+          )}
         </View>
-        {isSecret && (
-          <RevealButton fieldLabel={label} isRevealed={isRevealed} onPress={onToggleSecret} />
-        )}
+        <View style={styles.controls}>
+          {isSecret && (
+            <RevealButton fieldLabel={label} isRevealed={isRevealed} onPress={onToggleSecret} />
+          )}
+          {renderRestoreAction(oldValue, 'Put back')}
+        </View>
       </View>
       {isDiscarded && (
         <View style={lineStyle}>
-          <View style={[textStyle, styles.badge]}>
+          <View style={[styles.badge, textStyle]}>
             <Badge tone="warning" label="Another device’s edit was kept" />
           </View>
-          {renderRestoreAction(newValue)}
-        </View>
-      )}
-      {oldValue && (
-        <View style={lineStyle}>
-          <Text
-            variant="callout"
-            color="textMuted"
-            style={textStyle}
-            aria-label={`Was ${getSpokenText(oldValue)}`}
-          >
-            Was{' '}
-            <Text variant={isSecret ? 'mono' : 'callout'} color="textBody">
-              {getText(oldValue)}
-            </Text>
-          </Text>
-          {renderRestoreAction(oldValue)}
+          {renderRestoreAction(newValue, 'Use this edit')}
         </View>
       )}
     </View>
@@ -94,9 +89,11 @@ export function FieldChangeRow({
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  row: { minHeight: sizes.row, gap: 2, paddingHorizontal: sizes.cardPadding, paddingVertical: 10 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { minHeight: sizes.row, paddingHorizontal: sizes.cardPadding },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   stackedLine: { alignItems: 'flex-start' },
   fill: { flex: 1 },
-  badge: { alignItems: 'flex-start' },
+  texts: { maxWidth: '100%', paddingVertical: 10 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  badge: { alignItems: 'flex-start', paddingBottom: spacing.md },
 }));

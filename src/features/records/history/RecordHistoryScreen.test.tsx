@@ -24,7 +24,7 @@ async function renderHistory(fields: TestRecord['fields']) {
 test('an earlier value is put back', async () => {
   await renderHistory({ username: 'mrao' });
 
-  await pressButton('Put back Username: maya');
+  await pressButton('Put back, Username: maya');
   await screen.findByText('Username put back');
   await pressButton('Back');
 
@@ -33,7 +33,7 @@ test('an earlier value is put back', async () => {
 
 test('Undo reverses a put back', async () => {
   await renderHistory({ username: 'mrao' });
-  await pressButton('Put back Username: maya');
+  await pressButton('Put back, Username: maya');
   await screen.findByText('Was mrao');
 
   await pressButton('Undo');
@@ -68,5 +68,7 @@ test('a concurrent edit that lost shows with its device and can be put back', as
   await openHistory(first.services);
 
   expect(screen.getByRole('heading', { name: / · Kitchen tablet/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Put back Username: earlier' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Use this edit, Username: earlier' }),
+  ).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { DetailScreen } from '../../../components/screens/DetailScreen';
 import type { FieldChange, HistoryEntry, HistoryValue } from '../../../core/records/history';
 import { restoreRegisters } from '../../../core/records/historyRestore';
 import { formatDateTime } from '../../../core/schedule/formatDate';
+import { listAllDevices } from '../../../core/sync/devices';
 import { useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useSecretAccess } from '../../../state/useSecretAccess';
@@ -39,15 +40,12 @@ function listItems(entries: readonly HistoryEntry[]): HistoryItem[] {
 
 function useDeviceNames(): (deviceId: string) => string {
   const { vault } = useSession();
-  const read = useCallback(
-    () => vault.log.index.getCollection<{ name?: string }>('device'),
-    [vault],
-  );
+  const read = useCallback(() => listAllDevices(vault), [vault]);
   const devices = useVaultValue(read, ['device']);
-  return (deviceId) =>
-    deviceId === vault.log.deviceId
-      ? 'This device'
-      : (devices.get(deviceId)?.name ?? 'Another device');
+  return (deviceId) => {
+    if (deviceId === vault.deviceId) return 'This device';
+    return devices.find(({ id }) => id === deviceId)?.name ?? 'Another device';
+  };
 }
 
 export function RecordHistoryScreen({ route }: ScreenProps<'RecordHistory'>): ReactNode {
