@@ -1,0 +1,184 @@
+import fc from 'fast-check';
+
+import { pairDevices } from '../../dev/sample/pairDevices';
+import { createBackupBytes } from '../../src/core/backup/testing/backupFiles';
+import { findSummary, getRecord, getRecordLog } from '../../src/core/records/readRecords';
+import {
+  createRecord,
+  patchRecord,
+  purgeRecords,
+  restoreRecords,
+  trashRecords,
+} from '../../src/core/records/recordStore';
+import { DAY_MS } from '../../src/core/schedule/calendarDate';
+import { markPaid } from '../../src/core/schedule/payments';
+import { readHistory } from '../../src/core/storage/readEntities';
+import { readStateDigest } from '../../src/core/sync/replicaState';
+import { SyncError } from '../../src/core/sync/syncError';
+import { restoreOnNewDevice } from '../../src/core/sync/testing/syncTestSupport';
+import { createJoinedDevice, syncVaults, type TestDevice } from '../support/createPairedVaults';
+import { createTestRecordValues, createTestVault } from '../support/createTestVault';
+
+const BILL = { category: 'bill', dueDate: '2027-01-31', recurrence: 'monthly' } as const;
+const MAX_DEVICE_COUNT = 5;
+
+interface Family {
+  devices: TestDevice[];
+  recoveryCode: string;
+  backupBytes: Uint8Array;
+  recordIds: string[];
+  purgedIds: Set<string>;
+  edits: { recordId: string; text: string }[];
+}
+
+interface Target {
+  family: Family;
+  device: TestDevice;
+  peerDevice: TestDevice;
+  recordId: string;
+  /** A random number for the action's own use. */
+  amount: number;
+}
+
+async function editText({ family, device, recordId, amount }: Target) {
+  const text = `Edit ${family.edits.length}`;
+  const changes = amount % 2 ? { title: text } : { fields: { notes: text } };
+  await patchRecord(device.session, recordId, changes);
+  family.edits.push({ recordId, text });
+}
+
+/** A device that the peer has not heard of yet is refused, which changes nothing. */
+async function trySync({ device, peerDevice }: Target) {
+  const [initiator, responder] = [device.vault, peerDevice.vault];
+  if (!initiator.log.index.getCollection('device').has(responder.deviceId)) return;
+  await syncVaults(initiator, responder).catch((error: unknown) => {
+    if (!(error instanceof SyncError) || error.code === 'invalidMessage') throw error;
+  });
+}
+
+const RECORD_ACTIONS = {
+  edit: editText,
+  trash: ({ device, recordId }: Target) => trashRecords(device.session, [recordId]),
+  untrash: ({ device, recordId }: Target) => restoreRecords(device.session, [recordId]),
+  async purge({ family, device, recordId }: Target) {
+    await purgeRecords(device.session, [recordId]);
+    family.purgedIds.add(recordId);
+  },
+  async pay({ device, recordId }: Target) {
+    await markPaid(device.session, recordId, (await getRecord(device.session, recordId)).dueDate!);
+  },
+};
+
+const DEVICE_ACTIONS = {
+  async create({ family, device }: Target) {
+    family.recordIds.push(await createRecord(device.session, createTestRecordValues(BILL)));
+  },
+  sync: trySync,
+  async dropSync(target: Target) {
+    const { network } = target.device.services;
+    network.dropConnectionsAfter(1 + target.amount);
+    await trySync(target);
+    network.dropConnectionsAfter(Infinity);
+  },
+  async skewClock({ device: { services }, amount }: Target) {
+    services.clock.setTime(services.clock.getTimeMs() + ((amount % 801) - 400) * DAY_MS);
+  },
+  async backUp({ family, device }: Target) {
+    family.backupBytes = await createBackupBytes(device.vault);
+  },
+  async restoreBackup({ family, device }: Target) {
+    if (family.devices.length === MAX_DEVICE_COUNT) return;
+    const restored = await restoreOnNewDevice(
+      device.services,
+      family.backupBytes,
+      family.recoveryCode,
+    );
+    await pairDevices(device.session, restored.session);
+    family.devices.push(restored);
+  },
+};
+
+const ACTIONS = { ...RECORD_ACTIONS, ...DEVICE_ACTIONS };
+type ActionName = keyof typeof ACTIONS;
+
+const steps = fc.record({
+  name: fc.oneof(
+    fc.constantFrom<ActionName>('edit', 'edit', 'sync'),
+    fc.constantFrom(...(Object.keys(ACTIONS) as ActionName[])),
+  ),
+  deviceIndex: fc.nat(59),
+  peerOffset: fc.nat(59),
+  recordIndex: fc.nat(59),
+  amount: fc.noBias(fc.nat(4_000)),
+});
+
+async function createFamily(deviceCount: number): Promise<Family> {
+  const owner = await createTestVault({ records: [BILL, BILL, BILL, BILL] });
+  const backupBytes = await createBackupBytes(owner.vault);
+  const devices: TestDevice[] = [owner];
+  while (devices.length < deviceCount) devices.push(await createJoinedDevice(devices.at(-1)!));
+  const { recoveryCode, recordIds } = owner;
+  return { devices, recoveryCode, backupBytes, recordIds, purgedIds: new Set(), edits: [] };
+}
+
+/** Repeats until every device knows every other and holds the same change sets. */
+async function syncAllPairs(family: Family) {
+  for (let round = 0; round < MAX_DEVICE_COUNT; round++) {
+    for (const [index, device] of family.devices.entries()) {
+      for (const peerDevice of family.devices.slice(0, index))
+        await trySync({ device, peerDevice } as Target);
+    }
+    const digests = await Promise.all(family.devices.map(({ vault }) => readStateDigest(vault)));
+    if (new Set(digests).size === 1) return;
+  }
+  throw new Error(`state digests differ after ${MAX_DEVICE_COUNT} rounds`);
+}
+
+async function readRecordState({ session, vault }: TestDevice, recordId: string) {
+  const summary = findSummary(session, recordId);
+  if (!summary) return null;
+  const history = await readHistory(vault.database, getRecordLog(session, recordId), recordId);
+  return { summary, record: await getRecord(session, recordId), history };
+}
+
+async function assertConverged({ devices, recordIds, purgedIds, edits }: Family) {
+  for (const recordId of recordIds) {
+    const states = await Promise.all(devices.map((device) => readRecordState(device, recordId)));
+    expect(states).toEqual(devices.map(() => states[0]));
+    expect(states[0] === null).toBe(purgedIds.has(recordId));
+    if (!states[0]) continue;
+    const writtenValues = states[0].history.flatMap(({ changes }) =>
+      Object.values(changes).map(([, value]) => value),
+    );
+    const expectedTexts = edits
+      .filter((edit) => edit.recordId === recordId)
+      .map(({ text }) => text);
+    expect(writtenValues).toEqual(expect.arrayContaining(expectedTexts));
+  }
+}
+
+test('3 to 5 devices converge, and keep every edit unless its record was deleted for good', async () => {
+  const scenarios = fc.array(steps, { minLength: 30, maxLength: 60 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 3, max: MAX_DEVICE_COUNT }),
+      scenarios,
+      async (deviceCount, scenario) => {
+        const family = await createFamily(deviceCount);
+        const { devices, recordIds } = family;
+        for (const { name, deviceIndex, peerOffset, recordIndex, amount } of scenario) {
+          const device = devices[deviceIndex % devices.length];
+          const peerDevice =
+            devices[(deviceIndex + 1 + (peerOffset % (devices.length - 1))) % devices.length];
+          const recordId = recordIds[recordIndex % recordIds.length];
+          if (name in RECORD_ACTIONS && !findSummary(device.session, recordId)) continue;
+          await ACTIONS[name]({ family, device, peerDevice, recordId, amount });
+        }
+        await syncAllPairs(family);
+        await assertConverged(family);
+        for (const { services } of devices) await services.restartProcess();
+      },
+    ),
+    { seed: 7, numRuns: 15, endOnFailure: true },
+  );
+});
