@@ -6,7 +6,6 @@ import { mergeChangeSets, type MergeResult } from './entity';
 import type { EntityLog, EntityUpdate } from './entityLog';
 import { readEntities } from './readEntities';
 import { decryptChangeSets, type ChangeSetRow } from './rowEncryption';
-import { getVersionDeviceId } from './version';
 import { publishUpdates, rebuildEntity, storeEntityRows } from './writeEntities';
 
 export function groupByEntityId(rows: readonly ChangeSetRow[]): Map<string, ChangeSetRow[]> {
@@ -25,15 +24,17 @@ function listRecordConflicts(
   detectedAt: number,
 ): Conflict[] {
   const fieldConflicts = conflicts.filter(({ field }) => field !== 'deletedAt');
-  const [deletedAt, deletionVersion] = entity.registers.deletedAt ?? [];
+  const [deletedAt] = entity.registers.deletedAt ?? [];
   const isDeletedOnBoth = conflicts.some(
     ({ field, discardedValue }) => field === 'deletedAt' && discardedValue !== null,
   );
-  if (isConcurrent && deletedAt && deletionVersion && !isDeletedOnBoth) {
-    const keptDeviceId = getVersionDeviceId(deletionVersion);
-    fieldConflicts.push({ field: 'deletedAt', keptDeviceId, discardedValue: null });
+  if (isConcurrent && deletedAt && !isDeletedOnBoth) {
+    fieldConflicts.push({ field: 'deletedAt', discardedValue: null });
   }
-  return fieldConflicts.map((conflict) => ({ ...conflict, recordId, detectedAt }));
+  return fieldConflicts.map((conflict) => {
+    const mergedVersion = entity.registers[conflict.field]?.[1] ?? entity.version;
+    return { ...conflict, recordId, detectedAt, mergedVersion };
+  });
 }
 
 /** Merges the change sets that sync or a backup delivered into the log's entities. */

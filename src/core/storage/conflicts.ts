@@ -2,6 +2,7 @@ import type { SqlReader, Transaction } from './Database';
 import type { FieldConflict } from './entity';
 import type { EntityLog } from './entityLog';
 import { readLocalSecret, writeLocalSecret } from './localData';
+import type { Version } from './version';
 
 /**
  * A conflict that a merge resolved on this device, kept until the user reviews it. The field
@@ -10,6 +11,8 @@ import { readLocalSecret, writeLocalSecret } from './localData';
 export interface Conflict extends FieldConflict {
   recordId: string;
   detectedAt: number;
+  /** The field's version after the merge. A later edit settles the conflict. */
+  mergedVersion: Version;
 }
 
 export async function readConflicts(reader: SqlReader, log: EntityLog): Promise<Conflict[]> {

@@ -34,7 +34,7 @@ test('the later of two concurrent edits wins, and the other is reported', () => 
     createChangeSet('b', 10, { value: '2' }, base),
   ]);
   expect(getFieldValues(entity).value).toBe('3');
-  expect(conflicts).toEqual([{ field: 'value', keptDeviceId: 'a', discardedValue: '2' }]);
+  expect(conflicts).toEqual([{ field: 'value', discardedValue: '2' }]);
 });
 
 test('a tie goes to the higher device id', () => {

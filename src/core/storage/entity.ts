@@ -1,4 +1,4 @@
-import { compareVersions, getVersionDeviceId, type Version } from './version';
+import { compareVersions, type Version } from './version';
 
 export const VAULT_LOG_ID = 'vault';
 
@@ -41,7 +41,6 @@ export interface ChangeSet {
 /** Two devices wrote different values to a field without seeing each other's. */
 export interface FieldConflict {
   field: string;
-  keptDeviceId: string;
   discardedValue: unknown;
 }
 
@@ -88,13 +87,7 @@ export function mergeChangeSets(
       registers[field] = kept;
       if (!discarded || current?.[1] === oldVersion) continue;
       if (areValuesEqual(kept[0], discarded[0])) conflicts.delete(field);
-      else {
-        conflicts.set(field, {
-          field,
-          keptDeviceId: getVersionDeviceId(kept[1]),
-          discardedValue: discarded[0],
-        });
-      }
+      else conflicts.set(field, { field, discardedValue: discarded[0] });
     }
     if (version > entity.version) Object.assign(entity, { version, updatedAt: changedAt });
   }

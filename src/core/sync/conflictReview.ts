@@ -5,7 +5,7 @@ import { restoreRegisters } from '../records/historyRestore';
 import { findSummary } from '../records/readRecords';
 import { parseRegisterName } from '../records/recordRegisters';
 import { readConflicts, storeConflicts, type Conflict } from '../storage/conflicts';
-import { areValuesEqual, type Entity } from '../storage/entity';
+import type { Entity } from '../storage/entity';
 import { readEntities } from '../storage/readEntities';
 import { getVersionDeviceId } from '../storage/version';
 
@@ -34,7 +34,7 @@ const UNREVIEWABLE_REGISTER_KINDS = ['payment', 'attachment'];
 
 function describeConflict(
   session: Session,
-  { recordId, field: registerName, discardedValue, detectedAt }: Conflict,
+  { recordId, field: registerName, discardedValue, detectedAt, mergedVersion }: Conflict,
   entity: Entity | null | undefined,
 ): ReviewableConflict | null {
   const summary = findSummary(session, recordId);
@@ -42,8 +42,7 @@ function describeConflict(
   if (!summary || !register) return null;
   if (UNREVIEWABLE_REGISTER_KINDS.includes(parseRegisterName(registerName).kind)) return null;
   const [keptValue, keptVersion] = register;
-  // Someone has already taken the other value, here or on another device.
-  if (areValuesEqual(keptValue, discardedValue)) return null;
+  if (keptVersion !== mergedVersion) return null;
 
   const { category, title: recordTitle, currency = null } = summary;
   const context = { category, currency, locale: session.vault.services.device.getInfo().locale };
