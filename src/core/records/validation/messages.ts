@@ -63,6 +63,7 @@ const MESSAGES: Record<string, Message> = {
     `A card number has ${minLength} to ${maxLength} digits. This has ${actualLength}.`,
   cardNumberChecksum: 'This isn’t a valid card number. Look for a mistyped digit.',
   digitsOnly: 'Use digits only.',
+  roundedNumber: 'The spreadsheet rounded this number, so its last digits are missing.',
 
   invalidEmail: 'Enter an email address, such as name@example.com.',
   invalidPhone: 'Enter one phone number, such as +44 20 7946 0123.',

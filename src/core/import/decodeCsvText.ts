@@ -1,0 +1,33 @@
+import { ValidationError } from '../errors';
+import { MAX_IMPORT_BYTES } from './limits';
+
+const SIGNATURE_LENGTH = 64;
+
+/** Matched against the first bytes, read as Latin-1. */
+const FILE_SIGNATURES = [
+  { pattern: /^(PK\x03\x04|\xd0\xcf\x11\xe0)/, errorCode: 'workbookFile' },
+  { pattern: /^\x03\xd9\xa2\x9a/, errorCode: 'keePassDatabase' },
+  { pattern: /^(%PDF-|\x89PNG|\xff\xd8\xff|GIF8|\x1f\x8b|\0\0\0.ftyp)/, errorCode: 'notCsv' },
+  { pattern: /^(\xef\xbb\xbf)?\s*(\{\s*"|\{\\rtf|\[\s*\{|<[?!a-z])/i, errorCode: 'notCsv' },
+  { pattern: /^(\xff\xfe|\xfe\xff|[^\0]\0[^\0]\0|\0[^\0]\0[^\0])/, errorCode: 'notUtf8' },
+  { pattern: /^[^\r\n]*\0/, errorCode: 'notCsv' },
+];
+
+/** Returns the text without its byte order mark, or throws an error that names the file's type. */
+export function decodeCsvText(bytes: Uint8Array): string {
+  if (bytes.length > MAX_IMPORT_BYTES) {
+    throw new ValidationError(
+      'fileTooLarge',
+      `bytes.length must be at most ${MAX_IMPORT_BYTES}, received ${bytes.length}`,
+      { maxBytes: MAX_IMPORT_BYTES },
+    );
+  }
+  const prefix = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+  const signature = FILE_SIGNATURES.find(({ pattern }) => pattern.test(prefix));
+  if (signature) throw new ValidationError(signature.errorCode, 'bytes are not CSV in UTF-8');
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ValidationError('notUtf8', 'bytes are not valid UTF-8');
+  }
+}

@@ -1,0 +1,61 @@
+import { getProfileLog, type Session } from '../profiles/session';
+import { DuplicateIndex, type DuplicateMatch } from '../records/duplicates';
+import { listSummaries } from '../records/readRecords';
+import type { RecordSummary } from '../records/record';
+import { summarizeRecord } from '../records/summarizeRecord';
+import { normalizeText } from '../text/normalizeText';
+import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import type { ImportedRow } from './types';
+
+export interface ImportCandidate extends ImportedRow {
+  summary: RecordSummary;
+  duplicate: (DuplicateMatch & { location: 'vault' | 'file' }) | null;
+  /** True for a duplicate that is the same item, not merely one with the same name. */
+  isSkippedByDefault: boolean;
+}
+
+/** Tells apart records that share a name, such as two logins of one site. */
+function getIdentityKey({ category, title, subtitle = '', lastFour = '' }: RecordSummary): string {
+  return `${category}/${lastFour}/${normalizeText(`${title}/${subtitle}`)}`;
+}
+
+/** Compares each row with the open profile's records and with the rows before it. */
+export async function planImport(
+  session: Session,
+  rows: readonly ImportedRow[],
+  onProgress?: ProgressListener,
+): Promise<ImportCandidate[]> {
+  const vaultIndex = new DuplicateIndex();
+  const vaultIdentityKeys = new Set<string>();
+  await processInBatches(listSummaries(session, 'profile'), (batch) => {
+    for (const summary of batch) {
+      vaultIndex.addSummary(summary);
+      vaultIdentityKeys.add(getIdentityKey(summary));
+    }
+  });
+
+  const fileIndex = new DuplicateIndex();
+  const serializedRows = new Set<string>();
+  function createCandidate(row: ImportedRow): ImportCandidate {
+    const summary = summarizeRecord(getProfileLog(session), `row-${row.rowNumber}`, row.values);
+    const vaultMatch = vaultIndex.findDuplicate(summary);
+    const match = vaultMatch ?? fileIndex.findDuplicate(summary);
+    const serializedRow = JSON.stringify(row.values);
+    const isSkippedByDefault =
+      serializedRows.has(serializedRow) ||
+      vaultMatch?.reason === 'sameNumber' ||
+      (vaultMatch !== null && vaultIdentityKeys.has(getIdentityKey(summary)));
+    fileIndex.addSummary(summary);
+    serializedRows.add(serializedRow);
+    const location = vaultMatch ? 'vault' : 'file';
+    return { ...row, summary, duplicate: match && { ...match, location }, isSkippedByDefault };
+  }
+
+  const candidates: ImportCandidate[] = [];
+  await processInBatches(
+    rows,
+    (batch) => void candidates.push(...batch.map(createCandidate)),
+    onProgress,
+  );
+  return candidates;
+}

@@ -1,0 +1,71 @@
+import { CATEGORY_IDS, type CategoryId } from '../../records/categories';
+import { getFieldDefinition, getTemplate } from '../../records/templates';
+import { normalizeText } from '../../text/normalizeText';
+import { foldName } from '../names';
+
+function matchWords(alternatives: string): RegExp {
+  return new RegExp(`\\b(?:${alternatives})s?\\b`);
+}
+
+const INSURANCE_PATTERN = /\b(insurance|assurance|policy|policies|seguro)\b|versicherung/;
+
+const INSURANCE_RULES: [CategoryId, RegExp][] = [
+  ['healthInsurance', matchWords('health|medical|dental|vision|mediclaim|kranken\\w*')],
+  ['autoInsurance', matchWords('auto|car|motor|vehicle|bike|kfz\\w*')],
+  ['homeInsurance', matchWords('home|house|homeowner|renter|content|building|property|haus\\w*')],
+  ['travelInsurance', matchWords('travel|trip|reise\\w*')],
+];
+
+/** The first match wins, so "car loan" is a loan and "property tax" is a bill. */
+const RULES: [CategoryId, RegExp][] = [
+  ['idCard', matchWords("id|identity|passport|driv(er'?s?|ing) licen[cs]e|aadhaar|pan card")],
+  ['creditCard', matchWords('credit ?card|visa|mastercard|amex|kreditkarte')],
+  ['loan', matchWords('loan|mortgage|debt|heloc|liabilit(y|ie)|line of credit|kredit|darlehen|hypothek')],
+  ['retirement', matchWords('retirement|pension|40[13] ?\\(?[kb]|ira|roth|sipp|super(annuation)?|[ep]pf|nps|rrsp|annuity')],
+  ['crypto', matchWords('crypto(currency)?|bitcoin|btc|ethereum|eth')],
+  ['investment', matchWords('investment|brokerage|stock|share|etf|(mutual|index) fund|bond|529|portfolio|depot|equit(y|ie)')],
+  ['safeDepositBox', matchWords('(safe|safety|deposit) box|safe deposit|locker')],
+  ['bankAccount', matchWords('checking|chequing|current account|saving|cash|deposit|cd|fd|money market|girokonto|sparkonto|tagesgeld|konto')],
+  ['subscription', matchWords('subscription|membership|streaming|abo')],
+  ['bill', matchWords('bill|utilit(y|ie)|electric(ity)?|gas|water|internet|broadband|phone|mobile|rent|(council|property) tax|expense|tuition|rechnung')],
+  ['taxRecord', matchWords('tax|taxe')],
+  ['legalDocument', matchWords('legal|will|trust|deed|power of attorney|certificate|contract|document')],
+  ['creditCard', matchWords('(?<!debit )card|credit')],
+  ['bankAccount', matchWords('bank(ing)?|current|debit card')],
+  ['vehicle', matchWords('vehicle|car|auto|truck|motorcycle|boat')],
+  ['property', matchWords('propert(y|ie)|real estate|house|home|apartment|flat|condo|land|immobilie')],
+  ['collectible', matchWords('collect[ia]ble|jewell?e?ry|gold|silver|art|watch|antique|valuable')],
+  ['businessRecord', matchWords('business|company|llc')],
+  ['digitalAccount', matchWords('login|password|email|online|website|digital|social')],
+  ['beneficiary', matchWords('beneficiar(y|ie)|heir|nominee')],
+  ['contact', matchWords('contact|doctor|lawyer|solicitor|accountant|advis[eo]r')],
+];
+
+const CATEGORIES_BY_NAME = new Map(
+  CATEGORY_IDS.flatMap((category) => {
+    const { singularName, pluralName } = getTemplate(category);
+    return [category, singularName, pluralName].map((name) => [foldName(name), category] as const);
+  }),
+);
+
+export function findCategoryByName(name: string): CategoryId | undefined {
+  return CATEGORIES_BY_NAME.get(foldName(name));
+}
+
+/** Guesses from a type or a name. `title` settles which insurance a plain "Insurance" is. */
+export function guessCategory(text: string, title = ''): CategoryId | undefined {
+  const namedCategory = findCategoryByName(text);
+  if (namedCategory) return namedCategory;
+  const words = normalizeText(text.replaceAll('_', ' '));
+  if (!INSURANCE_PATTERN.test(words)) return RULES.find(([, pattern]) => pattern.test(words))?.[0];
+  const description = /\blife\b/.test(words) ? '' : `${words} ${normalizeText(title)}`;
+  return INSURANCE_RULES.find(([, pattern]) => pattern.test(description))?.[0] ?? 'lifeInsurance';
+}
+
+/** Finds the option of the category's `kind` field that a type such as "Checking" names. */
+export function findKind(category: CategoryId, typeName: string): string | undefined {
+  const name = foldName(typeName.replace(/ (account|loan|bill|insurance)$/i, ''));
+  return getFieldDefinition(category, 'kind')?.choices?.find((choice) =>
+    [choice, ...choice.split(' or ')].some((part) => foldName(part) === name),
+  );
+}
