@@ -79,7 +79,9 @@ export class RecordBuilder {
     const definition = getFieldDefinition(category, key);
     if (!definition || key in fields) return this.addCustomField(cell);
     const isSecret = cell.isSecret === true || definition.isSecret === true;
-    const value = this.parseCell({ ...cell, isSecret }, (text) => this.parseField(definition, text));
+    const value = this.parseCell({ ...cell, isSecret }, (text) =>
+      this.parseField(definition, text),
+    );
     if (value) fields[key] = value;
   }
 

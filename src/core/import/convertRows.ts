@@ -13,7 +13,8 @@ export interface KnownSource {
 /** Recognises an app's export by its header. Null means a spreadsheet, which needs a mapping. */
 export function detectSource(table: CsvTable): KnownSource | null {
   const { headers } = table;
-  if (isKinfolioCsv(headers)) return { name: 'Kinfolio', convertRow: createKinfolioConverter(table) };
+  if (isKinfolioCsv(headers))
+    return { name: 'Kinfolio', convertRow: createKinfolioConverter(table) };
   const name = detectPasswordManager(headers);
   return name ? { name, convertRow: createPasswordManagerConverter(headers, name) } : null;
 }

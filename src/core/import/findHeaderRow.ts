@@ -40,7 +40,9 @@ export function findHeaderRow(rows: readonly (readonly string[])[]): HeaderRow {
     countFilledCells(cells) * 2 > maxFilledCount;
 
   // A data row can hold a word such as "Bank", so one known heading is weak evidence.
-  const named = candidates.filter(({ cells, knownCount }) => knownCount >= (hasData(cells) ? 3 : 2));
+  const named = candidates.filter(
+    ({ cells, knownCount }) => knownCount >= (hasData(cells) ? 3 : 2),
+  );
   const header = named.find(({ cells }) => isWide(cells)) ?? named[0];
   if (header) return header;
   const first = candidates.find(({ cells }) => isWide(cells));

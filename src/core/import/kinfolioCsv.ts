@@ -64,7 +64,8 @@ function addSchedule(builder: RecordBuilder, getCell: CellReader, order: DateOrd
   const { values } = builder;
   builder.setDueDate(builder.parseCell(getCell('dueDate'), (text) => parseDate(text, order)));
   values.recurrence = builder.parseCell(getCell('recurrence'), parseRecurrence) ?? 'none';
-  values.anchorDay = builder.parseCell(getCell('anchorDay'), parseIntegers)?.[0] ?? values.anchorDay;
+  values.anchorDay =
+    builder.parseCell(getCell('anchorDay'), parseIntegers)?.[0] ?? values.anchorDay;
   values.reminderOffsetsDays =
     builder.parseCell(getCell('reminderOffsetsDays'), parseIntegers) ?? [];
 }
@@ -85,10 +86,18 @@ function addLists(builder: RecordBuilder, getCell: CellReader): void {
 export function createKinfolioConverter({ headers, rows }: CsvTable): RowConverter {
   const names = headers.map(foldName);
   const indexes = new Map(
-    Object.entries(CSV_HEADERS).map(([column, header]) => [column, names.indexOf(foldName(header))]),
+    Object.entries(CSV_HEADERS).map(([column, header]) => [
+      column,
+      names.indexOf(foldName(header)),
+    ]),
   );
   const fieldColumns = headers
-    .map((label, index) => ({ label, index, name: foldName(label), fields: listFieldsByName(label) }))
+    .map((label, index) => ({
+      label,
+      index,
+      name: foldName(label),
+      fields: listFieldsByName(label),
+    }))
     .filter(({ index }) => ![...indexes.values()].includes(index));
   const dateIndexes = fieldColumns
     .filter(({ fields }) => fields.some(({ type }) => type === 'date'))

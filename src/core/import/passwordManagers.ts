@@ -51,7 +51,9 @@ type Entry = Record<keyof typeof HEADERS_BY_PROPERTY, string>;
 /** Returns the password manager's name, or null for a sheet that only shares some headings. */
 export function detectPasswordManager(headers: readonly string[]): string | null {
   const names = headers.map(foldName);
-  const source = SOURCES.find((candidate) => candidate.headers.every((name) => names.includes(name)));
+  const source = SOURCES.find((candidate) =>
+    candidate.headers.every((name) => names.includes(name)),
+  );
   const spreadsheetTargets = ['value', 'debt', 'paymentAmount', 'dueDate'];
   if (source?.name !== 'Bitwarden') spreadsheetTargets.push('category');
   const isSpreadsheet = headers.some((header) =>

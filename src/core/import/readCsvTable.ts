@@ -27,7 +27,8 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
   }
   const headers = Array.from(
     { length: columnCount },
-    (_, column) => allRows[index]?.cells[column]?.replace(/\s+/g, ' ').trim() || `Column ${column + 1}`,
+    (_, column) =>
+      allRows[index]?.cells[column]?.replace(/\s+/g, ' ').trim() || `Column ${column + 1}`,
   );
   return { headers, leadingRows: allRows.slice(0, Math.max(index, 0)), rows };
 }

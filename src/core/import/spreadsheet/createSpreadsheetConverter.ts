@@ -79,7 +79,9 @@ function createFieldParser({ dateOrder, decimalMark }: Formats): FieldParser {
 function isTotalRow(cells: readonly string[], targets: readonly ColumnTarget[]): boolean {
   const labels = cells.filter((cell, index) => {
     const target = targets[index] ?? 'ignored';
-    return /\p{L}/u.test(cell) ? ![...AMOUNT_TARGETS, 'currency'].includes(target) : target === 'dueDate' && !isBlank(cell);
+    return /\p{L}/u.test(cell)
+      ? ![...AMOUNT_TARGETS, 'currency'].includes(target)
+      : target === 'dueDate' && !isBlank(cell);
   });
   const label = normalizeText(labels[0] ?? '');
   return labels.length === 1 ? TOTAL_PHRASE_PATTERN.test(label) : TOTAL_LABEL_PATTERN.test(label);

@@ -20,20 +20,49 @@ const INSURANCE_RULES: [CategoryId, RegExp][] = [
 const RULES: [CategoryId, RegExp][] = [
   ['idCard', matchWords("id|identity|passport|driv(er'?s?|ing) licen[cs]e|aadhaar|pan card")],
   ['creditCard', matchWords('credit ?card|visa|mastercard|amex|kreditkarte')],
-  ['loan', matchWords('loan|mortgage|debt|heloc|liabilit(y|ie)|line of credit|kredit|darlehen|hypothek')],
-  ['retirement', matchWords('retirement|pension|40[13] ?\\(?[kb]|ira|roth|sipp|super(annuation)?|[ep]pf|nps|rrsp|annuity')],
+  [
+    'loan',
+    matchWords('loan|mortgage|debt|heloc|liabilit(y|ie)|line of credit|kredit|darlehen|hypothek'),
+  ],
+  [
+    'retirement',
+    matchWords(
+      'retirement|pension|40[13] ?\\(?[kb]|ira|roth|sipp|super(annuation)?|[ep]pf|nps|rrsp|annuity',
+    ),
+  ],
   ['crypto', matchWords('crypto(currency)?|bitcoin|btc|ethereum|eth')],
-  ['investment', matchWords('investment|brokerage|stock|share|etf|(mutual|index) fund|bond|529|portfolio|depot|equit(y|ie)')],
+  [
+    'investment',
+    matchWords(
+      'investment|brokerage|stock|share|etf|(mutual|index) fund|bond|529|portfolio|depot|equit(y|ie)',
+    ),
+  ],
   ['safeDepositBox', matchWords('(safe|safety|deposit) box|safe deposit|locker')],
-  ['bankAccount', matchWords('checking|chequing|current account|saving|cash|deposit|cd|fd|money market|girokonto|sparkonto|tagesgeld|konto')],
+  [
+    'bankAccount',
+    matchWords(
+      'checking|chequing|current account|saving|cash|deposit|cd|fd|money market|girokonto|sparkonto|tagesgeld|konto',
+    ),
+  ],
   ['subscription', matchWords('subscription|membership|streaming|abo')],
-  ['bill', matchWords('bill|utilit(y|ie)|electric(ity)?|gas|water|internet|broadband|phone|mobile|rent|(council|property) tax|expense|tuition|rechnung')],
+  [
+    'bill',
+    matchWords(
+      'bill|utilit(y|ie)|electric(ity)?|gas|water|internet|broadband|phone|mobile|rent|(council|property) tax|expense|tuition|rechnung',
+    ),
+  ],
   ['taxRecord', matchWords('tax|taxe')],
-  ['legalDocument', matchWords('legal|will|trust|deed|power of attorney|certificate|contract|document')],
+  [
+    'legalDocument',
+    matchWords('legal|will|trust|deed|power of attorney|certificate|contract|document'),
+  ],
   ['creditCard', matchWords('(?<!debit )card|credit')],
   ['bankAccount', matchWords('bank(ing)?|current|debit card')],
   ['vehicle', matchWords('vehicle|car|auto|truck|motorcycle|boat')],
-  ['property', matchWords('propert(y|ie)|real estate|house|home|apartment|flat|condo|land|immobilie')],
+  [
+    'property',
+    matchWords('propert(y|ie)|real estate|house|home|apartment|flat|condo|land|immobilie'),
+  ],
   ['collectible', matchWords('collect[ia]ble|jewell?e?ry|gold|silver|art|watch|antique|valuable')],
   ['businessRecord', matchWords('business|company|llc')],
   ['digitalAccount', matchWords('login|password|email|online|website|digital|social')],

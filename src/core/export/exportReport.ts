@@ -1,0 +1,67 @@
+import { computeNetWorth, type NetWorth } from '../money/computeNetWorth';
+import { computeTrend, type TrendPoint } from '../money/computeTrend';
+import { createConverter } from '../money/converter';
+import { readRates } from '../money/rateStore';
+import { readSnapshots } from '../money/snapshots';
+import type { Session } from '../profiles/session';
+import { listScopeLogs, listSummaries, type RecordScope } from '../records/readRecords';
+import type { CalendarDate } from '../schedule/types';
+import { getVaultSettings } from '../vault/vaultSettings';
+import {
+  readExportSource,
+  type ExportOptions,
+  type ExportResult,
+  type ExportSource,
+} from './exportSource';
+import { sharePlaintextFile } from './sharePlaintextFile';
+
+export interface ReportMoney {
+  netWorth: NetWorth;
+  trend: TrendPoint[];
+  /** The time of the oldest rate in use, or null when nothing is converted. */
+  ratesUpdatedAt: number | null;
+}
+
+export interface ReportData extends ExportSource, ReportMoney {
+  includesSecrets: boolean;
+  locale: string;
+}
+
+async function readMoney(
+  session: Session,
+  scope: RecordScope,
+  today: CalendarDate,
+): Promise<ReportMoney> {
+  const { vault } = session;
+  const { preferredCurrency } = getVaultSettings(vault);
+  const rates = await readRates(vault);
+  const converter = createConverter(rates, preferredCurrency);
+  const netWorth = computeNetWorth(listSummaries(session, scope), rates, preferredCurrency);
+  const snapshotLists = await Promise.all(
+    listScopeLogs(session, scope).map((log) => readSnapshots(vault.database, log, today)),
+  );
+  const rateTimes = netWorth.foreignCurrencies.flatMap(
+    (currency) => converter.getRate(currency)?.updatedAt ?? [],
+  );
+  return {
+    netWorth,
+    trend: computeTrend(snapshotLists, converter, { date: today, amount: netWorth.total }),
+    ratesUpdatedAt: rateTimes.length > 0 ? Math.min(...rateTimes) : null,
+  };
+}
+
+/** `renderHtml` is passed in because it draws with the theme, which core cannot import. */
+export async function exportReport(
+  session: Session,
+  { scope, includesSecrets }: ExportOptions,
+  renderHtml: (data: ReportData) => Promise<string>,
+): Promise<ExportResult> {
+  const { printer, device } = session.vault.services;
+  const source = await readExportSource(session, scope);
+  const money = await readMoney(session, scope, source.today);
+  const { locale } = device.getInfo();
+  const page = await renderHtml({ ...source, ...money, includesSecrets, locale });
+  const file = await printer.renderPdf(page, `Kinfolio report ${source.today}.pdf`);
+  await sharePlaintextFile(session, file, 'reportExported');
+  return { recordCount: source.records.length, unreadableCount: source.unreadableCount };
+}
