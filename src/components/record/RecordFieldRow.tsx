@@ -4,7 +4,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 import { FieldFrame } from '../fields/FieldFrame';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -37,6 +40,8 @@ export function RecordFieldRow({
   onOpenUrl,
 }: FieldActions & { field: DisplayField }): ReactNode {
   const { key, label, text, maskedText, clipboardText, linkUrl, isMono } = field;
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
   const { showToast } = useToast();
   const copyWithToast = useCopyWithToast(access.copyText);
   const isSecret = maskedText !== undefined;
@@ -57,28 +62,28 @@ export function RecordFieldRow({
   const isPressable = isSecret || linkButton !== null;
   const handlePress = isSecret ? toggleSecret : openLink;
 
+  const buttons = Boolean(clipboardText) && (
+    <>
+      {isSecret && (
+        <RevealButton fieldLabel={label} isRevealed={!isMasked} onPress={toggleSecret} />
+      )}
+      {linkButton && (
+        <IconButton
+          variant="plain"
+          icon={linkButton.icon}
+          label={`${linkButton.verb} ${text}`}
+          onPress={openLink}
+        />
+      )}
+      <IconButton variant="plain" icon={Copy} label={`Copy ${label}`} onPress={copyValue} />
+    </>
+  );
+
   return (
     <FieldFrame
       label={label}
       onPressBackground={isPressable ? () => void handlePress() : undefined}
-      trailing={
-        clipboardText && (
-          <>
-            {isSecret && (
-              <RevealButton fieldLabel={label} isRevealed={!isMasked} onPress={toggleSecret} />
-            )}
-            {linkButton && (
-              <IconButton
-                variant="plain"
-                icon={linkButton.icon}
-                label={`${linkButton.verb} ${text}`}
-                onPress={openLink}
-              />
-            )}
-            <IconButton variant="plain" icon={Copy} label={`Copy ${label}`} onPress={copyValue} />
-          </>
-        )
-      }
+      trailing={!isLargeText && buttons}
     >
       <Text
         variant={isMono ? 'mono' : 'body'}
@@ -88,6 +93,11 @@ export function RecordFieldRow({
       >
         {isMasked ? maskedText : text}
       </Text>
+      {isLargeText && buttons && <View style={styles.stackedButtons}>{buttons}</View>}
     </FieldFrame>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  stackedButtons: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.lg },
+}));

@@ -64,6 +64,8 @@ export const scenarios: Scenarios = {
     await device.pressText('Personal email');
     await device.pressButton('Edit');
     await device.fillField('Username', 'maya.rao@example.com');
+    await device.pressButton('Unlock Password');
+    await device.enterPin(TEST_PIN);
     await device.fillField('Password', 'a new password');
     await device.pressButton('Save');
     await device.pressText('History');

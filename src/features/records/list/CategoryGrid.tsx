@@ -18,7 +18,8 @@ import { createStyles } from '../../../theme/createStyles';
 import { useLayout } from '../../../theme/useLayout';
 
 const GROUP_IDS = Object.keys(CATEGORY_IDS_BY_GROUP) as CategoryGroupId[];
-const MIN_FOUR_COLUMN_WIDTH = 820;
+/** From this window width each group fits one row. */
+const MIN_SINGLE_ROW_WIDTH = 820;
 
 function CategoryTile({
   category,
@@ -50,11 +51,14 @@ function CategoryTile({
   );
 }
 
-function useColumnCount(): number {
+function useTileWidth(): (groupId: CategoryGroupId) => `${number}%` {
   const { width } = useWindowDimensions();
   const { isWide, isLargeText } = useLayout();
-  if (isLargeText) return isWide ? 2 : 1;
-  return width >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2;
+  return (groupId) => {
+    if (isLargeText) return isWide ? '50%' : '100%';
+    if (width < MIN_SINGLE_ROW_WIDTH) return '50%';
+    return `${Math.floor(100 / CATEGORY_IDS_BY_GROUP[groupId].length)}%`;
+  };
 }
 
 interface CategoryGridProps {
@@ -64,7 +68,7 @@ interface CategoryGridProps {
 
 export function CategoryGrid({ counts, onSelect }: CategoryGridProps): ReactNode {
   const styles = useStyles();
-  const width = `${100 / useColumnCount()}%` as const;
+  const getTileWidth = useTileWidth();
   return GROUP_IDS.map((groupId) => (
     <View key={groupId}>
       <View style={styles.groupHeader}>
@@ -72,7 +76,7 @@ export function CategoryGrid({ counts, onSelect }: CategoryGridProps): ReactNode
       </View>
       <View style={styles.grid}>
         {CATEGORY_IDS_BY_GROUP[groupId].map((category) => (
-          <View key={category} style={[styles.cell, { width }]}>
+          <View key={category} style={[styles.cell, { width: getTileWidth(groupId) }]}>
             <CategoryTile
               category={category}
               count={counts.get(category) ?? 0}

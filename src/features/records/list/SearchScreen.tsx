@@ -17,7 +17,7 @@ import { RecordResults } from './RecordResults';
 import { TagChips, useCommonTags } from './TagChips';
 
 /** More matches than this are ranked but not alphabetised, which would take longer than a frame. */
-const MAX_SORTED_MATCH_COUNT = 1000;
+const MAX_SORTED_MATCH_COUNT = 500;
 
 function isFilterActive({ query, tags }: ListFilter): boolean {
   return query.trim() !== '' || tags.length > 0;
