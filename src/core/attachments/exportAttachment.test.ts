@@ -2,9 +2,10 @@ import { writeTemporaryFile } from '../../../dev/fakes/fileContents';
 import { createPdfFile } from '../../../dev/sample/sampleFiles';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { listAuditEvents } from '../audit/auditLog';
+import { EXPORTED_FILE_LIFETIME_MS } from '../export/sharePlaintextFile';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { storeAttachment } from './attachmentStore';
-import { EXPORTED_FILE_LIFETIME_MS, exportAttachment } from './exportAttachment';
+import { exportAttachment } from './exportAttachment';
 
 async function createAttachment() {
   const { services, session } = await createTestVault();
