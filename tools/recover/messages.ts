@@ -1,6 +1,7 @@
 import { DomainError, type ErrorDetails } from '../../src/core/errors';
 
 const TRY_OLDER = 'Copy it again, or try the next older backup.';
+const DAMAGED_MESSAGE = `This backup is damaged or has been altered. ${TRY_OLDER}`;
 
 export function describeTypo(groupNumber: number): string {
   return `Group ${groupNumber} has a typo. Check it against the kit.`;
@@ -13,7 +14,8 @@ const MESSAGES: Record<string, (details: ErrorDetails) => string> = {
   packedBackups: () =>
     'This folder holds backup files. Choose the newest of those files instead of the folder.',
   backupTruncated: () => `Part of this backup is missing. ${TRY_OLDER}`,
-  backupDamaged: () => `This backup is damaged or has been altered. ${TRY_OLDER}`,
+  backupDamaged: () => DAMAGED_MESSAGE,
+  iterationsOutOfRange: () => DAMAGED_MESSAGE,
   backupNewerFormat: () =>
     'A newer version of Kinfolio made this backup. Unpack it and open the recover.html inside it.',
   attachmentMissing: () =>

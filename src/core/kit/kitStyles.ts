@@ -5,7 +5,7 @@ import { MONO_FONTS, SANS_FONTS } from '../text/htmlDocument';
 export const KIT_STYLES = `
 @page { margin: 0; }
 * { box-sizing: border-box; margin: 0; }
-body { max-width: 216mm; margin: 0 auto; padding: 15mm 16mm 0; color: #111; background: #fff; font: 10.5pt/1.4 ${SANS_FONTS}; overflow-wrap: anywhere; }
+body { max-width: 216mm; margin: 0 auto; padding: 13mm 16mm 0; color: #111; background: #fff; font: 10.5pt/1.4 ${SANS_FONTS}; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; gap: 4mm; margin-bottom: 5mm; }
 .logo { flex: none; width: 15mm; height: 15mm; }
 .title { flex: 1; min-width: 0; }

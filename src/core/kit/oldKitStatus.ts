@@ -1,3 +1,4 @@
+import { readBackupKeys } from '../backup/backupKeys';
 import { readBackupStatus } from '../backup/backupStatus';
 import { listOldKitBackups } from '../backup/oldKitBackups';
 import { listPeerDevices } from '../sync/devices';
@@ -16,7 +17,9 @@ export interface OldKitStatus {
   hasNewOutsideCopy: boolean;
 }
 
-export async function readOldKitStatus(vault: Vault): Promise<OldKitStatus> {
+/** Null when this device has made backups under no kit but the current one. */
+export async function readOldKitStatus(vault: Vault): Promise<OldKitStatus | null> {
+  if (Object.keys(await readBackupKeys(vault)).length < 2) return null;
   const { localBackups, outsideFileNames } = await listOldKitBackups(vault);
   const { location, outsideCopy } = await readBackupStatus(vault);
   const replacedAt = getVaultSettings(vault).confirmedKit?.confirmedAt ?? 0;

@@ -80,8 +80,8 @@ export function renderKit(page: KitPage): string {
     ${renderLine()} ${renderLine()}
     <footer>
       <p>
-        <b>If you have a family phone with Kinfolio on it:</b> tap “Use recovery code”. Don’t guess
-        the PIN: five wrong tries erase the vault.
+        <b>On a family phone that has the vault:</b> tap “Use recovery code”. Don’t guess the PIN:
+        five wrong tries erase the vault.
       </p>
       <p>
         <b>If the app is no longer available:</b> double-click the backup on any computer and open

@@ -12,6 +12,7 @@ export type SafetyCheckId = 'kit' | 'backup' | 'offDevice' | 'recoveryTest';
 
 export type SafetyProblem =
   | 'kitUnconfirmed'
+  | 'vaultEmpty'
   | 'backupMissing'
   | 'backupFailed'
   | 'backupOutdated'
@@ -40,13 +41,11 @@ function checkKit({ kitId, confirmedKit, recoveryTest }: SafetyFacts): SafetyChe
   return { id, problem: 'kitUnconfirmed' };
 }
 
-function checkBackup(
-  { backup: { lastBackup, failures } }: SafetyFacts,
-  nowMs: number,
-): SafetyCheck {
+function checkBackup({ backup }: SafetyFacts, nowMs: number): SafetyCheck {
   const id = 'backup';
+  const { lastBackup, failures, storedRecordCount } = backup;
   if (failures.backup) return { id, problem: 'backupFailed' };
-  if (!lastBackup) return { id, problem: 'backupMissing' };
+  if (!lastBackup) return { id, problem: storedRecordCount > 0 ? 'backupMissing' : 'vaultEmpty' };
   const { createdAt, isCurrentKit } = lastBackup;
   return isCurrentKit && isRecent(createdAt, nowMs, MAX_BACKUP_AGE_MS)
     ? { id, problem: null, passedAt: createdAt }

@@ -1,3 +1,4 @@
+import Folder from 'lucide-react-native/icons/folder';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -20,7 +21,8 @@ import { useVaultQuery } from '../../state/vaultHooks';
 import { FamilySummaryRow } from './destinationRows';
 import { OldKitSection } from './OldKitSection';
 
-function KitDetails({ kitId, pendingKitId, confirmedKit, recoveryTest }: SafetyFacts): ReactNode {
+function KitDetails(facts: SafetyFacts): ReactNode {
+  const { kitId, pendingKitId, confirmedKit, recoveryTest, backup } = facts;
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { isReadOnly } = useVault();
@@ -38,6 +40,13 @@ function KitDetails({ kitId, pendingKitId, confirmedKit, recoveryTest }: SafetyF
           title={`Kit ${kitId}`}
           message={`${isConfirmed ? `Saved on ${formatDate(confirmedKit.confirmedAt)}. ` : ''}The page that you keep must show this id.`}
         />
+        {backup.location && (
+          <Row
+            title={backup.location.name}
+            subtitle="Write this folder on the kit, under “Where the backup is”, with how to get into it."
+            leading={<IconTile icon={Folder} accent="indigo" />}
+          />
+        )}
       </Card>
       <OldKitSection />
       <Section footer="Kinfolio keeps no copy of the code, so it can’t show or print it again. If the page is lost, replace the code.">

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +16,7 @@ import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { setNetWorthRevealed } from '../../state/sessionSlice';
 import { usePermission, useVaultQuery } from '../../state/vaultHooks';
 import { PrintSummaryButton } from './PrintSummaryButton';
+import { SummaryFilter, type SummaryTopic } from './SummaryFilter';
 import { SummaryEntryRow, SummaryHeadingRow } from './SummaryRows';
 
 interface SummaryItem {
@@ -24,11 +25,11 @@ interface SummaryItem {
   entry: SummaryEntry | null;
 }
 
-function listItems(summary: FamilySummary): SummaryItem[] {
+function listItems(summary: FamilySummary, topic: SummaryTopic | null): SummaryItem[] {
   if (summary.every(({ entries }) => entries.length === 0)) return [];
-  return summary.flatMap((section) =>
-    [null, ...section.entries].map((entry) => ({ section, entry })),
-  );
+  return summary
+    .filter(({ id }) => topic?.sectionIds.includes(id) ?? true)
+    .flatMap((section) => [null, ...section.entries].map((entry) => ({ section, entry })));
 }
 
 export function FamilySummaryScreen({ route }: ScreenProps<'FamilySummary'>): ReactNode {
@@ -41,7 +42,8 @@ export function FamilySummaryScreen({ route }: ScreenProps<'FamilySummary'>): Re
   const areAmountsVisible = isRevealed || route.params?.isAfterRestore === true;
   const query = useVaultQuery(readFamilySummary, ['record', 'profile']);
   const { summary, unreadableCount = 0 } = query.data ?? {};
-  const items = useMemo(() => listItems(summary ?? []), [summary]);
+  const [topic, setTopic] = useState<SummaryTopic | null>(null);
+  const items = useMemo(() => listItems(summary ?? [], topic), [summary, topic]);
   const hasAmounts = useMemo(() => items.some(({ entry }) => entry?.amount), [items]);
 
   async function revealAmounts(): Promise<boolean> {
@@ -90,6 +92,7 @@ export function FamilySummaryScreen({ route }: ScreenProps<'FamilySummary'>): Re
         />
       }
     >
+      {items.length > 0 && <SummaryFilter topic={topic} onChange={setTopic} />}
       {unreadableCount > 0 && (
         <Banner
           tone="warning"

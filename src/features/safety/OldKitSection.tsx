@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
 import { StepRow } from './StepRow';
 
-function loadStatus({ vault }: Session): Promise<OldKitStatus> {
+function loadStatus({ vault }: Session): Promise<OldKitStatus | null> {
   return readOldKitStatus(vault);
 }
 
@@ -67,14 +67,16 @@ function DeleteOldBackupsRow({ oldBackupCount }: OldKitStatus): ReactNode {
   );
 }
 
-/** Shown while a replaced code still opens a backup. */
-export function OldKitSection(): ReactNode {
+/** Shown while the old kit is still needed or still opens a backup, or with `isAlwaysShown`. */
+export function OldKitSection({ isAlwaysShown }: { isAlwaysShown?: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const { data: status } = useVaultQuery(loadStatus);
-  if (!status || status.oldBackupCount === 0) return null;
-  const { unsyncedDeviceNames, pairedDeviceCount, hasLocation, hasNewOutsideCopy } = status;
+  if (!status) return null;
+  const { oldBackupCount, unsyncedDeviceNames, pairedDeviceCount, hasLocation, hasNewOutsideCopy } =
+    status;
   const haveDevicesSynced = unsyncedDeviceNames.length === 0;
   const isOldKitNeeded = !haveDevicesSynced || !hasNewOutsideCopy;
+  if (!isOldKitNeeded && oldBackupCount === 0 && !isAlwaysShown) return null;
 
   function openCopyStep(): void {
     if (hasLocation) navigation.navigate('Backups');
@@ -86,10 +88,10 @@ export function OldKitSection(): ReactNode {
       label={
         isOldKitNeeded ? 'Keep the old kit until these are done' : 'You can destroy the old kit'
       }
-      footer="The old code still opens the backups that were made before it was replaced."
+      footer="The old code still opens any backup that was made before it was replaced."
     >
       <StepRow
-        title="A backup for the new kit is in your folder"
+        title="Your backup folder has a new backup"
         isDone={hasNewOutsideCopy}
         onPress={openCopyStep}
       />
@@ -101,7 +103,7 @@ export function OldKitSection(): ReactNode {
           onPress={() => navigation.navigate('Sync')}
         />
       )}
-      {!isOldKitNeeded && <DeleteOldBackupsRow {...status} />}
+      {!isOldKitNeeded && oldBackupCount > 0 && <DeleteOldBackupsRow {...status} />}
     </Section>
   );
 }

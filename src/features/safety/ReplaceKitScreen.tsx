@@ -25,7 +25,7 @@ function KitReplaced({ kitId }: { kitId: string }): ReactNode {
     <FlowScreen
       picture={<StatusIcon icon={ShieldCheck} tone="success" size={64} />}
       title={`Kit ${kitId} is your kit now`}
-      message="Keep the old page until every paired device has synced and a new backup is off this phone."
+      message="From now on, only the new code opens this vault and its new backups."
       footer={
         <>
           <Button label="Test the new kit" onPress={() => navigation.replace('TestRecovery')} />
@@ -33,7 +33,7 @@ function KitReplaced({ kitId }: { kitId: string }): ReactNode {
         </>
       }
     >
-      <OldKitSection />
+      <OldKitSection isAlwaysShown />
     </FlowScreen>
   );
 }

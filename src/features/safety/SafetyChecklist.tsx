@@ -6,18 +6,19 @@ import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
 import { StatusHeader } from '../../components/StatusHeader';
 import { toCalendarDate } from '../../core/schedule/calendarDate';
-import { formatLongDate, formatShortDate, formatTimeAgo } from '../../core/schedule/formatDate';
+import { formatShortDate, formatTimeAgo } from '../../core/schedule/formatDate';
 import { useAppNavigation } from '../../state/navigation';
-import { useNow } from '../../state/useNow';
+import { useNow, useToday } from '../../state/useNow';
 import { describeProgress, describeUncopiedChanges, type SafetyStep } from './safetySteps';
 import { StepRow } from './StepRow';
 import type { SafetyStatus } from './useSafetySteps';
 
 function SafetyAnswer({ facts, steps }: SafetyStatus): ReactNode {
   const locale = useLocale();
+  const today = useToday();
   const missingSteps = steps.filter(({ check }) => check.problem !== null);
   if (missingSteps.length === 0 && facts.recoveryTest) {
-    const date = formatLongDate(toCalendarDate(facts.recoveryTest.testedAt), locale);
+    const date = formatShortDate(toCalendarDate(facts.recoveryTest.testedAt), locale, today);
     return (
       <StatusHeader
         icon={ShieldCheck}

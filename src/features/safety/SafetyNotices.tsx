@@ -58,7 +58,9 @@ function PendingKitNotice({ facts: { kitId, pendingKitId } }: SafetyStatus): Rea
 
 function NextStepNotice({ steps }: SafetyStatus): ReactNode {
   const navigation = useAppNavigation();
-  const step = steps.find(({ check, route }) => check.problem !== null && route);
+  const step = steps.find(
+    ({ check: { problem }, route }) => problem && problem !== 'vaultEmpty' && route,
+  );
   if (!step?.route) return null;
   const { title, route } = step;
   return (

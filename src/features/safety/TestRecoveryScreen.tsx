@@ -61,7 +61,7 @@ export function TestRecoveryScreen(): ReactNode {
           title={`Kit ${getCurrentKitId(vault)}`}
           subtitle={
             percent === null
-              ? 'Opens your newest backup and changes nothing'
+              ? 'Tried against your newest backup'
               : 'Reading every record and attachment…'
           }
           leading={<IconTile icon={LifeBuoy} accent="rose" />}

@@ -21,6 +21,7 @@ const PASSED_TITLES: Record<SafetyCheckId, string> = {
 
 const PROBLEM_TEXTS: Record<SafetyProblem, [title: string, note: string]> = {
   kitUnconfirmed: ['Save the Emergency Kit', 'Its code hasn’t been checked'],
+  vaultEmpty: ['Make a backup', 'Happens by itself after your first record'],
   backupMissing: ['Make a backup', 'There isn’t one yet'],
   backupFailed: ['Make a backup', 'The last one failed'],
   backupOutdated: ['Make a backup', 'The last one is out of date'],
