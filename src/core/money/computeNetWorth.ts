@@ -67,6 +67,20 @@ function addPercents(totals: Omit<AllocationShare, 'percent'>[]): AllocationShar
   return shares.map(({ total, percent }) => ({ ...total, percent }));
 }
 
+function groupSubtotals<Key>(
+  subtotals: readonly Subtotal[],
+  getKey: (sample: RecordSummary) => Key,
+): [Key, Subtotal[]][] {
+  const groups = new Map<Key, Subtotal[]>();
+  for (const subtotal of subtotals) {
+    const key = getKey(subtotal.sample);
+    const group = groups.get(key);
+    if (group) group.push(subtotal);
+    else groups.set(key, [subtotal]);
+  }
+  return [...groups];
+}
+
 function getYearlyAmount({ sample, amount }: Subtotal): Big {
   return amount.times(sample.recurrence ? PAYMENTS_PER_YEAR[sample.recurrence] : 0);
 }
@@ -87,21 +101,23 @@ export function computeNetWorth(
   const missingCurrencies = foreignCurrencies.filter((code) => !converter.getRate(code));
   const values = subtotals.values.filter((item) => !missingCurrencies.includes(item.currency));
 
-  function computeFigure(figure: ValueFigure): Big {
-    const included = values.filter(({ sample }) => isInFigure(sample, figure));
-    return convertSums(sumByCurrency(included, getSignedAmount), converter);
-  }
+  const sumValues = (included: readonly Subtotal[]): Big =>
+    convertSums(sumByCurrency(included, getSignedAmount), converter);
+  const selectValues = (figure: ValueFigure): Subtotal[] =>
+    values.filter(({ sample }) => isInFigure(sample, figure));
 
-  const owned = computeFigure({ kind: 'owned' });
-  const owed = Big(0).minus(computeFigure({ kind: 'owed' }));
-  const liquid = computeFigure({ kind: 'liquid' });
+  const owned = sumValues(selectValues({ kind: 'owned' }));
+  const owed = Big(0).minus(sumValues(selectValues({ kind: 'owed' })));
+  const liquid = sumValues(selectValues({ kind: 'liquid' }));
   const yearlyBills = convertSums(sumByCurrency(subtotals.payments, getYearlyAmount), converter);
-  const investments = values.filter(({ sample }) => isInFigure(sample, { kind: 'investments' }));
-  const categoryTotals = [...new Set(investments.map(({ sample }) => sample.category))]
-    .map((category) => ({ category, amount: computeFigure({ kind: 'investments', category }) }))
+  const categoryTotals = groupSubtotals(
+    selectValues({ kind: 'investments' }),
+    ({ category }) => category,
+  )
+    .map(([category, included]) => ({ category, amount: sumValues(included) }))
     .filter(({ amount }) => amount.gt(0));
-  const countries = [...new Set(values.map(({ sample }) => sample.country ?? null))].map(
-    (country) => ({ country, amount: computeFigure({ kind: 'country', country }) }),
+  const countries = groupSubtotals(values, ({ country }) => country ?? null).map(
+    ([country, included]) => ({ country, amount: sumValues(included) }),
   );
   const isExcluded = (summary: RecordSummary): boolean =>
     missingCurrencies.includes(summary.currency ?? '') &&

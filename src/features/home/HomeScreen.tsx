@@ -8,6 +8,7 @@ import { FeatureSlot } from '../../state/feature';
 import { useAppSelector } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { usePermission } from '../../state/vaultHooks';
+import { useLayout } from '../../theme/useLayout';
 import { Columns } from './Columns';
 import { FirstRecordPrompt } from './FirstRecordPrompt';
 import { HiddenNetWorthCard } from './HiddenNetWorthCard';
@@ -47,6 +48,9 @@ export function HomeScreen(): ReactNode {
   const canEdit = usePermission('canEdit');
   const isRevealed = useAppSelector((state) => state.session.isNetWorthRevealed);
   const isEmpty = summaries.length === 0;
+  // Large text needs the full width, so the header then sits under the buttons.
+  const { isLargeText } = useLayout();
+  const header = <HomeHeader isEmpty={isEmpty} />;
 
   function renderOverview(): ReactNode {
     if (isEmpty) return <EmptyOverview />;
@@ -56,7 +60,7 @@ export function HomeScreen(): ReactNode {
   return (
     <TabScreen
       maxWidth={isEmpty ? undefined : MAX_COLUMNS_WIDTH}
-      header={<HomeHeader isEmpty={isEmpty} />}
+      header={!isLargeText && header}
       actions={
         <>
           <IconButton
@@ -75,6 +79,7 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
+      {isLargeText && header}
       <ScopeSwitch />
       {renderOverview()}
     </TabScreen>
