@@ -176,3 +176,10 @@ body {
     font-weight: 600;
   }
 }
+
+/* A phone keeps covered screens laid out. React Navigation's web stack removes them from the
+   layout, which collapses a virtualised list and loses its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
