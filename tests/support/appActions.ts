@@ -17,6 +17,14 @@ export function pressButton(name: string | RegExp, queries: Queries = screen): P
   return pressControl('button', name, queries);
 }
 
+export function pressSwitch(name: string | RegExp, queries: Queries = screen): Promise<void> {
+  return pressControl('switch', name, queries);
+}
+
+export function pressRadio(name: string | RegExp, queries: Queries = screen): Promise<void> {
+  return pressControl('radio', name, queries);
+}
+
 export function openTab(
   name: 'Home' | 'Records' | 'Reminders' | 'Safety',
   queries: Queries = screen,

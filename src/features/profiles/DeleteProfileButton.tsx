@@ -62,7 +62,7 @@ export function DeleteProfileButton({ profile: { id, name } }: { profile: Profil
               {trashedCount > 0 && (
                 <Row title={`${formatCount(trashedCount, 'record')} in Trash`} />
               )}
-              <Row title={formatCount(fileCount, 'attached file')} />
+              {fileCount > 0 && <Row title={formatCount(fileCount, 'attached file')} />}
             </Card>
           )}
         </AsyncContent>

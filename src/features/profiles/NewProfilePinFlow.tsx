@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { NewPinFlow } from '../../components/NewPinFlow';
-import { useToast } from '../../components/toast/useToast';
 import { setProfilePin } from '../../core/profiles/manageProfiles';
 import type { Profile } from '../../core/profiles/profile';
 import { useSession } from '../../state/hooks';
@@ -14,20 +13,17 @@ interface NewProfilePinFlowProps {
 
 export function NewProfilePinFlow({ profile, onBack, onDone }: NewProfilePinFlowProps): ReactNode {
   const session = useSession();
-  const { showToast } = useToast();
   const isOwnProfile = profile.id === session.profileId;
 
   async function savePin(pin: string): Promise<void> {
     await setProfilePin(session, profile.id, pin);
-    const subject = isOwnProfile ? 'Your profile' : `${profile.name}’s`;
-    showToast({ message: `${subject} PIN is set`, tone: 'success' });
     await onDone();
   }
 
   return (
     <NewPinFlow
       title={isOwnProfile ? 'Choose your profile PIN' : `Choose ${profile.name}’s PIN`}
-      message={'It opens only this profile. Don’t reuse the vault’s PIN, which others may know.'}
+      message="It opens only this profile. Don’t reuse the vault’s PIN, which others may know."
       onBack={onBack}
       onChoose={savePin}
     />

@@ -29,7 +29,7 @@ export function OwnerPinGuide({ goal, onBack, onDone }: OwnerPinGuideProps): Rea
       onBack={onBack}
       picture={<StatusIcon icon={ShieldCheck} tone="brand" size={72} />}
       title="Your own PIN comes first"
-      message={`As the owner, you can open and change every profile. Before you ${goal}, give yours a PIN, or anyone could get around it through your profile.`}
+      message={`Your profile can open and change every other one. Before you ${goal}, protect it with a PIN of your own.`}
       footer={
         <>
           <Button label="Set my PIN" onPress={() => setIsChoosing(true)} />

@@ -24,6 +24,11 @@ function PinSteps({ profile, isRemoval }: { profile: Profile; isRemoval: boolean
     return getOwnerProfile(session.vault).hasPin ? 'newPin' : 'ownerPin';
   });
 
+  function finishSteps(message: string): void {
+    showToast({ message, tone: 'success' });
+    navigation.goBack();
+  }
+
   async function submitCurrentPin(pin: string): Promise<ProfilePinFailure | null> {
     const result = await verifyProfilePin(session.vault, profile.id, pin);
     // A blocked profile must not stay open for whoever was guessing.
@@ -31,8 +36,7 @@ function PinSteps({ profile, isRemoval }: { profile: Profile; isRemoval: boolean
     if (result.status !== 'correct') return result;
     if (isRemoval) {
       await setProfilePin(session, profile.id, null);
-      showToast({ message: 'Your profile PIN was removed', tone: 'success' });
-      navigation.goBack();
+      finishSteps('Profile PIN removed');
     } else {
       setStep('newPin');
     }
@@ -63,7 +67,7 @@ function PinSteps({ profile, isRemoval }: { profile: Profile; isRemoval: boolean
         <NewProfilePinFlow
           profile={profile}
           onBack={navigation.goBack}
-          onDone={navigation.goBack}
+          onDone={() => finishSteps('Profile PIN saved')}
         />
       );
   }

@@ -46,9 +46,9 @@ export function RateSourceScreen(): ReactNode {
     setIsSaving(true);
     try {
       const urlTemplate = parseRateUrlTemplate(text);
-      if (urlTemplate && isRateRefreshEnabled) await checkSource(urlTemplate);
       await dispatch(updateDeviceSettings({ rateUrlTemplate: urlTemplate }));
       navigation.goBack();
+      if (urlTemplate && isRateRefreshEnabled) void checkSource(urlTemplate);
     } catch (error) {
       setErrorMessage(describeError(error, URL_MESSAGES));
       setIsSaving(false);

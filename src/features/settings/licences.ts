@@ -21,9 +21,10 @@ export function listLicences(): Licence[] {
   return licences.sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
 }
 
-/** Joins the lines that a licence file wraps by hand, and keeps its paragraphs. */
+/** Joins the lines that a licence file hard-wraps, keeps its paragraphs and drops its rules. */
 export function unwrapLicenceText(text: string): string {
   return text
+    .replace(/^\s*[-=*]{4,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
     .join('\n\n');
