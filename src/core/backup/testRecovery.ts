@@ -3,6 +3,7 @@ import { decodeRecord } from '../records/recordRegisters';
 import type { Vault } from '../vault/vault';
 import { writeVaultSettings } from '../vault/vaultSettings';
 import type { ProgressListener } from '../yieldToEventLoop';
+import { BackupError } from './BackupError';
 import { readLocalBackup, runBackupExclusive } from './localBackups';
 import {
   closeBackup,
@@ -41,7 +42,11 @@ async function readEverything(
   );
   const records = contents.records.filter(({ deletedAt }) => deletedAt === null);
   const attachments = records.flatMap((record) => record.attachments);
-  const heldAttachments = attachments.filter(({ id }) => hasBackupAttachment(backup, id));
+  const listedIds = new Set(backup.header.attachmentIds);
+  const heldAttachments = attachments.filter(({ id }) => listedIds.has(id));
+  if (heldAttachments.some(({ id }) => !hasBackupAttachment(backup, id))) {
+    throw new BackupError('backupTruncated', 'an attachment is listed but absent');
+  }
   const totalSize = sumSizes(heldAttachments);
   const addProgress = createProgressCounter(scaleProgress(onProgress, 50, 100), totalSize);
   for (const attachment of heldAttachments) {

@@ -1,0 +1,246 @@
+import { randomBytes } from 'node:crypto';
+
+import { createConfirmedVault } from '../../../../dev/sample/createConfirmedVault';
+import {
+  addRecord,
+  addRecordWithFile,
+  createBackupBytes,
+  listTitles,
+  NEW_PINS,
+  readBackupBytes,
+  readRecordFile,
+  restoreWithCode,
+  restoreWithPin,
+  wipeTestVault,
+} from '../../../../tests/support/backups';
+import { createTestServices } from '../../../../tests/support/createTestServices';
+import { createTestVault, reopenTestVault } from '../../../../tests/support/createTestVault';
+import { createProfile, deleteProfile, setProfilePin } from '../../profiles/manageProfiles';
+import { openProfile } from '../../profiles/openProfile';
+import { listProfiles } from '../../profiles/profile';
+import { getProfileLog } from '../../profiles/session';
+import { patchRecord, purgeRecords } from '../../records/recordStore';
+import { listSavedAttachments } from '../../storage/attachmentTable';
+import { writeFileBytes } from '../../storage/files';
+import { readHistory } from '../../storage/readEntities';
+import { lockVault } from '../../vault/vault';
+import { setBackupLocation } from '../backupLocation';
+import { readBackupStatus } from '../backupStatus';
+import { listAllLocalBackups, listLocalBackups, readLocalBackup } from '../localBackups';
+import { createManualBackup, runDueBackups } from '../runBackups';
+import { prepareRestore } from './prepareRestore';
+import { restoreBackup } from './restoreBackup';
+
+const PARTNER = { name: 'Ravi', color: '#0F8B8D', relationship: 'partner' };
+
+/** A vault with the records "Old" and "New", and a backup from before "New". */
+async function createEditedVault() {
+  const context = await createTestVault({ records: [{ title: 'Old' }] });
+  const bytes = await createBackupBytes(context.vault);
+  context.services.clock.advanceTime(1000);
+  await addRecord(context.session, 'New');
+  return { ...context, bytes };
+}
+
+async function restoreKeptBackup(session, code = null) {
+  const { services } = session.vault;
+  const kept = (await listAllLocalBackups(services)).find(({ kind }) => kind === 'kept');
+  const archive = await readLocalBackup(services, kept);
+  const plan = await prepareRestore(services, { archive, session, code });
+  return restoreBackup(services, plan, code && NEW_PINS);
+}
+
+describe('on a new phone', () => {
+  test('a record’s PDF has identical bytes', async () => {
+    const { session, vault, recoveryCode } = await createTestVault();
+    const pdf = randomBytes(1_100_000);
+    const { recordId } = await addRecordWithFile(session, pdf);
+    const bytes = await createBackupBytes(vault);
+
+    const restored = await restoreWithCode(createTestServices(), bytes, recoveryCode);
+
+    expect(await readRecordFile(restored, recordId)).toBe(pdf.toString('hex'));
+  });
+
+  test('the history comes along, under a new deviceId', async () => {
+    const { session, vault, recoveryCode, recordIds } = await createTestVault({ records: [{}] });
+    await patchRecord(session, recordIds[0], { title: 'Renamed' });
+    const bytes = await createBackupBytes(vault);
+
+    const restored = await restoreWithCode(createTestServices(), bytes, recoveryCode);
+
+    const history = await readHistory(
+      restored.vault.database,
+      getProfileLog(restored),
+      recordIds[0],
+    );
+    expect(history).toHaveLength(2);
+    expect(restored.vault.deviceId).not.toBe(vault.deviceId);
+  });
+
+  test('the file of a record that was deleted for good is not awaited from sync', async () => {
+    const { session, vault, recoveryCode } = await createTestVault();
+    await purgeRecords(session, [(await addRecordWithFile(session, Uint8Array.of(1))).recordId]);
+    const bytes = await createBackupBytes(vault);
+
+    const restored = await restoreWithCode(createTestServices(), bytes, recoveryCode);
+
+    expect(await listSavedAttachments(restored.vault.database)).toEqual([]);
+  });
+
+  test('the code opens profiles that have PINs, and replaces only the owner’s', async () => {
+    const { session, vault, recoveryCode } = await createTestVault();
+    await setProfilePin(session, session.profileId, '111111');
+    const partnerId = await createProfile(session, PARTNER, '222222');
+    await addRecord((await openProfile(vault, partnerId, '222222')).session, 'Pension');
+    const services = createTestServices();
+
+    await restoreWithCode(services, await createBackupBytes(vault), recoveryCode);
+
+    const pins = { pin: NEW_PINS.pin, profilePin: NEW_PINS.ownerPin };
+    const owner = await reopenTestVault(services, pins);
+    expect(listTitles(owner)).toEqual(['Pension']);
+    expect((await openProfile(owner.vault, partnerId, '222222')).status).toBe('opened');
+  });
+
+  test('the right PIN does not open the backup', async () => {
+    const { bytes } = await createEditedVault();
+    const phoneWithSamePin = await createTestVault();
+
+    await expect(restoreWithPin(phoneWithSamePin.session, bytes)).rejects.toMatchObject({
+      code: 'recoveryCodeRequired',
+    });
+  });
+
+  test('read-only mode restores and backs up', async () => {
+    const { bytes, recoveryCode } = await createEditedVault();
+    const services = createTestServices();
+    services.device.isRooted = true;
+
+    const restored = await restoreWithCode(services, bytes, recoveryCode);
+    await createManualBackup(restored.vault);
+
+    expect(listTitles(restored)).toEqual(['Old']);
+    await expect(addRecord(restored, 'Edit')).rejects.toMatchObject({ code: 'readOnly' });
+  });
+});
+
+describe('over the unlocked vault', () => {
+  test('the PIN restores the backup and stays the PIN', async () => {
+    const { services, session, bytes } = await createEditedVault();
+
+    await restoreWithPin(session, bytes);
+
+    expect(listTitles(await reopenTestVault(services))).toEqual(['Old']);
+  });
+
+  test('the replaced vault outlives 7 later backups, and restores', async () => {
+    const { session, bytes } = await createEditedVault();
+    const restored = await restoreWithPin(session, bytes);
+    for (let index = 0; index < 8; index++) await createManualBackup(restored.vault);
+
+    expect(listTitles(await restoreKeptBackup(restored))).toEqual(['New', 'Old']);
+  });
+
+  test('a different vault that is replaced restores with its own code', async () => {
+    const { bytes, recoveryCode } = await createEditedVault();
+    const replaced = await createTestVault({ records: [{ title: 'Mine' }] });
+
+    const restored = await restoreWithCode(
+      replaced.services,
+      bytes,
+      recoveryCode,
+      replaced.session,
+    );
+
+    expect(listTitles(await restoreKeptBackup(restored, replaced.recoveryCode))).toEqual(['Mine']);
+  });
+
+  test('a profile that was deleted after the backup comes back', async () => {
+    const { session, vault } = await createTestVault();
+    const partnerId = await createProfile(session, PARTNER);
+    const bytes = await createBackupBytes(vault);
+    await deleteProfile(session, partnerId);
+
+    const restored = await restoreWithPin(session, bytes);
+
+    expect(listProfiles(restored.vault).map(({ name }) => name)).toEqual(['Maya', 'Ravi']);
+  });
+
+  test('the location stays, and its newer copy is not replaced', async () => {
+    const { services, session, vault, bytes } = await createEditedVault();
+    await setBackupLocation(vault, { token: 'documents', name: 'Documents' });
+
+    const restored = await restoreWithPin(session, bytes);
+    await runDueBackups(restored.vault, { includesOutsideCopy: true });
+
+    expect((await readBackupStatus(restored.vault)).location.name).toBe('Documents');
+    expect(services.externalStorage.files.size).toBe(2);
+  });
+
+  test('a member is refused', async () => {
+    const { session, vault, bytes } = await createEditedVault();
+    const member = (await openProfile(vault, await createProfile(session, PARTNER))).session;
+
+    await expect(restoreWithPin(member, bytes)).rejects.toMatchObject({ code: 'permissionDenied' });
+  });
+});
+
+describe('over a locked vault', () => {
+  test('the same vault is kept with the edits that no backup had', async () => {
+    const { services, vault, bytes, recoveryCode } = await createEditedVault();
+    await lockVault(vault);
+
+    const restored = await restoreWithCode(services, bytes, recoveryCode);
+
+    expect(listTitles(await restoreKeptBackup(restored))).toEqual(['New', 'Old']);
+  });
+
+  test('the plan says how many changes of a different vault would be lost', async () => {
+    const { services, vault } = await createEditedVault();
+    await lockVault(vault);
+    const { bytes, recoveryCode: code } = await createEditedVault();
+    const archive = await readBackupBytes(services.crypto, bytes);
+
+    const plan = await prepareRestore(services, { archive, session: null, code });
+
+    expect(plan).toMatchObject({ keepsLiveVault: false, liveVault: { unsavedChangeCount: 1 } });
+  });
+
+  test('a database that no longer opens is replaced', async () => {
+    const { services, vault, bytes, recoveryCode } = await createEditedVault();
+    await lockVault(vault);
+    await writeFileBytes(services.fileSystem, `${vault.directory}/vault.db`, randomBytes(8192));
+
+    expect(listTitles(await restoreWithCode(services, bytes, recoveryCode))).toEqual(['Old']);
+  });
+});
+
+describe('after a wipe', () => {
+  test('the old vault’s backup survives a new vault’s backups, and restores', async () => {
+    const { services, session, vault, recoveryCode: code } = await createTestVault();
+    const { recordId } = await addRecordWithFile(session, Uint8Array.of(7));
+    await createManualBackup(vault);
+    await wipeTestVault(vault);
+    const newSession = (await createConfirmedVault(services)).session;
+    for (let index = 0; index < 8; index++) await createManualBackup(newSession.vault);
+    const [oldBackup] = await listLocalBackups(services, vault.vaultId);
+    const archive = await readLocalBackup(services, oldBackup);
+
+    const plan = await prepareRestore(services, { archive, session: newSession, code });
+    const restored = await restoreBackup(services, plan, NEW_PINS);
+
+    expect(await readRecordFile(restored, recordId)).toBe('07');
+  });
+
+  test('restoring an older backup keeps the newest from being rewritten', async () => {
+    const { services, vault, bytes, recoveryCode } = await createEditedVault();
+    await runDueBackups(vault, { includesOutsideCopy: false });
+    await wipeTestVault(vault);
+
+    const restored = await restoreWithCode(services, bytes, recoveryCode);
+    await runDueBackups(restored.vault, { includesOutsideCopy: false });
+
+    expect(listTitles(await restoreKeptBackup(restored))).toEqual(['New', 'Old']);
+  });
+});

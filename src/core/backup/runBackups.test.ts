@@ -1,0 +1,177 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  addRecord,
+  addRecordWithFile,
+  readRecordFile,
+  restoreWithCode,
+} from '../../../tests/support/backups';
+import { createTestServices } from '../../../tests/support/createTestServices';
+import { createTestVault } from '../../../tests/support/createTestVault';
+import { getAttachmentPath } from '../attachments/attachmentStore';
+import { recordAuditEvent } from '../audit/auditLog';
+import { purgeRecords } from '../records/recordStore';
+import { DAY_MS } from '../schedule/calendarDate';
+import { readBackupStatus } from './backupStatus';
+import { getPoolDirectory, listLocalBackups } from './localBackups';
+import { createManualBackup, runDueBackups, shareBackup } from './runBackups';
+
+const HOUR_MS = DAY_MS / 24;
+
+function runDue(vault) {
+  return runDueBackups(vault, { includesOutsideCopy: true });
+}
+
+async function listBackups({ services, vaultId }) {
+  const backups = await listLocalBackups(services, vaultId);
+  return backups.map(({ sequence, kind }) => `${sequence} ${kind}`);
+}
+
+function flipFirstByte(services, path) {
+  const filePath = join(services.rootDirectory, path);
+  const bytes = readFileSync(filePath);
+  bytes[0] ^= 1;
+  writeFileSync(filePath, bytes);
+}
+
+async function createBackedUpVault() {
+  const context = await createTestVault({ records: [{}] });
+  await runDue(context.vault);
+  return context;
+}
+
+test('a vault that has never held a record is not backed up', async () => {
+  const { vault } = await createTestVault();
+
+  await runDue(vault);
+
+  expect(await listBackups(vault)).toEqual([]);
+});
+
+test.each([
+  ['23 hours old', 23 * HOUR_MS, ['1 automatic']],
+  ['25 hours old', 25 * HOUR_MS, ['2 automatic', '1 automatic']],
+  ['dated in the future', -2 * DAY_MS, ['2 automatic', '1 automatic']],
+])('without edits and with a last backup %s', async (_name, elapsedMs, expectedBackups) => {
+  const { services, vault } = await createBackedUpVault();
+  services.clock.setTime(services.clock.getTimeMs() + elapsedMs);
+
+  await runDue(vault);
+
+  expect(await listBackups(vault)).toEqual(expectedBackups);
+});
+
+test('an edit rewrites the same day’s automatic backup and leaves a manual one', async () => {
+  const { session, vault } = await createBackedUpVault();
+  await createManualBackup(vault);
+  await addRecord(session, 'New');
+
+  await runDue(vault);
+
+  expect(await listBackups(vault)).toEqual(['3 automatic', '2 manual']);
+});
+
+test('an audit event causes no backup', async () => {
+  const { vault } = await createBackedUpVault();
+  await recordAuditEvent(vault, 'csvExported');
+
+  await runDue(vault);
+
+  expect(await listBackups(vault)).toEqual(['1 automatic']);
+});
+
+test('pruning keeps the 7 that were written last, whatever their dates', async () => {
+  const { services, vault } = await createBackedUpVault();
+
+  for (let index = 0; index < 8; index++) {
+    services.clock.setTime(services.clock.getTimeMs() - DAY_MS);
+    await createManualBackup(vault);
+  }
+
+  expect(await listBackups(vault)).toEqual([9, 8, 7, 6, 5, 4, 3].map((n) => `${n} manual`));
+});
+
+test('a full disk keeps the old backups and their date, and is reported', async () => {
+  const { services, vault } = await createBackedUpVault();
+  const { lastBackup } = await readBackupStatus(vault);
+  services.clock.advanceTime(2 * DAY_MS);
+  services.faults.failWrite(1, 'diskFull');
+
+  await expect(runDue(vault)).rejects.toMatchObject({ code: 'diskFull' });
+
+  expect(await readBackupStatus(vault)).toMatchObject({
+    lastBackup,
+    backupCount: 1,
+    failures: { backup: 'diskFull' },
+  });
+});
+
+test('the next attempt that succeeds clears a failure', async () => {
+  const { services, vault } = await createBackedUpVault();
+  services.faults.failWrite(1, 'diskFull');
+  await expect(createManualBackup(vault)).rejects.toThrow();
+  services.faults.clearFault();
+
+  await runDue(vault);
+
+  expect((await readBackupStatus(vault)).failures.backup).toBeNull();
+});
+
+test('a shared copy is named after its kit, time and device', async () => {
+  const { services, vault } = await createBackedUpVault();
+  const { kitId } = vault.keySlots.getSlot('recovery');
+
+  await shareBackup(vault);
+
+  expect(services.shareSheet.sharedFiles[0].name).toBe(
+    `Kinfolio-${kitId}-2027-03-15-120000-${vault.deviceId.slice(0, 6)}.tar`,
+  );
+});
+
+describe('attachments', () => {
+  async function createVaultWithFile() {
+    const context = await createTestVault();
+    return { ...context, ...(await addRecordWithFile(context.session, Uint8Array.of(1, 2, 3))) };
+  }
+
+  function listPool({ services, vaultId }) {
+    return services.fileSystem.listDirectory(getPoolDirectory(vaultId));
+  }
+
+  test('a deleted record’s file stays until no backup lists it', async () => {
+    const { session, vault, recordId } = await createVaultWithFile();
+    await createManualBackup(vault);
+    await purgeRecords(session, [recordId]);
+
+    for (let index = 0; index < 6; index++) await createManualBackup(vault);
+    expect(await listPool(vault)).toHaveLength(1);
+    await createManualBackup(vault);
+    expect(await listPool(vault)).toHaveLength(0);
+  });
+
+  test.each([
+    ['sync has not delivered', (services, path) => services.fileSystem.remove(path)],
+    ['is damaged in the vault', flipFirstByte],
+  ])('a file that %s is listed as missing', async (_name, changeFile) => {
+    const { services, vault, attachmentId } = await createVaultWithFile();
+    await changeFile(services, getAttachmentPath(vault, attachmentId));
+
+    await createManualBackup(vault);
+
+    const [{ header }] = await listLocalBackups(services, vault.vaultId);
+    expect(header).toMatchObject({ attachmentIds: [], missingAttachmentIds: [attachmentId] });
+  });
+
+  test('a shared file that has decayed is repaired before a copy leaves the app', async () => {
+    const { services, vault, recoveryCode, recordId, attachmentId } = await createVaultWithFile();
+    await runDue(vault);
+    flipFirstByte(services, `${getPoolDirectory(vault.vaultId)}/${attachmentId}`);
+
+    await shareBackup(vault);
+
+    const [{ bytes }] = services.shareSheet.sharedFiles;
+    const restored = await restoreWithCode(createTestServices(), bytes, recoveryCode);
+    expect(await readRecordFile(restored, recordId)).toBe('010203');
+  });
+});
