@@ -6,7 +6,7 @@ const DAMAGED_MESSAGE = 'This backup is damaged, or was altered after it was mad
 /** For `describeError`, wherever a backup is written or read. */
 export const BACKUP_MESSAGES: Required<MessagesByCode<BackupErrorCode | 'iterationsOutOfRange'>> = {
   notABackup:
-    'This file isn’t a Kinfolio backup. Look for a name that starts with “Kinfolio” and ends in “.tar”.',
+    'This file isn’t a Kinfolio backup. Look for a .tar file whose name starts with Kinfolio.',
   backupTruncated:
     'Part of this backup is missing. It may not have finished copying or downloading.',
   backupDamaged: DAMAGED_MESSAGE,

@@ -12,7 +12,11 @@ export const OUTSIDE_COPY_DELAY_MS = 60_000;
 
 const FLUSH_TIMEOUT_MS = 2_000;
 const MAX_FLUSH_RECORD_COUNT = 5_000;
-const TRIGGERS: readonly VaultChange['collection'][] = [...BACKUP_TRIGGER_COLLECTIONS, 'keySlot'];
+const TRIGGERS: readonly VaultChange['collection'][] = [
+  ...BACKUP_TRIGGER_COLLECTIONS,
+  'keySlot',
+  'attachmentFile',
+];
 
 /** Decides when automatic backups run while a profile is open. */
 export class BackupScheduler {

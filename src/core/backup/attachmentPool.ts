@@ -8,6 +8,12 @@ import { hashSource, openFileSource } from './byteSources';
 import { getPoolDirectory, readFileSizes } from './localBackups';
 import { createProgressCounter, sumSizes } from './progress';
 
+interface PoolContents {
+  pooledIds: Set<string>;
+  /** Neither in the pool nor in the vault. */
+  absentIds: string[];
+}
+
 type AddProgress = (byteCount: number) => void;
 
 async function hashFile({ services }: Vault, path: string): Promise<string> {
@@ -48,14 +54,14 @@ async function copyToPool(
 }
 
 /**
- * Copies the files of `rows` that the backups' shared directory lacks, and returns the ids that it
- * then holds. With `verifiesPool`, files that are already there are hashed, and replaced if damaged.
+ * Copies the files of `rows` that the backups' shared directory lacks. With `verifiesPool`, files
+ * that are already there are hashed, and replaced if damaged.
  */
 export async function fillAttachmentPool(
   vault: Vault,
   rows: readonly AttachmentRow[],
   { verifiesPool, onProgress }: { verifiesPool: boolean; onProgress?: ProgressListener },
-): Promise<Set<string>> {
+): Promise<PoolContents> {
   const { fileSystem } = vault.services;
   const poolDirectory = getPoolDirectory(vault.vaultId);
   const poolSizes = await readFileSizes(fileSystem, poolDirectory);
@@ -73,5 +79,8 @@ export async function fillAttachmentPool(
       pooledIds.add(id);
     }
   }
-  return pooledIds;
+  const absentIds = rows
+    .map(({ id }) => id)
+    .filter((id) => !pooledIds.has(id) && !vaultSizes.has(id));
+  return { pooledIds, absentIds };
 }

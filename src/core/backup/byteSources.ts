@@ -1,4 +1,4 @@
-import { CHUNK_SIZE, type ByteSink, type ByteSource } from '../crypto/chunkedEncryption';
+import type { ByteSink, ByteSource } from '../crypto/chunkedEncryption';
 import { encodeHex } from '../encoding';
 import { VaultError } from '../errors';
 import type { CryptoProvider } from '../services/cryptoProvider';
@@ -6,6 +6,10 @@ import type { FileSystem } from '../services/fileSystem';
 import { readFileWith } from '../storage/files';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
+
+// Each read allocates, and small buffers are collected sooner, which lowers peak memory.
+const COPY_BUFFER_SIZE = 128 * 1024;
+const BYTES_PER_YIELD = 16 * COPY_BUFFER_SIZE;
 
 export async function readExactBytes(
   source: ByteSource,
@@ -41,9 +45,11 @@ export async function openFileSource(fileSystem: FileSystem, path: string): Prom
 }
 
 export async function copySource(source: ByteSource, sink: ByteSink): Promise<void> {
-  for (let offset = 0; offset < source.size; offset += CHUNK_SIZE) {
-    if (offset > 0) await yieldToEventLoop();
-    await sink(await readExactBytes(source, offset, Math.min(CHUNK_SIZE, source.size - offset)));
+  for (let offset = 0; offset < source.size; offset += COPY_BUFFER_SIZE) {
+    if (offset > 0 && offset % BYTES_PER_YIELD === 0) await yieldToEventLoop();
+    await sink(
+      await readExactBytes(source, offset, Math.min(COPY_BUFFER_SIZE, source.size - offset)),
+    );
   }
 }
 

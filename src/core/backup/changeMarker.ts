@@ -1,5 +1,7 @@
+import { hasAttachmentFile } from '../attachments/attachmentStore';
 import type { SqlReader } from '../storage/Database';
 import type { Collection } from '../storage/entity';
+import type { Vault } from '../vault/vault';
 
 /** The changes that users are told a copy lacks. */
 const COUNTED_COLLECTIONS: readonly Collection[] = ['record', 'profile', 'rate'];
@@ -18,21 +20,25 @@ export interface ChangeMarker {
   /** Change sets are appended, so later ones have a higher rowid. */
   lastRowId: number;
   keySlotVersions: string;
+  /** The files that sync had not delivered yet. */
+  awaitedAttachmentIds: string[];
 }
 
-export interface ChangesSinceMarker {
+type DatabaseMarker = Omit<ChangeMarker, 'awaitedAttachmentIds'>;
+
+interface ChangesSinceMarker {
   changeCount: number;
   /** Also true for changes that are not counted. */
   isOutdated: boolean;
 }
 
-export async function readChangeMarker(reader: SqlReader): Promise<ChangeMarker> {
-  const [marker] = await reader.selectRows<ChangeMarker>(
+export async function readDatabaseMarker(reader: SqlReader): Promise<DatabaseMarker> {
+  const [marker] = await reader.selectRows<DatabaseMarker>(
     `SELECT (SELECT IFNULL(MAX(rowid), 0) FROM change_sets) AS lastRowId,
        (SELECT GROUP_CONCAT(version) FROM (SELECT version FROM key_slots ORDER BY id))
          AS keySlotVersions`,
   );
-  return marker as ChangeMarker;
+  return marker as DatabaseMarker;
 }
 
 /** Without a marker, every record counts as one change. */
@@ -48,11 +54,20 @@ export async function readChangesSince(
   const countRows = (collections: readonly Collection[]): number =>
     rows.reduce((sum, row) => sum + (collections.includes(row.collection) ? row.rowCount : 0), 0);
   const haveSlotsChanged =
-    (await readChangeMarker(reader)).keySlotVersions !== marker.keySlotVersions;
+    (await readDatabaseMarker(reader)).keySlotVersions !== marker.keySlotVersions;
   return {
     changeCount: Math.max(countRows(COUNTED_COLLECTIONS), Number(haveSlotsChanged)),
     isOutdated: haveSlotsChanged || countRows(BACKUP_TRIGGER_COLLECTIONS) > 0,
   };
+}
+
+/** Whether a backup taken now would hold something that the one at `marker` lacks. */
+export async function isMarkerOutdated(vault: Vault, marker: ChangeMarker): Promise<boolean> {
+  if ((await readChangesSince(vault.database, marker)).isOutdated) return true;
+  for (const id of marker.awaitedAttachmentIds) {
+    if (await hasAttachmentFile(vault, id)) return true;
+  }
+  return false;
 }
 
 /** Of every profile, those in Trash included. */

@@ -6,7 +6,7 @@ import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
 import { announceBackupChange, readFailures, trackOutcome } from './backupFailures';
 import { readBackupState, updateBackupState, type BackupLocation } from './backupState';
-import { countStoredRecords, readChangesSince } from './changeMarker';
+import { countStoredRecords, isMarkerOutdated } from './changeMarker';
 import { createLocalBackup, type WrittenBackup } from './createLocalBackup';
 import { exportBackup, formatBackupFileName } from './exportBackup';
 import { listLocalBackups, readLocalBackup, runBackupExclusive } from './localBackups';
@@ -33,7 +33,7 @@ export async function ensureCurrentBackup(
   const latest = backups.find(({ path, kind }) => path === latestBackup?.path && kind !== 'kept');
   const isRecent = !!latest?.header && !isExpired(vault, latest.header.createdAt);
   if (latestBackup && isRecent) {
-    const { isOutdated } = await readChangesSince(database, latestBackup.marker);
+    const isOutdated = await isMarkerOutdated(vault, latestBackup.marker);
     const isRetryDue = (await readFailures(vault)).backup !== null;
     if (!isOutdated && !isRetryDue) return { ...latestBackup, vaultId };
   }
@@ -78,7 +78,7 @@ export async function copyToLocation(
 async function isOutsideCopyDue(vault: Vault, location: BackupLocation): Promise<boolean> {
   const [copy] = location.copies;
   if (!copy || isExpired(vault, copy.createdAt)) return true;
-  if ((await readChangesSince(vault.database, copy.marker)).isOutdated) return true;
+  if (await isMarkerOutdated(vault, copy.marker)) return true;
   const { externalStorage } = vault.services;
   const names = await callLocation(() => externalStorage.listFileNames(location.directory));
   return !names.includes(copy.name) || (await readFailures(vault)).location !== null;

@@ -11,7 +11,7 @@ import { fillAttachmentPool } from './attachmentPool';
 import { BackupError } from './BackupError';
 import { writeBody } from './body';
 import { copySource, openFileSource } from './byteSources';
-import { readChangeMarker, type ChangeMarker } from './changeMarker';
+import { readDatabaseMarker, type ChangeMarker } from './changeMarker';
 import { FORMAT_NAME, FORMAT_VERSION, type BackupHeader } from './header';
 import { readArchiveFile } from './localBackups';
 import { readBackupChunks } from './openBackup';
@@ -40,7 +40,9 @@ async function writeBodyFile(
 ): Promise<Snapshot> {
   const { crypto, clock, fileSystem } = vault.services;
   const attachments = await listSavedAttachments(reader);
-  const pooledIds = await fillAttachmentPool(vault, attachments, { verifiesPool: false });
+  const { pooledIds, absentIds } = await fillAttachmentPool(vault, attachments, {
+    verifiesPool: false,
+  });
   const slot = vault.keySlots.getSlot('recovery');
   const header: BackupHeader = {
     format: FORMAT_NAME,
@@ -60,7 +62,8 @@ async function writeBodyFile(
       writeVaultRows(reader, attachments, writeChunk, onProgress),
     ),
   );
-  return { header, headerBytes, backupKey, marker: await readChangeMarker(reader) };
+  const marker = { ...(await readDatabaseMarker(reader)), awaitedAttachmentIds: absentIds };
+  return { header, headerBytes, backupKey, marker };
 }
 
 async function verifyBackupFile(

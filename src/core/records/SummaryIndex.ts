@@ -1,7 +1,7 @@
 import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
 import type { Transaction } from '../storage/Database';
 import type { EntityIndex, EntityUpdate } from '../storage/entityLog';
-import { readCollection } from '../storage/readEntities';
+import { readEntities } from '../storage/readEntities';
 import { processInBatches } from '../yieldToEventLoop';
 import type { RecordSummary } from './record';
 import { summarizeEntity } from './summarizeRecord';
@@ -44,11 +44,16 @@ export class SummaryIndex implements EntityIndex {
 
     const edits: PageEdits = new Map();
     for (const pageIndex of damagedIndexes) edits.set(pageIndex, new Map());
-    const entities = [...(await readCollection(transaction, this.profile, 'record'))].filter(
-      ([id]) => rows.length === 0 || damagedIndexes.has(getPageIndex(id)),
+    const records = await transaction.selectRows<{ id: string }>(
+      "SELECT id FROM entities WHERE collection = 'record' AND log_id = ?",
+      [this.profile.id],
     );
-    await processInBatches(entities, (batch) => {
-      for (const [id, entity] of batch)
+    const ids = records
+      .map(({ id }) => id)
+      .filter((id) => rows.length === 0 || damagedIndexes.has(getPageIndex(id)));
+    // Reading by batch keeps only the summaries in memory, not every decrypted record.
+    await processInBatches(ids, async (batch) => {
+      for (const [id, entity] of await readEntities(transaction, this.profile, batch))
         addEdit(edits, id, summarizeEntity(this.profile, id, entity));
     });
     await this.writePages(transaction, edits);

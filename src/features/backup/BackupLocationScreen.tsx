@@ -47,13 +47,13 @@ function LocationBenefits(): ReactNode {
       <Row
         isTitleStrong
         title="Any folder you choose"
-        subtitle="A cloud folder, such as iCloud Drive, outlives the phone."
+        subtitle="One in a cloud drive outlives the phone."
         leading={<IconTile icon={Cloud} accent="blue" />}
       />
       <Row
         isTitleStrong
         title="Always encrypted"
-        subtitle="Outside this phone, only the recovery code opens it."
+        subtitle="Nobody can read it without your code."
         leading={<IconTile icon={Lock} accent="indigo" />}
       />
       <Row
@@ -122,17 +122,19 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
     navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
   }
 
-  const isChoosingPrimary = !location || isBroken || !isOnboarding;
+  const needsDirectory = !location || isBroken;
   const footer = (
     <>
-      {!isChoosingPrimary && <Button label="Done" isDisabled={isBusy} onPress={finishOnboarding} />}
+      {isOnboarding && !needsDirectory && (
+        <Button label="Done" isDisabled={isBusy} onPress={finishOnboarding} />
+      )}
       <Button
         label={location ? 'Choose another folder' : 'Choose a folder'}
-        variant={isChoosingPrimary ? 'filled' : 'text'}
+        variant={needsDirectory ? 'filled' : 'tonal'}
         isLoading={isBusy}
         onPress={() => runAction(chooseDirectory)}
       />
-      {isOnboarding && isChoosingPrimary && (
+      {isOnboarding && needsDirectory && (
         <Button label="Not now" variant="text" isDisabled={isBusy} onPress={finishOnboarding} />
       )}
       {!isOnboarding && location && (
@@ -173,7 +175,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
           )}
           <ToggleRow
             title="This folder is off this phone"
-            subtitle="In the cloud, or on a drive that is kept elsewhere"
+            subtitle="In the cloud, or on another device"
             isOn={location.isOffDevice}
             isDisabled={isBusy}
             onChange={(isOn) => runAction(() => setLocationOffDevice(vault, isOn))}

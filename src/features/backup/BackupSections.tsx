@@ -12,7 +12,7 @@ import { formatBackupTime } from './describeBackups';
 
 const KIND_LABELS: Record<BackupKind, string> = {
   automatic: 'Automatic',
-  manual: 'Made by hand',
+  manual: 'Manual',
   kept: 'Before a restore',
 };
 

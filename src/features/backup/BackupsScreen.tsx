@@ -7,7 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { BACKUP_MESSAGES } from '../../components/backupMessages';
 import { Banner } from '../../components/Banner';
@@ -35,8 +35,12 @@ import { useProgress } from './useProgress';
 
 const STATUS_ICONS = { success: Check, neutral: Archive, danger: TriangleAlert };
 
-function describeLocation({ location, outsideCopy }: BackupStatus, nowMs: number): string {
+function describeLocation(
+  { location, outsideCopy, failures }: BackupStatus,
+  nowMs: number,
+): string {
   if (!location) return 'Not chosen yet';
+  if (failures.location) return `${location.name} · not working`;
   if (!outsideCopy) return `${location.name} · no copy yet`;
   return `${location.name} · checked ${formatTimeAgo(outsideCopy.createdAt, nowMs)}`;
 }
@@ -48,7 +52,11 @@ function StatusSummary({ status, nowMs }: { status: BackupStatus; nowMs: number 
       icon={STATUS_ICONS[tone]}
       tone={tone}
       title={text}
-      message="Kinfolio backs up every day, and soon after each change."
+      message={
+        status.failures.backup && status.lastBackup
+          ? `The last good one was made ${formatTimeAgo(status.lastBackup.createdAt, nowMs)}.`
+          : 'Every day, and soon after each change.'
+      }
     />
   );
 }
@@ -74,7 +82,7 @@ function TransferSection(): ReactNode {
       <Row
         hasChevron
         title="Import"
-        subtitle="From a spreadsheet or a password manager"
+        subtitle="From a spreadsheet or password app"
         leading={<IconTile icon={FileInput} accent="gray" />}
         onPress={() => navigation.navigate('Import')}
       />
@@ -85,13 +93,15 @@ function TransferSection(): ReactNode {
 export function BackupsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { vault, isOwner } = useSession();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const status = useBackupStatus();
   const banner = useBackupBanner();
   const nowMs = useNow();
   const { fraction, runWithProgress } = useProgress();
   const [task, setTask] = useState<'backup' | 'share'>('backup');
   const isBusy = fraction !== null;
+  // A toast would otherwise cover the next screen's buttons.
+  useEffect(() => navigation.addListener('blur', hideToast), [navigation, hideToast]);
 
   async function runTask(nextTask: typeof task): Promise<void> {
     setTask(nextTask);

@@ -51,6 +51,12 @@ export async function readRetainedStateFromVault(vault: Vault): Promise<Retained
       addEntity(state, { id, collection, entity });
     }
   }
+  // The restored vault has a new deviceId and no sync key, so this entry could never sync again.
+  const ownDevice = log.index.getCollection<FieldValues>('device').get(vault.deviceId);
+  if (ownDevice) {
+    const values = { ...ownDevice, removedAt: vault.services.clock.getTimeMs() };
+    state.entities.push({ id: vault.deviceId, collection: 'device', values });
+  }
   for (const name of RETAINED_SECRETS) {
     const value = await readLocalSecret(database, log, name);
     if (value !== null) state.localSecrets.push({ name, value });

@@ -27,7 +27,7 @@ function RestoreRequirements(): ReactNode {
       <Row
         isTitleStrong
         title="The backup file"
-        subtitle="Its name starts with “Kinfolio” and ends in “.tar”. The Emergency Kit says where it is kept."
+        subtitle="A .tar file whose name starts with Kinfolio. The Emergency Kit says where it is kept."
         leading={<IconTile icon={Archive} accent="indigo" />}
       />
       <Row
@@ -51,7 +51,7 @@ export function ChooseBackupStep({
   return (
     <FlowScreen
       title="Restore a backup"
-      message="You’ll see what it holds before anything changes."
+      message="You’ll see what it holds first."
       onBack={onBack}
       footer={
         <Button

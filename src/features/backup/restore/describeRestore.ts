@@ -1,4 +1,5 @@
 import type { RestorePlan } from '../../../core/backup/restore/prepareRestore';
+import { listSummaries } from '../../../core/records/readRecords';
 import { formatCount } from '../../../core/text/formatCount';
 
 export interface ReplacementDescription {
@@ -10,7 +11,7 @@ export interface ReplacementDescription {
 
 /** Null when the device holds no vault. */
 export function describeReplacement(plan: RestorePlan): ReplacementDescription | null {
-  const { liveVault, keepsLiveVault, isSameVault } = plan;
+  const { liveVault, keepsLiveVault, isSameVault, session } = plan;
   if (liveVault.state !== 'readable') {
     if (liveVault.state === 'absent') return null;
     return {
@@ -19,7 +20,10 @@ export function describeReplacement(plan: RestorePlan): ReplacementDescription |
       losesData: true,
     };
   }
-  const records = formatCount(liveVault.storedRecordCount, 'record');
+  // Without its keys, a vault's Trash cannot be told from its other records.
+  const records = session
+    ? formatCount(listSummaries(session, 'family').length, 'record')
+    : `${formatCount(liveVault.storedRecordCount, 'record')} counting Trash`;
   const title = `${isSameVault ? 'This vault as it is now' : 'A different vault'}, with ${records}`;
   if (keepsLiveVault) {
     return { title, consequence: 'It is kept as a backup, so you can go back.', losesData: false };
