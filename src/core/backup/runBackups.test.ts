@@ -163,8 +163,6 @@ describe('attachments', () => {
     expect(header).toMatchObject({ attachmentIds: [], missingAttachmentIds: [attachmentId] });
   });
 
-<<<<<<< Updated upstream
-=======
   test('a file that sync delivers after a backup causes a new one', async () => {
     const { services, vault, attachmentId } = await createVaultWithFile();
     const path = getAttachmentPath(vault, attachmentId);
@@ -178,7 +176,6 @@ describe('attachments', () => {
     expect(header.attachmentIds).toEqual([attachmentId]);
   });
 
->>>>>>> Stashed changes
   test('a shared file that has decayed is repaired before a copy leaves the app', async () => {
     const { services, vault, recoveryCode, recordId, attachmentId } = await createVaultWithFile();
     await runDue(vault);

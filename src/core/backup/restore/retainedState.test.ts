@@ -16,10 +16,7 @@ import { getFieldValues } from '../../storage/entity';
 import { readLocalSecret, writeLocalSecret } from '../../storage/localData';
 import { readCollection } from '../../storage/readEntities';
 import { writeEntities } from '../../storage/writeEntities';
-<<<<<<< Updated upstream
-=======
 import { listPeerDevices } from '../../sync/devices';
->>>>>>> Stashed changes
 import { getCurrentKitId, readPendingKit } from '../../vault/emergencyKit';
 import { checkRecoveryCode } from '../../vault/recoverVault';
 import { lockVault } from '../../vault/vault';
@@ -167,8 +164,6 @@ test('revoked and closed shares stay so', async () => {
   expect(getFieldValues(revocations.get('a'))).toEqual({ at: 1 });
   expect(await readLocalSecret(database, log, 'closedShares')).toEqual(['b']);
 });
-<<<<<<< Updated upstream
-=======
 
 test('the restored device does not list its former self as a paired device', async () => {
   const { first, second } = await createPairedVaults();
@@ -177,4 +172,3 @@ test('the restored device does not list its former self as a paired device', asy
 
   expect(listPeerDevices(restored.vault).map(({ id }) => id)).toEqual([second.vault.deviceId]);
 });
->>>>>>> Stashed changes

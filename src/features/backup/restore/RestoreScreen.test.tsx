@@ -125,16 +125,9 @@ test('a full disk is explained, and the restore works once there is room', async
   const { services } = await chooseFile(source.bytes);
   await submitCode(source.recoveryCode);
   await pressButton('Restore this backup');
-<<<<<<< Updated upstream
-  services.faults.failWrite(1, 'diskFull');
-  await chooseNewPin();
-  await screen.findByText(/out of storage.*Nothing has been changed/);
-  services.faults.clearFault();
-=======
   jest.spyOn(services.fileSystem, 'getAvailableBytes').mockResolvedValueOnce(0);
   await chooseNewPin();
   await screen.findByText(/out of storage.*Nothing has been changed/);
->>>>>>> Stashed changes
 
   await pressButton('Try again');
   await pressButton('Restore this backup');
@@ -153,11 +146,7 @@ test('after a wipe, a damaged backup offers the one before it', async () => {
   await wipeTestVault(vault);
   await renderApp(services);
   await pressButton('Restore from a backup');
-<<<<<<< Updated upstream
-  await pressButton(/Made by hand/);
-=======
   await pressButton(/Manual/);
->>>>>>> Stashed changes
   await submitCode(recoveryCode);
 
   await pressButton(/Try the backup before it/);
@@ -171,11 +160,7 @@ test('replacing a vault that is not unlocked asks first, and names what would be
   services.keystore.clearItems();
   await chooseFile(source.bytes, services);
   await submitCode(source.recoveryCode);
-<<<<<<< Updated upstream
-  await screen.findByText('A different vault, with 2 records');
-=======
   await screen.findByText('A different vault, with 2 records counting Trash');
->>>>>>> Stashed changes
 
   await pressButton('Restore this backup');
 
@@ -190,11 +175,7 @@ test('inside the vault, the PIN restores a listed backup', async () => {
   await launchAndUnlockApp(services);
   await openTab('Safety');
   await pressButton(/^Backup and export/);
-<<<<<<< Updated upstream
-  await pressButton(/Made by hand/);
-=======
   await pressButton(/Manual/);
->>>>>>> Stashed changes
   await screen.findByText('This vault as it is now, with 2 records');
 
   await pressButton('Restore this backup');
