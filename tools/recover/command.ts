@@ -45,8 +45,9 @@ async function recoverBackup(backupPath: string, outputDirectory: string): Promi
 
 async function runCommand(commandArguments: string[]): Promise<number> {
   // npm runs a script in the project's directory, and passes the user's own as INIT_CWD.
+  const { INIT_CWD = '' } = process.env as Partial<Record<string, string>>;
   const [backupPath, outputDirectory, ...extraPaths] = commandArguments.map((argument) =>
-    path.resolve(process.env.INIT_CWD ?? '', argument),
+    path.resolve(INIT_CWD, argument),
   );
   if (!backupPath || !outputDirectory || extraPaths.length > 0) {
     console.error(USAGE);

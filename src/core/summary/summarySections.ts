@@ -58,7 +58,7 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
   {
     id: 'contacts',
     title: 'Who to call',
-    advice: 'Family first, then the people who handle our affairs.',
+    advice: 'Emergency contacts first, then our advisers.',
     emptyText: 'No contacts are recorded.',
     includesRecord: ({ category }) => category === 'contact',
     isUrgent: ({ fields }) => fields.kind === 'Emergency',

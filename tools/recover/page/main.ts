@@ -34,6 +34,13 @@ function describeFirstTypo(text: string): string {
   return groupIndex === -1 ? '' : describeTypo(groupIndex + 1);
 }
 
+/** Acts only while the caret is at the end, so that a correction in the middle keeps its position. */
+function spaceCodeGroups(): void {
+  const { value, selectionEnd } = codeInput;
+  if (selectionEnd < value.length || isKitQrCodeText(value)) return;
+  codeInput.value = splitRecoveryCode(value).join(' ');
+}
+
 async function chooseBackup(input: HTMLInputElement): Promise<void> {
   const files = Array.from(input.files ?? []);
   if (files.length === 0) return;
@@ -84,7 +91,10 @@ for (const kind of ['file', 'directory']) {
   addListener(`choose-${kind}`, 'click', () => input.click());
   addListener(input.id, 'change', () => chooseBackup(input));
 }
-addListener('code', 'input', () => setCodeError(describeFirstTypo(codeInput.value)));
+addListener('code', 'input', () => {
+  spaceCodeGroups();
+  setCodeError(describeFirstTypo(codeInput.value));
+});
 addListener('code', 'keydown', (event) => {
   if (event.key !== 'Enter') return;
   event.preventDefault();

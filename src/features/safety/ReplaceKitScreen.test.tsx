@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { enterPin, openTab, pressButton } from '../../../tests/support/appActions';
+import {
+  createJoinedDevice,
+  createPairedVaults,
+  syncVaults,
+} from '../../../tests/support/createPairedVaults';
+import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
+import { confirmDisplayedKit, readDisplayedCode } from '../../../tests/support/kitActions';
+import { launchAndUnlockApp, renderUnlockedApp } from '../../../tests/support/renderApp';
+import { setBackupLocation } from '../../core/backup/backupLocation';
+import { createManualBackup } from '../../core/backup/runBackups';
+import { listOldKitBackups } from '../../core/backup/oldKitBackups';
+import { splitRecoveryCode } from '../../core/crypto/recoveryCode';
+import { initializeAcknowledgedKit } from '../../core/kit/kitAcknowledgement';
+import { beginKitReplacement, confirmKit, readPendingKit } from '../../core/vault/emergencyKit';
+import { checkRecoveryCode } from '../../core/vault/recoverVault';
+
+async function beginReplacement() {
+  await openTab('Safety');
+  await pressButton(/Test or replace your recovery code/);
+  await pressButton(/^Replace the recovery code/);
+  await pressButton('Make a new code');
+  await enterPin();
+}
+
+async function replaceKit() {
+  await beginReplacement();
+  const code = await confirmDisplayedKit();
+  await screen.findByText(/is your kit now/);
+  return code;
+}
+
+async function isCodeAccepted(services, code) {
+  await services.restartProcess();
+  return checkRecoveryCode(services, code).then(
+    () => true,
+    () => false,
+  );
+}
+
+async function createVaultWithBackups() {
+  const device = await createTestVault({ records: [{}] });
+  const directory = await device.services.externalStorage.pickDirectory();
+  await setBackupLocation(device.vault, directory, () => {});
+  await createManualBackup(device.vault);
+  return device;
+}
+
+test('once confirmed, the new code opens the vault and the old one does not', async () => {
+  const { services, recoveryCode } = await renderUnlockedApp();
+
+  const newCode = await replaceKit();
+
+  expect(await isCodeAccepted(services, newCode)).toBe(true);
+  expect(await isCodeAccepted(services, recoveryCode)).toBe(false);
+});
+
+test('after a restart, Home resumes the replacement with the same code', async () => {
+  const { services } = await renderUnlockedApp();
+  await beginReplacement();
+  const code = await readDisplayedCode();
+  await launchAndUnlockApp(services);
+
+  await pressButton('Finish');
+  await pressButton('Continue');
+  await enterPin();
+
+  expect(await readDisplayedCode()).toBe(code);
+});
+
+test('discarding the new code keeps the old one', async () => {
+  const { services, recoveryCode } = await renderUnlockedApp();
+  await beginReplacement();
+  await readDisplayedCode();
+
+  await pressButton('Back');
+  await pressButton('Discard the new code');
+  await screen.findByText('If the kit is lost, or someone saw it');
+
+  expect(await isCodeAccepted(services, recoveryCode)).toBe(true);
+  expect(await readPendingKit(await reopenTestVault(services))).toBeNull();
+});
+
+test('the old kit’s backups can be deleted once a new one is outside the app', async () => {
+  const { services } = await createVaultWithBackups();
+  await launchAndUnlockApp(services);
+  await replaceKit();
+
+  await pressButton(/^Delete \d old backup/);
+  await pressButton('Delete');
+  await screen.findByText('Old backups deleted');
+
+  const { vault } = await reopenTestVault(services);
+  expect(await listOldKitBackups(vault)).toEqual({ localBackups: [], outsideFileNames: [] });
+  expect(services.externalStorage.files.size).toBe(1);
+});
+
+test('the old kit must be kept while a paired device lacks the new one', async () => {
+  const device = await createVaultWithBackups();
+  await createJoinedDevice(device, { deviceName: 'Kitchen tablet' });
+  device.services.clock.advanceTime(1000);
+  await launchAndUnlockApp(device.services);
+
+  await replaceKit();
+
+  await screen.findByLabelText(/^Done, Your backup folder/);
+  expect(screen.getByText('Sync with Kitchen tablet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+});
+
+test('a device that receives a new kit names it until that is acknowledged', async () => {
+  const { first, second } = await createPairedVaults();
+  await initializeAcknowledgedKit(second.vault);
+  const { code, kitId, checkGroupIndexes } = await beginKitReplacement(first.session);
+  await confirmKit(
+    first.session,
+    checkGroupIndexes.map((index) => splitRecoveryCode(code)[index]),
+  );
+  await syncVaults(first.vault, second.vault);
+  await launchAndUnlockApp(second.services);
+  const notice = `Kit ${kitId} is now the valid Emergency Kit.`;
+  expect(await screen.findByText(notice)).toBeOnTheScreen();
+
+  await pressButton('Got it');
+
+  await waitFor(() => expect(screen.queryByText(notice)).toBeNull());
+});

@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { readPendingKit } from '../../src/core/vault/emergencyKit';
+import { enterPin, pressButton } from '../support/appActions';
+import { reopenTestVault } from '../support/createTestVault';
+import { confirmDisplayedKit } from '../support/kitActions';
+import { launchAndUnlockApp, renderApp } from '../support/renderApp';
+
+test('acceptance 1: onboarding shows the recovery code once and ends on the empty prompt', async () => {
+  const { services } = await renderApp();
+  await pressButton('Create my vault');
+  await enterPin();
+  await screen.findByText('Enter it once more');
+  await enterPin();
+  await pressButton('Not now');
+  fireEvent.changeText(await screen.findByLabelText('Your first name'), 'Maya');
+  await screen.findByDisplayValue('Maya');
+  await pressButton('Continue');
+
+  const code = await confirmDisplayedKit();
+  await pressButton('Not now');
+
+  expect(code).toMatch(/^[0-9A-Z]{40}$/);
+  expect(await screen.findByRole('button', { name: 'Add first record' })).toBeOnTheScreen();
+  expect(screen.queryByText(code.slice(0, 5), { includeHiddenElements: true })).toBeNull();
+
+  await launchAndUnlockApp(services);
+  expect(await screen.findByRole('button', { name: 'Add first record' })).toBeOnTheScreen();
+  expect(await readPendingKit(await reopenTestVault(services))).toBeNull();
+});
