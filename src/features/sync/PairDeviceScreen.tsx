@@ -95,9 +95,10 @@ export function PairDeviceScreen(): ReactNode {
         title={`Paired with ${step.peerName}`}
         message={
           step.isSyncComplete
-            ? 'From now on they sync by themselves, whenever Kinfolio is open on both and they share a Wi-Fi.'
+            ? 'From now on both devices sync by themselves, whenever Kinfolio is open on the same Wi-Fi.'
             : 'The first sync didn’t finish. It continues by itself while Kinfolio is open on both.'
         }
+        onBack={navigation.goBack}
         footer={<Button label="Done" onPress={navigation.goBack} />}
       />
     );

@@ -42,6 +42,7 @@ export function PairingFlow({
         link={step.link}
         finishPairing={finishPairing}
         onError={showFailure}
+        onMismatch={() => setStep({ name: 'failed', failureCode: 'digitsDiffer' })}
         onCancel={onBack}
       />
     );

@@ -68,11 +68,11 @@ export function ShowCodeStep({ device, onSwitch, onBack, ...handlers }: CodeStep
 
   return (
     <FlowScreen
-      title="Scan this on the other device"
+      title="Scan this code"
       message={
         device.session
-          ? 'Open Kinfolio there and choose “Join my family’s vault”.'
-          : 'In Kinfolio there, open Safety, then Sync, then Pair new.'
+          ? 'On the new device, open Kinfolio and choose “Join my family’s vault”.'
+          : 'On the device that has the vault, open Safety, then Sync, then Pair new.'
       }
       onBack={onBack}
       footer={

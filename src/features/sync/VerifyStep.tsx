@@ -19,6 +19,7 @@ export interface VerifyStepProps {
   /** Runs after the owner confirms, or at once on a device that waits for the owner. */
   finishPairing: (link: PairingLink, onProgress: SyncProgressListener) => Promise<void>;
   onError: (error: unknown) => void;
+  onMismatch: () => void;
   onCancel: () => void;
 }
 
@@ -40,7 +41,13 @@ function VerificationDigits({ code }: { code: string }): ReactNode {
 }
 
 /** Shows the six digits, then the transfer. Leaving it cancels the pairing on both devices. */
-export function VerifyStep({ link, finishPairing, onError, onCancel }: VerifyStepProps): ReactNode {
+export function VerifyStep({
+  link,
+  finishPairing,
+  onError,
+  onMismatch,
+  onCancel,
+}: VerifyStepProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const peerName = link.peer.deviceName;
@@ -91,12 +98,12 @@ export function VerifyStep({ link, finishPairing, onError, onCancel }: VerifySte
         isCentered
         picture={picture}
         title="Do the numbers match?"
-        message={`Check that ${peerName} shows the same six digits.`}
+        message={`Check that ${peerName} shows the same.`}
         onBack={onCancel}
         footer={
           <>
             <Button label="They match" onPress={() => setNeedsConfirmation(false)} />
-            <Button label="They don’t match" variant="text" onPress={onCancel} />
+            <Button label="They don’t match" variant="text" onPress={onMismatch} />
           </>
         }
       >

@@ -9,7 +9,7 @@ import { formatCount } from '../../core/text/formatCount';
 import { formatFileSize } from '../../core/text/formatFileSize';
 import type { Vault } from '../../core/vault/vault';
 
-export interface FailureText {
+interface FailureText {
   title: string;
   message: string;
 }
@@ -60,6 +60,11 @@ const FAILURE_TEXTS: Record<string, FailureText> = {
   pairingCancelled: {
     title: 'Pairing was cancelled',
     message: 'It was stopped on the other device.',
+  },
+  digitsDiffer: {
+    title: 'Pairing was stopped',
+    message:
+      'Nothing was shared. Another device may have used the code, so keep the next one out of sight.',
   },
   differentVault: {
     title: 'These devices hold different vaults',

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterPin, openTab, pressButton } from '../../../../tests/support/appActions';
+
+type Queries = Pick<typeof screen, 'findByRole' | 'findByText'>;
+
+export async function openSyncScreen(queries: Queries = screen): Promise<void> {
+  await openTab('Safety', queries);
+  await pressButton(/^Sync/, queries);
+  await queries.findByText('Directly over your Wi-Fi, encrypted');
+}
+
+/** From the tabs to the code or the scanner. */
+export async function startPairing(
+  buttonName: 'Show a code' | 'Scan a code',
+  queries: Queries = screen,
+): Promise<void> {
+  await openSyncScreen(queries);
+  await pressButton('Pair new', queries);
+  await pressButton(buttonName, queries);
+  await enterPin(undefined, queries);
+  await queries.findByText(buttonName === 'Show a code' ? /^Works once/ : 'Scan the pairing code');
+}
+
+/** From Welcome to the scanner. */
+export async function startJoining(queries: Queries = screen): Promise<void> {
+  await pressButton('Join my family’s vault', queries);
+  await pressButton('Continue', queries);
+  await enterPin('246813', queries);
+  await queries.findByText('Enter it once more');
+  await enterPin('246813', queries);
+  await queries.findByText('Scan the pairing code');
+}

@@ -1,0 +1,150 @@
+import { TEST_PIN } from '../../../dev/testPin';
+import {
+  editBankAccount,
+  joinThroughScreens,
+  openSyncScreen,
+  startJoining,
+  startPairing,
+} from '../../browser/flows/pairDevices';
+import type { Scenarios } from '../scenario';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export const scenarios: Scenarios = {
+  async pairing({ openDevicePair, capture }) {
+    const [owner, joining] = await openDevicePair({ vault: 'sample' }, {});
+    await openSyncScreen(owner);
+    await owner.waitForText('No other devices yet');
+    await capture('sync-empty');
+    await owner.pressButton('Pair new');
+    await owner.waitForText(/^Profiles without a PIN/);
+    await capture('sync-pair');
+    await startPairing(owner, 'Show a code');
+    await owner.waitForText(/^Works once/);
+    await capture('sync-pair-code');
+
+    await joining.pressButton('Join my family’s vault');
+    await joining.waitForText('Join your family’s vault');
+    await capture('sync-join', joining);
+    await joining.pressButton('Back');
+    await startJoining(joining, 'Ravi’s phone');
+    await capture('sync-join-scan', joining);
+    await joining.pressButton('Paste a code');
+    await joining.fillField('Pairing code', 'KINFOLIO:PAIR:1:MFRGG');
+    await joining.pressButton('Connect');
+    await joining.waitForText(/^Part of this code/);
+    await capture('sync-join-paste', joining);
+    await joining.pressButton('Cancel');
+
+    await joining.scanQrCodeOf(owner);
+    await owner.waitForText('Do the numbers match?');
+    await capture('sync-pair-verify');
+    await capture('sync-join-verify', joining);
+    await owner.pressButton('They match');
+    await owner.waitForText('Paired with Ravi’s phone');
+    await capture('sync-pair-done');
+  },
+
+  async paired({ openDevicePair, capture }) {
+    const [owner, partner] = await openDevicePair({ vault: 'sample' }, {});
+    await joinThroughScreens(owner, partner);
+    await owner.controls.setConditions({ isWifiOn: false });
+    await editBankAccount(owner, 'Joint checking', {
+      Balance: '8100',
+      IBAN: 'GB82WEST12345698765432',
+    });
+    await partner.controls.moveClock(MINUTE_MS);
+    await editBankAccount(partner, 'Joint checking', {
+      Balance: '8250',
+      IBAN: 'DE89370400440532013000',
+    });
+    await openSyncScreen(owner);
+    await owner.pressButton('Sync now');
+    await owner.waitForText('Connect both devices to the same Wi-Fi');
+    await capture('sync-unreachable');
+    await owner.pressText('Type an address instead');
+    await owner.fillField('Address', '192.168.1');
+    await owner.pressButton('Sync');
+    await owner.waitForText(/^Enter the address as/);
+    await capture('sync-address');
+    await owner.pressButton('Cancel');
+
+    await owner.controls.setConditions({ isWifiOn: true });
+    await owner.waitForText('Changed on both devices');
+    await owner.waitForText('Nearby');
+    await capture('sync');
+    await owner.pressText(/^Balance: kept/);
+    await owner.waitForText('The other edit');
+    await capture('sync-conflict');
+    await owner.pressButton('Back');
+    await owner.pressText(/^IBAN: kept/);
+    await owner.waitForText('Show values');
+    await capture('sync-conflict-secret');
+    await owner.pressButton('Back');
+    await owner.pressText('This device');
+    await owner.waitForText('Address on this Wi-Fi');
+    await capture('sync-own-device');
+    await owner.pressButton('Back');
+
+    await partner.controls.moveClock(3 * DAY_MS);
+    await partner.waitForText('Use recovery code');
+    await partner.enterPin(TEST_PIN);
+    await owner.waitForText(/is 3 days ahead/);
+    await capture('sync-clock-warning');
+    await owner.pressText('Ravi’s phone');
+    await owner.waitForText('Last address');
+    await capture('sync-device');
+    await owner.pressButton('Remove device');
+    await owner.waitForText('Remove Ravi’s phone?');
+    await capture('sync-device-remove');
+    await owner.pressButton('Remove');
+    await openSyncScreen(partner);
+    await partner.pressButton('Sync now');
+    await partner.waitForText('This device was removed');
+    await capture('sync-removed', partner);
+    await partner.controls.setConditions({ isLocalNetworkAllowed: false });
+    await partner.restartApp();
+    await partner.unlockVault();
+    await openSyncScreen(partner);
+    await partner.waitForText('Local network access is off');
+    await capture('sync-network-denied', partner);
+  },
+
+  async failures({ openDevicePair, capture }) {
+    const [first, second] = await openDevicePair({ vault: 'empty' }, { vault: 'empty' });
+    for (const device of [first, second]) {
+      await openSyncScreen(device);
+      await device.pressButton('Pair new');
+    }
+    await startPairing(first, 'Show a code');
+    await first.waitForText(/^Works once/);
+    await startPairing(second, 'Scan a code');
+    await second.scanQrCodeOf(first);
+    await first.waitForText('These devices hold different vaults');
+    await capture('sync-pair-different-vault');
+
+    await first.pressButton('Try again');
+    await first.waitForText(/^Works once/);
+    await first.controls.moveClock(4 * MINUTE_MS);
+    // A touch restarts the idle timeout, which is as long as the code's.
+    await first.pressText('Scan this code');
+    await first.controls.moveClock(MINUTE_MS);
+    await first.waitForText('This code has expired');
+    await capture('sync-pair-expired');
+
+    await first.controls.setConditions({ isLocalNetworkAllowed: false, isCameraAllowed: false });
+    await first.pressButton('Show a new code');
+    await first.waitForText('Local network access is off');
+    await capture('sync-pair-network-denied');
+    await first.pressButton('Back');
+    await startPairing(first, 'Scan a code');
+    await first.waitForText('Camera access is off');
+    await capture('sync-pair-camera-denied');
+    await first.pressButton('Paste a code');
+    await first.fillField('Pairing code', 'KINFOLIO:PAIR:2:MFRGG:');
+    await first.pressButton('Connect');
+    await first.waitForText('Update Kinfolio on this device');
+    await capture('sync-pair-newer-version');
+  },
+};
