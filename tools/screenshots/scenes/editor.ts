@@ -4,7 +4,7 @@ import type { DeviceDriver } from '../../browser/DeviceDriver';
 import type { Scenarios } from '../scenario';
 
 async function openNewRecord(device: DeviceDriver, categoryName: string): Promise<void> {
-  await device.pressButton(/^Add (first )?record$/);
+  await device.pressButton('Add record');
   await device.pressButton(categoryName);
   await device.getField('Title').waitFor();
 }

@@ -4,10 +4,11 @@ import { useLocale } from '../../../components/componentContext';
 import type { RecordValues } from '../../../core/records/record';
 import { isFieldOffered } from '../../../core/records/templates';
 import { formatFieldValue } from '../../../core/records/validation/formatFieldValue';
-import { authenticateUser } from '../../../state/authentication';
-import { useAppDispatch } from '../../../state/hooks';
+import { useSecretAccess } from '../../../state/useSecretAccess';
 import { getInputValue, listInputs, type FormInput } from './formInputs';
 import { applyText, listErrors, type FormErrors } from './recordForm';
+
+const ALL_SECRETS_KEY = 'all';
 
 export interface RecordForm {
   values: RecordValues;
@@ -27,19 +28,19 @@ export interface RecordForm {
   validate(): FormErrors;
   hasValidated: boolean;
   isMasked(input: FormInput): boolean;
-  /** Authenticates once per editor, and resolves whether secrets may be shown. */
-  unmaskSecrets(): Promise<boolean>;
+  /** Authenticates, and unmasks every secret until the app enters the background. */
+  unmaskSecrets(): Promise<void>;
 }
 
 export function useRecordForm(initialValues: RecordValues, isNew: boolean): RecordForm {
-  const dispatch = useAppDispatch();
   const locale = useLocale();
   const [values, setValues] = useState(initialValues);
   const [typing, setTyping] = useState<{ name: string; text: string } | null>(null);
   const [editedNames, setEditedNames] = useState<ReadonlySet<string>>(new Set());
   const [isExpanded, setIsExpanded] = useState(false);
   const [hasValidated, setHasValidated] = useState(false);
-  const [canShowSecrets, setCanShowSecrets] = useState(isNew);
+  const { revealedKeys, toggleSecret } = useSecretAccess();
+  const canShowSecrets = isNew || revealedKeys.includes(ALL_SECRETS_KEY);
 
   const errors = listErrors(values, locale);
   const hasValue = (input: FormInput): boolean => getInputValue(values, input) !== '';
@@ -85,11 +86,6 @@ export function useRecordForm(initialValues: RecordValues, isNew: boolean): Reco
 
     isMasked: (input) =>
       input.isSecret === true && !canShowSecrets && hasValue(input) && !editedNames.has(input.name),
-    async unmaskSecrets() {
-      const isAllowed =
-        canShowSecrets || (await dispatch(authenticateUser('edit this record’s secrets')));
-      setCanShowSecrets(isAllowed);
-      return isAllowed;
-    },
+    unmaskSecrets: () => toggleSecret(ALL_SECRETS_KEY),
   };
 }
