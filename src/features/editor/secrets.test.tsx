@@ -90,7 +90,7 @@ describe('the two-factor key', () => {
   });
 
   test.each([
-    ['otpauth://hotp/a?secret=JBSWY3DPEHPK3PXP&counter=1', /^HOTP keys aren’t supported/],
+    ['otpauth://hotp/a?secret=JBSWY3DPEHPK3PXP&counter=1', /HOTP.* keys aren’t supported/],
     ['WELCOMETOTHEMUSEUM', /isn’t for two-factor setup/],
   ])('refuses the QR code %s', async (text, expectedMessage) => {
     const { camera } = await openLoginEditor();

@@ -98,6 +98,32 @@ export const scenarios: Scenarios = {
     await capture('editor-draft');
   },
 
+  async savedRecord({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.pressTab('Safety');
+    await device.pressButton(/^Password generator/);
+    await device.waitForText('Strong');
+    await capture('password-generator');
+    await device.pressButton('Back');
+
+    await device.pressButton('Search');
+    await device.fillField('Search records', 'Travel Visa');
+    await device.pressButton(/^Travel Visa/);
+    await device.pressButton('Edit');
+    await device.waitForText('Edit credit card');
+    await capture('editor-masked');
+  },
+
+  async freeLimit({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.controls.setConditions({ isPurchased: false });
+    await openNewRecord(device, 'Subscription');
+    await device.fillField('Title', 'Newspaper');
+    await device.pressButton('Save');
+    await device.waitForText('You’ve reached the free limit');
+    await capture('editor-free-limit');
+  },
+
   async login({ openDevice, capture }) {
     const device = await openDevice({ vault: 'empty', conditions: { isCameraAllowed: false } });
     await openNewRecord(device, 'Digital account');

@@ -1,92 +1,23 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
-import { Chip, ChipRow } from '../../../components/Chip';
 import { PickerField } from '../../../components/fields/PickerField';
-import { TextField } from '../../../components/fields/TextField';
-import { InlineAction } from '../../../components/InlineAction';
-import { Sheet } from '../../../components/sheets/Sheet';
-import { MAX_REMINDER_OFFSET_DAYS } from '../../../core/records/validation/assertValidRecord';
-import { formatCount } from '../../../core/text/formatCount';
-import { normalizeDigits } from '../../../core/text/normalizeDigits';
-
-const SUGGESTED_OFFSETS_DAYS = [0, 1, 3, 7, 14, 30, 60, 90, 180];
+import { describeOffsets, ReminderOffsetsSheet } from '../../../components/ReminderOffsetsSheet';
 
 interface RemindersFieldProps {
   offsetsDays: number[];
   onChange: (offsetsDays: number[]) => void;
 }
 
-function sortOffsets(offsetsDays: number[]): number[] {
-  return [...new Set(offsetsDays)].sort((left, right) => right - left);
-}
-
-function describeOffset(dayCount: number): string {
-  return dayCount === 0 ? 'On the day' : `${formatCount(dayCount, 'day')} before`;
-}
-
-export function RemindersField({ offsetsDays, onChange }: RemindersFieldProps): ReactNode {
+export function RemindersField(props: RemindersFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-
-  function toggleOffset(dayCount: number): void {
-    const others = offsetsDays.filter((other) => other !== dayCount);
-    onChange(offsetsDays.includes(dayCount) ? others : sortOffsets([...others, dayCount]));
-  }
-
-  /** Returns false when the typed text is not a valid interval. */
-  function addTypedOffset(): boolean {
-    const digits = normalizeDigits(text.trim());
-    if (!/^\d*$/.test(digits) || Number(digits) > MAX_REMINDER_OFFSET_DAYS) {
-      setError(`Enter a number of days from 0 to ${MAX_REMINDER_OFFSET_DAYS}.`);
-      return false;
-    }
-    if (digits !== '') onChange(sortOffsets([...offsetsDays, Number(digits)]));
-    setText('');
-    return true;
-  }
-
   return (
     <>
       <PickerField
         label="Reminders"
-        valueLabel={offsetsDays.map(describeOffset).join(', ') || 'None'}
+        valueLabel={describeOffsets(props.offsetsDays)}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Reminders"
-        message="Kinfolio reminds you at 9:00 on each day that you choose."
-      >
-        <ChipRow isWrapping>
-          {sortOffsets([...SUGGESTED_OFFSETS_DAYS, ...offsetsDays])
-            .reverse()
-            .map((dayCount) => (
-              <Chip
-                key={dayCount}
-                label={describeOffset(dayCount)}
-                isSelected={offsetsDays.includes(dayCount)}
-                onPress={() => toggleOffset(dayCount)}
-              />
-            ))}
-        </ChipRow>
-        <TextField
-          isOutlined
-          label="Another number of days"
-          placeholder="Such as 45"
-          keyboardType="number-pad"
-          value={text}
-          error={error}
-          onChangeText={(typedText) => {
-            setText(typedText);
-            setError(undefined);
-          }}
-          trailing={text !== '' && <InlineAction label="Add" onPress={addTypedOffset} />}
-        />
-        <Button label="Done" onPress={() => setIsOpen(!addTypedOffset())} />
-      </Sheet>
+      <ReminderOffsetsSheet {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

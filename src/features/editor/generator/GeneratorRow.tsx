@@ -10,6 +10,7 @@ export function GeneratorRow(): ReactNode {
   return (
     <Row
       title="Password generator"
+      subtitle="Make a strong, random password"
       leading={<IconTile icon={KeyRound} accent="gray" />}
       hasChevron
       onPress={() => navigation.navigate('PasswordGenerator')}
