@@ -15,14 +15,14 @@ import {
   type Subtotal,
 } from './subtotals';
 
-export interface AllocationShare {
+interface AllocationShare {
   category: CategoryId;
   amount: Big;
   /** A whole number. The shares sum to 100. */
   percent: number;
 }
 
-export interface CountryTotal {
+interface CountryTotal {
   country: string | null;
   amount: Big;
 }

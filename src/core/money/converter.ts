@@ -24,7 +24,7 @@ export interface Rates {
   manualRates: readonly ManualRate[];
 }
 
-export interface Rate {
+interface Rate {
   /** The value of one unit, in the target currency. */
   price: Big;
   /** The time of the oldest rate that `price` derives from; Infinity for the target itself. */
