@@ -8,12 +8,11 @@ import { REPORT_STYLES } from '../../src/core/summary/renderReport';
 import { SafeHtml } from '../../src/core/text/escapeHtml';
 import { renderHtmlDocument } from '../../src/core/text/htmlDocument';
 
-const PAGE_DIRECTORY = path.join(__dirname, 'page');
 const OUTPUT_PATH = path.join(__dirname, '../../src/core/backup/recoveryPage.generated.ts');
 
-function bundleFile(name: string): string {
+function bundleFile(entryPath: string): string {
   const { outputFiles } = buildSync({
-    entryPoints: [path.join(PAGE_DIRECTORY, name)],
+    entryPoints: [entryPath],
     bundle: true,
     minify: true,
     write: false,
@@ -23,11 +22,11 @@ function bundleFile(name: string): string {
 }
 
 function renderRecoveryPage(): string {
-  const script = bundleFile('main.ts');
-  const markup = readFileSync(path.join(PAGE_DIRECTORY, 'body.html'), 'utf8');
+  const script = bundleFile(require.resolve('./page/main.ts'));
+  const markup = readFileSync(require.resolve('./page/body.html'), 'utf8');
   return renderHtmlDocument({
     title: 'Open a Kinfolio backup',
-    styles: REPORT_STYLES + bundleFile('styles.css'),
+    styles: REPORT_STYLES + bundleFile(require.resolve('./page/styles.css')),
     body: new SafeHtml(`${markup}<script>${script}</script>`),
     scriptHash: `sha256-${createHash('sha256').update(script).digest('base64')}`,
   });

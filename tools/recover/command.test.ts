@@ -13,11 +13,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { storeAttachment } from '../../src/core/attachments/attachmentStore';
-import { createBackupBytes } from '../../src/core/backup/testing/backupFiles';
 import { generateRecoveryCode, splitRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import { createRecord } from '../../src/core/records/recordStore';
 import { writeFileBytes } from '../../src/core/storage/files';
 import { getCurrentKitId } from '../../src/core/vault/emergencyKit';
+import { createBackupBytes } from '../../tests/support/backups';
 import { createTestRecordValues, createTestVault } from '../../tests/support/createTestVault';
 
 let backup;

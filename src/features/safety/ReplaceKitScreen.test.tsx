@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin, openTab, pressButton } from '../../../tests/support/appActions';
+import { replaceKit } from '../../../tests/support/backups';
 import {
   createJoinedDevice,
   createPairedVaults,
@@ -12,9 +13,8 @@ import { launchAndUnlockApp, renderUnlockedApp } from '../../../tests/support/re
 import { setBackupLocation } from '../../core/backup/backupLocation';
 import { createManualBackup } from '../../core/backup/runBackups';
 import { listOldKitBackups } from '../../core/backup/oldKitBackups';
-import { splitRecoveryCode } from '../../core/crypto/recoveryCode';
 import { initializeAcknowledgedKit } from '../../core/kit/kitAcknowledgement';
-import { beginKitReplacement, confirmKit, readPendingKit } from '../../core/vault/emergencyKit';
+import { readPendingKit } from '../../core/vault/emergencyKit';
 import { checkRecoveryCode } from '../../core/vault/recoverVault';
 
 async function beginReplacement() {
@@ -25,7 +25,7 @@ async function beginReplacement() {
   await enterPin();
 }
 
-async function replaceKit() {
+async function replaceKitOnScreen() {
   await beginReplacement();
   const code = await confirmDisplayedKit();
   await screen.findByText(/is your kit now/);
@@ -51,7 +51,7 @@ async function createVaultWithBackups() {
 test('once confirmed, the new code opens the vault and the old one does not', async () => {
   const { services, recoveryCode } = await renderUnlockedApp();
 
-  const newCode = await replaceKit();
+  const newCode = await replaceKitOnScreen();
 
   expect(await isCodeAccepted(services, newCode)).toBe(true);
   expect(await isCodeAccepted(services, recoveryCode)).toBe(false);
@@ -86,7 +86,7 @@ test('discarding the new code keeps the old one', async () => {
 test('the old kit’s backups can be deleted once a new one is outside the app', async () => {
   const { services } = await createVaultWithBackups();
   await launchAndUnlockApp(services);
-  await replaceKit();
+  await replaceKitOnScreen();
 
   await pressButton(/^Delete \d old backup/);
   await pressButton('Delete');
@@ -103,7 +103,7 @@ test('the old kit must be kept while a paired device lacks the new one', async (
   device.services.clock.advanceTime(1000);
   await launchAndUnlockApp(device.services);
 
-  await replaceKit();
+  await replaceKitOnScreen();
 
   await screen.findByLabelText(/^Done, Your backup folder/);
   expect(screen.getByText('Sync with Kitchen tablet')).toBeOnTheScreen();
@@ -113,11 +113,7 @@ test('the old kit must be kept while a paired device lacks the new one', async (
 test('a device that receives a new kit names it until that is acknowledged', async () => {
   const { first, second } = await createPairedVaults();
   await initializeAcknowledgedKit(second.vault);
-  const { code, kitId, checkGroupIndexes } = await beginKitReplacement(first.session);
-  await confirmKit(
-    first.session,
-    checkGroupIndexes.map((index) => splitRecoveryCode(code)[index]),
-  );
+  const { kitId } = await replaceKit(first.session);
   await syncVaults(first.vault, second.vault);
   await launchAndUnlockApp(second.services);
   const notice = `Kit ${kitId} is now the valid Emergency Kit.`;
