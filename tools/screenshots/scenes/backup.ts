@@ -1,6 +1,11 @@
 import { TEST_PIN } from '../../../dev/testPin';
 import { splitRecoveryCode } from '../../../src/core/crypto/recoveryCode';
 import type { DeviceDriver } from '../../browser/DeviceDriver';
+import {
+  confirmDisplayedKit,
+  createVaultUntilKit,
+  fillRecoveryCode,
+} from '../../browser/flows/emergencyKit';
 import type { Scenarios } from '../scenario';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -50,12 +55,32 @@ export const scenarios: Scenarios = {
     await capture('backup-failure-on-home');
   },
 
+  async onboarding({ openDevice, capture }) {
+    const device = await openDevice();
+    await createVaultUntilKit(device);
+    await confirmDisplayedKit(device);
+    await device.waitForText('Any folder you choose');
+    await capture('backup-location-onboarding');
+    await device.pressButton('Choose a folder');
+    await device.waitForText(/saved and checked/);
+    await capture('backup-location-onboarding-chosen');
+  },
+
   async restoreWithPin({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
     await openBackups(device);
     await device.pressText(/^Today at/);
     await device.waitForText('What it replaces');
     await capture('restore-review-pin');
+    await device.pressButton('Use the recovery code');
+    await fillRecoveryCode(device, (await device.controls.getState()).recoveryCode ?? '');
+    await device.pressButton('Continue');
+    await device.pressButton('Restore this backup');
+    await device.waitForText('Replace the vault on this phone?');
+    await capture('restore-confirm');
+    await device.pressButton('Cancel');
+    await device.pressButton('Back');
+    await device.pressText(/^Today at/);
     await device.pressButton('Restore this backup');
     await device.enterPin(TEST_PIN);
     await device.waitForText('Backup restored');
