@@ -1,3 +1,4 @@
+import { getDaysInMonth, splitCalendarDate } from '../schedule/calendarDate';
 import { skipPaidOccurrences } from '../schedule/getNextDueDate';
 import { areValuesEqual, getFieldValues, type Entity, type FieldValues } from '../storage/entity';
 import type { Attachment, CustomField, Payment, RecordValues, VaultRecord } from './record';
@@ -99,6 +100,13 @@ function sortByPosition<Item extends { id: string }>(items: [string, Positioned<
     .map(([id, { position, ...item }]) => ({ id, ...item }) as unknown as Item);
 }
 
+/** A merge can pair one device's `dueDate` with another's `anchorDay`; the visible one decides. */
+function reconcileAnchorDay({ dueDate, anchorDay }: VaultRecord): number | null {
+  if (!dueDate || anchorDay === null) return anchorDay;
+  const { year, month, day } = splitCalendarDate(dueDate);
+  return Math.min(anchorDay, getDaysInMonth(year, month)) === day ? anchorDay : day;
+}
+
 export function decodeRecord(id: string, profileId: string, entity: Entity): VaultRecord {
   const scalars: FieldValues = { ...SCALAR_DEFAULTS };
   const fields: Record<string, string> = {};
@@ -128,6 +136,7 @@ export function decodeRecord(id: string, profileId: string, entity: Entity): Vau
     attachments: sortByPosition(attachments),
     payments: payments.sort((left, right) => (left.dueDate < right.dueDate ? 1 : -1)),
   };
+  record.anchorDay = reconcileAnchorDay(record);
   const { dueDate, recurrence, anchorDay } = record;
   if (dueDate && payments.length > 0) {
     const paidDueDates = new Set(

@@ -62,9 +62,9 @@ export class PairingOffer {
     });
     offer.subscriptions.push(
       clock.startTimer(() => offer.expireCode(), PAIRING_TIMEOUT_MS),
-      appLifecycle.addAppStateListener(() =>
-        offer.updateListener().catch(() => offer.expireCode()),
-      ),
+      appLifecycle.addAppStateListener(() => {
+        offer.updateListener().catch(() => offer.expireCode());
+      }),
     );
     return offer;
   }

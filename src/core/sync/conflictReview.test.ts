@@ -4,7 +4,12 @@ import { getRecord } from '../records/readRecords';
 import { patchRecord, trashRecords, updateRecord } from '../records/recordStore';
 import { DAY_MS } from '../schedule/calendarDate';
 import { markPaid } from '../schedule/payments';
-import { dismissConflicts, listConflicts, takeDiscardedValue } from './conflictReview';
+import {
+  dismissConflicts,
+  listConflicts,
+  readConflict,
+  takeDiscardedValue,
+} from './conflictReview';
 import { hasClockWarning } from './syncResults';
 
 /** The second device's edit is the newer one. */
@@ -55,6 +60,19 @@ test('takes the other value on every device, and clears every list', async () =>
     expect((await getRecord(session, recordId)).value).toBe('100');
     expect(await listConflicts(session)).toEqual([]);
   }
+});
+
+test('shows and takes a losing amount in the currency that it was entered in', async () => {
+  const { first, recordId } = await syncConcurrentEdits(
+    { value: '100' },
+    { value: '200', currency: 'EUR' },
+  );
+  const conflict = await readConflict(first.session, { recordId, registerName: 'value' });
+  expect(conflict).toMatchObject({ keptText: '€200.00', discardedText: '$100.00' });
+
+  await takeDiscardedValue(first.session, conflict!);
+
+  expect(await getRecord(first.session, recordId)).toMatchObject({ value: '100', currency: 'USD' });
 });
 
 test('keeps the merged value when a conflict is dismissed', async () => {
@@ -114,6 +132,19 @@ test('lets a later edit win over a clock that is a year ahead, with a warning', 
   expect(hasClockWarning(result)).toBe(true);
   for (const { session } of [first, second])
     expect((await getRecord(session, recordIds[0])).value).toBe('200');
+});
+
+test('schedules from the due date that won, not from the day of the one that lost', async () => {
+  const bill = { category: 'bill', dueDate: '2027-01-15', recurrence: 'monthly' } as const;
+  const { first, second, recordIds } = await createPairedVaults({ records: [bill] });
+  await patchRecord(first.session, recordIds[0], { dueDate: '2027-01-20', anchorDay: 20 });
+  second.services.clock.advanceTime(1_000);
+  await patchRecord(second.session, recordIds[0], { dueDate: '2027-02-15' });
+  await syncVaults(first.vault, second.vault);
+
+  await markPaid(first.session, recordIds[0], '2027-02-15');
+
+  expect((await getRecord(first.session, recordIds[0])).dueDate).toBe('2027-03-15');
 });
 
 test('logs one payment, and no conflict, when both devices mark January paid', async () => {

@@ -1,11 +1,12 @@
 import { assertPermission, type Session } from '../profiles/session';
 import type { CategoryId } from '../records/categories';
+import { readRecordHistory } from '../records/history';
 import { describeRegister } from '../records/historyDescription';
 import { restoreRegisters } from '../records/historyRestore';
 import { findSummary } from '../records/readRecords';
 import { parseRegisterName } from '../records/recordRegisters';
 import { readConflicts, storeConflicts, type Conflict } from '../storage/conflicts';
-import type { Entity } from '../storage/entity';
+import type { Entity, FieldValues } from '../storage/entity';
 import { readEntities } from '../storage/readEntities';
 import { getVersionDeviceId } from '../storage/version';
 
@@ -24,7 +25,8 @@ export interface ReviewableConflict {
   keptText: string | null;
   discardedText: string | null;
   keptDeviceId: string;
-  discardedValue: unknown;
+  /** What `takeDiscardedValue` writes. */
+  discardedRegisters: FieldValues;
 }
 
 type ConflictKey = Pick<ReviewableConflict, 'recordId' | 'registerName'>;
@@ -61,7 +63,7 @@ function describeConflict(
     keptText: kept.text,
     discardedText: discarded.text,
     keptDeviceId: getVersionDeviceId(keptVersion),
-    discardedValue,
+    discardedRegisters: { [registerName]: discardedValue },
   };
 }
 
@@ -79,6 +81,28 @@ export async function listConflicts(session: Session): Promise<ReviewableConflic
     }
   }
   return reviewableConflicts.sort((left, right) => right.detectedAt - left.detectedAt);
+}
+
+/**
+ * Returns null for a settled conflict. It consults History, which knows the currency of a losing
+ * amount and whether a field was ever secret, at a cost that the whole list cannot afford.
+ */
+export async function readConflict(
+  session: Session,
+  { recordId, registerName }: ConflictKey,
+): Promise<ReviewableConflict | null> {
+  const conflict = (await listConflicts(session)).find(
+    (item) => item.recordId === recordId && item.registerName === registerName,
+  );
+  if (!conflict || conflict.isDeletion) return conflict ?? null;
+  const { locale } = session.vault.services.device.getInfo();
+  const change = (await readRecordHistory(session, recordId, locale))
+    .flatMap(({ changes }) => changes)
+    .find((item) => item.registerName === registerName && item.isDiscarded);
+  const isSecret = conflict.isSecret || change?.isSecret === true;
+  const { text, registers } = change?.newValue ?? {};
+  if (!text || !registers) return { ...conflict, isSecret };
+  return { ...conflict, isSecret, discardedText: text, discardedRegisters: registers };
 }
 
 /** Keeps the merged values and takes the conflicts off this device's list. History keeps both. */
@@ -99,7 +123,6 @@ export async function takeDiscardedValue(
   conflict: ReviewableConflict,
 ): Promise<void> {
   assertPermission(session, 'canEdit');
-  const { recordId, registerName, discardedValue } = conflict;
-  await restoreRegisters(session, recordId, { [registerName]: discardedValue });
+  await restoreRegisters(session, conflict.recordId, conflict.discardedRegisters);
   await dismissConflicts(session, [conflict]);
 }

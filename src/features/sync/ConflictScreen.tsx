@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import HistoryIcon from 'lucide-react-native/icons/history';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
 import { Badge } from '../../components/Badge';
@@ -19,14 +19,14 @@ import { Section } from '../../components/Section';
 import { useToast } from '../../components/toast/useToast';
 import {
   dismissConflicts,
+  readConflict,
   takeDiscardedValue,
   type ReviewableConflict,
 } from '../../core/sync/conflictReview';
 import { useSession } from '../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { useSecretAccess } from '../../state/useSecretAccess';
-import { usePermission } from '../../state/vaultHooks';
-import { useConflicts } from './syncHooks';
+import { usePermission, useVaultQuery } from '../../state/vaultHooks';
 import { getDeviceLabel } from './syncText';
 
 const MASK = '••••••••';
@@ -79,11 +79,15 @@ export function ConflictScreen({ route }: ScreenProps<'SyncConflict'>): ReactNod
   const session = useSession();
   const canEdit = usePermission('canEdit');
   const { showToast } = useToast();
-  const query = useConflicts();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const conflict = query.data?.find(
-    (item) => item.recordId === recordId && item.registerName === registerName,
+  const query = useVaultQuery(
+    useCallback(
+      () => readConflict(session, { recordId, registerName }),
+      [session, recordId, registerName],
+    ),
+    ['record', 'localSecret'],
   );
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const conflict = query.data;
 
   async function resolveConflict(resolution: Promise<void>, message: string): Promise<void> {
     try {
@@ -120,7 +124,7 @@ export function ConflictScreen({ route }: ScreenProps<'SyncConflict'>): ReactNod
   return (
     <DetailScreen
       title={conflict?.recordTitle}
-      subtitle={conflict && 'Changed on both devices'}
+      subtitle={conflict ? 'Changed on both devices' : undefined}
       backLabel="Sync"
       onBack={navigation.goBack}
       footer={footer}

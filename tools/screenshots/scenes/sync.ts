@@ -57,7 +57,7 @@ export const scenarios: Scenarios = {
     await partner.controls.moveClock(MINUTE_MS);
     await editBankAccount(partner, 'Joint checking', {
       Balance: '8250',
-      IBAN: 'DE89370400440532013000',
+      IBAN: 'BE68539007547034',
     });
     await openSyncScreen(owner);
     await owner.pressButton('Sync now');
