@@ -91,13 +91,19 @@ export function OldKitSection({ isAlwaysShown }: { isAlwaysShown?: boolean }): R
       footer="The old code still opens any backup that was made before it was replaced."
     >
       <StepRow
-        title="Your backup folder has a new backup"
+        title={
+          hasNewOutsideCopy
+            ? 'Your backup folder has a new backup'
+            : 'Save a new backup to a folder'
+        }
         isDone={hasNewOutsideCopy}
         onPress={openCopyStep}
       />
       {pairedDeviceCount > 0 && (
         <StepRow
-          title="Every paired device has the new kit"
+          title={
+            haveDevicesSynced ? 'Every paired device has the new kit' : 'Update your paired devices'
+          }
           isDone={haveDevicesSynced}
           note={haveDevicesSynced ? null : `Sync with ${unsyncedDeviceNames.join(', ')}`}
           onPress={() => navigation.navigate('Sync')}

@@ -68,7 +68,7 @@ export const scenarios: Scenarios = {
     await capture('safety-replace-discard');
     await device.pressButton('Keep going');
     await confirmDisplayedKit(device);
-    await device.waitForText(/old kit/);
+    await device.waitForText('You can destroy the old kit');
     await capture('safety-replaced');
   },
 
