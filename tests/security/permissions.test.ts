@@ -6,6 +6,9 @@ import { readLocalBackup } from '../../src/core/backup/localBackups';
 import { deleteOldKitBackups } from '../../src/core/backup/oldKitBackups';
 import { prepareRestore } from '../../src/core/backup/restore/prepareRestore';
 import { createManualBackup } from '../../src/core/backup/runBackups';
+import { exportCsv } from '../../src/core/export/exportCsv';
+import { exportReport } from '../../src/core/export/exportReport';
+import { importRecords } from '../../src/core/import/importRecords';
 import { clearManualRate, refreshRates } from '../../src/core/money/rateStore';
 import {
   createProfile,
@@ -43,6 +46,7 @@ import { createTestRecordValues, reopenTestVault } from '../support/createTestVa
 
 const EDIT_OPERATIONS = {
   createRecord: ({ session }) => createRecord(session, createTestRecordValues()),
+  importRecords: ({ session }) => importRecords(session, [createTestRecordValues()]),
   patchRecord: ({ session, recordId }) => patchRecord(session, recordId, { title: 'Changed' }),
   trashRecords: ({ session, recordId }) => trashRecords(session, [recordId]),
   restoreRecords: ({ session, recordId }) => restoreRecords(session, [recordId]),
@@ -56,7 +60,11 @@ const EDIT_OPERATIONS = {
   setPreferredCurrency: ({ session }) => setPreferredCurrency(session, 'EUR'),
 };
 
+const EXPORT_OPTIONS = { scope: 'profile', includesSecrets: true };
+
 const EXPORT_OPERATIONS = {
+  exportCsv: ({ session }) => exportCsv(session, EXPORT_OPTIONS),
+  exportReport: ({ session }) => exportReport(session, EXPORT_OPTIONS, async () => ''),
   exportAttachment: async ({ session, recordId }) =>
     exportAttachment(session, (await getRecord(session, recordId)).attachments[0]),
   printFamilySummary: async ({ session }) =>
@@ -73,6 +81,7 @@ const OWNER_WRITE_OPERATIONS = {
 };
 
 const OTHER_OWNER_OPERATIONS = {
+  exportFamilyCsv: ({ session }) => exportCsv(session, { ...EXPORT_OPTIONS, scope: 'family' }),
   confirmKit: ({ session }) => confirmKit(session, ['', '']),
   eraseEverything: ({ session }) => eraseEverything(session),
   deleteBackups: ({ session }) => deleteBackups(session, []),

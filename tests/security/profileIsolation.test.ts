@@ -1,4 +1,6 @@
 import { listAuditEvents, recordAuditEvent } from '../../src/core/audit/auditLog';
+import { decodeUtf8 } from '../../src/core/encoding';
+import { exportCsv } from '../../src/core/export/exportCsv';
 import { computeNetWorth } from '../../src/core/money/computeNetWorth';
 import { readRates } from '../../src/core/money/rateStore';
 import { writeSnapshots } from '../../src/core/money/snapshots';
@@ -50,6 +52,13 @@ describe('with a member’s profile open', () => {
 
   test('the family summary leaves out the owner’s record', async () => {
     const text = JSON.stringify(await readFamilySummary(member));
+    expect(text).toContain('Car loan');
+    expect(text).not.toContain('Mortgage');
+  });
+
+  test('a CSV export leaves out the owner’s record', async () => {
+    await exportCsv(member, { scope: 'profile', includesSecrets: true });
+    const text = decodeUtf8(family.services.shareSheet.sharedFiles[0].bytes);
     expect(text).toContain('Car loan');
     expect(text).not.toContain('Mortgage');
   });
