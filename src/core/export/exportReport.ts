@@ -1,9 +1,16 @@
+import type Big from 'big.js';
+
 import { computeNetWorth, type NetWorth } from '../money/computeNetWorth';
 import { computeTrend, type TrendPoint } from '../money/computeTrend';
 import { createConverter } from '../money/converter';
 import { readRates } from '../money/rateStore';
 import { readSnapshots } from '../money/snapshots';
 import type { Session } from '../profiles/session';
+import {
+  CATEGORY_IDS_BY_GROUP,
+  type CategoryGroupId,
+  type CategoryId,
+} from '../records/categories';
 import { listScopeLogs, listSummaries, type RecordScope } from '../records/readRecords';
 import type { CalendarDate } from '../schedule/types';
 import { getVaultSettings } from '../vault/vaultSettings';
@@ -15,8 +22,10 @@ import {
 } from './exportSource';
 import { sharePlaintextFile } from './sharePlaintextFile';
 
-export interface ReportMoney {
+interface ReportMoney {
   netWorth: NetWorth;
+  /** What each group of categories adds to net worth, for the groups that add anything. */
+  groupTotals: { group: CategoryGroupId; amount: Big }[];
   trend: TrendPoint[];
   /** The time of the oldest rate in use, or null when nothing is converted. */
   ratesUpdatedAt: number | null;
@@ -36,7 +45,13 @@ async function readMoney(
   const { preferredCurrency } = getVaultSettings(vault);
   const rates = await readRates(vault);
   const converter = createConverter(rates, preferredCurrency);
-  const netWorth = computeNetWorth(listSummaries(session, scope), rates, preferredCurrency);
+  const summaries = listSummaries(session, scope);
+  const netWorth = computeNetWorth(summaries, rates, preferredCurrency);
+  const groupTotals = (Object.keys(CATEGORY_IDS_BY_GROUP) as CategoryGroupId[]).map((group) => {
+    const categories: readonly CategoryId[] = CATEGORY_IDS_BY_GROUP[group];
+    const members = summaries.filter(({ category }) => categories.includes(category));
+    return { group, amount: computeNetWorth(members, rates, preferredCurrency).total };
+  });
   const snapshotLists = await Promise.all(
     listScopeLogs(session, scope).map((log) => readSnapshots(vault.database, log, today)),
   );
@@ -45,6 +60,7 @@ async function readMoney(
   );
   return {
     netWorth,
+    groupTotals: groupTotals.filter(({ amount }) => !amount.eq(0)),
     trend: computeTrend(snapshotLists, converter, { date: today, amount: netWorth.total }),
     ratesUpdatedAt: rateTimes.length > 0 ? Math.min(...rateTimes) : null,
   };

@@ -9,7 +9,7 @@ import { parseFieldValue } from '../records/validation/parseFieldValue';
 import { splitCalendarDate } from '../schedule/calendarDate';
 import type { CalendarDate } from '../schedule/types';
 import { parseTotpConfig } from '../totp/parseTotpConfig';
-import { SKIP_REASONS } from './messages';
+import { describeUnreadableCell, SKIP_REASONS } from './messages';
 import { containsSecret } from './names';
 import type { ImportedRow, SkippedRow } from './types';
 
@@ -67,9 +67,7 @@ export class RecordBuilder {
     } catch (error) {
       if (!(error instanceof ValidationError)) throw error;
       this.addCustomField(cell);
-      this.addNotice(
-        `${cell.label} is kept as a custom field. ${describeValidationError(error as ValidationError)}`,
-      );
+      this.addNotice(describeUnreadableCell(cell.label, error as ValidationError));
       return null;
     }
   }

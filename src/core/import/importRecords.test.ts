@@ -84,6 +84,14 @@ describe('duplicates', () => {
     expect(candidates.map(({ isSkippedByDefault }) => isSkippedByDefault)).toEqual([true, true]);
   });
 
+  test('a name in the vault is skipped when nothing tells the two apart', async () => {
+    const { session } = await createTestVault({
+      records: [{ title: 'Joint', fields: { institution: 'Acme' } }],
+    });
+    const [candidate] = await planLines(session, ['Name,Balance', 'joint,20']);
+    expect(candidate?.isSkippedByDefault).toBe(true);
+  });
+
   test('an account number in the vault is a duplicate under any name', async () => {
     const { session } = await createTestVault({
       records: [{ fields: { accountNumber: '1234-5678' } }],

@@ -1,4 +1,5 @@
-import type { ErrorDetails } from '../errors';
+import type { ErrorDetails, ValidationError } from '../errors';
+import { describeValidationError } from '../records/validation/messages';
 import { formatCount } from '../text/formatCount';
 
 const BYTES_PER_MB = 1024 * 1024;
@@ -14,6 +15,12 @@ export const SKIP_REASONS = {
   unknownCategory: 'Its category isn’t one of Kinfolio’s.',
   newerFormat: 'It was exported by a newer version of Kinfolio. Update the app to import it.',
 };
+
+export function describeUnreadableCell(label: string, error: ValidationError): string {
+  const notice = `${label} couldn’t be read, so it’s kept as a custom field.`;
+  // The messages of the `invalid…` codes only tell someone who is typing what to enter.
+  return error.code.startsWith('invalid') ? notice : `${notice} ${describeValidationError(error)}`;
+}
 
 /** The user's wording for each error that refuses a whole file. */
 export const IMPORT_ERROR_MESSAGES = {

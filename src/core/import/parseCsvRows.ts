@@ -5,7 +5,8 @@ import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './findHeaderRow';
 import { MAX_IMPORT_ROW_COUNT } from './limits';
 import type { CsvRow } from './types';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** In order of preference. A space after every delimiter is not part of the values. */
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32_768;
 /** A spreadsheet can save its whole grid as empty rows. This is the height of Excel's. */
 const MAX_ROW_NUMBER = 1_048_576;
@@ -31,10 +32,12 @@ function detectDialect(sample: string): { delimiter: string; newline: '\r' | '\n
     const { data, meta } = Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy' });
     const { knownCount, width } = findHeaderRow(data);
     const fullRowCount = width > 1 ? data.filter((cells) => cells.length === width).length : 0;
-    return { delimiter, linebreak: meta.linebreak, knownCount, fullRowCount };
+    return { delimiter, linebreak: meta.linebreak, knownCount, fullRowCount, width };
   });
   const { delimiter, linebreak } = candidates.reduce((best, candidate) =>
-    (candidate.knownCount - best.knownCount || candidate.fullRowCount - best.fullRowCount) > 0
+    (candidate.knownCount - best.knownCount ||
+      candidate.fullRowCount - best.fullRowCount ||
+      candidate.width - best.width) > 0
       ? candidate
       : best,
   );

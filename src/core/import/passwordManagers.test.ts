@@ -47,6 +47,11 @@ test('a byte order mark and semicolons give the same records, with blank lines i
   expect(clean.records[0]?.fields.notes).toBe('one\n\ntwo');
 });
 
+test('a space after every comma is not part of the password', () => {
+  const record = parseRecord('name, url, username, password', `Mail, ${URL}, asha, "p,w"`);
+  expect(record.fields).toMatchObject({ username: 'asha', password: 'p,w' });
+});
+
 test('Bitwarden fields become secret custom fields', () => {
   const record = parseRecord(BITWARDEN, ',,login,Mail,,"Door: 12: 34\nKey: a\nb",0,,asha,pw1,');
   expect(record.customFields).toMatchObject([

@@ -1,5 +1,6 @@
 import type { CategoryId } from '../records/categories';
 import { addLastPassNote, getLastPassNoteCategory, isLastPassTypedNote } from './lastPassNotes';
+import { SKIP_REASONS } from './messages';
 import { foldName, isSecretName } from './names';
 import { parseLabelledLines } from './parseLabelledLines';
 import { parseInvariantField, RecordBuilder, type FieldParser } from './RecordBuilder';
@@ -129,6 +130,7 @@ export function createPasswordManagerConverter(
     .filter(({ label }) => !METADATA_HEADERS.includes(foldName(label)));
 
   return ({ rowNumber, cells }) => {
+    if (cells.length === 1) return { rowNumber, title: '', reason: SKIP_REASONS.heading };
     const entry = Object.fromEntries(
       properties.map(({ property, index }) => [property, cells[index] ?? '']),
     ) as Entry;

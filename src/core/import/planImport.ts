@@ -10,11 +10,19 @@ import type { ImportedRow } from './types';
 export interface ImportCandidate extends ImportedRow {
   summary: RecordSummary;
   duplicate: (DuplicateMatch & { location: 'vault' | 'file' }) | null;
-  /** True for a duplicate that is the same item, not merely one with the same name. */
+  /** False for a duplicate that shares only its name and is evidently another item. */
   isSkippedByDefault: boolean;
 }
 
-/** Tells apart records that share a name, such as two logins of one site. */
+/** True when records that share a name differ in a detail, such as two logins of one site. */
+function areDistinct(left: RecordSummary, right: RecordSummary): boolean {
+  return (['subtitle', 'lastFour'] as const).some((key) => {
+    const [leftText, rightText] = [left[key], right[key]];
+    return leftText && rightText && normalizeText(leftText) !== normalizeText(rightText);
+  });
+}
+
+/** `DuplicateIndex` returns only the first record with a name; this key finds the others. */
 function getIdentityKey({ category, title, subtitle = '', lastFour = '' }: RecordSummary): string {
   return `${category}/${lastFour}/${normalizeText(`${title}/${subtitle}`)}`;
 }
@@ -28,7 +36,7 @@ export async function planImport(
   const vaultIndex = new DuplicateIndex();
   const vaultIdentityKeys = new Set<string>();
   await processInBatches(listSummaries(session, 'profile'), (batch) => {
-    for (const summary of batch) {
+    for (const summary of batch.filter(({ isUnreadable }) => !isUnreadable)) {
       vaultIndex.addSummary(summary);
       vaultIdentityKeys.add(getIdentityKey(summary));
     }
@@ -44,7 +52,8 @@ export async function planImport(
     const isSkippedByDefault =
       serializedRows.has(serializedRow) ||
       vaultMatch?.reason === 'sameNumber' ||
-      (vaultMatch !== null && vaultIdentityKeys.has(getIdentityKey(summary)));
+      (vaultMatch !== null && !areDistinct(vaultMatch.summary, summary)) ||
+      vaultIdentityKeys.has(getIdentityKey(summary));
     fileIndex.addSummary(summary);
     serializedRows.add(serializedRow);
     const location = vaultMatch ? 'vault' : 'file';

@@ -54,7 +54,7 @@ export const scenarios: Scenarios = {
     await device.waitForText('Worth a look');
     await capture('import-review');
     await device.pressText(/^\d duplicates?$/);
-    await device.waitForText('Skip all');
+    await device.waitForText('Ticked ones are added too');
     await capture('import-duplicates');
     await device.pressText('2 left out');
     await device.waitForText(/total of other rows/);
@@ -83,7 +83,8 @@ export const scenarios: Scenarios = {
     await device.pressButton('Export CSV');
     await device.waitForText('Export without encryption?');
     await capture('export-confirm');
-    await device.getSharedFile(() => device.pressButton('Export unencrypted'));
+    await device.pressButton('Export unencrypted');
+    await device.getSharedFile(() => device.enterPin());
     await device.waitForText(/records exported/);
     await capture('export-done');
     await device.pressButton('Back');

@@ -4,7 +4,9 @@ import { ValidationError } from '../../errors';
 import { COUNTRIES, isCountryCode } from '../../money/countries';
 import { CURRENCIES, isCurrencyCode } from '../../money/currencies';
 import { parseAmount } from '../../money/parseAmount';
-import { RECURRENCES, type Recurrence } from '../../schedule/types';
+import { addDays } from '../../schedule/calendarDate';
+import { parseDate, type DateOrder } from '../../schedule/parseDate';
+import { RECURRENCES, type CalendarDate, type Recurrence } from '../../schedule/types';
 import { normalizeText } from '../../text/normalizeText';
 import { foldName } from '../names';
 
@@ -79,6 +81,10 @@ const RECURRENCE_PATTERNS: Record<Recurrence, RegExp> = {
 const PLACEHOLDER_PATTERN = /^([$€£₹]? *[-–—]+|n\/?a|none|null)?$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^-?\d([.,]\d+)?e[+-]\d{1,2}$/i;
 
+/** From 1927 to 2119, with an optional time of day. */
+const DAY_NUMBER_PATTERN = /^([1-7]\d{4})([.,]\d+)?$/;
+const DAY_NUMBER_EPOCH = '1899-12-30';
+
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text.trim());
 }
@@ -92,11 +98,17 @@ export function parseCellAmount(text: string, decimalMark: DecimalMark): string 
   return parseAmount(text, decimalMark === '.' ? 'en-US' : 'de-DE');
 }
 
+/** Also reads the day number that a spreadsheet saves for a date cell formatted as a number. */
+export function parseCellDate(text: string, order: DateOrder | null): CalendarDate {
+  const dayNumber = DAY_NUMBER_PATTERN.exec(text.trim())?.[1];
+  return dayNumber ? addDays(DAY_NUMBER_EPOCH, Number(dayNumber)) : parseDate(text, order);
+}
+
 /** Reads a code, symbol or name. `defaultCurrency` settles a symbol that currencies share. */
 export function findCurrency(text: string, defaultCurrency?: string): string | undefined {
-  const code = text.trim().toUpperCase();
-  if (isCurrencyCode(code)) return code;
-  const codes = CURRENCIES_BY_SYMBOL.get(normalizeText(text).replace(/\.$/, ''));
+  const symbol = normalizeText(text).replace(/\.$/, '');
+  if (isCurrencyCode(symbol.toUpperCase())) return symbol.toUpperCase();
+  const codes = CURRENCIES_BY_SYMBOL.get(symbol);
   if (codes) return codes.find((candidate) => candidate === defaultCurrency) ?? codes[0];
   const name = foldName(text);
   return CURRENCIES_BY_NAME.get(name) ?? CURRENCIES_BY_NAME.get(name.replace(/s$/, ''));

@@ -2,7 +2,6 @@ import { ValidationError } from '../../errors';
 import { getNumberFormat } from '../../money/numberFormat';
 import type { CategoryId } from '../../records/categories';
 import { getFieldDefinition } from '../../records/templates';
-import { parseDate } from '../../schedule/parseDate';
 import { normalizeText } from '../../text/normalizeText';
 import { SKIP_REASONS } from '../messages';
 import { findFieldByName, foldName } from '../names';
@@ -15,6 +14,7 @@ import {
   isPlaceholder,
   isScientificNotation,
   parseCellAmount,
+  parseCellDate,
   parseCountry,
   parseRecurrence,
   type DecimalMark,
@@ -64,7 +64,7 @@ function createFieldParser({ dateOrder, decimalMark }: Formats): FieldParser {
   return (definition, text) => {
     const { type, isAccountNumber } = definition;
     if (type !== 'password' && isPlaceholder(text)) return '';
-    if (type === 'date') return parseDate(text, dateOrder);
+    if (type === 'date') return parseCellDate(text, dateOrder);
     if (type === 'amount' || type === 'decimal') {
       return parseCellAmount(text.replace('%', ''), decimalMark);
     }
@@ -79,9 +79,8 @@ function createFieldParser({ dateOrder, decimalMark }: Formats): FieldParser {
 function isTotalRow(cells: readonly string[], targets: readonly ColumnTarget[]): boolean {
   const labels = cells.filter((cell, index) => {
     const target = targets[index] ?? 'ignored';
-    return /\p{L}/u.test(cell)
-      ? ![...AMOUNT_TARGETS, 'currency'].includes(target)
-      : target === 'dueDate' && !isBlank(cell);
+    if (target === 'dueDate') return !isBlank(cell);
+    return target !== 'currency' && !AMOUNT_TARGETS.includes(target) && /\p{L}/u.test(cell);
   });
   const label = normalizeText(labels[0] ?? '');
   return labels.length === 1 ? TOTAL_PHRASE_PATTERN.test(label) : TOTAL_LABEL_PATTERN.test(label);
@@ -103,7 +102,7 @@ function addDetails(builder: RecordBuilder, getCell: CellReader, { dateOrder }: 
     return isEmpty ? null : builder.parseCell(cell, parse);
   }
 
-  builder.setDueDate(parseTarget('dueDate', (text) => parseDate(text, dateOrder)));
+  builder.setDueDate(parseTarget('dueDate', (text) => parseCellDate(text, dateOrder)));
   values.recurrence = parseTarget('recurrence', parseRecurrence) ?? values.recurrence;
   values.country = parseTarget('country', parseCountry);
   builder.addTags(getCell('tags').text.split(/[,;]/));
@@ -158,7 +157,9 @@ export function createSpreadsheetConverter(
       const { label = '', index = -1, isSecret } = columnsByTarget.get(target) ?? {};
       return { label, text: cells[index] ?? '', isSecret };
     };
-    const title = getCell('title').text.replace(/\s+/g, ' ').trim();
+    const title = getCell('title')
+      .text.replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim();
     if (isTotalRow(cells, targets)) {
       sectionCategory = undefined;
       return { rowNumber, title, reason: SKIP_REASONS.total };

@@ -54,6 +54,8 @@ test.each([
     'grouped amounts',
     replaceInRows({ '12500.5': '"€12.500,50"', '180000': '180.000', '84.2': '"84,20"' }),
   ],
+  ['day numbers', replaceInRows({ '2027-02-01': '46419', '2027-01-28': '46415' })],
+  ['full-width letters', replaceInRows({ EUR: 'ＥＵＲ' })],
   ['a total row', [...CLEAN_LINES, 'Total,,192584.7,EUR,']],
   ['a repeated header', [...CLEAN_LINES, CLEAN_LINES[0]!]],
 ])('%s give the same records', (_name, lines) => {

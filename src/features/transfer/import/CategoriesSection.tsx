@@ -1,6 +1,8 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { CategoryIcon } from '../../../components/CategoryIcon';
+import { StatusIcon } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SearchableOptionSheet } from '../../../components/sheets/SearchableOptionSheet';
@@ -30,11 +32,8 @@ export function CategoriesSection({ table, mapping, onChange }: MappingSectionPr
     [table, targets],
   );
 
-  function getCategory(type: TypeName | null): CategoryId {
-    if (!type) return defaultCategory;
-    return (
-      categoriesByType.get(type.key) ?? guessCategory(type.name, type.firstTitle) ?? defaultCategory
-    );
+  function findCategory({ key, name, firstTitle }: TypeName): CategoryId | undefined {
+    return categoriesByType.get(key) ?? guessCategory(name, firstTitle);
   }
 
   function selectCategory(category: CategoryId): void {
@@ -46,13 +45,19 @@ export function CategoriesSection({ table, mapping, onChange }: MappingSectionPr
   }
 
   function renderType(type: TypeName | null): ReactNode {
-    const category = getCategory(type);
+    const category = type ? findCategory(type) : defaultCategory;
     return (
       <Row
         key={type?.key ?? ''}
-        leading={<CategoryIcon category={category} />}
+        leading={
+          category ? (
+            <CategoryIcon category={category} />
+          ) : (
+            <StatusIcon icon={CircleQuestionMark} tone="warning" size={36} />
+          )
+        }
         title={type ? `“${type.name}”` : 'Anything else'}
-        subtitle={getTemplate(category).pluralName}
+        subtitle={category ? getTemplate(category).pluralName : 'Choose a category'}
         trailingSubtext={type ? formatCount(type.rowCount, 'row') : undefined}
         maxLineCount={2}
         hasChevron
@@ -78,7 +83,7 @@ export function CategoriesSection({ table, mapping, onChange }: MappingSectionPr
         title={selectedType ? `Category for “${selectedType.name}”` : 'Category for anything else'}
         searchLabel="Search categories"
         options={CATEGORY_OPTIONS}
-        selectedValue={getCategory(selectedType)}
+        selectedValue={selectedType ? (findCategory(selectedType) ?? null) : defaultCategory}
         onSelect={selectCategory}
       />
     </>

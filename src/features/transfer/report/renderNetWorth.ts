@@ -8,7 +8,7 @@ import { formatDecimal, formatMoney } from '../../../core/money/formatMoney';
 import { rateDebtRatio, rateLiquidity } from '../../../core/money/health';
 import { toCalendarDate } from '../../../core/schedule/calendarDate';
 import { formatLongDate } from '../../../core/schedule/formatDate';
-import { getTemplate } from '../../../core/records/templates';
+import { CATEGORY_GROUP_NAMES, getTemplate } from '../../../core/records/templates';
 import { html, type SafeHtml } from '../../../core/text/escapeHtml';
 import { formatCount } from '../../../core/text/formatCount';
 import { ACCENT_COLORS } from '../../../theme/colors';
@@ -60,24 +60,41 @@ function renderAllocation(data: ReportData): SafeHtml | null {
   </section>`;
 }
 
-function renderCountries(data: ReportData): SafeHtml | null {
-  const { countries } = data.netWorth;
-  if (countries.length === 0) return null;
-  const maxMagnitude = Math.max(1, ...countries.map(({ amount }) => amount.abs().toNumber()));
-  const rows = countries.map(({ country, amount }) => {
+function renderBarTable(
+  title: string,
+  totals: readonly { label: string; amount: Big }[],
+  data: ReportData,
+): SafeHtml | null {
+  if (totals.length === 0) return null;
+  const maxMagnitude = Math.max(1, ...totals.map(({ amount }) => amount.abs().toNumber()));
+  const rows = totals.map(({ label, amount }) => {
     const color = amount.lt(0) ? ACCENT_COLORS.gray : ACCENT_COLORS.indigo;
     return html`<tr>
-      <td>${country ? getCountryName(country) : 'No country given'}</td>
+      <td>${label}</td>
       <td class="bar-cell">${renderBar(amount.abs().toNumber() / maxMagnitude, color)}</td>
       <td class="number">${formatTotal(amount, data)}</td>
     </tr>`;
   });
   return html`<section class="panel">
-    <h3>By country</h3>
+    <h3>${title}</h3>
     <table>
       ${rows}
     </table>
   </section>`;
+}
+
+function renderBreakdowns(data: ReportData): SafeHtml {
+  const groups = data.groupTotals.map(({ group, amount }) => ({
+    label: CATEGORY_GROUP_NAMES[group],
+    amount,
+  }));
+  const countries = data.netWorth.countries.map(({ country, amount }) => ({
+    label: country ? getCountryName(country) : 'No country given',
+    amount,
+  }));
+  return html`<div>
+    ${renderBarTable('By kind', groups, data)}${renderBarTable('By country', countries, data)}
+  </div>`;
 }
 
 function describeExcludedRecords({ excludedRecords, missingCurrencies }: NetWorth): string {
@@ -101,7 +118,7 @@ export function renderNetWorth(data: ReportData): SafeHtml {
       ${renderFigure('Owed', formatTotal(owed, data), `Bills ${formatTotal(monthlyBills, data)} a month`)}
       ${renderRatios(netWorth, locale)}
     </div>
-    <div class="columns">${renderAllocation(data)}${renderCountries(data)}</div>
+    <div class="columns">${renderBreakdowns(data)}${renderAllocation(data)}</div>
     <p class="footnote muted">
       ${describeConversion(data)} <b>${describeExcludedRecords(netWorth)}</b>
     </p>`;
