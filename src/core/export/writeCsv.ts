@@ -113,7 +113,9 @@ function listColumns(
 }
 
 function formatRows(rows: string[][]): string {
-  return Papa.unparse(rows, { newline: NEWLINE }) + NEWLINE;
+  // Most cells are empty, and Papa Parse skips its quoting checks only for null.
+  const sparseRows = rows.map((cells) => cells.map((cell) => cell || null));
+  return Papa.unparse(sparseRows, { newline: NEWLINE }) + NEWLINE;
 }
 
 /** Passes the file's text to `writeText` in consecutive parts. */

@@ -1,4 +1,5 @@
 import type { ErrorDetails, ValidationError } from '../errors';
+import { MAX_FIELD_LENGTH } from '../records/validation/limits';
 import { describeValidationError } from '../records/validation/messages';
 import { formatCount } from '../text/formatCount';
 
@@ -9,6 +10,7 @@ export const SKIP_REASONS = {
   repeatedHeader: 'It repeats the column headings.',
   extraCells:
     'It has more cells than there are columns. A comma inside a value needs quotes around the value.',
+  cellTooLong: `A cell can have up to ${formatCount(MAX_FIELD_LENGTH, 'character')}.`,
   noTitle: 'It has no name.',
   total: 'It’s a total of other rows.',
   heading: 'It has only one cell, so it looks like a heading or a note.',

@@ -1,3 +1,4 @@
+import { TEST_PIN } from '../../../dev/testPin';
 import type { DeviceDriver } from '../../browser/DeviceDriver';
 import type { Scenarios } from '../scenario';
 
@@ -84,7 +85,7 @@ export const scenarios: Scenarios = {
     await device.waitForText('Export without encryption?');
     await capture('export-confirm');
     await device.pressButton('Export unencrypted');
-    await device.getSharedFile(() => device.enterPin());
+    await device.getSharedFile(() => device.enterPin(TEST_PIN));
     await device.waitForText(/records exported/);
     await capture('export-done');
     await device.pressButton('Back');

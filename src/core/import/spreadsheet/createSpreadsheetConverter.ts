@@ -2,6 +2,7 @@ import { ValidationError } from '../../errors';
 import { getNumberFormat } from '../../money/numberFormat';
 import type { CategoryId } from '../../records/categories';
 import { getFieldDefinition } from '../../records/templates';
+import { MAX_FIELD_LENGTH } from '../../records/validation/limits';
 import { normalizeText } from '../../text/normalizeText';
 import { SKIP_REASONS } from '../messages';
 import { findFieldByName, foldName } from '../names';
@@ -153,6 +154,9 @@ export function createSpreadsheetConverter(
   }
 
   return ({ rowNumber, cells }) => {
+    if (cells.some((cell) => cell.length > MAX_FIELD_LENGTH)) {
+      return { rowNumber, title: '', reason: SKIP_REASONS.cellTooLong };
+    }
     const getCell: CellReader = (target) => {
       const { label = '', index = -1, isSecret } = columnsByTarget.get(target) ?? {};
       return { label, text: cells[index] ?? '', isSecret };

@@ -1,7 +1,11 @@
 import { CATEGORY_IDS, type CategoryId } from '../../records/categories';
 import { getFieldDefinition, getTemplate } from '../../records/templates';
+import { memoizeByKey } from '../../text/memoizeByKey';
 import { normalizeText } from '../../text/normalizeText';
 import { foldName } from '../names';
+
+/** Longer text is prose, in which a keyword means little. */
+const MAX_GUESSED_TEXT_LENGTH = 200;
 
 function matchWords(alternatives: string): RegExp {
   return new RegExp(`\\b(?:${alternatives})s?\\b`);
@@ -83,6 +87,7 @@ export function findCategoryByName(name: string): CategoryId | undefined {
 
 /** Guesses from a type or a name. `title` settles which insurance a plain "Insurance" is. */
 export function guessCategory(text: string, title = ''): CategoryId | undefined {
+  if (text.length > MAX_GUESSED_TEXT_LENGTH) return undefined;
   const namedCategory = findCategoryByName(text);
   if (namedCategory) return namedCategory;
   const words = normalizeText(text.replaceAll('_', ' '));
@@ -91,10 +96,17 @@ export function guessCategory(text: string, title = ''): CategoryId | undefined 
   return INSURANCE_RULES.find(([, pattern]) => pattern.test(description))?.[0] ?? 'lifeInsurance';
 }
 
+const getKindsByName = memoizeByKey((category) => {
+  const choices = getFieldDefinition(category as CategoryId, 'kind')?.choices ?? [];
+  return new Map(
+    choices.flatMap((choice) =>
+      [choice, ...choice.split(' or ')].map((name) => [foldName(name), choice] as const),
+    ),
+  );
+});
+
 /** Finds the option of the category's `kind` field that a type such as "Checking" names. */
 export function findKind(category: CategoryId, typeName: string): string | undefined {
-  const name = foldName(typeName.replace(/ (account|loan|bill|insurance)$/i, ''));
-  return getFieldDefinition(category, 'kind')?.choices?.find((choice) =>
-    [choice, ...choice.split(' or ')].some((part) => foldName(part) === name),
-  );
+  const name = foldName(typeName.trim().replace(/ (account|loan|bill|insurance)$/i, ''));
+  return getKindsByName(category).get(name);
 }
