@@ -10,7 +10,7 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { FeatureSlot } from '../../state/feature';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppDispatch, useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { leaveProfile } from '../../state/sessionThunks';
 import { useOpenProfile, useProfiles } from '../../state/vaultHooks';
@@ -25,6 +25,7 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { name, color } = useOpenProfile();
+  const { isReadOnly } = useVault();
   const hasFamily = useProfiles().length > 1;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { fontScale } = useWindowDimensions();
@@ -64,11 +65,10 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
           {
             value: 'add',
             label: 'Add a family member',
-            description: 'In Settings',
             leading: <IconTile icon={UserPlus} accent="indigo" />,
           },
         ]}
-        onSelect={() => navigation.navigate('Settings')}
+        onSelect={() => navigation.navigate(isReadOnly ? 'Family' : 'NewProfile')}
       />
     </View>
   );

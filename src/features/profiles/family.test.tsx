@@ -8,6 +8,7 @@ import {
   pressSwitch,
 } from '../../../tests/support/appActions';
 import { MEMBER_PIN, OWNER_PIN, WRONG_PIN } from '../../../tests/support/createFamilyVault';
+import { renderUnlockedApp } from '../../../tests/support/renderApp';
 import { choosePin, renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 
 const NEW_PIN = '918273';
@@ -43,6 +44,13 @@ describe('the owner', () => {
     await screen.findByText('Permissions');
     await pressButton('Back');
     expect(await screen.findByRole('button', { name: /^Anya, Child/ })).toBeOnTheScreen();
+  });
+
+  test('reaches the form for a first member from Home', async () => {
+    await renderUnlockedApp();
+    await pressButton(/family profiles$/);
+    await pressButton('Add a family member');
+    expect(await screen.findByText('New profile')).toBeOnTheScreen();
   });
 
   test('keeps the draft through the purchase at the free limit', async () => {
