@@ -1,5 +1,8 @@
 import { Overlay } from '@gluestack-ui/overlay';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -63,6 +66,20 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
+// The library's own background and handle are announced as sliders, which they are not.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().inert]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleTarget}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
 function SheetPanel({
   isOpen,
   onClose,
@@ -123,7 +140,8 @@ function SheetPanel({
         onClose={onClose}
         style={{ marginHorizontal: Math.max(SPACING.sm, (width - SIZES.maxNarrowWidth) / 2) }}
         backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         {isFullHeight ? (
           <View style={[styles.fill, styles.content, { paddingBottom }]}>
@@ -153,7 +171,8 @@ const useStyles = createStyles(({ colors, colorScheme, radii, sizes, spacing }) 
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  handle: { width: 36, height: 5, backgroundColor: colors.outline, opacity: 0.4 },
+  handleTarget: { alignItems: 'center', padding: 10 },
+  handle: { width: 36, height: 5, borderRadius: 3, backgroundColor: colors.outline, opacity: 0.4 },
   scroller: { borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
   content: { gap: sizes.cardGap, paddingHorizontal: sizes.screenInset, paddingTop: spacing.sm },
   heading: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
