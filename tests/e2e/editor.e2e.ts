@@ -25,7 +25,9 @@ testInPreview('dragging the slider sets the inserted password’s length', async
   await device.pressButton('Digital account');
   await device.pressButton('Generate');
 
-  await device.getByRole('slider').dragTo(device.getByRole('button', 'Longer'), { steps: 5 });
+  await device
+    .getByRole('slider', 'Length')
+    .dragTo(device.getByRole('button', 'Longer'), { steps: 5 });
   await device.waitForText('64 characters');
   await device.pressButton('Insert');
 

@@ -118,7 +118,7 @@ export const scenarios: Scenarios = {
     const device = await openDevice({ vault: 'sample' });
     await device.controls.setConditions({ isPurchased: false });
     await openNewRecord(device, 'Subscription');
-    await device.fillField('Title', 'Newspaper');
+    await device.fillField('Title', 'Climbing gym');
     await device.pressButton('Save');
     await device.waitForText('You’ve reached the free limit');
     await capture('editor-free-limit');

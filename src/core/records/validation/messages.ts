@@ -30,6 +30,7 @@ const MESSAGES: Record<string, Message> = {
     `A record can hold up to ${formatFileSize(Number(limit))} of text. Attach long text as a file.`,
 
   invalidAmount: 'Enter a number in digits, with at most one decimal point or comma.',
+  negativePayment: 'Enter the payment without a minus sign.',
   amountTooLong: describeLimit('A number', 'digit'),
   invalidDate: 'Enter a day, month and year, such as 31 Jan 2027.',
   nonexistentDate: 'That date isn’t in the calendar. Check the day and month.',

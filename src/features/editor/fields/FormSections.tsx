@@ -29,6 +29,7 @@ import { RemindersField } from './RemindersField';
 import { TagsRow } from './TagsRow';
 import { TotpField } from './TotpField';
 
+const MORE_PREVIEW_COUNT = 3;
 const RECURRENCE_OPTIONS = RECURRENCES.map((value) => ({ value, label: RECURRENCE_LABELS[value] }));
 
 interface SectionProps {
@@ -65,15 +66,17 @@ function SummaryCard({ form }: SectionProps): ReactNode {
 }
 
 function DetailsSection({ form }: SectionProps): ReactNode {
+  const collapsedLabels = form.collapsedInputs.map(({ label }) => label);
+  const ellipsis = collapsedLabels.length > MORE_PREVIEW_COUNT ? '…' : '';
   return (
     <Section label="Details">
       {renderFields(form, listSectionInputs(form, 'details'))}
-      {form.collapsedInputs.length > 0 && (
+      {collapsedLabels.length > 0 && (
         <Row
           title="More"
           aria-label="More"
           isTitleStrong
-          subtitle={form.collapsedInputs.map(({ label }) => label).join(', ')}
+          subtitle={collapsedLabels.slice(0, MORE_PREVIEW_COUNT).join(', ') + ellipsis}
           maxLineCount={1}
           trailing={<Icon icon={ChevronDown} size={18} color="textMuted" />}
           onPress={() => form.expand()}

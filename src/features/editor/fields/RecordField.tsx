@@ -1,7 +1,10 @@
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactNode } from 'react';
 
 import { CurrencyField } from '../../../components/fields/CurrencyField';
+import { IconButton } from '../../../components/IconButton';
 import { InlineAction } from '../../../components/InlineAction';
+import { useLayout } from '../../../theme/useLayout';
 import type { FormInput } from '../form/formInputs';
 import type { RecordForm } from '../form/useRecordForm';
 import { GeneratorSheet } from '../generator/GeneratorSheet';
@@ -15,12 +18,20 @@ function findCurrencyInput({ visibleInputs }: RecordForm): FormInput | undefined
 
 function PasswordField({ form, input }: InputFieldProps): ReactNode {
   const [isGeneratorOpen, setIsGeneratorOpen] = useState(false);
+  const { isLargeText } = useLayout();
+  const action = { label: 'Generate', onPress: () => setIsGeneratorOpen(true) };
   return (
     <>
       <InputField
         form={form}
         input={input}
-        trailing={<InlineAction label="Generate" onPress={() => setIsGeneratorOpen(true)} />}
+        trailing={
+          isLargeText ? (
+            <IconButton {...action} variant="plain" icon={WandSparkles} />
+          ) : (
+            <InlineAction {...action} />
+          )
+        }
       />
       <GeneratorSheet
         isOpen={isGeneratorOpen}

@@ -65,7 +65,7 @@ export function TotpField({ form, input }: InputFieldProps): ReactNode {
       <InputField
         form={form}
         input={input}
-        placeholder="Setup key or link"
+        placeholder="Setup key"
         trailing={
           form.values.totpSecret === null && (
             <>

@@ -64,6 +64,11 @@ describe('listErrors', () => {
     expect(errors.get('field.notes')).toMatch(/can have up to/);
   });
 
+  test('refuses a negative payment, which would lower the monthly bills', () => {
+    const bill = typeText(createTestRecordValues({ category: 'bill' }), 'Amount', '-84.20');
+    expect(listErrors(bill, 'en-US').get('property.paymentAmount')).toMatch(/minus sign/);
+  });
+
   test('asks for the currency of an amount that has none', () => {
     const errors = listErrors({ ...account, currency: null, value: '5' }, 'en-US');
     expect(errors.get('property.value')).toBe('Choose the currency of this amount.');

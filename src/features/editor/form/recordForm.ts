@@ -49,6 +49,9 @@ function assertValidInput(values: RecordValues, input: FormInput): void {
   if (value === '') return;
   if (input.key === 'totpSecret') parseTotpConfig(value);
   assertStoredFieldValue(input, value);
+  if (input.key === 'paymentAmount' && value.startsWith('-')) {
+    throw new ValidationError('negativePayment', 'paymentAmount must not be negative');
+  }
   if (input.source === 'property' && input.type === 'amount' && values.currency === null) {
     throw new ValidationError('currencyRequired', `currency must be set with ${input.key}`);
   }

@@ -60,7 +60,7 @@ export function PasswordCard({ generator }: { generator: PasswordGenerator }): R
             {label}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {Math.floor(entropyBits)} bits of randomness
+            {Math.floor(entropyBits)} random bits
           </Text>
         </View>
         <IconButton
