@@ -128,6 +128,8 @@ export function RecoveryCodeEntry({
       onBack={onBack}
       footer={
         <>
+          {/* On a small screen, a message under the eighth group would be out of view. */}
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
           <Button
             label="Scan the kit instead"
             icon={QrCodeIcon}
@@ -147,7 +149,6 @@ export function RecoveryCodeEntry({
       {children}
       <RecoveryCodeInput
         groups={groups}
-        error={errorMessage}
         onChange={(nextGroups) => {
           setGroups(nextGroups);
           setErrorMessage(undefined);

@@ -8,8 +8,8 @@ import { yieldToEventLoop } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 
 // Each read allocates, and small buffers are collected sooner, which lowers peak memory.
-const COPY_BUFFER_SIZE = 128 * 1024;
-const BYTES_PER_YIELD = 16 * COPY_BUFFER_SIZE;
+const COPY_BUFFER_SIZE = 64 * 1024;
+const BYTES_PER_YIELD = 32 * COPY_BUFFER_SIZE;
 
 export async function readExactBytes(
   source: ByteSource,

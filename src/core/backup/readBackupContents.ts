@@ -53,7 +53,8 @@ export async function mapBackupContents<Item extends { profileId: string }>(
       } else if (entity) {
         if (collection === 'settings') Object.assign(settings, getFieldValues(entity));
         else if (collection === 'rate') manualRates.push(...listManualRate(entity));
-        else if (collection === 'device') hasPairedDevices ||= !getFieldValues(entity).removedAt;
+        else if (collection === 'device')
+          hasPairedDevices ||= id !== backup.header.deviceId && !getFieldValues(entity).removedAt;
         else profiles.push({ ...getFieldValues<StoredProfile>(entity), id });
       }
     },

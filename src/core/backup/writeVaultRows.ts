@@ -9,7 +9,7 @@ import { BACKUP_KEYS_SECRET } from './backupKeys';
 import type { ChunkWriter, LocalSecretRow } from './body';
 import { createProgressCounter } from './progress';
 
-const MAX_BATCH_ROWS = 500;
+const MAX_BATCH_ROWS = 250;
 const MAX_BATCH_BYTES = 1024 * 1024;
 
 /** Every other local secret, such as a draft, the device key or a received share, stays here. */

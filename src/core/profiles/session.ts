@@ -5,6 +5,7 @@ import { applyPendingChangeSets } from '../storage/applyPendingChangeSets';
 import type { EntityLog } from '../storage/entityLog';
 import { assertWritable } from '../storage/writeEntities';
 import type { Vault } from '../vault/vault';
+import type { ProgressListener } from '../yieldToEventLoop';
 import { getProfile, listProfiles, type Permission } from './profile';
 
 export type ProfileLog = EntityLog<SummaryIndex>;
@@ -18,11 +19,16 @@ export interface Session {
   readonly profileLogs: Map<string, ProfileLog>;
 }
 
-async function openProfileLog(vault: Vault, id: string, key: Uint8Array): Promise<ProfileLog> {
+async function openProfileLog(
+  vault: Vault,
+  id: string,
+  key: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<ProfileLog> {
   const index = new SummaryIndex({ crypto: vault.services.crypto, key, id });
   const log = { ...vault.log, id, key, index };
   await vault.database.runTransaction(async (transaction) => {
-    await index.loadPages(transaction);
+    await index.loadPages(transaction, onProgress);
     await applyPendingChangeSets(transaction, log);
   });
   return log;
@@ -33,11 +39,15 @@ export async function startSession(
   vault: Vault,
   profileId: string,
   profileKey: Uint8Array,
+  onProgress?: ProgressListener,
 ): Promise<Session> {
   const isOwner = getProfile(vault, profileId).relationship === 'owner';
   const session: Session = { vault, profileId, isOwner, profileLogs: new Map() };
   try {
-    session.profileLogs.set(profileId, await openProfileLog(vault, profileId, profileKey));
+    session.profileLogs.set(
+      profileId,
+      await openProfileLog(vault, profileId, profileKey, onProgress),
+    );
     await refreshProfileLogs(session);
   } catch (error) {
     profileKey.fill(0);

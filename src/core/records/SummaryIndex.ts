@@ -2,7 +2,7 @@ import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
 import type { Transaction } from '../storage/Database';
 import type { EntityIndex, EntityUpdate } from '../storage/entityLog';
 import { readEntities } from '../storage/readEntities';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
 import type { RecordSummary } from './record';
 import { summarizeEntity } from './summarizeRecord';
 
@@ -29,7 +29,7 @@ export class SummaryIndex implements EntityIndex {
   constructor(private readonly profile: Cipher & { id: string }) {}
 
   /** Rebuilds damaged pages, or all of them when none is stored (after a restore or migration). */
-  async loadPages(transaction: Transaction): Promise<void> {
+  async loadPages(transaction: Transaction, onProgress?: ProgressListener): Promise<void> {
     const rows = await transaction.selectRows<{ pageIndex: number; body: Uint8Array }>(
       'SELECT page_index AS pageIndex, body FROM summary_pages WHERE log_id = ?',
       [this.profile.id],
@@ -52,10 +52,14 @@ export class SummaryIndex implements EntityIndex {
       .map(({ id }) => id)
       .filter((id) => rows.length === 0 || damagedIndexes.has(getPageIndex(id)));
     // Reading by batch keeps only the summaries in memory, not every decrypted record.
-    await processInBatches(ids, async (batch) => {
-      for (const [id, entity] of await readEntities(transaction, this.profile, batch))
-        addEdit(edits, id, summarizeEntity(this.profile, id, entity));
-    });
+    await processInBatches(
+      ids,
+      async (batch) => {
+        for (const [id, entity] of await readEntities(transaction, this.profile, batch))
+          addEdit(edits, id, summarizeEntity(this.profile, id, entity));
+      },
+      onProgress,
+    );
     await this.writePages(transaction, edits);
   }
 

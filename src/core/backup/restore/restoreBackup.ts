@@ -93,8 +93,12 @@ async function finishRestoredVault(
   }
 }
 
-function openOwnerProfile(vault: Vault, { access }: RestorePlan): Promise<Session> {
-  return startSession(vault, getOwnerProfile(vault).id, access.ownerKey.slice());
+function openOwnerProfile(
+  vault: Vault,
+  { access }: RestorePlan,
+  onProgress?: ProgressListener,
+): Promise<Session> {
+  return startSession(vault, getOwnerProfile(vault).id, access.ownerKey.slice(), onProgress);
 }
 
 /**
@@ -113,14 +117,14 @@ export function restoreBackup(
   }
 
   async function populateVault(stagedVault: Vault): Promise<void> {
-    await copyBackupRows(backup, stagedVault, scaleProgress(onProgress, 0, 30));
-    await copyBackupAttachments(backup, stagedVault, scaleProgress(onProgress, 30, 60));
+    await copyBackupRows(backup, stagedVault, scaleProgress(onProgress, 0, 20));
+    await copyBackupAttachments(backup, stagedVault, scaleProgress(onProgress, 20, 50));
     // Opening builds the summary pages, which could otherwise fill the disk after the switch.
-    await openOwnerProfile(stagedVault, plan);
+    await openOwnerProfile(stagedVault, plan, scaleProgress(onProgress, 50, 85));
     endSession(stagedVault);
     if (!plan.isSameVault) await keepNewerBackup(services, plan);
     const currentPlan = plan.keepsLiveVault
-      ? await keepLiveVault(services, plan, scaleProgress(onProgress, 75, 100))
+      ? await keepLiveVault(services, plan, scaleProgress(onProgress, 85, 100))
       : plan;
     await finishRestoredVault(stagedVault, currentPlan, pins);
   }

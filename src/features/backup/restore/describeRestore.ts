@@ -1,5 +1,6 @@
 import type { RestorePlan } from '../../../core/backup/restore/prepareRestore';
 import { listSummaries } from '../../../core/records/readRecords';
+import { listPeerDevices } from '../../../core/sync/devices';
 import { formatCount } from '../../../core/text/formatCount';
 
 export interface ReplacementDescription {
@@ -40,7 +41,9 @@ export function describeReplacement(plan: RestorePlan): ReplacementDescription |
   };
 }
 
-export function listRestoreWarnings({ backup, summary, replacingKitId }: RestorePlan): string[] {
+export function listRestoreWarnings(plan: RestorePlan): string[] {
+  const { backup, summary, replacingKitId, session, isSameVault } = plan;
+  const isPairedNow = isSameVault && !!session && listPeerDevices(session.vault).length > 0;
   const missingCount = backup.header.missingAttachmentIds.length;
   const warnings = [
     replacingKitId &&
@@ -49,7 +52,7 @@ export function listRestoreWarnings({ backup, summary, replacingKitId }: Restore
       `${formatCount(summary.unreadableCount, 'record was', 'records were')} already damaged when this backup was made.`,
     missingCount > 0 &&
       `${formatCount(missingCount, 'attachment wasn’t', 'attachments weren’t')} on the device that made this backup.`,
-    summary.hasPairedDevices &&
+    (summary.hasPairedDevices || isPairedNow) &&
       'You’ll need to pair your devices again. They will then bring back newer changes, deletions included.',
   ];
   return warnings.filter((warning) => typeof warning === 'string');
