@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { pairDevices } from '../../dev/sample/pairDevices';
-import { createBackupBytes } from '../../src/core/backup/testing/backupFiles';
+import { createBackupBytes } from '../support/backups';
 import { findSummary, getRecord, getRecordLog } from '../../src/core/records/readRecords';
 import {
   createRecord,

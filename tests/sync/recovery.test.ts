@@ -1,7 +1,7 @@
 import { pairDevices } from '../../dev/sample/pairDevices';
 import { TEST_PIN } from '../../dev/testPin';
 import { hasAttachmentFile } from '../../src/core/attachments/attachmentStore';
-import { createBackupBytes } from '../../src/core/backup/testing/backupFiles';
+import { createBackupBytes } from '../support/backups';
 import { openRecoverySlot } from '../../src/core/crypto/keySlots';
 import { splitRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import { setProfilePin } from '../../src/core/profiles/manageProfiles';

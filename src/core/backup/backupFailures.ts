@@ -12,7 +12,7 @@ const NAMED_FAILURES = ['diskFull', 'locationUnavailable', 'verificationFailed']
 // A full disk also refuses the write that would record the failure.
 const unsavedFailures = new WeakMap<Vault, BackupFailures>();
 
-export function classifyFailure(error: unknown): BackupFailure {
+function classifyFailure(error: unknown): BackupFailure {
   return NAMED_FAILURES.find((code) => hasErrorCode(error, code)) ?? 'unknown';
 }
 

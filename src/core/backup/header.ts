@@ -11,7 +11,7 @@ export const FORMAT_VERSION = 1;
 const MAX_TIME_MS = 253_402_300_799_999;
 
 /** Ids become path segments, so nothing but a UUID may pass. */
-export const UuidSchema = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' });
+const UuidSchema = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' });
 
 const VersionSchema = Type.Object({
   format: Type.Literal(FORMAT_NAME),

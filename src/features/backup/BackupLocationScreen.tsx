@@ -41,30 +41,26 @@ const LOCATION_MESSAGES = {
   verificationFailed: 'That folder didn’t store the backup correctly. Pick another one.',
 };
 
-function LocationBenefits(): ReactNode {
-  return (
-    <Card>
-      <Row
-        isTitleStrong
-        title="Any folder you choose"
-        subtitle="One in a cloud drive outlives the phone."
-        leading={<IconTile icon={Cloud} accent="blue" />}
-      />
-      <Row
-        isTitleStrong
-        title="Always encrypted"
-        subtitle="Nobody can read it without your code."
-        leading={<IconTile icon={Lock} accent="indigo" />}
-      />
-      <Row
-        isTitleStrong
-        title="Kept up to date"
-        subtitle={`Updated after your changes. The newest ${MAX_OUTSIDE_COPY_COUNT} stay.`}
-        leading={<IconTile icon={RefreshCw} accent="teal" />}
-      />
-    </Card>
-  );
-}
+const BENEFITS = [
+  {
+    icon: Cloud,
+    accent: 'blue',
+    title: 'Any folder you choose',
+    subtitle: 'One in a cloud drive outlives the phone.',
+  },
+  {
+    icon: Lock,
+    accent: 'indigo',
+    title: 'Always encrypted',
+    subtitle: 'Nobody can read it without your code.',
+  },
+  {
+    icon: RefreshCw,
+    accent: 'teal',
+    title: 'Kept up to date',
+    subtitle: `Updated after your changes. The newest ${MAX_OUTSIDE_COPY_COUNT} stay.`,
+  },
+] as const;
 
 function LocationSummary({ name, status }: { name: string; status: BackupStatus }): ReactNode {
   const nowMs = useNow();
@@ -182,7 +178,16 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
           />
         </Section>
       ) : (
-        <LocationBenefits />
+        <Card>
+          {BENEFITS.map(({ icon, accent, ...text }) => (
+            <Row
+              key={accent}
+              {...text}
+              isTitleStrong
+              leading={<IconTile icon={icon} accent={accent} />}
+            />
+          ))}
+        </Card>
       )}
       {!location?.isOffDevice && (
         <Banner tone="warning" message="A folder on this phone doesn’t survive losing the phone." />

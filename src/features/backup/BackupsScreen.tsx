@@ -26,7 +26,7 @@ import { createManualBackup, shareBackup } from '../../core/backup/runBackups';
 import { formatTimeAgo } from '../../core/schedule/formatDate';
 import { useBackupBanner, useBackupStatus } from '../../state/backupHooks';
 import { useSession } from '../../state/hooks';
-import { useAppNavigation } from '../../state/navigation';
+import { useAppNavigation, type RouteTarget } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
 import { BackupList } from './BackupList';
 import { describeBackupStatus } from './describeBackups';
@@ -34,6 +34,30 @@ import { ProgressRow } from './ProgressRow';
 import { useProgress } from './useProgress';
 
 const STATUS_ICONS = { success: Check, neutral: Archive, danger: TriangleAlert };
+
+const TRANSFER_ROWS = [
+  {
+    icon: FileSpreadsheet,
+    accent: 'teal',
+    title: 'Export a spreadsheet',
+    subtitle: 'Your records as a CSV file',
+    route: { name: 'Export', params: { format: 'csv' } } satisfies RouteTarget,
+  },
+  {
+    icon: FileText,
+    accent: 'rose',
+    title: 'Export a report',
+    subtitle: 'A PDF to print or file away',
+    route: { name: 'Export', params: { format: 'pdf' } } satisfies RouteTarget,
+  },
+  {
+    icon: FileInput,
+    accent: 'gray',
+    title: 'Import',
+    subtitle: 'From a spreadsheet or password app',
+    route: { name: 'Import' } satisfies RouteTarget,
+  },
+] as const;
 
 function describeLocation(
   { location, outsideCopy, failures }: BackupStatus,
@@ -65,27 +89,15 @@ function TransferSection(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Section label="Export and import" footer="Unlike a backup, an exported file isn’t encrypted.">
-      <Row
-        hasChevron
-        title="Export a spreadsheet"
-        subtitle="Your records as a CSV file"
-        leading={<IconTile icon={FileSpreadsheet} accent="teal" />}
-        onPress={() => navigation.navigate('Export', { format: 'csv' })}
-      />
-      <Row
-        hasChevron
-        title="Export a report"
-        subtitle="A PDF to print or file away"
-        leading={<IconTile icon={FileText} accent="rose" />}
-        onPress={() => navigation.navigate('Export', { format: 'pdf' })}
-      />
-      <Row
-        hasChevron
-        title="Import"
-        subtitle="From a spreadsheet or password app"
-        leading={<IconTile icon={FileInput} accent="gray" />}
-        onPress={() => navigation.navigate('Import')}
-      />
+      {TRANSFER_ROWS.map(({ icon, accent, route, ...text }) => (
+        <Row
+          key={accent}
+          {...text}
+          hasChevron
+          leading={<IconTile icon={icon} accent={accent} />}
+          onPress={() => navigation.dispatch({ type: 'NAVIGATE', payload: route })}
+        />
+      ))}
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { enterPin, pressButton } from '../../../tests/support/appActions';
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
 import { reopenTestVault, type TestRecord } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
-import { createBackupBytes } from '../../core/backup/testing/backupFiles';
+import { createBackupBytes } from '../../../tests/support/backups';
 import { getRecord } from '../../core/records/readRecords';
 import { patchRecord } from '../../core/records/recordStore';
 import { DAY_MS } from '../../core/schedule/calendarDate';

@@ -38,7 +38,7 @@ export interface RestoreRequest {
   code: string | null;
 }
 
-export interface BackupSummary {
+interface BackupSummary {
   /** The owner first. `recordCount` leaves out Trash. */
   profiles: (BackupProfile & { recordCount: number })[];
   recordCount: number;
