@@ -1,0 +1,88 @@
+import { analyzeScan, extractScanFields } from './extractScanFields';
+import { PASSPORT_LINES, TD1_LINES, TD2_LINES } from './testing/recognizedDocuments';
+
+const HOLDER_FIELDS = {
+  holder: 'ANNA MARIA ERIKSSON',
+  birthDate: '1974-08-12',
+  expiryDate: '2012-04-15',
+};
+
+function extractFields(...lines: string[]) {
+  return extractScanFields(lines, 'idCard');
+}
+
+test.each([
+  ['TD3', PASSPORT_LINES, 'Passport', 'L898902C3'],
+  ['TD2', TD2_LINES, 'National ID', 'D23145890'],
+  ['TD1', TD1_LINES, 'National ID', 'D23145890'],
+])('reads a %s zone', (_, lines, kind, documentNumber) => {
+  expect(extractFields(...lines)).toEqual({ ...HOLDER_FIELDS, kind, documentNumber });
+});
+
+test('reads a TD1 number that continues in the optional data', () => {
+  const fields = extractFields('I<UTOD23145890<7349<<<<<<<<<<<', '3407127M9507122UTO<<<<<<<<<<<2');
+  expect(fields.documentNumber).toBe('D23145890734');
+});
+
+test('repairs look-alikes, spaces and misread fillers', () => {
+  const fields = extractFields(
+    'P<UT0ERIKSS0N<<ANNA<MARIA<KKLLLLLKKK',
+    'L8989O2C36 UTO74O8I22F12O41S9ZE184226B«<10',
+  );
+  expect(fields).toMatchObject({ ...HOLDER_FIELDS, documentNumber: 'L898902C3' });
+});
+
+test('names the nationality', () => {
+  expect(extractFields('C01X00T478D<<6408125F2702283<<<<<<<<<<<<<<<4').nationality).toBe('Germany');
+});
+
+test('omits only the value whose check digit fails', () => {
+  const fields = extractFields('L898902C36UTO7408132F1204159ZE184226B<<<<<10');
+  expect(fields).toEqual({ documentNumber: 'L898902C3', expiryDate: '2012-04-15' });
+});
+
+test('does not replace a failed number with the printed one', () => {
+  const fields = extractFields(
+    'Passport No. X1234567',
+    'L898903C36UTO7408122F1204159ZE184226B<<<<<10',
+  );
+  expect(fields.documentNumber).toBeUndefined();
+});
+
+test('omits values that pass their own check digits but not the composite', () => {
+  expect(extractFields('D231458907UTO7408122F1204159<<<<<<<5')).toEqual({});
+});
+
+describe('a final K, which has the value of a filler', () => {
+  const LINE = 'AB123456K4UTO7408122F1204159';
+
+  test('is left to the user', () => {
+    expect(analyzeScan([LINE], 'idCard').findings[0]?.reading).toEqual({
+      status: 'ambiguous',
+      candidates: ['AB123456K', 'AB123456'],
+    });
+  });
+
+  test('is decided by the printed number', () => {
+    expect(extractFields('AB123456', LINE).documentNumber).toBe('AB123456');
+  });
+});
+
+test('a birth date is never after today', () => {
+  const { findings } = analyzeScan(['D231458907UTO3001019F3401011'], 'idCard', {
+    today: '2027-01-11',
+  });
+  expect(findings.find(({ key }) => key === 'birthDate')?.reading).toMatchObject({
+    value: '1930-01-01',
+  });
+});
+
+test('reads the labels of a document without a zone', () => {
+  expect(extractFields('Licence No: D1234567', 'DOB 08/31/1977', 'Expires 12 MAR/MARS 31')).toEqual(
+    {
+      documentNumber: 'D1234567',
+      birthDate: '1977-08-31',
+      expiryDate: '2031-03-12',
+    },
+  );
+});
