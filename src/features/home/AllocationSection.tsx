@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { RingChart } from '../../components/charts/RingChart';
+import { getSegmentColor } from '../../components/charts/segmentColors';
 import { useLocale } from '../../components/componentContext';
 import { SectionHeader } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -11,13 +12,10 @@ import type { NetWorth } from '../../core/money/computeNetWorth';
 import { sumAmounts } from '../../core/money/DecimalSum';
 import { formatMoney } from '../../core/money/formatMoney';
 import { getTemplate } from '../../core/records/templates';
-import { ACCENT_COLORS } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useOpenFigure } from './routes';
 import { useFormatTotal } from './useFormatTotal';
 
-/** Assigned by rank, because several categories share an icon colour. */
-const SEGMENT_ACCENTS = ['indigo', 'teal', 'gold', 'rose', 'purple', 'blue'] as const;
 /** With less room, the legend moves under the ring. */
 const MIN_LEGEND_WIDTH = 150;
 
@@ -34,7 +32,7 @@ export function AllocationSection({ netWorth }: { netWorth: NetWorth }): ReactNo
   const segments = allocation.map((share, index) => ({
     ...share,
     name: getTemplate(share.category).pluralName,
-    color: ACCENT_COLORS[SEGMENT_ACCENTS[index] ?? 'gray'],
+    color: getSegmentColor(index),
   }));
   return (
     <View>

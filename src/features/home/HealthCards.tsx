@@ -8,7 +8,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { NetWorth } from '../../core/money/computeNetWorth';
 import { createStyles } from '../../theme/createStyles';
-import { describeDebtRatio, describeLiquidity, type HealthMetric } from './healthMetrics';
+import {
+  describeDebtRatio,
+  describeLiquidity,
+  type HealthMetric,
+} from '../../components/healthMetrics';
 import { useOpenFigure } from './routes';
 
 /** Fits the label beside its badge. Narrower cards stack. */

@@ -6,7 +6,11 @@ import { sumAmounts } from '../../core/money/DecimalSum';
 import type { ValueFigure } from '../../core/money/figures';
 import { formatMoney } from '../../core/money/formatMoney';
 import { getTemplate } from '../../core/records/templates';
-import { describeDebtRatio, describeLiquidity, type HealthMetric } from './healthMetrics';
+import {
+  describeDebtRatio,
+  describeLiquidity,
+  type HealthMetric,
+} from '../../components/healthMetrics';
 import type { Figure } from './routes';
 
 export interface BreakdownSection {

@@ -1,7 +1,7 @@
-import type { NetWorth } from '../../core/money/computeNetWorth';
-import { formatDecimal } from '../../core/money/formatMoney';
-import { rateDebtRatio, rateLiquidity, type HealthLevel } from '../../core/money/health';
-import type { Tone } from '../../theme/colors';
+import type { NetWorth } from '../core/money/computeNetWorth';
+import { formatDecimal } from '../core/money/formatMoney';
+import { rateDebtRatio, rateLiquidity, type HealthLevel } from '../core/money/health';
+import type { Tone } from '../theme/colors';
 
 const FULL_BAR_MONTHS = 12;
 /** Beyond these, the exact figure adds digits and no information. */
