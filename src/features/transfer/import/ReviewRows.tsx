@@ -9,6 +9,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import type { ImportCandidate } from '../../../core/import/planImport';
 import type { SkippedRow } from '../../../core/import/types';
+import { formatMoney } from '../../../core/money/formatMoney';
 import { formatLongDate } from '../../../core/schedule/formatDate';
 
 function Notices({ candidate }: { candidate: ImportCandidate }): ReactNode {
@@ -41,7 +42,9 @@ interface DuplicateRowProps {
 }
 
 export function DuplicateRow({ candidate, isKept, onToggle }: DuplicateRowProps): ReactNode {
-  const { duplicate } = candidate;
+  const locale = useLocale();
+  const { duplicate, values } = candidate;
+  const amount = values.value ?? values.paymentAmount;
   const match =
     duplicate?.reason === 'sameNumber'
       ? `Same number as “${duplicate.summary.title}”`
@@ -49,12 +52,15 @@ export function DuplicateRow({ candidate, isKept, onToggle }: DuplicateRowProps)
   return (
     <RecordRow
       summary={candidate.summary}
+      // The checkbox leaves no room for an amount beside the title on a narrow screen.
+      isAmountHidden
       role="checkbox"
       aria-checked={isKept}
       trailing={<ChoiceMark role="checkbox" isChecked={isKept} />}
       onPress={onToggle}
     >
       <Text variant="secondary" color="textBody">
+        {amount && values.currency && `${formatMoney(amount, values.currency, locale)} · `}
         {`${match} ${duplicate?.location === 'vault' ? 'in your vault' : 'earlier in this file'}`}
       </Text>
       <Notices candidate={candidate} />

@@ -28,7 +28,7 @@ export interface Preview {
 }
 
 /** `previous` is the step that Back or Undo returns to. */
-export type ImportStep =
+type ImportStep =
   | { name: 'start' }
   | { name: 'mapping'; previous: ImportStep; file: OpenFile; mapping: SpreadsheetMapping }
   | { name: 'review'; previous: ImportStep; file: OpenFile; preview: Preview }

@@ -1,11 +1,16 @@
 import type Big from 'big.js';
 
+import { getSegmentColor } from '../../../components/charts/segmentColors';
+import {
+  describeDebtRatio,
+  describeLiquidity,
+  type HealthMetric,
+} from '../../../components/healthMetrics';
 import type { ReportData } from '../../../core/export/exportReport';
 import type { NetWorth } from '../../../core/money/computeNetWorth';
 import { getCountryName } from '../../../core/money/countries';
 import { sumAmounts } from '../../../core/money/DecimalSum';
-import { formatDecimal, formatMoney } from '../../../core/money/formatMoney';
-import { rateDebtRatio, rateLiquidity } from '../../../core/money/health';
+import { formatMoney } from '../../../core/money/formatMoney';
 import { toCalendarDate } from '../../../core/schedule/calendarDate';
 import { formatLongDate } from '../../../core/schedule/formatDate';
 import { CATEGORY_GROUP_NAMES, getTemplate } from '../../../core/records/templates';
@@ -26,21 +31,16 @@ function renderFigure(label: string, value: string, note: string): SafeHtml {
   </div>`;
 }
 
-function renderRatios({ debtRatio, liquidityMonths }: NetWorth, locale: string): SafeHtml {
-  const percent = debtRatio && `${formatDecimal(rateDebtRatio(debtRatio).roundedValue, locale)}%`;
-  const months =
-    liquidityMonths?.gt(0) && formatDecimal(rateLiquidity(liquidityMonths).roundedValue, locale);
-  return html`${renderFigure('Debt ratio', percent ?? '–', 'of what is owned')}
-  ${renderFigure('Cash covers', months || '–', 'months of bills')}`;
+function renderMetric({ label, text, rating }: HealthMetric): SafeHtml {
+  return rating ? renderFigure(label, text, rating.badge.label) : renderFigure(label, '–', text);
 }
 
 function renderAllocation(data: ReportData): SafeHtml | null {
   const { allocation, currency } = data.netWorth;
   if (allocation.length === 0) return null;
-  const colors = Object.values(ACCENT_COLORS);
   const segments = allocation.map((share, index) => ({
     ...share,
-    color: colors[index] ?? ACCENT_COLORS.gray,
+    color: getSegmentColor(index),
   }));
   const total = sumAmounts(allocation.map(({ amount }) => amount));
   const rows = segments.map(
@@ -116,7 +116,7 @@ export function renderNetWorth(data: ReportData): SafeHtml {
     <div class="figures">
       ${renderFigure('Owned', formatTotal(owned, data), `${formatTotal(liquid, data)} in cash`)}
       ${renderFigure('Owed', formatTotal(owed, data), `Bills ${formatTotal(monthlyBills, data)} a month`)}
-      ${renderRatios(netWorth, locale)}
+      ${renderMetric(describeDebtRatio(netWorth, locale))}${renderMetric(describeLiquidity(netWorth, locale))}
     </div>
     <div class="columns">${renderBreakdowns(data)}${renderAllocation(data)}</div>
     <p class="footnote muted">

@@ -10,7 +10,7 @@ export const FULL_REPORT_STYLES = `
 .part-heading h2 { font-size: 1.7em; letter-spacing: -0.02em; color: var(--brand); }
 .part .report-section { margin-top: 1.3em; }
 .part .entry { padding: 0.55em 0; }
-.part dl { grid-template-columns: repeat(2, minmax(0, 10.5em) minmax(0, 1fr)); font-size: 0.88em; }
+.part dl { grid-template-columns: repeat(2, minmax(0, 12.5em) minmax(0, 1fr)); font-size: 0.88em; }
 .part .entry > header h3, .part .entry > header .amount b { display: inline; margin-right: 0.4em; }
 .part .entry > header div > p { display: inline; }
 .secrets-warning { margin-bottom: 1em; padding: 0.6em 1em; border: 1.5px solid #b52f26; border-radius: 0.8em; color: #b52f26; font-weight: 600; }
@@ -30,6 +30,7 @@ table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 td { padding: 0.35em 0; border-top: 1px solid var(--border); }
 td.number { padding-left: 0.8em; text-align: right; font-variant-numeric: tabular-nums; white-space: nowrap; }
+td:first-child { width: 42%; }
 td.bar-cell { width: 24%; padding-left: 0.6em; }
 .footnote { margin-top: 1.2em; font-size: 0.88em; }
 `;
