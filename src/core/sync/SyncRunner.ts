@@ -138,6 +138,7 @@ export class SyncRunner {
         const code = getFailureCode(error);
         if (code === 'unreachable' || code === 'timeout') return null;
         if (code === 'handshakeFailed') continue;
+        this.peers.forgetDevice(device.id);
         this.reportFailure(error);
         return device.id;
       }

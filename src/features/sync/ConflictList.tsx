@@ -41,7 +41,7 @@ export function ConflictList(): ReactNode {
           subtitle={
             conflict.isDeletion
               ? 'Deleted on one device, edited on another'
-              : `${label}: kept the newer edit from ${getDeviceLabel(session.vault, conflict.keptDeviceId)}`
+              : `${label}: newer on ${getDeviceLabel(session.vault, conflict.keptDeviceId)}`
           }
           leading={<CategoryIcon category={category} />}
           trailingText="Review"

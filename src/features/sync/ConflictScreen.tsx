@@ -103,7 +103,7 @@ export function ConflictScreen({ route }: ScreenProps<'SyncConflict'>): ReactNod
     <>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
       <Button
-        label={conflict.isDeletion ? 'Leave it in Trash' : 'Keep this value'}
+        label={conflict.isDeletion ? 'Leave it in Trash' : 'Keep the newer edit'}
         onPress={() => resolveConflict(dismissConflicts(session, [conflict]), 'Kept')}
       />
       {canEdit && (

@@ -1,3 +1,4 @@
+import Network from 'lucide-react-native/icons/network';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -9,6 +10,8 @@ import { useLocale } from '../../components/componentContext';
 import { describeError } from '../../components/describeError';
 import { EmptyState } from '../../components/EmptyState';
 import { ValueField } from '../../components/fields/ValueField';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { Section } from '../../components/Section';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -23,6 +26,7 @@ import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
 import { useQuery } from '../../state/useQuery';
 import { useVaultValue } from '../../state/vaultHooks';
+import { AddressSheet } from './AddressSheet';
 import { useSyncOverview } from './syncHooks';
 import { describeCounts, formatSyncTime } from './syncText';
 import { TextInputSheet } from './TextInputSheet';
@@ -71,10 +75,11 @@ function DeviceDetail({ device }: { device: PairedDevice }): ReactNode {
   const locale = useLocale();
   const { showToast } = useToast();
   const query = useSyncOverview();
-  const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | 'address' | null>(null);
   const [removalError, setRemovalError] = useState<string>();
   const isOwnDevice = device.id === session.vault.deviceId;
   const canManage = session.isOwner && !session.vault.isReadOnly;
+  const canSync = !isOwnDevice && !session.vault.isReadOnly && query.data?.isPaired === true;
   const pairedText = `paired ${formatLongDate(toCalendarDate(device.pairedAt), locale)}`;
 
   async function confirmRemoval(): Promise<void> {
@@ -123,6 +128,22 @@ function DeviceDetail({ device }: { device: PairedDevice }): ReactNode {
           )}
         </AsyncContent>
       )}
+      {canSync && (
+        <Card>
+          <Row
+            hasChevron
+            title="Type its address"
+            subtitle="If it isn’t found on this Wi-Fi"
+            leading={<IconTile icon={Network} accent="teal" />}
+            onPress={() => setOpenSheet('address')}
+          />
+        </Card>
+      )}
+      <AddressSheet
+        isOpen={openSheet === 'address'}
+        onSyncStart={navigation.goBack}
+        onClose={() => setOpenSheet(null)}
+      />
       <TextInputSheet
         isOpen={openSheet === 'rename'}
         title="Rename device"

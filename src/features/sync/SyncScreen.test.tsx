@@ -125,7 +125,7 @@ test('warns about a clock that is a year off', async () => {
 test('takes the other value of a conflict', async () => {
   const { services, recordId } = await renderConflict({ value: '100' }, { value: '200' });
 
-  await pressButton(/Balance: kept the newer edit from Ravi’s phone/);
+  await pressButton(/Balance: newer on Ravi’s phone/);
   await pressButton('Use the other edit');
 
   await screen.findByText('Changed to the other edit');
@@ -138,7 +138,7 @@ test('masks secret values until the PIN is entered', async () => {
     { fields: { accountNumber: '11112222' } },
     { fields: { accountNumber: '33334444' } },
   );
-  await pressButton(/Account number: kept/);
+  await pressButton(/Account number: newer/);
   await screen.findByText('The other edit');
   expect(screen.queryByText(/1111|3333/)).toBeNull();
 

@@ -10,16 +10,15 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { StatusHeader } from '../../components/StatusHeader';
-import { parsePeerAddress } from '../../core/sync/peerAddress';
 import { useAppDispatch, useAppSelector, useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { syncNow } from '../../state/syncThunks';
+import { AddressSheet } from './AddressSheet';
 import { ConflictList } from './ConflictList';
 import { DeviceList } from './DeviceList';
 import { useSyncOverview } from './syncHooks';
 import { SyncNotices } from './SyncNotices';
 import { SyncStatusCard } from './SyncStatusCard';
-import { TextInputSheet } from './TextInputSheet';
 
 function NoDevicesState(): ReactNode {
   return (
@@ -106,18 +105,7 @@ export function SyncScreen(): ReactNode {
           )}
         </AsyncContent>
       </DetailScreen>
-      <TextInputSheet
-        isMono
-        isOpen={isTypingAddress}
-        title="Type an address"
-        message="Some routers hide devices from each other. On the other device, open Sync and tap “This device” to see its address."
-        label="Address"
-        placeholder="192.168.1.20"
-        keyboardType="numbers-and-punctuation"
-        confirmLabel="Sync"
-        onSubmit={(text) => void dispatch(syncNow(parsePeerAddress(text)))}
-        onClose={() => setIsTypingAddress(false)}
-      />
+      <AddressSheet isOpen={isTypingAddress} onClose={() => setIsTypingAddress(false)} />
     </>
   );
 }

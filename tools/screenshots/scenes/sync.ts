@@ -74,11 +74,11 @@ export const scenarios: Scenarios = {
     await owner.waitForText('Changed on both devices');
     await owner.waitForText('Nearby');
     await capture('sync');
-    await owner.pressText(/^Balance: kept/);
+    await owner.pressText(/^Balance: newer/);
     await owner.waitForText('The other edit');
     await capture('sync-conflict');
     await owner.pressButton('Back');
-    await owner.pressText(/^IBAN: kept/);
+    await owner.pressText(/^IBAN: newer/);
     await owner.waitForText('Show values');
     await capture('sync-conflict-secret');
     await owner.pressButton('Back');
