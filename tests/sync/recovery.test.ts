@@ -1,12 +1,9 @@
 import { pairDevices } from '../../dev/sample/pairDevices';
 import { TEST_PIN } from '../../dev/testPin';
 import { hasAttachmentFile } from '../../src/core/attachments/attachmentStore';
-import { createBackupBytes } from '../support/backups';
+import { createBackupBytes, listTitles, replaceKit, restoreWithPin } from '../support/backups';
 import { openRecoverySlot } from '../../src/core/crypto/keySlots';
-import { splitRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import { setProfilePin } from '../../src/core/profiles/manageProfiles';
-import type { Session } from '../../src/core/profiles/session';
-import { listSummaries } from '../../src/core/records/readRecords';
 import { createRecord, patchRecord, purgeRecords } from '../../src/core/records/recordStore';
 import { readSyncKey } from '../../src/core/sync/devices';
 import {
@@ -23,19 +20,6 @@ import { recoverVault } from '../../src/core/vault/recoverVault';
 import { getVaultSettings } from '../../src/core/vault/vaultSettings';
 import { createJoinedDevice, createPairedVaults, syncVaults } from '../support/createPairedVaults';
 import { createTestRecordValues, createTestVault } from '../support/createTestVault';
-
-function listTitles(session: Session) {
-  return listSummaries(session, 'family')
-    .map(({ title }) => title)
-    .sort();
-}
-
-async function replaceKit(session: Session) {
-  const kit = await beginKitReplacement(session);
-  const groups = splitRecoveryCode(kit.code);
-  await confirmKit(session, [groups[kit.checkGroupIndexes[0]], groups[kit.checkGroupIndexes[1]]]);
-  return kit;
-}
 
 test('restores everything from a backup made where the owner’s profile is locked', async () => {
   const owner = await createTestVault({ records: [{ title: 'Before' }] });
@@ -108,6 +92,18 @@ test('merges a restored device that predates a permanent deletion and its own la
 
   for (const { session } of [first, restored])
     expect(listTitles(session)).toEqual(['Edited after the backup', 'New']);
+});
+
+test('gives a device that restored over its own vault its newer changes back', async () => {
+  const { first, second, recordIds } = await createPairedVaults({ records: [{ title: 'Old' }] });
+  const backupBytes = await createBackupBytes(first.vault);
+  await patchRecord(first.session, recordIds[0], { title: 'New' });
+  await syncVaults(first.vault, second.vault);
+  const restoredSession = await restoreWithPin(first.session, backupBytes);
+
+  await pairDevices(restoredSession, second.session);
+
+  expect(listTitles(restoredSession)).toEqual(['New']);
 });
 
 test('leaves a restored device without a sync key', async () => {

@@ -120,10 +120,10 @@ export function PairDeviceScreen(): ReactNode {
         </>
       }
     >
-      <PairingFacts />
       <ProfileAccessNotice
         onSetOwnerPin={() => openProtectedStep({ name: 'ownerPin' }, 'set a profile PIN')}
       />
+      <PairingFacts />
     </FlowScreen>
   );
 }

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { QrCode } from '../../components/QrCode';
@@ -16,6 +16,9 @@ import { useTheme } from '../../theme/ThemeProvider';
 import type { CodeStepProps } from './codeStep';
 
 const SECOND_MS = 1_000;
+const MAX_CODE_SIZE = 316;
+/** Keeps the whole code above the buttons on a short screen. */
+const CODE_HEIGHT_FRACTION = 0.38;
 
 function Countdown({ expiresAt }: { expiresAt: number }): ReactNode {
   const secondCount = Math.max(0, Math.ceil((expiresAt - useNow(SECOND_MS)) / SECOND_MS));
@@ -57,6 +60,7 @@ function usePairingOffer(
 export function ShowCodeStep({ device, onSwitch, onBack, ...handlers }: CodeStepProps): ReactNode {
   const { colors } = useTheme();
   const { showToast } = useToast();
+  const codeSize = Math.min(MAX_CODE_SIZE, useWindowDimensions().height * CODE_HEIGHT_FRACTION);
   const copyText = useCopyText();
   const offer = usePairingOffer(device, handlers);
 
@@ -90,14 +94,16 @@ export function ShowCodeStep({ device, onSwitch, onBack, ...handlers }: CodeStep
     >
       {offer ? (
         <>
-          <QrCode text={offer.codeText} accessibilityLabel="Pairing QR code" />
+          <QrCode size={codeSize} text={offer.codeText} accessibilityLabel="Pairing QR code" />
           <Countdown expiresAt={offer.expiresAt} />
         </>
       ) : (
-        <ActivityIndicator aria-label="Making a code" color={colors.brand} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label="Making a code"
+          color={colors.brand}
+          style={{ height: codeSize }}
+        />
       )}
     </FlowScreen>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { height: 316 } });

@@ -4,7 +4,7 @@ import { enterPin, pressButton } from '../../../tests/support/appActions';
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
 import { reopenTestVault, type TestRecord } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
-import { createBackupBytes } from '../../../tests/support/backups';
+import { createBackupBytes, NEW_PINS } from '../../../tests/support/backups';
 import { getRecord } from '../../core/records/readRecords';
 import { patchRecord } from '../../core/records/recordStore';
 import { DAY_MS } from '../../core/schedule/calendarDate';
@@ -94,7 +94,7 @@ test('asks a restored device to pair again', async () => {
     await createBackupBytes(first.vault),
     first.recoveryCode,
   );
-  await launchAndUnlockApp(restored.services);
+  await launchAndUnlockApp(restored.services, NEW_PINS.pin);
   await openSyncScreen();
   expect(await screen.findByText(/^This vault was restored here/)).toBeOnTheScreen();
 });

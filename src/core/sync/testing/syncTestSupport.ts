@@ -1,16 +1,12 @@
 import { writeTemporaryFile } from '../../../../dev/fakes/fileContents';
 import { createSyncEndpoint } from '../../../../dev/sample/pairDevices';
-import type { TestDevice } from '../../../../tests/support/createPairedVaults';
+import { restoreWithCode } from '../../../../tests/support/backups';
+import { createPairedVaults, type TestDevice } from '../../../../tests/support/createPairedVaults';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../tests/support/createTestServices';
-import { TEST_PIN } from '../../../../dev/testPin';
 import { storeAttachment } from '../../attachments/attachmentStore';
-import { readBackupArchive } from '../../backup/archive';
-import { prepareRestore } from '../../backup/restore/prepareRestore';
-import { restoreBackup } from '../../backup/restore/restoreBackup';
-import { createMemorySource } from '../../crypto/chunkedEncryption';
 import { createProfile } from '../../profiles/manageProfiles';
 import type { Session } from '../../profiles/session';
 import { getRecord } from '../../records/readRecords';
@@ -60,6 +56,19 @@ export async function dumpVault({ database }: Vault): Promise<unknown[]> {
   return Promise.all(tables.map((table) => database.selectRows(`SELECT * FROM ${table}`)));
 }
 
+/** `second` holds an edit that `first` lacks, so an accepted connection would change `first`. */
+export async function createDivergedVaults() {
+  const { first, second, recordIds, network } = await createPairedVaults({ records: [{}] });
+  await patchRecord(second.session, recordIds[0]!, { title: 'Edited' });
+  return {
+    first,
+    second,
+    recordId: recordIds[0]!,
+    network,
+    expectedRows: await dumpVault(first.vault),
+  };
+}
+
 export async function attachFile(
   session: Session,
   recordId: string,
@@ -85,9 +94,7 @@ export async function restoreOnNewDevice(
 ): Promise<TestDevice> {
   const services = createTestServices({ network, timeMs: clock.getTimeMs() });
   services.entitlements.setUnlocked(true);
-  const archive = await readBackupArchive(services.crypto, createMemorySource(backupBytes));
-  const plan = await prepareRestore(services, { archive, session: null, code });
-  const session = await restoreBackup(services, plan, { pin: TEST_PIN, ownerPin: TEST_PIN });
+  const session = await restoreWithCode(services, backupBytes, code);
   return { services, session, vault: session.vault };
 }
 
