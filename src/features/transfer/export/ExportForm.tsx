@@ -29,7 +29,8 @@ import { FORMAT_TEXTS, type ExportFormat } from './formatTexts';
 import { ReportPartsSection } from './ReportPartsSection';
 import { ScopeSection } from './ScopeSection';
 
-const LONG_REPORT_RECORD_COUNT = 1000;
+/** About 1,300 pages. The whole report is one string and one web view, so memory bounds it. */
+const MAX_LISTED_RECORD_COUNT = 5000;
 
 /** The share sheet does not say whether the user saved or sent the file. */
 function ResultBanner({ recordCount, unreadableCount }: ExportResult): ReactNode {
@@ -62,9 +63,9 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
   const texts = FORMAT_TEXTS[format];
   const canHoldSecrets = parts.includes('records');
   const includesSecrets = isSecretsSwitchOn && canHoldSecrets;
-  const isLongReport =
+  const isReportTooLong =
     format === 'pdf' &&
-    recordCount > LONG_REPORT_RECORD_COUNT &&
+    recordCount > MAX_LISTED_RECORD_COUNT &&
     parts.some((part) => part !== 'netWorth');
 
   async function exportFile(startStage: StageStarter): Promise<void> {
@@ -101,7 +102,7 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
       <Button
         label={texts.action}
         icon={Share}
-        isDisabled={recordCount === 0 || parts.length === 0}
+        isDisabled={recordCount === 0 || parts.length === 0 || isReportTooLong}
         onPress={() => setIsConfirming(true)}
       />
     </>
@@ -116,10 +117,10 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
     >
       <ScopeSection scope={scope} onChange={setScope} />
       {format === 'pdf' && <ReportPartsSection parts={parts} onChange={setParts} />}
-      {isLongReport && (
+      {isReportTooLong && (
         <Banner
           tone="warning"
-          message="With this many records the report runs to hundreds of pages and may not open. Choose net worth alone, or export a CSV."
+          message={`A report can list up to ${formatCount(MAX_LISTED_RECORD_COUNT, 'record')}. Choose net worth alone, or export a CSV.`}
         />
       )}
       {canHoldSecrets && (
