@@ -52,6 +52,11 @@ test('a space after every comma is not part of the password', () => {
   expect(record.fields).toMatchObject({ username: 'asha', password: 'p,w' });
 });
 
+test('in a file with spaces after commas, a quoted password keeps its own spaces', () => {
+  const record = parseRecord('name, url, username, password', 'Mail,, asha," p, w"');
+  expect(record.fields).toEqual({ username: 'asha', password: ' p, w' });
+});
+
 test('Bitwarden fields become secret custom fields', () => {
   const record = parseRecord(BITWARDEN, ',,login,Mail,,"Door: 12: 34\nKey: a\nb",0,,asha,pw1,');
   expect(record.customFields).toMatchObject([
