@@ -64,6 +64,18 @@ export function decryptChunks(
   );
 }
 
+/** Moves chunks to another key and context, with one chunk of plaintext in memory at a time. */
+export function reencryptChunks(
+  from: { cipher: Cipher; context: string },
+  to: { cipher: Cipher; context: string },
+  transfer: ChunkTransfer,
+): Promise<void> {
+  return transformChunks(transfer, ENCRYPTED_CHUNK_SIZE, (position, chunk) => {
+    const plaintext = decryptBytes(from.cipher, `${from.context}/${position}`, chunk);
+    return encryptBytes(to.cipher, `${to.context}/${position}`, plaintext);
+  });
+}
+
 export function createMemorySource(bytes: Uint8Array): ByteSource {
   return {
     size: bytes.length,

@@ -20,13 +20,17 @@ export function createKdfParameters(crypto: CryptoProvider): KdfParameters {
   return { salt: encodeBase64(crypto.getRandomBytes(SALT_LENGTH)), iterations: MIN_ITERATIONS };
 }
 
+export function isIterationCountValid(iterations: number): boolean {
+  return iterations >= MIN_ITERATIONS && iterations <= MAX_ITERATIONS;
+}
+
 /** Derives a key from a PIN, recovery code or passcode. */
 export async function derivePasswordKey(
   crypto: CryptoProvider,
   password: string,
   { salt, iterations }: KdfParameters,
 ): Promise<Uint8Array> {
-  if (!(iterations >= MIN_ITERATIONS && iterations <= MAX_ITERATIONS)) {
+  if (!isIterationCountValid(iterations)) {
     throw new ValidationError(
       'iterationsOutOfRange',
       `iterations must be from ${MIN_ITERATIONS} to ${MAX_ITERATIONS}, received ${iterations}`,

@@ -19,15 +19,15 @@ export function readFileBytes(fileSystem: FileSystem, path: string): Promise<Uin
 }
 
 /** Writes what `write` passes to its sink, and leaves no partial file when that fails. */
-export async function writeFileWith(
+export async function writeFileWith<Result>(
   fileSystem: FileSystem,
   path: string,
-  write: (sink: ByteSink) => void | Promise<void>,
-): Promise<void> {
+  write: (sink: ByteSink) => Result | Promise<Result>,
+): Promise<Result> {
   try {
     const writer = await fileSystem.openWriter(path);
     try {
-      await write((bytes) => writer.writeBytes(bytes));
+      return await write((bytes) => writer.writeBytes(bytes));
     } finally {
       await writer.close();
     }
