@@ -22,7 +22,7 @@ import { useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useDecryptedFile } from '../../../state/useDecryptedFile';
 import { usePermission } from '../../../state/vaultHooks';
-import { ConfirmTaskSheet } from '../ConfirmTaskSheet';
+import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { useRecord } from '../recordHooks';
 import { useHasAttachmentFile } from './AttachmentLink';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useToast } from '../../../components/toast/useToast';
 import { purgeRecords } from '../../../core/records/recordStore';
 import { useSession } from '../../../state/hooks';
-import { ConfirmTaskSheet } from '../ConfirmTaskSheet';
+import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { formatRecordNames, type NamedRecords } from './useTrashActions';
 
 interface PurgeSheetProps {

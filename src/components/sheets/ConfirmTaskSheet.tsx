@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import { describeError } from '../../components/describeError';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { describeError } from '../describeError';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface ConfirmTaskSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
