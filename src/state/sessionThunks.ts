@@ -1,6 +1,7 @@
 import { openProfile } from '../core/profiles/openProfile';
 import { listProfiles } from '../core/profiles/profile';
 import { endSession, type Session } from '../core/profiles/session';
+import { watchShares } from '../core/sharing/watchShares';
 import { readDeviceSettings } from '../core/vault/deviceSettings';
 import { getCurrentKitId, readPendingKit } from '../core/vault/emergencyKit';
 import { lockVault, type Vault } from '../core/vault/vault';
@@ -64,7 +65,10 @@ function watchVault(vault: Vault): AppThunk {
       const wasDeleted = !listProfiles(vault).some(({ id }) => id === status.profileId);
       if (wasDeleted) void dispatch(leaveProfile());
     });
+    // Not a session effect: received shares must also expire while the profile picker shows.
+    const stopWatchingShares = watchShares(vault);
     runtime.stopWatchingVault = () => {
+      stopWatchingShares();
       removeChangeListener();
       runtime.autoLock.stopWatching();
     };

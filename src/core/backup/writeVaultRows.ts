@@ -1,3 +1,4 @@
+import { CLOSED_SHARES_SECRET } from '../sharing/closedShares';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import { selectChangeSets } from '../storage/changeSetTable';
 import type { SqlReader } from '../storage/Database';
@@ -13,7 +14,7 @@ const MAX_BATCH_ROWS = 250;
 const MAX_BATCH_BYTES = 1024 * 1024;
 
 /** Every other local secret, such as a draft, the device key or a received share, stays here. */
-const BACKED_UP_SECRETS = ['rates', BACKUP_KEYS_SECRET];
+const BACKED_UP_SECRETS = ['rates', BACKUP_KEYS_SECRET, CLOSED_SHARES_SECRET];
 
 type RowIdRange = [firstRowId: number, lastRowId: number];
 

@@ -21,7 +21,7 @@ import { scaleProgress, sumSizes } from '../progress';
 import { copyBackupAttachments, copyBackupRows } from './copyBackupRows';
 import { runOnLiveVault } from './liveVault';
 import type { RestorePlan } from './prepareRestore';
-import { applyRetainedState, readRetainedStateFromVault } from './retainedState';
+import { addClosedShares, applyRetainedState, readRetainedStateFromVault } from './retainedState';
 
 /** Backs up the vault that is about to be replaced, and rereads what the restore must retain. */
 async function keepLiveVault(
@@ -33,7 +33,9 @@ async function keepLiveVault(
   const keys = { unlockedVault: session?.vault ?? null, masterKey: access.masterKey };
   return runOnLiveVault(services, keys, async (liveVault) => {
     await createLocalBackup(liveVault, 'kept', { verifiesPool: false, onProgress });
-    if (!isSameVault) return plan;
+    if (!isSameVault) {
+      return { ...plan, retainedState: await addClosedShares(plan.retainedState, liveVault) };
+    }
     const backupKeys = { ...access.backupKeys, ...(await readBackupKeys(liveVault)) };
     const retainedState = await readRetainedStateFromVault(liveVault);
     return { ...plan, access: { ...access, backupKeys }, retainedState };

@@ -1,3 +1,4 @@
+import { CLOSED_SHARES_SECRET } from '../../sharing/closedShares';
 import type { Transaction } from '../../storage/Database';
 import {
   getFieldValues,
@@ -11,11 +12,11 @@ import { readCollection } from '../../storage/readEntities';
 import { writeEntities } from '../../storage/writeEntities';
 import type { Vault } from '../../vault/vault';
 import { readBackupState, type BackupLocation } from '../backupState';
-import { readBackupTables, type OpenedBackup } from '../openBackup';
+import { decryptBackupSecret, readBackupTables, type OpenedBackup } from '../openBackup';
 import { readBackupEntities } from '../readBackupEntities';
 
 const RETAINED_COLLECTIONS = ['device', 'revocation', 'settings'] as const;
-const RETAINED_SECRETS = ['rates', 'closedShares'];
+const RETAINED_SECRETS = ['rates', CLOSED_SHARES_SECRET];
 
 /** What a restore over the same vault must not undo, such as a replaced code or a removed device. */
 export interface RetainedState {
@@ -65,10 +66,24 @@ export async function readRetainedStateFromVault(vault: Vault): Promise<Retained
 }
 
 export async function readRetainedStateFromBackup(backup: OpenedBackup): Promise<RetainedState> {
-  const { keySlots } = await readBackupTables(backup);
+  const tables = await readBackupTables(backup);
+  const { keySlots } = tables;
   const state: RetainedState = { keySlots, entities: [], localSecrets: [], location: null };
+  const value = decryptBackupSecret(backup, tables, CLOSED_SHARES_SECRET);
+  if (value !== null) state.localSecrets.push({ name: CLOSED_SHARES_SECRET, value });
   await readBackupEntities(backup, RETAINED_COLLECTIONS, (entity) => addEntity(state, entity));
   return state;
+}
+
+/** Shares that ended on this device stay so under another vault. */
+export async function addClosedShares(
+  state: RetainedState | null,
+  { database, log }: Vault,
+): Promise<RetainedState | null> {
+  const value = await readLocalSecret(database, log, CLOSED_SHARES_SECRET);
+  if (value === null) return state;
+  const base = state ?? { keySlots: [], entities: [], localSecrets: [], location: null };
+  return { ...base, localSecrets: [...base.localSecrets, { name: CLOSED_SHARES_SECRET, value }] };
 }
 
 /** Of two versions of a key slot the later stays, and the kit's settings follow the recovery slot. */

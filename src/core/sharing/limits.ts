@@ -1,0 +1,12 @@
+export const HOUR_MS = 60 * 60_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const MIN_DURATION_MS = HOUR_MS;
+export const MAX_DURATION_MS = 30 * DAY_MS;
+
+export const MAX_PACKAGE_BYTES = 200 * 1024 * 1024;
+export const MAX_QR_PACKAGE_BYTES = 1500;
+/** Of the manifest's JSON before compression. */
+export const MAX_MANIFEST_BYTES = 4 * 1024 * 1024;
+export const MAX_RECORD_COUNT = 1000;
+export const MAX_LABEL_LENGTH = 60;
