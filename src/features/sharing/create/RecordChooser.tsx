@@ -1,0 +1,89 @@
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+
+import { ChoiceMark } from '../../../components/ChoiceRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchField } from '../../../components/fields/SearchField';
+import { RecordRow } from '../../../components/RecordRow';
+import { CardList } from '../../../components/screens/CardList';
+import { FormScreen } from '../../../components/screens/FormScreen';
+import { findSummary } from '../../../core/records/readRecords';
+import { searchRecords, sortByTitle } from '../../../core/records/search';
+import { useSession } from '../../../state/hooks';
+import { useSummaries } from '../../../state/vaultHooks';
+
+interface RecordChooserProps {
+  initialRecordIds: readonly string[];
+  onConfirm: (recordIds: string[]) => void;
+  onClose: () => void;
+}
+
+export function RecordChooser({
+  initialRecordIds,
+  onConfirm,
+  onClose,
+}: RecordChooserProps): ReactNode {
+  const session = useSession();
+  // The owner can arrive with another profile's record, which must be listed to be unticked.
+  const hasForeignRecord = initialRecordIds.some(
+    (id) => findSummary(session, id)?.profileId !== session.profileId,
+  );
+  const summaries = useSummaries(hasForeignRecord ? 'family' : 'profile');
+  const [recordIds, setRecordIds] = useState(() =>
+    initialRecordIds.filter((id) => summaries.some((summary) => summary.id === id)),
+  );
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text);
+  const sortedSummaries = useMemo(
+    () => sortByTitle(summaries.filter(({ isUnreadable }) => !isUnreadable)),
+    [summaries],
+  );
+  const matches = useMemo(
+    () => (query.trim() ? searchRecords(sortedSummaries, { query }) : sortedSummaries),
+    [sortedSummaries, query],
+  );
+
+  function toggleRecord(recordId: string): void {
+    setRecordIds((ids) =>
+      ids.includes(recordId) ? ids.filter((id) => id !== recordId) : [...ids, recordId],
+    );
+  }
+
+  return (
+    <FormScreen
+      title={recordIds.length === 0 ? 'Choose records' : `${recordIds.length} selected`}
+      onClose={onClose}
+      saveLabel="Next"
+      isSaveDisabled={recordIds.length === 0}
+      onSave={() => onConfirm(recordIds)}
+      list={
+        <CardList
+          items={matches}
+          getKey={({ id }) => id}
+          renderRow={(summary) => {
+            const isChecked = recordIds.includes(summary.id);
+            return (
+              <RecordRow
+                summary={summary}
+                isAmountHidden
+                role="checkbox"
+                aria-checked={isChecked}
+                trailing={<ChoiceMark role="checkbox" isChecked={isChecked} />}
+                onPress={() => toggleRecord(summary.id)}
+              />
+            );
+          }}
+          empty={
+            summaries.length === 0 ? (
+              <EmptyState title="No records yet" message="Add a record, then share it from here." />
+            ) : (
+              <EmptyState icon={Search} title="No matches" message="Try another word." />
+            )
+          }
+        />
+      }
+    >
+      <SearchField label="Search records" value={text} onChangeText={setText} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,119 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { StatusIcon } from '../../../components/IconTile';
+import { QrScanner } from '../../../components/QrScanner';
+import { FlowScreen } from '../../../components/screens/FlowScreen';
+import { openFileSource } from '../../../core/backup/byteSources';
+import { createMemorySource } from '../../../core/crypto/chunkedEncryption';
+import { inspectPackage, type SharePackage } from '../../../core/sharing/importShare';
+import { MAX_PACKAGE_BYTES } from '../../../core/sharing/limits';
+import { parseShareQrText } from '../../../core/sharing/qrText';
+import { removeQuietly } from '../../../core/storage/files';
+import { useServices, useSession } from '../../../state/hooks';
+import { useAppNavigation } from '../../../state/navigation';
+import { useCameraPermission } from '../../../state/useCameraPermission';
+import { describeShareError } from '../describeShares';
+import { PasscodeStep } from './PasscodeStep';
+
+function ShareScanner({ onScan }: { onScan: (text: string) => unknown }): ReactNode {
+  const camera = useCameraPermission();
+  const lastTextRef = useRef<string | null>(null);
+
+  // The camera reports a code again with every frame.
+  function handleScan(text: string): void {
+    if (text === lastTextRef.current) return;
+    lastTextRef.current = text;
+    onScan(text);
+  }
+
+  return (
+    <QrScanner
+      permission={camera.permission}
+      onOpenSettings={camera.openSettings}
+      onScan={handleScan}
+      hint="Point the camera at the QR code on the sender’s screen."
+      alternativeHint="The sender can also send the share as a file."
+    />
+  );
+}
+
+export function ReceiveShareScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const session = useSession();
+  const { filePicker, fileSystem } = useServices();
+  const [isScanning, setIsScanning] = useState(false);
+  const [sharePackage, setSharePackage] = useState<SharePackage | null>(null);
+  const [pickedPath, setPickedPath] = useState<string | null>(null);
+  const [error, setError] = useState<unknown>();
+
+  useEffect(() => {
+    if (pickedPath === null) return;
+    return () => void removeQuietly(fileSystem, pickedPath);
+  }, [fileSystem, pickedPath]);
+
+  async function openQrText(text: string): Promise<void> {
+    setSharePackage(await inspectPackage(session, createMemorySource(parseShareQrText(text))));
+  }
+
+  async function openFile(): Promise<void> {
+    setError(undefined);
+    const file = await filePicker.pickDocument({ maxBytes: MAX_PACKAGE_BYTES });
+    if (!file) return;
+    setPickedPath(file.path);
+    setSharePackage(await inspectPackage(session, await openFileSource(fileSystem, file.path)));
+  }
+
+  function showSourceStep(options: { isScanning: boolean; error?: unknown }): void {
+    setSharePackage(null);
+    setIsScanning(options.isScanning);
+    setError(options.error);
+  }
+
+  if (sharePackage) {
+    return (
+      <PasscodeStep
+        sharePackage={sharePackage}
+        onBack={() => showSourceStep({ isScanning: false })}
+        onRefused={(refusal) => showSourceStep({ isScanning: false, error: refusal })}
+        onImported={(shareId) => navigation.replace('ReceivedShare', { shareId })}
+      />
+    );
+  }
+  return (
+    <FlowScreen
+      onBack={isScanning ? () => showSourceStep({ isScanning: false }) : navigation.goBack}
+      picture={!isScanning && <StatusIcon icon={Inbox} tone="brand" size={60} />}
+      title={isScanning ? 'Scan the share' : 'Receive a share'}
+      message={
+        isScanning
+          ? undefined
+          : 'Scan the QR code on the sender’s phone, or choose the file they sent. You’ll also need their passcode.'
+      }
+      footer={
+        <>
+          {!isScanning && (
+            <Button
+              label="Scan a QR code"
+              icon={ScanLine}
+              onPress={() => showSourceStep({ isScanning: true })}
+            />
+          )}
+          <Button
+            label="Choose a file"
+            icon={FileLock}
+            variant="tonal"
+            onPress={() => openFile().catch(setError)}
+          />
+        </>
+      }
+    >
+      {error !== undefined && <Banner tone="danger" message={describeShareError(error)} />}
+      {isScanning && <ShareScanner onScan={(text) => openQrText(text).catch(setError)} />}
+    </FlowScreen>
+  );
+}

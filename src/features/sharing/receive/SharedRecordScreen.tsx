@@ -1,0 +1,81 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { AttachmentRow } from '../../../components/record/AttachmentRow';
+import { RecordFields } from '../../../components/record/RecordFields';
+import { RecordHeader } from '../../../components/record/RecordHeader';
+import { TotpCard } from '../../../components/record/TotpCard';
+import { DetailScreen } from '../../../components/screens/DetailScreen';
+import type { RecordValues } from '../../../core/records/record';
+import type { ReceivedShare } from '../../../core/sharing/receivedShares';
+import { useServices } from '../../../state/hooks';
+import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
+import { useNow } from '../../../state/useNow';
+import { useSecretAccess } from '../../../state/useSecretAccess';
+import { formatTimeLeft } from '../describeShares';
+import { Note } from '../Note';
+import { ReceivedShareLoader } from './ReceivedShareLoader';
+
+function LiveTotpCard(props: Omit<ComponentProps<typeof TotpCard>, 'nowMs'>): ReactNode {
+  return <TotpCard {...props} nowMs={useNow(1000)} />;
+}
+
+function SharedRecord({
+  share,
+  record,
+}: {
+  share: ReceivedShare;
+  record: RecordValues;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { device } = useServices();
+  const nowMs = useNow();
+  const access = useSecretAccess();
+  const { totpSecret, attachments } = record;
+
+  return (
+    <DetailScreen onBack={navigation.goBack}>
+      <RecordHeader values={record} />
+      <Banner
+        tone="brand"
+        icon={Clock}
+        message={`Read-only, from ${share.senderName} · ${formatTimeLeft(share.expiresAt, nowMs)}`}
+      />
+      {totpSecret !== null && <LiveTotpCard totpSecret={totpSecret} copyText={access.copyText} />}
+      <RecordFields values={record} access={access} onOpenUrl={(url) => device.openUrl(url)} />
+      {attachments.length > 0 && (
+        <Card>
+          {attachments.map((attachment) => (
+            <AttachmentRow
+              key={attachment.id}
+              attachment={attachment}
+              onPress={() =>
+                navigation.navigate('SharedAttachment', {
+                  shareId: share.id,
+                  attachmentId: attachment.id,
+                })
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {!share.includesSecrets && (
+        <Note text="Passwords, account numbers and other secrets were left out of this share." />
+      )}
+    </DetailScreen>
+  );
+}
+
+export function SharedRecordScreen({ route }: ScreenProps<'SharedRecord'>): ReactNode {
+  const { shareId, recordIndex } = route.params;
+  return (
+    <ReceivedShareLoader shareId={shareId}>
+      {(share) => {
+        const record = share.records[recordIndex];
+        return record && <SharedRecord share={share} record={record} />;
+      }}
+    </ReceivedShareLoader>
+  );
+}
