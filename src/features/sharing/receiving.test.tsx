@@ -1,0 +1,117 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { advanceTime, pressButton } from '../../../tests/support/appActions';
+import { launchAndUnlockApp } from '../../../tests/support/renderApp';
+import { HOUR_MS } from '../../core/sharing/limits';
+import { revokeShare } from '../../core/sharing/sentShares';
+import {
+  createSenderAndRecipient,
+  createTestShare,
+  importTestShare,
+} from '../../core/sharing/testing/shareTestSupport';
+import { chooseShareFile, enterPasscode, openSharesScreen } from './testing/shareScreenActions';
+
+async function createPackage() {
+  const { sender, recipient, recordIds } = await createSenderAndRecipient();
+  const created = await createTestShare(sender.session, recordIds, { method: 'qr' });
+  return { ...recipient, sender, created };
+}
+
+async function launchSharesScreen(services) {
+  const app = await launchAndUnlockApp(services);
+  await openSharesScreen();
+  return app;
+}
+
+async function scanQrCode(camera, text) {
+  await pressButton('Receive a share');
+  await pressButton('Scan a QR code');
+  await waitFor(() => expect(camera.qrCodeListeners.size).toBe(1));
+  await act(async () => camera.showQrCode(text));
+}
+
+test('a scanned record is read-only, with its secrets masked', async () => {
+  const { services, created } = await createPackage();
+  const { camera } = await launchSharesScreen(services);
+
+  await scanQrCode(camera, created.qrText);
+  await enterPasscode(created.passcode);
+  await pressButton(/^Joint checking/);
+
+  expect(await screen.findByText('Read-only, from Maya · 1 hour left')).toBeOnTheScreen();
+  expect(screen.getByText('Harbor Bank')).toBeOnTheScreen();
+  expect(screen.queryByText('marmalade')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('an open record leaves the screen when its share expires', async () => {
+  const { services, session, created } = await createPackage();
+  await importTestShare(session, created);
+  services.clock.advanceTime(HOUR_MS - 5000);
+  await launchSharesScreen(services);
+  await pressButton(/^Joint checking/);
+  await screen.findByText('From Maya');
+  await pressButton(/^Joint checking/);
+  await screen.findByText('Harbor Bank');
+
+  await advanceTime(services, 5000);
+
+  expect(await screen.findByText('This share has ended')).toBeOnTheScreen();
+  expect(screen.queryByText('Harbor Bank')).toBeNull();
+});
+
+describe('has its own message for', () => {
+  test('a QR code of another kind', async () => {
+    const { camera } = await launchSharesScreen((await createPackage()).services);
+    await scanQrCode(camera, 'https://example.com');
+    expect(await screen.findByText(/^That QR code isn’t a Kinfolio share/)).toBeOnTheScreen();
+  });
+
+  test('a file of another kind', async () => {
+    const { services } = await createPackage();
+    await launchSharesScreen(services);
+    await chooseShareFile(services, new Uint8Array(100));
+    expect(await screen.findByText(/^That file isn’t a Kinfolio share/)).toBeOnTheScreen();
+  });
+
+  test('a wrong passcode', async () => {
+    const { services, created } = await createPackage();
+    await launchSharesScreen(services);
+    await chooseShareFile(services, created.bytes);
+    await enterPasscode('AAAA BBBB CCCC');
+    expect(await screen.findByText(/^That passcode doesn’t open/)).toBeOnTheScreen();
+  });
+
+  test('a damaged package', async () => {
+    const { services, created } = await createPackage();
+    created.bytes[100] ^= 1;
+    await launchSharesScreen(services);
+    await chooseShareFile(services, created.bytes);
+    await enterPasscode(created.passcode);
+    expect(await screen.findByText(/^This share is damaged/)).toBeOnTheScreen();
+  });
+
+  test('an expired package', async () => {
+    const { services, created } = await createPackage();
+    services.clock.advanceTime(HOUR_MS);
+    await launchSharesScreen(services);
+    await chooseShareFile(services, created.bytes);
+    expect(await screen.findByText(/^This share has expired/)).toBeOnTheScreen();
+  });
+
+  test('a revoked package', async () => {
+    const { sender, created } = await createPackage();
+    await revokeShare(sender.session, created.id);
+    await launchSharesScreen(sender.services);
+    await chooseShareFile(sender.services, created.bytes);
+    expect(await screen.findByText(/^The sender revoked this share/)).toBeOnTheScreen();
+  });
+
+  test('a package that is already imported', async () => {
+    const { services, session, created } = await createPackage();
+    await importTestShare(session, created);
+    await launchSharesScreen(services);
+    await chooseShareFile(services, created.bytes);
+    expect(await screen.findByText(/^You already have this share/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,91 @@
+import {
+  chooseRecords,
+  enterPasscode,
+  fillShareForm,
+  openSharesScreen,
+  revealPasscode,
+} from '../../browser/flows/shares';
+import type { Scenarios } from '../scenario';
+
+export const scenarios: Scenarios = {
+  async sending({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await openSharesScreen(device);
+    await device.waitForText('Nothing is shared');
+    await capture('shares-empty');
+    await chooseRecords(device, ['Family health plan', 'Patient portal']);
+    await device.fillField('Search records', '');
+    await device.waitForText('Airline miles');
+    await capture('share-chooser');
+    await fillShareForm(device, 'Priya Menon');
+    await capture('share-form');
+    await device.pressButton('Show QR code');
+    await device.waitForText(/^Scan this in Kinfolio/);
+    await capture('share-qr-code');
+    await revealPasscode(device);
+    await capture('share-passcode');
+    await device.pressButton('Close');
+
+    await chooseRecords(device, ['Passport']);
+    await fillShareForm(device, 'Grace Okafor');
+    await device.getByRole('switch', /^Include attachments/).click();
+    await device.waitForText(/too much for a QR code/);
+    await capture('share-form-file-only');
+    await device.pressButton('Create a file');
+    await device.getSharedFile(() => device.pressButton('Send the file'));
+    await capture('share-file');
+    await device.pressButton('Close');
+
+    await device.pressText(/^Grace Okafor · /);
+    await device.waitForText('24 hours left');
+    await capture('share-sent');
+    await device.pressButton('Revoke');
+    await device.waitForText(/^Revoke the share with/);
+    await capture('share-revoke');
+    await device.pressButton('Revoke share');
+    await device.waitForText('This share has ended');
+    await device.pressButton('Back');
+    await device.waitForText('Active');
+    await capture('shares-audit-trail');
+  },
+
+  async receiving({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await openSharesScreen(device);
+    await chooseRecords(device, ['Family health plan', 'Personal email']);
+    await fillShareForm(device, 'Priya Menon');
+    await device.getByRole('switch', /^Include attachments/).click();
+    await device.waitForText(/too much for a QR code/);
+    await device.pressButton('Create a file');
+    const file = await device.getSharedFile(() => device.pressButton('Send the file'));
+    const passcode = await revealPasscode(device);
+    await device.pressButton('Close');
+
+    await device.pressButton('Receive a share');
+    await device.waitForText(/^Scan the QR code/);
+    await capture('share-receive');
+    await device.pressButton('Scan a QR code');
+    await device.showQrCodeToCamera('https://example.com');
+    await device.waitForText(/isn’t a Kinfolio share/);
+    await capture('share-scan-other-code');
+    await device.chooseFile(file, () => device.pressButton('Choose a file'));
+    await enterPasscode(device, 'AAAA BBBB CCCC');
+    await device.waitForText(/doesn’t open this share/);
+    await capture('share-wrong-passcode');
+    await enterPasscode(device, passcode);
+    await device.waitForText('From Maya');
+    await capture('share-received');
+    await device.pressText('Family health plan');
+    await device.waitForText(/^Read-only, from Maya/);
+    await capture('share-record');
+    await device.pressText(/^Member card/);
+    await device
+      .getByRole('img', /^Member card/)
+      .first()
+      .waitFor();
+    await capture('share-attachment');
+    for (let count = 0; count < 3; count++) await device.pressButton('Back');
+    await device.waitForText('Shared with me');
+    await capture('shares');
+  },
+};
