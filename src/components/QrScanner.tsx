@@ -1,6 +1,4 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -9,8 +7,8 @@ import { FIXED_COLORS } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { useNativeViews } from './componentContext';
 import { EmptyState } from './EmptyState';
-import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { TorchButton } from './TorchButton';
 import type { PressHandler } from './Touchable';
 
 const FRAME_CORNERS_PATH =
@@ -89,15 +87,7 @@ export function QrScanner({
             </Svg>
           )}
         </View>
-        {cameraStatus === 'ready' && (
-          <View style={styles.torch}>
-            <IconButton
-              icon={isTorchOn ? FlashlightOff : Flashlight}
-              label={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          </View>
-        )}
+        {cameraStatus === 'ready' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       </View>
       <Text color="textBody" isCentered>
         {hint}
@@ -120,5 +110,4 @@ const useStyles = createStyles(({ spacing }) => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  torch: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
 }));

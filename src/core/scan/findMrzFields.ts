@@ -83,8 +83,7 @@ function readDate(digits: string, century: number, hasPassedCheck: boolean): Rea
 }
 
 /** The composite digit is evidence only when the optional data before it was read intact. */
-function failsCompositeCheck(parts: MrzParts, documentNumber: string): boolean {
-  const result = parseZone(parts, documentNumber);
+function failsCompositeCheck(parts: MrzParts, result: ParseResult): boolean {
   return (
     parts.trailer.length === TRAILER_LENGTHS[parts.format] &&
     /^[\d<]*\d$/.test(parts.documentNumberSuffix + parts.trailer) &&
@@ -99,16 +98,22 @@ function readCheckedFields(
   printedWords: string[],
   today: CalendarDate | undefined,
 ): [key: string, reading: Reading][] {
-  const result = parseZone(parts, parts.documentNumber);
+  const number = readDocumentNumber(parts, printedWords);
+  const result = parseZone(
+    parts,
+    number.status === 'accepted' ? number.value : parts.documentNumber,
+  );
   const birthDigits = parts.dates.slice(0, 6);
   const expiryDigits = parts.dates.slice(8, 14);
   const expiryCentury = Number(expiryDigits.slice(0, 2)) < FIRST_EXPIRY_YEAR_IN_1900S ? 20 : 19;
   const latestBirthDigits = today?.replaceAll('-', '') ?? `${expiryCentury}${expiryDigits}`;
   const birthCentury = `20${birthDigits}` <= latestBirthDigits ? 20 : 19;
 
-  const number = readDocumentNumber(parts, printedWords);
   const birthDate = readDate(birthDigits, birthCentury, !hasFailed(result, 'birthDateCheckDigit'));
-  const hasValidExpiry = !hasFailed(result, 'expirationDateCheckDigit');
+  // Digits directly after the expiry would hide a lost or doubled digit within it.
+  const mayBeShifted =
+    parts.format !== 'TD1' && /^\d/.test(parts.trailer) && hasFailed(result, 'compositeCheckDigit');
+  const hasValidExpiry = !mayBeShifted && !hasFailed(result, 'expirationDateCheckDigit');
   const expiryDate = readDate(expiryDigits, expiryCentury, hasValidExpiry);
 
   // A lone pass among failures, or three passes with a failed composite, is likely to be chance.
@@ -117,7 +122,7 @@ function readCheckedFields(
   ).length;
   const isDoubtful =
     passCount === 1 ||
-    (passCount === 3 && number.status === 'accepted' && failsCompositeCheck(parts, number.value));
+    (passCount === 3 && number.status === 'accepted' && failsCompositeCheck(parts, result));
   const applyDoubt = (reading: Reading): Reading =>
     isDoubtful && reading.status === 'accepted' ? { ...reading, status: 'unverified' } : reading;
 

@@ -28,7 +28,7 @@ export interface ValueMatch {
 type ValueReader = (text: string, defaultCurrency?: string) => ValueMatch | null;
 
 const MONTH = '[A-Za-zÀ-ÿ]{3,10}';
-const DAY = `${D}{1,2}(?:st|nd|rd|th)?`;
+const DAY = `(?=.?\\d)${D}{1,2}(?:st|nd|rd|th)?`;
 const YEAR = `(?:${D}{4}|${D}{2})`;
 const DATE_PATTERN = new RegExp(
   `^(?:${D}{4}[-/.]${D}{1,2}[-/.]${D}{1,2}|${D}{1,2} ?[-/.] ?${D}{1,2} ?[-/.] ?${YEAR}|` +

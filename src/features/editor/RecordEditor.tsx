@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useHaptics } from '../../components/componentContext';
+import { describeInputError } from '../../components/describeInputError';
 import { FormScreen } from '../../components/screens/FormScreen';
 import type { ScrollController } from '../../components/screens/ScreenFrame';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -10,14 +11,13 @@ import { FREE_LIMITS } from '../../core/profiles/freeLimits';
 import { diffDraft } from '../../core/records/draftChanges';
 import type { RecordValues } from '../../core/records/record';
 import { getTemplate } from '../../core/records/templates';
-import type { TemporaryFile } from '../../core/services/fileSystem';
+import type { PickedFile } from '../../core/services/filePicker';
 import { useSlotComponents } from '../../state/feature';
 import { useAppNavigation } from '../../state/navigation';
 import { AttachBar } from './attachments/AttachBar';
 import { PhotoCapture } from './attachments/PhotoCapture';
 import { SavedAttachments } from './attachments/SavedAttachments';
 import { useAttachments } from './attachments/useAttachments';
-import { describeEditorError } from './describeEditorError';
 import { useStoredDraft } from './drafts/useStoredDraft';
 import { DuplicateSheet } from './DuplicateSheet';
 import { FormSections } from './fields/FormSections';
@@ -76,7 +76,7 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
     setOverlay(name);
   }
 
-  function acceptPhoto(photo: TemporaryFile, scannedValues: Partial<RecordValues> = {}): void {
+  function acceptPhoto(photo: PickedFile, scannedValues: Partial<RecordValues> = {}): void {
     setOverlay(null);
     form.changeValues(scannedValues);
     void attachments.attachPhoto(photo);
@@ -93,7 +93,7 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
           isSaveDisabled={attachments.progress !== null}
           error={
             saver.error && !isAtFreeLimit
-              ? `Not saved. ${describeEditorError(saver.error)}`
+              ? `Not saved. ${describeInputError(saver.error)}`
               : undefined
           }
           onSave={saveRecord}

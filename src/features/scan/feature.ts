@@ -1,3 +1,4 @@
 import type { Feature } from '../../state/feature';
+import { RecordScanner } from './RecordScanner';
 
-export const scanFeature: Feature = {};
+export const scanFeature: Feature = { slots: { RecordScanner } };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { describeInputError } from '../../../components/describeInputError';
 import { useToast } from '../../../components/toast/useToast';
 import { MAX_ATTACHMENT_BYTES, storeAttachment } from '../../../core/attachments/attachmentStore';
 import type { Attachment } from '../../../core/records/record';
@@ -7,7 +8,6 @@ import type { PickedFile } from '../../../core/services/filePicker';
 import type { TemporaryFile } from '../../../core/services/fileSystem';
 import { removeQuietly } from '../../../core/storage/files';
 import { useServices, useSession } from '../../../state/hooks';
-import { describeEditorError } from '../describeEditorError';
 import type { RecordForm } from '../form/useRecordForm';
 
 /** The unencrypted file that an attachment was picked from. */
@@ -24,8 +24,8 @@ export interface Attachments {
   error: string | undefined;
   originals: OriginalFile[];
   pickFile: (method: 'pickDocument' | 'pickPhoto') => Promise<void>;
-  /** Attaches a camera photo, which has no original, and deletes it. */
-  attachPhoto: (photo: TemporaryFile) => Promise<void>;
+  /** Attaches a photo and deletes it. Offers to delete its original, if that is possible. */
+  attachPhoto: (photo: PickedFile) => Promise<void>;
   removeAttachment: (attachmentId: string) => void;
   setOriginalChoice: (original: OriginalFile, choice: 'keep' | 'delete') => void;
   /** Call only after the record is saved: until then an original is the only lasting copy. */
@@ -54,9 +54,19 @@ export function useAttachments({ setValues }: RecordForm): Attachments {
     }
   }
 
+  async function attachPickedFile(file: PickedFile): Promise<void> {
+    const { deleteOriginal } = file;
+    const original: OriginalFile = {
+      attachment: await attachFile(file),
+      deleteOriginal,
+      choice: deleteOriginal ? 'undecided' : 'keep',
+    };
+    setOriginals((current) => [...current, original]);
+  }
+
   async function reportErrors(attach: () => Promise<unknown>): Promise<void> {
     setError(undefined);
-    await attach().catch((attachError: unknown) => setError(describeEditorError(attachError)));
+    await attach().catch((attachError: unknown) => setError(describeInputError(attachError)));
   }
 
   return {
@@ -67,17 +77,11 @@ export function useAttachments({ setValues }: RecordForm): Attachments {
     pickFile: (method) =>
       reportErrors(async () => {
         const file = await filePicker[method]({ maxBytes: MAX_ATTACHMENT_BYTES });
-        if (!file) return;
-        const { deleteOriginal } = file;
-        const original: OriginalFile = {
-          attachment: await attachFile(file),
-          deleteOriginal,
-          choice: deleteOriginal ? 'undecided' : 'keep',
-        };
-        setOriginals((current) => [...current, original]);
+        if (file) await attachPickedFile(file);
       }),
 
-    attachPhoto: (photo) => reportErrors(() => attachFile(photo)),
+    attachPhoto: (photo) =>
+      reportErrors(() => (photo.deleteOriginal ? attachPickedFile(photo) : attachFile(photo))),
 
     removeAttachment(attachmentId) {
       setValues((values) => ({

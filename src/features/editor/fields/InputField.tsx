@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../../components/componentContext';
 import { DateField } from '../../../components/fields/DateField';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
+import { KEYBOARD_PROPS } from '../../../components/fields/keyboards';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { Icon } from '../../../components/Icon';
@@ -15,7 +16,6 @@ import { useToday } from '../../../state/useNow';
 import { getInputValue, type FormInput } from '../form/formInputs';
 import { ScrollTarget } from '../form/ScrollTarget';
 import type { RecordForm } from '../form/useRecordForm';
-import { KEYBOARD_PROPS } from './keyboards';
 
 export interface InputFieldProps {
   form: RecordForm;

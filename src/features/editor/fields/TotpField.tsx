@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { describeInputError } from '../../../components/describeInputError';
 import { IconButton } from '../../../components/IconButton';
 import { QrScanner } from '../../../components/QrScanner';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -11,7 +12,6 @@ import { useToast } from '../../../components/toast/useToast';
 import { parseTotpConfig } from '../../../core/totp/parseTotpConfig';
 import { useServices } from '../../../state/hooks';
 import { useCameraPermission } from '../../../state/useCameraPermission';
-import { describeEditorError } from '../describeEditorError';
 import { InputField, type InputFieldProps } from './InputField';
 
 function TotpScanner({ onScan }: { onScan: (uri: string) => void }): ReactNode {
@@ -25,7 +25,7 @@ function TotpScanner({ onScan }: { onScan: (uri: string) => void }): ReactNode {
       parseTotpConfig(text);
       onScan(text);
     } catch (scanError) {
-      setError(describeEditorError(scanError));
+      setError(describeInputError(scanError));
     }
   }
 
