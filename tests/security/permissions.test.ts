@@ -27,6 +27,7 @@ import {
   trashRecords,
 } from '../../src/core/records/recordStore';
 import { changeTimelineDate, markPaid, undoPayment } from '../../src/core/schedule/payments';
+import { createShare } from '../../src/core/sharing/createShare';
 import { printFamilySummary, readFamilySummary } from '../../src/core/summary/sessionSummary';
 import { removeDevice, renameDevice } from '../../src/core/sync/devices';
 import { beginKitReplacement, confirmKit } from '../../src/core/vault/emergencyKit';
@@ -58,6 +59,18 @@ const EDIT_OPERATIONS = {
   storeAttachment: ({ session }) => storeTestAttachment(session),
   clearManualRate: ({ session }) => clearManualRate(session, 'EUR'),
   setPreferredCurrency: ({ session }) => setPreferredCurrency(session, 'EUR'),
+};
+
+const SHARE_OPERATIONS = {
+  createShare: ({ session, recordId }) =>
+    createShare(session, {
+      recordIds: [recordId],
+      includesSecrets: false,
+      includesAttachments: false,
+      recipientLabel: 'Anya',
+      durationMs: 3_600_000,
+      method: 'file',
+    }),
 };
 
 const EXPORT_OPTIONS = { scope: 'profile', includesSecrets: true };
@@ -117,6 +130,7 @@ async function openReadOnlyContext() {
 
 describe.each([
   ['canEdit', EDIT_OPERATIONS],
+  ['canShare', SHARE_OPERATIONS],
   ['canExport', EXPORT_OPERATIONS],
 ])('%s', (permission, operations) => {
   test.each(Object.entries(operations))('is required by %s', async (_name, runOperation) => {
@@ -144,14 +158,18 @@ test('a member cannot let a new device join', async () => {
 });
 
 describe('read-only mode', () => {
-  test.each(Object.entries({ ...EDIT_OPERATIONS, ...OWNER_WRITE_OPERATIONS, ...SYNC_OPERATIONS }))(
-    'refuses %s',
-    async (_name, runOperation) => {
-      await expect(runOperation(await openReadOnlyContext())).rejects.toMatchObject({
-        code: 'readOnly',
-      });
-    },
-  );
+  test.each(
+    Object.entries({
+      ...EDIT_OPERATIONS,
+      ...SHARE_OPERATIONS,
+      ...OWNER_WRITE_OPERATIONS,
+      ...SYNC_OPERATIONS,
+    }),
+  )('refuses %s', async (_name, runOperation) => {
+    await expect(runOperation(await openReadOnlyContext())).rejects.toMatchObject({
+      code: 'readOnly',
+    });
+  });
 
   test('allows viewing', async () => {
     const { session, recordId } = await openReadOnlyContext();
