@@ -14,7 +14,8 @@ async function createEdit(stored: TestRecord, changes: TestRecord) {
   const { session, services, recordIds } = await createTestVault({ records: [TARGET, stored] });
   const [targetId, recordId] = recordIds as [string, string];
   const base = getRecordValues(await getRecord(session, recordId));
-  return { session, services, targetId, edit: { recordId, base, edited: { ...base, ...changes } } };
+  const edit = { draftId: 'draft', recordId, base, edited: { ...base, ...changes } };
+  return { session, services, targetId, edit };
 }
 
 describe('findIntroducedDuplicate', () => {

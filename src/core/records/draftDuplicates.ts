@@ -3,20 +3,15 @@ import { createId } from '../crypto/identifiers';
 import { getProfileLog, type Session } from '../profiles/session';
 import { normalizeText } from '../text/normalizeText';
 import { applyDraft, diffDraft } from './draftChanges';
+import { replaceDraft } from './draftStore';
 import { findDuplicate, type DuplicateMatch } from './duplicates';
 import { mergeRecordValues } from './mergeRecordValues';
 import { getRecord, getRecordLog } from './readRecords';
 import type { Attachment, RecordValues } from './record';
 import { getRecordValues } from './recordRegisters';
 import { writeRecords } from './recordStore';
+import type { RecordEdit } from './saveDraft';
 import { summarizeRecord } from './summarizeRecord';
-
-export interface RecordEdit {
-  /** Null for a new record. */
-  recordId: string | null;
-  base: RecordValues;
-  edited: RecordValues;
-}
 
 /** Ignores the title and numbers that `base` already had, so that "Keep both" is asked once. */
 export function findIntroducedDuplicate(
@@ -52,7 +47,7 @@ async function readIncomingValues(
   return { ...values, attachments };
 }
 
-/** Merges the edit into record `targetId`. An edited record goes to Trash as it was. */
+/** Merges the edit into record `targetId` and deletes its draft. An edited record goes to Trash as it was. */
 export async function mergeIntoRecord(
   session: Session,
   targetId: string,
@@ -60,7 +55,8 @@ export async function mergeIntoRecord(
 ): Promise<void> {
   const incoming = await readIncomingValues(session, edit);
   const createFieldId = (): string => createId(session.vault.services.crypto);
-  await writeRecords(session, async (writer) => {
+  await writeRecords(session, async (writer, transaction) => {
+    await replaceDraft(transaction, session, edit.draftId, null);
     await writer.editRecord(
       targetId,
       (target) => mergeRecordValues(target, incoming, createFieldId).values,

@@ -15,7 +15,13 @@ async function storeDraftWithFile(session: Session, id: string) {
   const attachment = await storeAttachment(session, file);
   const base = createTestRecordValues();
   const changes = diffDraft(base, { ...base, attachments: [attachment] })!;
-  const draft: Draft = { id, recordId: null, category: 'bankAccount', changes };
+  const draft: Draft = {
+    id,
+    recordId: null,
+    category: 'bankAccount',
+    changes,
+    originalChoices: {},
+  };
   await writeDraft(session, id, draft);
   return { draft, attachmentId: attachment.id };
 }

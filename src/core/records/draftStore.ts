@@ -1,6 +1,6 @@
 import { discardUnsavedAttachments } from '../attachments/attachmentCleanup';
 import { getProfileLog, type Session } from '../profiles/session';
-import type { SqlReader } from '../storage/Database';
+import type { SqlReader, Transaction } from '../storage/Database';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import type { CategoryId } from './categories';
 import type { DraftChanges } from './draftChanges';
@@ -16,6 +16,8 @@ export interface Draft {
   category: CategoryId;
   /** Its values are not validated. */
   changes: DraftChanges;
+  /** What was to happen to each added file's unencrypted original, by attachment id. */
+  originalChoices: Record<string, 'keep' | 'delete'>;
 }
 
 /** Newest first. */
@@ -27,15 +29,25 @@ export async function listDrafts(
 }
 
 /** Null removes the draft and leaves its files, which an open editor may still be adding. */
+export async function replaceDraft(
+  transaction: Transaction,
+  session: Session,
+  draftId: string,
+  draft: Draft | null,
+): Promise<void> {
+  const stored = await listDrafts(session, transaction);
+  const others = stored.filter(({ id }) => id !== draftId);
+  if (draft === null && others.length === stored.length) return;
+  const drafts = draft ? [draft, ...others] : others;
+  const value = drafts.length > 0 ? drafts : null;
+  await writeLocalSecret(transaction, getProfileLog(session), SECRET_NAME, value);
+}
+
+/** Runs `replaceDraft` in a transaction of its own. */
 export function writeDraft(session: Session, draftId: string, draft: Draft | null): Promise<void> {
-  return session.vault.database.runTransaction(async (transaction) => {
-    const stored = await listDrafts(session, transaction);
-    const others = stored.filter(({ id }) => id !== draftId);
-    if (draft === null && others.length === stored.length) return;
-    const drafts = draft ? [draft, ...others] : others;
-    const value = drafts.length > 0 ? drafts : null;
-    await writeLocalSecret(transaction, getProfileLog(session), SECRET_NAME, value);
-  });
+  return session.vault.database.runTransaction((transaction) =>
+    replaceDraft(transaction, session, draftId, draft),
+  );
 }
 
 /** Deletes the encrypted files that neither a saved record nor a stored draft holds. */

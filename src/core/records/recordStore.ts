@@ -27,6 +27,11 @@ import { decodeRecord, diffRegisters, parseRegisterName } from './recordRegister
 import { assertValidRecord } from './validation/assertValidRecord';
 import { assertRecordLimits } from './validation/limits';
 
+interface RecordVersions {
+  base: RecordValues;
+  edited: RecordValues;
+}
+
 /** Record writes inside one transaction. */
 export interface RecordWriter {
   /** Returns the new ids, in order. `profileId` defaults to the open profile. */
@@ -34,6 +39,8 @@ export interface RecordWriter {
     valuesList: readonly RecordValues[],
     options?: { profileId?: string; onProgress?: ProgressListener },
   ): Promise<string[]>;
+  /** Writes only what differs between `base` and `edited`, so a synced change in between survives. */
+  updateRecord(recordId: string, versions: RecordVersions): Promise<void>;
   /** Applies the properties that `getChanges` returns for the record's current state. */
   editRecord(
     recordId: string,
@@ -95,6 +102,11 @@ export async function writeRecords<Result>(
     const writer: RecordWriter = {
       writeRegisters,
 
+      async updateRecord(recordId, { base, edited }) {
+        assertValidRecord(edited);
+        await writeRegisters(recordId, (entity) => diffRegisters(entity, base, edited));
+      },
+
       editRecord: (recordId, getChanges) =>
         writeRegisters(recordId, (entity) => {
           const record = decodeRecord(recordId, getRecordLog(session, recordId).id, entity);
@@ -143,16 +155,12 @@ export async function createRecord(session: Session, values: RecordValues): Prom
   return recordId as string;
 }
 
-/** Writes only what differs between `base` and `edited`, so a synced change in between survives. */
-export async function updateRecord(
+export function updateRecord(
   session: Session,
   recordId: string,
-  { base, edited }: { base: RecordValues; edited: RecordValues },
+  versions: RecordVersions,
 ): Promise<void> {
-  assertValidRecord(edited);
-  await writeRecords(session, (writer) =>
-    writer.writeRegisters(recordId, (entity) => diffRegisters(entity, base, edited)),
-  );
+  return writeRecords(session, (writer) => writer.updateRecord(recordId, versions));
 }
 
 /** Sets some properties of the record as it is now. */

@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../state/navigation';
 import { AttachBar } from './attachments/AttachBar';
 import { PhotoCapture } from './attachments/PhotoCapture';
 import { SavedAttachments } from './attachments/SavedAttachments';
+import { getOriginalChoices } from './attachments/originalFiles';
 import { useAttachments } from './attachments/useAttachments';
 import { useStoredDraft } from './drafts/useStoredDraft';
 import { DuplicateSheet } from './DuplicateSheet';
@@ -36,7 +37,7 @@ function getScreenTitle({ category }: RecordValues, isNew: boolean): string {
 }
 
 export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
-  const { draftId, recordId, base, initialValues } = source;
+  const { draftId, recordId, base, initialValues, resumedDraft } = source;
   const navigation = useAppNavigation();
   const haptics = useHaptics();
   const [Scanner] = useSlotComponents('RecordScanner');
@@ -47,15 +48,24 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
   const form = useRecordForm(initialValues, recordId === null);
   const changes = diffDraft(base, form.values);
   const newFiles = changes?.attachments.items ?? [];
-  const attachments = useAttachments(form);
-  const draft = useStoredDraft({ id: draftId, recordId, category: base.category }, changes);
+  const attachments = useAttachments(form, resumedDraft);
+  const draft = useStoredDraft(
+    {
+      id: draftId,
+      recordId,
+      category: base.category,
+      originalChoices: getOriginalChoices(attachments.originals),
+    },
+    changes,
+  );
   const saver = useRecordSaver(draft, leaveAfterSave);
   const isAtFreeLimit = hasErrorCode(saver.error, 'freeLimitReached');
 
   function leaveAfterSave(savedId: string): void {
     haptics.playFeedback('success');
     void attachments.deleteOriginals();
-    if (recordId === null) navigation.replace('RecordDetail', { recordId: savedId });
+    if (recordId === null || resumedDraft)
+      navigation.replace('RecordDetail', { recordId: savedId });
     else if (savedId === recordId) navigation.goBack();
     else navigation.popTo('RecordDetail', { recordId: savedId });
   }
@@ -64,7 +74,8 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
     Keyboard.dismiss();
     const [name] = form.validate().keys();
     if (name === undefined) {
-      return saver.saveEdit({ recordId, base, edited: updateAnchorDay(base, form.values) });
+      const edited = updateAnchorDay(base, form.values);
+      return saver.saveEdit({ draftId, recordId, base, edited });
     }
     haptics.playFeedback('warning');
     setScrollRequest({ name, scrollToView: (view) => scrollRef.current?.scrollToView(view) });

@@ -4,7 +4,7 @@ import { isCountryCode } from '../../core/money/countries';
 import type { Session } from '../../core/profiles/session';
 import type { CategoryId } from '../../core/records/categories';
 import { applyDraft } from '../../core/records/draftChanges';
-import { listDrafts } from '../../core/records/draftStore';
+import { listDrafts, type Draft } from '../../core/records/draftStore';
 import { findSummary, getRecord } from '../../core/records/readRecords';
 import type { RecordValues } from '../../core/records/record';
 import { getRecordValues } from '../../core/records/recordRegisters';
@@ -20,6 +20,7 @@ export interface EditorSource {
   /** What Save compares against. */
   base: RecordValues;
   initialValues: RecordValues;
+  resumedDraft?: Draft;
 }
 
 function createBlankValues({ vault }: Session, category: CategoryId): RecordValues {
@@ -39,7 +40,8 @@ async function loadDraftSource(session: Session, draftId: string): Promise<Edito
     session,
     recordId ? { recordId } : { category: draft.category },
   );
-  return { draftId, recordId, base, initialValues: applyDraft(base, draft.changes) };
+  const initialValues = applyDraft(base, draft.changes);
+  return { draftId, recordId, base, initialValues, resumedDraft: draft };
 }
 
 export async function loadEditorSource(

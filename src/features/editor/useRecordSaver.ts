@@ -1,15 +1,11 @@
 import { useRef, useState } from 'react';
 
 import { createId } from '../../core/crypto/identifiers';
-import {
-  findIntroducedDuplicate,
-  mergeIntoRecord,
-  type RecordEdit,
-} from '../../core/records/draftDuplicates';
+import { findIntroducedDuplicate, mergeIntoRecord } from '../../core/records/draftDuplicates';
 import type { DuplicateMatch } from '../../core/records/duplicates';
 import { mergeRecordValues, type MergeChange } from '../../core/records/mergeRecordValues';
 import { getRecord } from '../../core/records/readRecords';
-import { createRecord, updateRecord } from '../../core/records/recordStore';
+import { saveDraft, type RecordEdit } from '../../core/records/saveDraft';
 import { useServices, useSession } from '../../state/hooks';
 import type { StoredDraft } from './drafts/useStoredDraft';
 
@@ -43,12 +39,6 @@ export function useRecordSaver(
   // Stays set after a save, because Save can still be pressed while the screen slides away.
   const isBlockedRef = useRef(false);
 
-  async function writeEdit({ recordId, ...versions }: RecordEdit): Promise<string> {
-    if (recordId === null) return createRecord(session, versions.edited);
-    await updateRecord(session, recordId, versions);
-    return recordId;
-  }
-
   /** `step` resolves to the id of the saved record, or null when nothing was written. */
   async function runStep(step: () => Promise<string | null>): Promise<void> {
     if (isBlockedRef.current) return;
@@ -75,7 +65,7 @@ export function useRecordSaver(
     saveEdit: (edit) =>
       runStep(async () => {
         const match = findIntroducedDuplicate(session, edit);
-        if (!match) return finishDraft(() => writeEdit(edit));
+        if (!match) return finishDraft(() => saveDraft(session, edit));
         const existing = await getRecord(session, match.summary.id);
         const { changes } = mergeRecordValues(existing, edit.edited, () => createId(crypto));
         setDuplicate({ ...match, edit, changes });
@@ -86,7 +76,7 @@ export function useRecordSaver(
         await finishDraft(() => mergeIntoRecord(session, summary.id, edit));
         return summary.id;
       }),
-    keepBoth: ({ edit }) => runStep(() => finishDraft(() => writeEdit(edit))),
+    keepBoth: ({ edit }) => runStep(() => finishDraft(() => saveDraft(session, edit))),
     cancelDuplicate: () => setDuplicate(null),
   };
 }

@@ -18,7 +18,8 @@ import { OptionSheet, type Option } from '../../../components/sheets/OptionSheet
 import type { Attachment } from '../../../core/records/record';
 import { createStyles } from '../../../theme/createStyles';
 import { AttachmentRow } from './AttachmentRow';
-import type { Attachments, OriginalFile } from './useAttachments';
+import { describeOriginal } from './originalFiles';
+import type { Attachments } from './useAttachments';
 
 const SOURCE_OPTIONS: Option<'pickDocument' | 'pickPhoto' | 'camera'>[] = [
   {
@@ -33,12 +34,6 @@ const SOURCE_OPTIONS: Option<'pickDocument' | 'pickPhoto' | 'camera'>[] = [
   },
   { value: 'camera', label: 'Take a photo', leading: <IconTile icon={Camera} accent="teal" /> },
 ];
-
-const ORIGINAL_NOTES: Record<OriginalFile['choice'], string | undefined> = {
-  undecided: undefined,
-  keep: 'The unencrypted original remains where it was.',
-  delete: 'The original is deleted when you save.',
-};
 
 interface AttachBarProps {
   attachments: Attachments;
@@ -63,7 +58,7 @@ export function AttachBar({ attachments, files, onScan, onOpenCamera }: AttachBa
 
   function getNote({ id }: Attachment): string | undefined {
     const original = originals.find(({ attachment }) => attachment.id === id);
-    return original && ORIGINAL_NOTES[original.choice];
+    return original && describeOriginal(original);
   }
 
   return (

@@ -3,20 +3,14 @@ import { useState } from 'react';
 import { describeInputError } from '../../../components/describeInputError';
 import { useToast } from '../../../components/toast/useToast';
 import { MAX_ATTACHMENT_BYTES, storeAttachment } from '../../../core/attachments/attachmentStore';
+import type { Draft } from '../../../core/records/draftStore';
 import type { Attachment } from '../../../core/records/record';
 import type { PickedFile } from '../../../core/services/filePicker';
 import type { TemporaryFile } from '../../../core/services/fileSystem';
 import { removeQuietly } from '../../../core/storage/files';
 import { useServices, useSession } from '../../../state/hooks';
 import type { RecordForm } from '../form/useRecordForm';
-
-/** The unencrypted file that an attachment was picked from. */
-export interface OriginalFile {
-  attachment: Attachment;
-  deleteOriginal: PickedFile['deleteOriginal'];
-  /** `undecided` only where `deleteOriginal` exists. */
-  choice: 'undecided' | 'keep' | 'delete';
-}
+import { listDraftOriginals, type OriginalFile } from './originalFiles';
 
 export interface Attachments {
   /** The file that is being encrypted. */
@@ -32,13 +26,13 @@ export interface Attachments {
   deleteOriginals: () => Promise<void>;
 }
 
-export function useAttachments({ setValues }: RecordForm): Attachments {
+export function useAttachments({ setValues }: RecordForm, resumedDraft?: Draft): Attachments {
   const session = useSession();
   const { filePicker, fileSystem } = useServices();
   const { showToast } = useToast();
   const [progress, setProgress] = useState<Attachments['progress']>(null);
   const [error, setError] = useState<string>();
-  const [originals, setOriginals] = useState<OriginalFile[]>([]);
+  const [originals, setOriginals] = useState(resumedDraft ? listDraftOriginals(resumedDraft) : []);
 
   async function attachFile(file: TemporaryFile): Promise<Attachment> {
     try {

@@ -105,6 +105,47 @@ test('a resumed draft saves with its file', async () => {
   expect(await hasAttachmentFile(session.vault, record!.attachments[0]!.id)).toBe(true);
 });
 
+describe('the original of a resumed draft’s file', () => {
+  async function resumeDraftAfter(buttonName: string) {
+    const services = await startDraft();
+    services.filePicker.originalDeletion = 'allowed';
+    await pickFileAfter(services, 0);
+    await pressButton(buttonName);
+    await lockApp(services);
+    await enterPin();
+    await pressButton('Continue editing');
+  }
+
+  test.each([
+    ['Keep original', /original remains/],
+    ['Delete after saving', /can no longer delete the original/],
+  ])('has a note after "%s"', async (buttonName, expectedNote) => {
+    await resumeDraftAfter(buttonName);
+    expect(await screen.findByText(expectedNote)).toBeOnTheScreen();
+  });
+
+  test('is said to remain after the save', async () => {
+    await resumeDraftAfter('Delete after saving');
+
+    await saveRecord();
+
+    expect(await screen.findByText(/couldn’t be deleted/)).toBeOnTheScreen();
+  });
+});
+
+test('saving the resumed draft of an existing record opens that record', async () => {
+  const { services } = await renderUnlockedApp({ records: [{ title: 'Savings' }] });
+  await openRecordEditor('Savings');
+  await typeInField('Bank', 'Harbour Bank');
+  await lockApp(services);
+  await enterPin();
+  await pressButton('Continue editing');
+
+  await saveRecord();
+
+  expect(await screen.findByText('Harbour Bank')).toBeOnTheScreen();
+});
+
 test('a draft keeps text that is not valid yet', async () => {
   const services = await startDraft();
   await typeInField('IBAN', 'gb82 we');

@@ -1,10 +1,15 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { deleteDraft, writeDraft, type Draft } from '../../../core/records/draftStore';
+import {
+  deleteDraft,
+  deleteOrphanedAttachments,
+  writeDraft,
+  type Draft,
+} from '../../../core/records/draftStore';
 import { useBeforeProfileClose, useSession } from '../../../state/hooks';
 
 export interface StoredDraft {
-  /** Runs `save` and, when it succeeds, deletes the draft. A lock waits for it. */
+  /** Runs `save`, which deletes the stored draft, and stores none after it. A lock waits for it. */
   finishDraft: <Result>(save: () => Promise<Result>) => Promise<Result>;
   discardDraft: () => Promise<void>;
 }
@@ -43,9 +48,10 @@ export function useStoredDraft(
   );
 
   const attachmentCount = changes?.attachments.items.length ?? 0;
+  const originalChoicesKey = JSON.stringify(draft.originalChoices);
   useEffect(() => {
     if (attachmentCount > 0) storeChangesQuietly();
-  }, [attachmentCount]);
+  }, [attachmentCount, originalChoicesKey]);
 
   async function discardDraft(): Promise<void> {
     isFinishedRef.current = true;
@@ -57,7 +63,9 @@ export function useStoredDraft(
     discardDraft,
     finishDraft(save) {
       const pendingSave = save().then(async (result) => {
-        await discardDraft();
+        isFinishedRef.current = true;
+        // A file that was attached and removed again is otherwise deleted when the profile opens.
+        await deleteOrphanedAttachments(session).catch(() => undefined);
         return result;
       });
       pendingSaveRef.current = pendingSave.catch(() => undefined);

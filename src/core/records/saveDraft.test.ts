@@ -1,0 +1,69 @@
+import { storeTestAttachment } from '../../../tests/support/createFamilyVault';
+import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
+import { failEachWrite } from '../../../tests/support/failEachWrite';
+import { hasAttachmentFile } from '../attachments/attachmentStore';
+import type { Session } from '../profiles/session';
+import { diffDraft } from './draftChanges';
+import { mergeIntoRecord } from './draftDuplicates';
+import { deleteOrphanedAttachments, listDrafts, writeDraft } from './draftStore';
+import { getRecord, readAllRecords } from './readRecords';
+import { getRecordValues } from './recordRegisters';
+import { saveDraft, type RecordEdit } from './saveDraft';
+
+/** A vault with one record, and a stored draft that adds a file. */
+async function createVaultWithDraft() {
+  const { services, session, recordIds } = await createTestVault({ records: [{}] });
+  const existingId = recordIds[0]!;
+  const base = getRecordValues(await getRecord(session, existingId));
+  const attachment = await storeTestAttachment(session);
+  const edited = { ...base, attachments: [attachment] };
+  const changes = diffDraft(base, edited)!;
+  const draft = { id: 'draft', recordId: null, category: base.category, changes };
+  await writeDraft(session, draft.id, { ...draft, originalChoices: {} });
+  const edit: RecordEdit = { draftId: draft.id, recordId: null, base, edited };
+  return { services, session, existingId, edit, attachmentId: attachment.id };
+}
+
+const SAVES: Record<string, (session: Session, edit: RecordEdit, id: string) => Promise<unknown>> =
+  {
+    'a new record': (session, edit) => saveDraft(session, edit),
+    'an edit': (session, edit, recordId) => saveDraft(session, { ...edit, recordId }),
+    'a merge': (session, edit, targetId) => mergeIntoRecord(session, targetId, edit),
+  };
+
+test.each(Object.entries(SAVES))(
+  'a crash while saving %s leaves the file with either the draft or the record',
+  async (_description, save) => {
+    await failEachWrite({
+      mode: 'crash',
+      setUp: createVaultWithDraft,
+      runOperation: ({ session, edit, existingId }) => save(session, edit, existingId),
+      async verify({ services, attachmentId }) {
+        const session = await reopenTestVault(services);
+        await deleteOrphanedAttachments(session);
+        const { records } = await readAllRecords(session, 'profile');
+        const savedCount = records.filter(({ attachments }) => attachments.length > 0).length;
+
+        expect(savedCount + (await listDrafts(session)).length).toBe(1);
+        expect(await hasAttachmentFile(session.vault, attachmentId)).toBe(true);
+      },
+    });
+  },
+);
+
+test.each(Object.entries(SAVES))('saving %s deletes the draft', async (_description, save) => {
+  const { session, edit, existingId } = await createVaultWithDraft();
+
+  await save(session, edit, existingId);
+
+  expect(await listDrafts(session)).toEqual([]);
+});
+
+test('a refused save keeps the draft', async () => {
+  const { session, edit } = await createVaultWithDraft();
+
+  const saving = saveDraft(session, { ...edit, edited: { ...edit.edited, title: '' } });
+
+  await expect(saving).rejects.toMatchObject({ code: 'titleRequired' });
+  expect(await listDrafts(session)).toHaveLength(1);
+});
