@@ -11,11 +11,7 @@ import {
   createMemberProfile,
   restoreOnNewDevice,
 } from '../../src/core/sync/testing/syncTestSupport';
-import {
-  beginKitReplacement,
-  confirmKit,
-  getCurrentKitId,
-} from '../../src/core/vault/emergencyKit';
+import { getCurrentKitId } from '../../src/core/vault/emergencyKit';
 import { recoverVault } from '../../src/core/vault/recoverVault';
 import { getVaultSettings } from '../../src/core/vault/vaultSettings';
 import { createJoinedDevice, createPairedVaults, syncVaults } from '../support/createPairedVaults';
