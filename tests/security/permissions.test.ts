@@ -1,5 +1,6 @@
 import { joinDevice } from '../../dev/sample/pairDevices';
 import { exportAttachment } from '../../src/core/attachments/exportAttachment';
+import { listAuditEvents } from '../../src/core/audit/auditLog';
 import { deleteBackups } from '../../src/core/backup/deleteBackups';
 import { createLocalBackup } from '../../src/core/backup/createLocalBackup';
 import { readLocalBackup } from '../../src/core/backup/localBackups';
@@ -174,6 +175,13 @@ describe('read-only mode', () => {
   test('allows viewing', async () => {
     const { session, recordId } = await openReadOnlyContext();
     expect((await getRecord(session, recordId)).title).toBe('Car loan');
+  });
+
+  test('audits a printed family summary', async () => {
+    const context = await openReadOnlyContext();
+    await EXPORT_OPERATIONS.printFamilySummary(context);
+    const events = await listAuditEvents(context.session);
+    expect(events.map(({ type }) => type)).toContain('reportExported');
   });
 
   test('allows a backup', async () => {

@@ -29,6 +29,6 @@ export async function printFamilySummary(session: Session, summary: FamilySummar
   const subtitle = `Printed by ${getProfile(vault, session.profileId).name} from Kinfolio on ${date}`;
   const page = renderReport({ title: 'Family summary', subtitle }, [renderFamilySummary(summary)]);
   // Written first, because the vault can lock while the print sheet is open.
-  if (!vault.isReadOnly) await recordAuditEvent(vault, 'reportExported');
+  await recordAuditEvent(vault, 'reportExported');
   await printer.printHtml(page);
 }
