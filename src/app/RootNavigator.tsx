@@ -73,12 +73,8 @@ export function RootNavigator({ status }: { status: AppStatus }): ReactNode {
           renderScreens('publicScreens')
         )}
       </Stack.Navigator>
-      {isOpen && isReady && (
-        <>
-          <PendingRouteOpener />
-          <FeatureSlot name="SessionEffects" />
-        </>
-      )}
+      {isReady && (isOpen || status.state === 'locked') && <PendingRouteOpener />}
+      {isReady && isOpen && <FeatureSlot name="SessionEffects" />}
     </NavigationContainer>
   );
 }

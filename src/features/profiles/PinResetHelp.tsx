@@ -6,8 +6,11 @@ import { Button } from '../../components/Button';
 import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { getOwnerProfile, type Profile } from '../../core/profiles/profile';
+import type { Vault } from '../../core/vault/vault';
 import { useAppDispatch, useVault } from '../../state/hooks';
+import { setPendingRoute } from '../../state/sessionSlice';
 import { lockApp } from '../../state/sessionThunks';
+import type { AppThunk } from '../../state/store';
 
 interface PinResetHelpProps {
   profile: Profile;
@@ -15,17 +18,33 @@ interface PinResetHelpProps {
   onBack: () => void;
 }
 
+/** Recovery runs on a locked vault, so this locks first. */
+function openRecovery(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(lockApp());
+    const isLocked = getState().session.status.state === 'locked';
+    if (isLocked) dispatch(setPendingRoute({ name: 'RecoverVault' }));
+  };
+}
+
+function describeRemedy(vault: Vault, { relationship }: Profile): string {
+  if (relationship === 'owner') {
+    return 'Enter the recovery code from your Emergency Kit, then choose new PINs.';
+  }
+  const ownerName = getOwnerProfile(vault).name;
+  return vault.isReadOnly
+    ? `The PIN can’t be reset on this device while Kinfolio is read-only. ${ownerName} can still open your records here, and can reset it on your other devices.`
+    : `Ask ${ownerName} to reset the PIN in Settings, under Family.`;
+}
+
 /** Says how a blocked or forgotten profile PIN is replaced. */
 export function PinResetHelp({ profile, isBlocked, onBack }: PinResetHelpProps): ReactNode {
   const dispatch = useAppDispatch();
-  const owner = getOwnerProfile(useVault());
-  const isOwner = profile.id === owner.id;
+  const vault = useVault();
+  const isOwner = profile.relationship === 'owner';
   const cause = isBlocked
     ? 'The PIN was wrong five times. Nothing was erased.'
-    : 'Your records are safe, and the PIN can be replaced.';
-  const remedy = isOwner
-    ? 'Get your Emergency Kit, then tap “Use recovery code” on the lock screen to choose a new PIN.'
-    : `Ask ${owner.name} to reset it in Settings, under Family.`;
+    : 'Your records are safe.';
 
   return (
     <FlowScreen
@@ -39,10 +58,10 @@ export function PinResetHelp({ profile, isBlocked, onBack }: PinResetHelpProps):
         />
       }
       title={isBlocked ? `${profile.name}’s profile is blocked` : 'Forgot this PIN?'}
-      message={`${cause}\n\n${remedy}`}
+      message={`${cause}\n\n${describeRemedy(vault, profile)}`}
       footer={
         <>
-          {isOwner && <Button label="Go to the lock screen" onPress={() => dispatch(lockApp())} />}
+          {isOwner && <Button label="Use recovery code" onPress={() => dispatch(openRecovery())} />}
           <Button
             label={isBlocked ? 'Choose another profile' : 'Try again'}
             variant="outlined"

@@ -82,7 +82,11 @@ function ProfileDetail({ profile }: { profile: Profile }): ReactNode {
         <Banner
           tone="warning"
           title="Blocked after five wrong PINs."
-          message="Reset the PIN to open this profile on this device again."
+          message={
+            session.vault.isReadOnly
+              ? 'The PIN can’t be reset while Kinfolio is read-only.'
+              : 'Reset the PIN to open this profile on this device again.'
+          }
         />
       )}
       <PinSection profile={profile} />
