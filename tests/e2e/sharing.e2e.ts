@@ -1,3 +1,4 @@
+import { TEST_PIN } from '../../dev/testPin';
 import {
   chooseRecords,
   enterPasscode,
@@ -16,6 +17,7 @@ testInPreview(
     await chooseRecords(sender, titles);
     await fillShareForm(sender, 'Priya');
     await sender.pressButton('Show QR code');
+    await sender.enterPin(TEST_PIN);
     await sender.waitForText(/^Scan this in Kinfolio/);
     const screenshot = await sender.page.screenshot();
     const passcode = await revealPasscode(sender);

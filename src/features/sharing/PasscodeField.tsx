@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { ValueField } from '../../components/fields/ValueField';
 import { IconButton } from '../../components/IconButton';
 import { RevealButton } from '../../components/record/RevealButton';
+import { useCopyWithToast } from '../../components/record/useCopyWithToast';
 import type { PressHandler } from '../../components/Touchable';
 import { formatPasscode } from '../../core/sharing/passcode';
-import { useCopyWithToast } from '../../components/record/useCopyWithToast';
 import { useCopyText } from '../../state/useCopyText';
 
 interface PasscodeFieldProps {

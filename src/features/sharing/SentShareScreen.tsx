@@ -1,6 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 
+import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
@@ -10,8 +11,6 @@ import { Row } from '../../components/Row';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
-import { useToast } from '../../components/toast/useToast';
-import { AsyncContent } from '../../components/AsyncContent';
 import { getShareStatus, revokeShare, type SentShare } from '../../core/sharing/sentShares';
 import { formatCount } from '../../core/text/formatCount';
 import { useSession } from '../../state/hooks';
@@ -44,16 +43,10 @@ function SentShareDetail({ share }: { share: SentShare }): ReactNode {
   const nowMs = useNow();
   const session = useSession();
   const access = useSecretAccess();
-  const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const sender = useProfiles().find(({ id }) => id === share.profileId && id !== session.profileId);
   const status = getShareStatus(share, nowMs);
   const isActive = status === 'active';
-
-  async function confirmRevocation(): Promise<void> {
-    await revokeShare(session, share.id);
-    showToast({ message: 'Share revoked' });
-  }
 
   return (
     <>
@@ -104,7 +97,7 @@ function SentShareDetail({ share }: { share: SentShare }): ReactNode {
         message={`${REVOCATION_NOTE} ${FILE_NOTE}`}
         confirmLabel="Revoke share"
         isDestructive
-        runTask={confirmRevocation}
+        runTask={() => revokeShare(session, share.id)}
       />
     </>
   );

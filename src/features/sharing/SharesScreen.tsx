@@ -3,6 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useLocale } from '../../components/componentContext';
@@ -18,6 +19,8 @@ import { getShareStatus, type SentShare } from '../../core/sharing/sentShares';
 import { useAppNavigation } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
 import { usePermission } from '../../state/vaultHooks';
+import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 import {
   describeMethod,
   FILE_NOTE,
@@ -48,7 +51,10 @@ function ReceivedRow({ share, nowMs }: { share: ReceivedShare; nowMs: number }):
 function SentRow({ share, nowMs }: { share: SentShare; nowMs: number }): ReactNode {
   const navigation = useAppNavigation();
   const locale = useLocale();
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
   const status = getShareStatus(share, nowMs);
+  const badge = <StatusBadge status={status} />;
   const date = formatShortDate(toCalendarDate(share.createdAt), locale, toCalendarDate(nowMs));
   return (
     <Row
@@ -61,10 +67,12 @@ function SentRow({ share, nowMs }: { share: SentShare; nowMs: number }): ReactNo
       title={formatTitles(share.records)}
       subtitle={`${share.recipientLabel} · ${describeMethod(share)} · ${date}`}
       maxLineCount={2}
-      trailing={<StatusBadge status={status} />}
+      trailing={!isLargeText && badge}
       hasChevron
       onPress={() => navigation.navigate('SentShare', { shareId: share.id })}
-    />
+    >
+      {isLargeText && <View style={styles.badge}>{badge}</View>}
+    </Row>
   );
 }
 
@@ -133,3 +141,5 @@ export function SharesScreen(): ReactNode {
     />
   );
 }
+
+const useStyles = createStyles(() => ({ badge: { alignSelf: 'flex-start' } }));

@@ -1,3 +1,4 @@
+import { TEST_PIN } from '../../../dev/testPin';
 import {
   chooseRecords,
   enterPasscode,
@@ -6,6 +7,9 @@ import {
   revealPasscode,
 } from '../../browser/flows/shares';
 import type { Scenarios } from '../scenario';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const scenarios: Scenarios = {
   async sending({ openDevice, capture }) {
@@ -20,18 +24,20 @@ export const scenarios: Scenarios = {
     await fillShareForm(device, 'Priya Menon');
     await capture('share-form');
     await device.pressButton('Show QR code');
+    await device.enterPin(TEST_PIN);
     await device.waitForText(/^Scan this in Kinfolio/);
     await capture('share-qr-code');
     await revealPasscode(device);
     await capture('share-passcode');
     await device.pressButton('Close');
 
-    await chooseRecords(device, ['Passport']);
+    await chooseRecords(device, ['Passport', 'Term life policy', 'Driving licence', 'Will']);
     await fillShareForm(device, 'Grace Okafor');
     await device.getByRole('switch', /^Include attachments/).click();
     await device.waitForText(/too much for a QR code/);
     await capture('share-form-file-only');
     await device.pressButton('Create a file');
+    await device.enterPin(TEST_PIN);
     await device.getSharedFile(() => device.pressButton('Send the file'));
     await capture('share-file');
     await device.pressButton('Close');
@@ -55,8 +61,9 @@ export const scenarios: Scenarios = {
     await chooseRecords(device, ['Family health plan', 'Personal email']);
     await fillShareForm(device, 'Priya Menon');
     await device.getByRole('switch', /^Include attachments/).click();
-    await device.waitForText(/too much for a QR code/);
+    await device.waitForText('1 file');
     await device.pressButton('Create a file');
+    await device.enterPin(TEST_PIN);
     const file = await device.getSharedFile(() => device.pressButton('Send the file'));
     const passcode = await revealPasscode(device);
     await device.pressButton('Close');
@@ -87,5 +94,14 @@ export const scenarios: Scenarios = {
     for (let count = 0; count < 3; count++) await device.pressButton('Back');
     await device.waitForText('Shared with me');
     await capture('shares');
+
+    await device.controls.moveClock(DAY_MS - MINUTE_MS);
+    await device.unlockVault();
+    await openSharesScreen(device);
+    await device.pressText(/^From Maya · /);
+    await device.waitForText('1 minute left');
+    await device.controls.moveClock(MINUTE_MS);
+    await device.waitForText('This share has ended');
+    await capture('share-ended');
   },
 };

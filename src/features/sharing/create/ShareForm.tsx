@@ -107,7 +107,7 @@ export function ShareForm({
           {isFileOnly ? (
             <Note
               isCentered
-              text={`At ${formatFileSize(plan.packageSize)}, this is too much for a QR code, so it goes as a file.`}
+              text={`${formatFileSize(plan.packageSize)} is too much for a QR code, so it goes as a file.`}
             />
           ) : (
             <Button
@@ -152,7 +152,7 @@ export function ShareForm({
       <Card>
         <ToggleRow
           title="Include secrets"
-          subtitle="Passwords, account numbers and one-time codes"
+          subtitle="Passwords and other hidden details"
           isOn={includesSecrets}
           onChange={(isOn) => onChange({ includesSecrets: isOn })}
         />

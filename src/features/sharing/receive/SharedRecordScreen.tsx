@@ -62,7 +62,7 @@ function SharedRecord({
         </Card>
       )}
       {!share.includesSecrets && (
-        <Note text="Passwords, account numbers and other secrets were left out of this share." />
+        <Note text="The sender left out passwords and other hidden details." />
       )}
     </DetailScreen>
   );
