@@ -11,6 +11,15 @@ test.each(['Instrument Sans', 'JetBrains Mono', 'react-native', 'immer'])('lists
   expect(names).toContain(name);
 });
 
+test('a package that states no licence gets its repository’s', () => {
+  expect(
+    collectLicences().find((group) => group.names.includes('@gluestack-ui/toast')),
+  ).toMatchObject({
+    identifier: 'MIT',
+    text: expect.stringContaining('GeekyAnts'),
+  });
+});
+
 test.each(['jest', 'metro', '@expo/cli'])('omits the build tool %s', (name) => {
   expect(names).not.toContain(name);
 });

@@ -11,6 +11,13 @@ const FONT_LICENCE_PATHS = {
   'JetBrains Mono': 'assets/fonts/OFL.txt',
 };
 
+/** Some of its packages state no licence. This is a copy of the repository's LICENSE file. */
+const GLUESTACK_LICENCE = {
+  repository: 'github.com/gluestack/gluestack-ui.git',
+  identifier: 'MIT',
+  textPath: path.join(__dirname, 'gluestack-ui.txt'),
+};
+
 /** Expo and React Native depend on their build tools, which never reach a device. */
 const BUILD_TOOL_PATTERNS = [
   /^(@babel\/(?!runtime$)|babel-|@types\/|@jest\/|jest-|metro)/,
@@ -22,6 +29,7 @@ const BUILD_TOOL_PATTERNS = [
 interface Manifest {
   name: string;
   license?: string;
+  repository?: { url?: string };
   dependencies?: Record<string, string>;
 }
 
@@ -54,7 +62,14 @@ function listShippedDirectories(): string[] {
 }
 
 function readPackageLicence(directory: string): LicenceGroup {
-  const { name, license = null } = readManifest(directory);
+  const { name, license, repository } = readManifest(directory);
+  if (!license) {
+    if (!repository?.url?.endsWith(GLUESTACK_LICENCE.repository)) {
+      throw new Error(`package ${name} states no licence`);
+    }
+    const { identifier, textPath } = GLUESTACK_LICENCE;
+    return { kind: 'library', names: [name], identifier, text: readText(textPath) };
+  }
   const fileName = readdirSync(directory)
     .sort()
     .find((entry) => /^(licen[cs]e|copying)/i.test(entry));

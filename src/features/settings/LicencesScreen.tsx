@@ -41,7 +41,7 @@ export function LicencesScreen(): ReactNode {
         isOpen={openLicence !== null}
         onClose={() => setOpenLicence(null)}
         title={openLicence?.name ?? ''}
-        message={openLicence?.identifier ?? undefined}
+        message={openLicence?.identifier}
       >
         <Text variant="secondary" color="textBody">
           {unwrapLicenceText(openLicence?.text ?? 'This package includes no licence text.')}

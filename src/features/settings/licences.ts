@@ -4,8 +4,8 @@ import storedGroups from '../../../assets/licences.json';
 export interface LicenceGroup {
   kind: 'font' | 'library';
   names: string[];
-  /** An SPDX expression, or null when the package states none. */
-  identifier: string | null;
+  /** An SPDX expression. */
+  identifier: string;
   /** Null when the package includes no licence file. */
   text: string | null;
 }
