@@ -1,20 +1,49 @@
 import { VaultError } from '../errors';
 import type { SqlReader } from '../storage/Database';
+import { areValuesEqual } from '../storage/entity';
+import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import type { Vault } from '../vault/vault';
 import { listProfiles } from './profile';
 import type { Session } from './session';
 
 export const FREE_LIMITS = { records: 25, profiles: 2 } as const;
 
-/** Counts every profile's records, except those that the session can see are in Trash. */
+const RECORD_COUNTS_SECRET = 'recordCounts';
+
+/** Records outside Trash by profile id, as of the last time that each profile was open here. */
+type RecordCounts = Partial<Record<string, number>>;
+
+async function readRecordCounts(reader: SqlReader, vault: Vault): Promise<RecordCounts> {
+  return (await readLocalSecret<RecordCounts>(reader, vault.log, RECORD_COUNTS_SECRET)) ?? {};
+}
+
+/** Stores the open profiles' counts under `masterKey`: a closed profile's Trash is unreadable. */
+export async function storeRecordCounts({ vault, profileLogs }: Session): Promise<void> {
+  if (await vault.services.entitlements.isUnlocked()) return;
+  await vault.database.runTransaction(async (transaction) => {
+    const storedCounts = await readRecordCounts(transaction, vault);
+    const counts = { ...storedCounts };
+    for (const [id, { index }] of profileLogs) counts[id] = index.getActiveSummaries().length;
+    if (areValuesEqual(counts, storedCounts)) return;
+    await writeLocalSecret(transaction, vault.log, RECORD_COUNTS_SECRET, counts);
+  });
+}
+
+/** Counts every profile's records outside Trash. */
 export async function countVaultRecords(reader: SqlReader, session: Session): Promise<number> {
-  const [row] = await reader.selectRows<{ count: number }>(
-    "SELECT COUNT(*) AS count FROM entities WHERE collection = 'record'",
+  const storedCounts = await readRecordCounts(reader, session.vault);
+  const rows = await reader.selectRows<{ profileId: string; rowCount: number }>(
+    `SELECT log_id AS profileId, COUNT(*) AS rowCount FROM entities
+     WHERE collection = 'record' GROUP BY log_id`,
   );
-  return [...session.profileLogs.values()].reduce(
-    (count, { index }) => count - index.getTrashedSummaries().length,
-    row?.count ?? 0,
-  );
+  let recordCount = 0;
+  for (const { profileId, rowCount } of rows) {
+    const log = session.profileLogs.get(profileId);
+    recordCount += log
+      ? rowCount - log.index.getTrashedSummaries().length
+      : (storedCounts[profileId] ?? rowCount);
+  }
+  return recordCount;
 }
 
 function assertWithinLimit(resource: keyof typeof FREE_LIMITS, count: number): void {

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { RELATIONSHIP_LABELS } from '../../components/relationshipLabels';
@@ -16,6 +15,7 @@ import { formatCount } from '../../core/text/formatCount';
 import { useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useOpenProfile, useProfiles } from '../../state/vaultHooks';
+import { OwnerPinBanner } from './OwnerPinBanner';
 import { useIsProfileBlocked } from './useProfileAttemptCount';
 import { useRecordCount } from './useRecordCount';
 
@@ -67,16 +67,8 @@ export function FamilyScreen(): ReactNode {
         )
       }
     >
-      {profiles.length > 1 && !owner.hasPin && !isReadOnly && (
-        <Banner
-          tone="warning"
-          title="Your profile has no PIN."
-          message="Anyone who unlocks the vault can open it and see everything."
-          action={{
-            label: 'Set PIN',
-            onPress: () => navigation.navigate('ProfilePin', { profileId: owner.id }),
-          }}
-        />
+      {profiles.length > 1 && !owner.hasPin && (
+        <OwnerPinBanner message="Anyone who unlocks the vault can open it and see everything." />
       )}
       <Section footer="You and the recovery code can open every profile. Everyone else sees only the one they have open.">
         {profiles.map((profile) => (

@@ -135,6 +135,23 @@ describe('the owner', () => {
 });
 
 describe('a member', () => {
+  test('sees a free record count without the owner’s Trash', async () => {
+    const { services } = await renderFamilyApp();
+    services.entitlements.setUnlocked(false);
+    await openTab('Records');
+    await pressButton(/^Loans/);
+    await pressButton(/^Mortgage/);
+    await pressButton(/Move to Trash|Delete/);
+    await screen.findByText(/moved to Trash/i);
+    await pressButton('Back');
+    await openTab('Home');
+    await pressButton('Maya, switch profile');
+    await pressButton(/^Ravi/);
+    await enterPin(MEMBER_PIN);
+    await pressButton('Settings');
+    expect(await screen.findByText('1 of 25 free records used')).toBeOnTheScreen();
+  });
+
   test('changes their PIN after entering the current one', async () => {
     await openOwnDetailAsMember();
     await pressButton('Change profile PIN');

@@ -3,9 +3,11 @@ import { EditProfileScreen } from './EditProfileScreen';
 import { FamilyScreen } from './FamilyScreen';
 import { MoveRecordScreen } from './MoveRecordScreen';
 import { NewProfileScreen } from './NewProfileScreen';
+import { MissingOwnerPinNotice } from './OwnerPinBanner';
 import { ProfileDetailScreen } from './ProfileDetailScreen';
 import { ProfilePickerScreen } from './ProfilePickerScreen';
 import { ProfilePinScreen } from './ProfilePinScreen';
+import { RecordCountEffect } from './RecordCountEffect';
 
 export const profilesFeature: Feature = {
   publicScreens: { ProfilePicker: ProfilePickerScreen },
@@ -19,4 +21,5 @@ export const profilesFeature: Feature = {
     EditProfile: EditProfileScreen,
     MoveRecord: MoveRecordScreen,
   },
+  slots: { HomeNotices: MissingOwnerPinNotice, SessionEffects: RecordCountEffect },
 };
