@@ -19,6 +19,8 @@ export type AuditEventType =
   | 'backupShared'
   | 'profileCreated'
   | 'profilePinChanged'
+  | 'profilePinRemoved'
+  | 'profilePermissionsChanged'
   | 'profileDeleted'
   | 'devicePaired'
   | 'deviceRemoved'

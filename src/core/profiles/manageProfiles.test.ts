@@ -8,6 +8,7 @@ import {
 import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { hasAttachmentFile } from '../attachments/attachmentStore';
+import { listAuditEvents } from '../audit/auditLog';
 import { getRecord, listSummaries } from '../records/readRecords';
 import { trashRecords } from '../records/recordStore';
 import {
@@ -75,6 +76,24 @@ test('a user of the household profile cannot put a PIN on it', async () => {
   const household = await openTestProfile(vault, id);
   await expect(setProfilePin(household, id, MEMBER_PIN)).rejects.toMatchObject({
     code: 'permissionDenied',
+  });
+});
+
+describe('the audit log', () => {
+  test('holds a change of permissions', async () => {
+    const { session, memberId } = await createFamilyVault();
+    await updateProfile(session, memberId, { canExport: false });
+    expect(await listAuditEvents(session)).toContainEqual(
+      expect.objectContaining({ type: 'profilePermissionsChanged', subjectId: memberId }),
+    );
+  });
+
+  test('tells a removed PIN from a changed one', async () => {
+    const { session, memberId } = await createFamilyVault();
+    await setProfilePin(session, memberId, null);
+    expect(await listAuditEvents(session)).toContainEqual(
+      expect.objectContaining({ type: 'profilePinRemoved', subjectId: memberId }),
+    );
   });
 });
 

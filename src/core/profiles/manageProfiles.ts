@@ -9,7 +9,13 @@ import type { Transaction } from '../storage/Database';
 import { assertWritable, writeEntities } from '../storage/writeEntities';
 import type { Vault } from '../vault/vault';
 import { assertProfileWithinFreeLimit } from './freeLimits';
-import { getOwnerProfile, getProfile, listProfiles, type ProfileValues } from './profile';
+import {
+  getOwnerProfile,
+  getProfile,
+  listProfiles,
+  PERMISSIONS,
+  type ProfileValues,
+} from './profile';
 import {
   assertOwner,
   assertSessionActive,
@@ -47,8 +53,8 @@ function parseUniqueName(vault: Vault, text: string, profileId?: string): string
   return name;
 }
 
-function isRestricted({ canEdit, canShare, canExport }: Partial<ProfileValues>): boolean {
-  return [canEdit, canShare, canExport].includes(false);
+function isRestricted(values: Partial<ProfileValues>): boolean {
+  return PERMISSIONS.some((permission) => values[permission] === false);
 }
 
 // Without a PIN on the owner profile, anyone could open it and reach every other profile.
@@ -115,9 +121,12 @@ export async function updateProfile(
   }
   const values = { ...changes };
   if (values.name !== undefined) values.name = parseUniqueName(vault, values.name, profileId);
-  await vault.database.runTransaction((transaction) =>
-    writeEntities(transaction, vault.log, 'profile', [{ id: profileId, values }]),
-  );
+  await vault.database.runTransaction(async (transaction) => {
+    await writeEntities(transaction, vault.log, 'profile', [{ id: profileId, values }]);
+    if (PERMISSIONS.some((permission) => permission in changes)) {
+      await writeAuditEvent(transaction, vault, 'profilePermissionsChanged', profileId);
+    }
+  });
 }
 
 /** Sets or, with null, removes a profile's PIN: the session's own, or any for the owner. */
@@ -140,7 +149,8 @@ export async function setProfilePin(
   const slot = await createMemberSlot(vault.log, log, pin);
   await vault.database.runTransaction(async (transaction) => {
     await vault.keySlots.writeSlot(transaction, `member/${profileId}`, slot);
-    await writeAuditEvent(transaction, vault, 'profilePinChanged', profileId);
+    const eventType = pin === null ? 'profilePinRemoved' : 'profilePinChanged';
+    await writeAuditEvent(transaction, vault, eventType, profileId);
   });
 }
 

@@ -2,7 +2,9 @@ import { VaultError } from '../errors';
 import type { Vault } from '../vault/vault';
 
 export type Relationship = 'owner' | 'partner' | 'child' | 'dependent' | 'household';
-export type Permission = 'canEdit' | 'canShare' | 'canExport';
+
+export const PERMISSIONS = ['canEdit', 'canShare', 'canExport'] as const;
+export type Permission = (typeof PERMISSIONS)[number];
 
 export interface ProfileValues extends Record<Permission, boolean> {
   name: string;
