@@ -78,7 +78,7 @@ function padNumber(digits: string): string {
   return digits.padStart(SORT_KEY_NUMBER_WIDTH, '0');
 }
 
-function getSortKey(summary: Titled): string {
+export function getSortKey(summary: Titled): string {
   let key = sortKeys.get(summary);
   if (key === undefined) {
     key = normalizeText(summary.title).replace(/\d+/g, padNumber);

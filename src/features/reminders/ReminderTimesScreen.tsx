@@ -8,12 +8,13 @@ import { describeOffsets, ReminderOffsetsSheet } from '../../components/Reminder
 import { Row } from '../../components/Row';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
+import { Skeleton } from '../../components/Skeleton';
 import { useToast } from '../../components/toast/useToast';
 import { patchRecord } from '../../core/records/recordStore';
-import { sortByTitle } from '../../core/records/search';
 import { hasTimelineDate } from '../../core/schedule/timeline';
 import { useAppSelector, useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
+import { useSortedSummaries } from '../../state/useSortedSummaries';
 import { usePermission, useSummaries } from '../../state/vaultHooks';
 
 export function ReminderTimesScreen(): ReactNode {
@@ -22,7 +23,8 @@ export function ReminderTimesScreen(): ReactNode {
   const { showToast } = useToast();
   const canEdit = usePermission('canEdit');
   const summaries = useSummaries(useAppSelector((state) => state.session.scope));
-  const datedSummaries = useMemo(() => sortByTitle(summaries.filter(hasTimelineDate)), [summaries]);
+  const datedSummaries = useMemo(() => summaries.filter(hasTimelineDate), [summaries]);
+  const sorted = useSortedSummaries(datedSummaries);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = datedSummaries.find(({ id }) => id === selectedId);
 
@@ -42,7 +44,7 @@ export function ReminderTimesScreen(): ReactNode {
         onBack={() => navigation.goBack()}
         list={
           <CardList
-            items={datedSummaries}
+            items={sorted ?? []}
             getKey={({ id }) => id}
             renderRow={({ id, category, title, reminderOffsetsDays = [] }) => (
               <Row
@@ -54,7 +56,7 @@ export function ReminderTimesScreen(): ReactNode {
                 onPress={canEdit ? () => setSelectedId(id) : undefined}
               />
             )}
-            empty={<EmptyState icon={Bell} title="No record has a date" />}
+            empty={sorted ? <EmptyState icon={Bell} title="No record has a date" /> : <Skeleton />}
           />
         }
       />

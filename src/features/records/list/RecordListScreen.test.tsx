@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressButton } from '../../../../tests/support/appActions';
 import { renderUnlockedApp } from '../../../../tests/support/renderApp';
+import { SORT_BATCH_SIZE } from '../../../core/records/sortInBatches';
 import { openCategory, openRecord } from '../testing/recordActions';
 
 const ACCOUNTS = [{ title: 'Checking', tags: ['joint'] }, { title: 'Savings' }];
@@ -75,6 +76,22 @@ test('the list shows a saved change', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: /Rainy day/ })).toBeOnTheScreen();
+});
+
+test('a list that sorts in batches shows a renamed record at its new position', async () => {
+  const records = Array.from({ length: SORT_BATCH_SIZE + 1 }, (_, index) => ({
+    title: `Account ${index}`,
+  }));
+  await renderUnlockedApp({ records });
+  await openRecord('Bank accounts', '^Account 2\\b');
+
+  await pressButton('Edit');
+  fireEvent.changeText(await screen.findByDisplayValue('Account 2'), 'Abbey');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  await screen.findByText('Abbey');
+  expect(screen.getAllByText(/^(Abbey|Account \d+)$/)[0]).toHaveTextContent('Abbey');
 });
 
 test('a long press starts a selection, and Delete moves it to Trash', async () => {

@@ -4,11 +4,13 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { CATEGORY_APPEARANCES } from '../../../components/CategoryIcon';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { Skeleton } from '../../../components/Skeleton';
 import type { CategoryId } from '../../../core/records/categories';
-import { searchRecords, sortByTitle } from '../../../core/records/search';
+import { searchRecords } from '../../../core/records/search';
 import { getTemplate } from '../../../core/records/templates';
 import { formatCount } from '../../../core/text/formatCount';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
+import { useSortedSummaries } from '../../../state/useSortedSummaries';
 import { usePermission, useSummaries } from '../../../state/vaultHooks';
 import { EMPTY_FILTER, getLowerCaseName, ListFilters } from './ListFilters';
 import { NoMatches } from './NoMatches';
@@ -28,20 +30,18 @@ export function RecordListView({
   const deferredFilter = useDeferredValue(filter);
   const allSummaries = useSummaries();
   const summaries = useMemo(
-    () =>
-      sortByTitle(
-        allSummaries.filter((summary) => summary.category === category && !summary.isUnreadable),
-      ),
+    () => allSummaries.filter((summary) => summary.category === category && !summary.isUnreadable),
     [allSummaries, category],
   );
+  const sorted = useSortedSummaries(summaries);
   const matches = useMemo(
-    () => searchRecords(summaries, deferredFilter),
-    [summaries, deferredFilter],
+    () => searchRecords(sorted ?? [], deferredFilter),
+    [sorted, deferredFilter],
   );
   const hasRecords = summaries.length > 0;
   const countText = formatCount(summaries.length, 'record');
   const subtitle =
-    matches.length < summaries.length
+    sorted && matches.length < sorted.length
       ? `${formatCount(matches.length, 'match', 'matches')} in ${countText}`
       : countText;
   const openEditor = (): void => navigation.navigate('RecordEditor', { category });
@@ -77,7 +77,7 @@ export function RecordListView({
         )
       }
       summaries={matches}
-      empty={empty}
+      empty={sorted ? empty : <Skeleton />}
     >
       {hasRecords && (
         <ListFilters
