@@ -1,11 +1,16 @@
 import { useCallback } from 'react';
 
-import { getProfileLog, type Session } from '../../core/profiles/session';
-import { findSummary, getRecord } from '../../core/records/readRecords';
+import type { Session } from '../../core/profiles/session';
+import {
+  findSummary,
+  getRecord,
+  listScopeLogs,
+  type RecordScope,
+} from '../../core/records/readRecords';
 import type { RecordSummary, VaultRecord } from '../../core/records/record';
 import { useSession } from '../../state/hooks';
 import type { Query } from '../../state/useQuery';
-import { useVaultQuery, useVaultValue } from '../../state/vaultHooks';
+import { useProfiles, useVaultQuery, useVaultValue } from '../../state/vaultHooks';
 
 export function useRecord(recordId: string): Query<VaultRecord> {
   const load = useCallback((session: Session) => getRecord(session, recordId), [recordId]);
@@ -19,8 +24,24 @@ export function useSummary(recordId: string): RecordSummary | undefined {
   return useVaultValue(read, ['record']);
 }
 
-export function useTrashedSummaries(): readonly RecordSummary[] {
+export function useTrashedSummaries(scope: RecordScope): readonly RecordSummary[] {
   const session = useSession();
-  const read = useCallback(() => getProfileLog(session).index.getTrashedSummaries(), [session]);
+  const read = useCallback(
+    () => listScopeLogs(session, scope).flatMap(({ index }) => index.getTrashedSummaries()),
+    [session, scope],
+  );
   return useVaultValue(read, ['record']);
+}
+
+/** The size of the open profile's Trash, and of the others' that the owner can open. */
+export function useTrashCounts(): { ownCount: number; otherCount: number } {
+  const ownCount = useTrashedSummaries('profile').length;
+  return { ownCount, otherCount: useTrashedSummaries('family').length - ownCount };
+}
+
+/** Returns a function that names a record's profile, unless that is the open one. */
+export function useOtherProfileName(): (record: { profileId: string }) => string | undefined {
+  const session = useSession();
+  const otherProfiles = useProfiles().filter(({ id }) => id !== session.profileId);
+  return ({ profileId }) => otherProfiles.find(({ id }) => id === profileId)?.name;
 }

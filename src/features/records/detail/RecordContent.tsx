@@ -21,6 +21,7 @@ import { useNow } from '../../../state/useNow';
 import { useSecretAccess } from '../../../state/useSecretAccess';
 import { usePermission, useProfiles } from '../../../state/vaultHooks';
 import { HistoryLink } from '../history/HistoryLink';
+import { useOtherProfileName } from '../recordHooks';
 import { PurgeSheet } from '../trash/PurgeSheet';
 import { useTrashActions } from '../trash/useTrashActions';
 import { AttachmentLink } from './AttachmentLink';
@@ -40,15 +41,16 @@ export function RecordContent({
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { device } = useServices();
-  const { isOwner, profileId } = useSession();
+  const { isOwner } = useSession();
   const profiles = useProfiles();
   const canEdit = usePermission('canEdit');
+  const getOtherProfileName = useOtherProfileName();
   const access = useSecretAccess();
   const { moveToTrash, restoreFromTrash } = useTrashActions();
   const [isPurgeSheetOpen, setIsPurgeSheetOpen] = useState(false);
   const { id: recordId, deletedAt, totpSecret } = record;
   const isTrashed = deletedAt !== null;
-  const otherProfile = profiles.find(({ id }) => id === record.profileId && id !== profileId);
+  const otherProfileName = getOtherProfileName(record);
 
   async function deleteRecord(): Promise<void> {
     if (await moveToTrash([record])) onClose();
@@ -57,11 +59,11 @@ export function RecordContent({
   return (
     <>
       <RecordHeader values={record} />
-      {otherProfile && (
+      {otherProfileName && (
         <Banner
           tone="brand"
           icon={User}
-          message={`This record is in ${otherProfile.name}’s profile.`}
+          message={`This record is in ${otherProfileName}’s profile.`}
         />
       )}
       {isTrashed ? (

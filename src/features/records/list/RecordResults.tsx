@@ -20,6 +20,7 @@ import { useAppNavigation } from '../../../state/navigation';
 import { useConverter } from '../../../state/useRates';
 import { usePermission } from '../../../state/vaultHooks';
 import { createStyles } from '../../../theme/createStyles';
+import { useOtherProfileName } from '../recordHooks';
 import { useTrashActions } from '../trash/useTrashActions';
 import { RecordSplitView, useOpenRecord } from './RecordSplitView';
 
@@ -32,8 +33,6 @@ interface RecordResultsProps {
   action?: ReactNode;
   summaries: readonly RecordSummary[];
   empty: ReactNode;
-  /** Names the profile of a record that is not the open profile's. */
-  getProfileName?: (summary: RecordSummary) => string | undefined;
   /** The search field and filters. */
   children: ReactNode;
 }
@@ -54,7 +53,6 @@ export function RecordResults({
   summaries,
   empty,
   action,
-  getProfileName,
   children,
   ...screenProps
 }: RecordResultsProps): ReactNode {
@@ -64,6 +62,7 @@ export function RecordResults({
   const converter = useConverter();
   const canEdit = usePermission('canEdit');
   const canShare = usePermission('canShare');
+  const getOtherProfileName = useOtherProfileName();
   const pane = useOpenRecord();
   const { moveToTrash } = useTrashActions();
   /** Null outside the selection mode. */
@@ -115,7 +114,7 @@ export function RecordResults({
   }
 
   function renderRow(summary: RecordSummary): ReactNode {
-    const profileName = getProfileName?.(summary);
+    const profileName = getOtherProfileName(summary);
     return (
       <RecordRow
         summary={summary}

@@ -16,7 +16,7 @@ import { formatCount } from '../../../core/text/formatCount';
 import { useAppNavigation } from '../../../state/navigation';
 import { usePermission, useSummaries } from '../../../state/vaultHooks';
 import { useLayout } from '../../../theme/useLayout';
-import { useTrashedSummaries } from '../recordHooks';
+import { useTrashCounts } from '../recordHooks';
 import { CategoryGrid } from './CategoryGrid';
 import { RecordListView } from './RecordListScreen';
 
@@ -36,11 +36,19 @@ function countByCategory(summaries: readonly RecordSummary[]): {
   return { counts, damagedCount };
 }
 
+function describeTrash(ownCount: number, otherCount: number): string {
+  const parts = [
+    ownCount > 0 && formatCount(ownCount, 'record'),
+    otherCount > 0 && `${formatCount(otherCount, 'record')} in other profiles`,
+  ];
+  return parts.filter(Boolean).join(' · ') || 'Empty';
+}
+
 function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => void }): ReactNode {
   const navigation = useAppNavigation();
   const canEdit = usePermission('canEdit');
   const summaries = useSummaries();
-  const trashedCount = useTrashedSummaries().length;
+  const { ownCount, otherCount } = useTrashCounts();
   const { counts, damagedCount } = useMemo(() => countByCategory(summaries), [summaries]);
   const recordCount = summaries.length - damagedCount;
   const subtitle =
@@ -85,7 +93,7 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
         <Row
           leading={<IconTile icon={Trash} accent="gray" />}
           title="Trash"
-          subtitle={trashedCount === 0 ? 'Empty' : formatCount(trashedCount, 'record')}
+          subtitle={describeTrash(ownCount, otherCount)}
           hasChevron
           onPress={() => navigation.navigate('Trash')}
         />

@@ -33,7 +33,7 @@ function findMatches(summaries: readonly RecordSummary[], filter: ListFilter): R
 
 export function SearchScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const { isOwner, profileId } = useSession();
+  const { isOwner } = useSession();
   const profiles = useProfiles();
   const [isFamilyScope, setIsFamilyScope] = useState(false);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -66,11 +66,6 @@ export function SearchScreen(): ReactNode {
       onBack={navigation.goBack}
       summaries={matches}
       empty={isActive ? <NoMatches onClear={() => setFilter(EMPTY_FILTER)} /> : introduction}
-      getProfileName={(summary) =>
-        summary.profileId === profileId
-          ? undefined
-          : profiles.find(({ id }) => id === summary.profileId)?.name
-      }
     >
       <SearchField
         label="Search records"

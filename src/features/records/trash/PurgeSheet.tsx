@@ -4,6 +4,7 @@ import { useToast } from '../../../components/toast/useToast';
 import { purgeRecords } from '../../../core/records/recordStore';
 import { useSession } from '../../../state/hooks';
 import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
+import { useOtherProfileName } from '../recordHooks';
 import { formatRecordNames, type NamedRecords } from './useTrashActions';
 
 interface PurgeSheetProps {
@@ -16,6 +17,10 @@ interface PurgeSheetProps {
 export function PurgeSheet({ records, onClose, onPurged }: PurgeSheetProps): ReactNode {
   const session = useSession();
   const { showToast } = useToast();
+  const getOtherProfileName = useOtherProfileName();
+  const profileNames = [...new Set(records.flatMap((record) => getOtherProfileName(record) ?? []))];
+  const profileNote =
+    profileNames.length > 0 ? `This erases records of ${profileNames.join(' and ')}. ` : '';
   const names = formatRecordNames(records);
   const subject =
     records.length === 1
@@ -36,7 +41,7 @@ export function PurgeSheet({ records, onClose, onPurged }: PurgeSheetProps): Rea
       isOpen={records.length > 0}
       onClose={onClose}
       title={`Delete ${names} for good?`}
-      message={`${subject} are erased here and on paired devices. This can’t be undone. Backups that you already made keep their copies.`}
+      message={`${profileNote}${subject} are erased here and on paired devices. This can’t be undone. Backups that you already made keep their copies.`}
       confirmLabel="Delete for good"
       isDestructive
       runTask={purge}

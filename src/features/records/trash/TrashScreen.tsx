@@ -1,7 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
+import { Chip, ChipRow } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { InlineAction } from '../../../components/InlineAction';
 import { RecordRow } from '../../../components/RecordRow';
@@ -14,7 +16,7 @@ import { useAppNavigation } from '../../../state/navigation';
 import { useNow } from '../../../state/useNow';
 import { usePermission } from '../../../state/vaultHooks';
 import { RecordSplitView, useOpenRecord } from '../list/RecordSplitView';
-import { useTrashedSummaries } from '../recordHooks';
+import { useOtherProfileName, useTrashCounts, useTrashedSummaries } from '../recordHooks';
 import { PurgeSheet } from './PurgeSheet';
 import { useTrashActions, type NamedRecords } from './useTrashActions';
 
@@ -25,18 +27,27 @@ export function TrashScreen(): ReactNode {
   const pane = useOpenRecord();
   const { restoreFromTrash } = useTrashActions();
   const [recordsToPurge, setRecordsToPurge] = useState<NamedRecords>([]);
-  const trashed = useTrashedSummaries();
+  const getOtherProfileName = useOtherProfileName();
+  const { ownCount, otherCount } = useTrashCounts();
+  // Emptying Trash erases what is listed, so an owner with records of their own starts with those.
+  const [isFamilyScope, setIsFamilyScope] = useState(ownCount === 0 && otherCount > 0);
+  const trashed = useTrashedSummaries(isFamilyScope ? 'family' : 'profile');
   const summaries = useMemo(
     () => [...trashed].sort((left, right) => (right.deletedAt ?? 0) - (left.deletedAt ?? 0)),
     [trashed],
   );
   const hasRecords = summaries.length > 0;
 
+  function describeDeletion(summary: RecordSummary): string {
+    const deletion = `Deleted ${formatTimeAgo(summary.deletedAt ?? nowMs, nowMs)}`;
+    return [getOtherProfileName(summary), deletion].filter(Boolean).join(' · ');
+  }
+
   const renderRow = (summary: RecordSummary): ReactNode => (
     <RecordRow
       summary={summary}
       isAmountHidden
-      subtitle={`Deleted ${formatTimeAgo(summary.deletedAt ?? nowMs, nowMs)}`}
+      subtitle={describeDeletion(summary)}
       isSelected={summary.id === pane.recordId}
       onPress={() => pane.openRecord(summary.id)}
       controls={
@@ -86,7 +97,18 @@ export function TrashScreen(): ReactNode {
             }
           />
         }
-      />
+      >
+        {otherCount > 0 && (
+          <ChipRow>
+            <Chip
+              label="Whole family"
+              icon={Users}
+              isSelected={isFamilyScope}
+              onPress={() => setIsFamilyScope(!isFamilyScope)}
+            />
+          </ChipRow>
+        )}
+      </DetailScreen>
       <PurgeSheet
         records={recordsToPurge}
         onClose={() => setRecordsToPurge([])}

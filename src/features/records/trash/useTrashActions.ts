@@ -3,7 +3,7 @@ import { formatCount } from '../../../core/text/formatCount';
 import { useSession } from '../../../state/hooks';
 import { useUndoableWrite } from '../useUndoableWrite';
 
-export type NamedRecords = readonly { id: string; title: string }[];
+export type NamedRecords = readonly { id: string; title: string; profileId: string }[];
 
 interface TrashActions {
   moveToTrash: (records: NamedRecords) => Promise<boolean>;
