@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
 import { FormScreen } from '../../components/screens/FormScreen';
@@ -21,7 +21,8 @@ export function RecordEditorScreen({
 }: ScreenProps<'RecordEditor'> | ScreenProps<'ResumeDraft'>): ReactNode {
   const session = useSession();
   const navigation = useAppNavigation();
-  const canEdit = usePermission('canEdit');
+  // Read once: when sync withdraws the permission, the form keeps its text and Save says why.
+  const [canEdit] = useState(usePermission('canEdit'));
   // Loaded once, so that a change that sync brings never replaces what the user is typing.
   const query = useQuery(useCallback(() => loadEditorSource(session, params), [session, params]));
   const title = 'category' in params ? 'New record' : 'Edit record';

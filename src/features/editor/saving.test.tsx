@@ -56,7 +56,7 @@ test('a double tap saves once', async () => {
   expect(await readStoredRecords(services)).toHaveLength(1);
 });
 
-test('the free limit keeps the draft, which saves after the purchase', async () => {
+test('"Not now" at the free limit keeps the form, which saves once unlocked', async () => {
   const records = Array.from({ length: FREE_LIMITS.records }, () => ({}));
   const { services } = await startNewRecord({ records, isPurchased: false });
   await pressButton('Save');
@@ -64,6 +64,21 @@ test('the free limit keeps the draft, which saves after the purchase', async () 
   await pressButton('Not now');
 
   services.entitlements.setUnlocked(true);
+  await saveRecord();
+
+  expect(await readStoredRecords(services)).toContainEqual(
+    expect.objectContaining({ title: 'Everyday' }),
+  );
+});
+
+test('the free limit leads to the purchase and back to the form', async () => {
+  const records = Array.from({ length: FREE_LIMITS.records }, () => ({}));
+  const { services } = await startNewRecord({ records, isPurchased: false });
+  await pressButton('Save');
+
+  await pressButton('Unlock Kinfolio');
+  await pressButton('Buy once');
+  await pressButton('Done');
   await saveRecord();
 
   expect(await readStoredRecords(services)).toContainEqual(
