@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AmountText } from '../../components/AmountText';
 import { Banner } from '../../components/Banner';
@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
 import { describeError } from '../../components/describeError';
+import { KEYBOARD_PROPS } from '../../components/fields/keyboards';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
 import { formatMoney } from '../../core/money/formatMoney';
@@ -21,9 +22,6 @@ import { useConverter } from '../../state/useRates';
 import { usePermission, useVaultSettings } from '../../state/vaultHooks';
 import { createStyles } from '../../theme/createStyles';
 import { AmountSheet } from './AmountSheet';
-
-/** iOS's number pads have no minus sign, which an overdraft needs. */
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function ValueCard({ record }: { record: VaultRecord }): ReactNode {
   const { id, value, valueUpdatedAt } = record;
@@ -106,7 +104,7 @@ export function ValueCard({ record }: { record: VaultRecord }): ReactNode {
         title={record.title}
         label={`${valueLabel} in ${currency}`}
         initialAmount={value}
-        keyboardType={SIGNED_KEYBOARD}
+        keyboardType={KEYBOARD_PROPS.amount?.keyboardType}
         describeAmount={(amount) => formatMoney(amount, currency, locale)}
         unchangedLabel={value === null ? 'Save' : 'Confirm unchanged'}
         onSave={saveValue}
