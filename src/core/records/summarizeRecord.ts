@@ -1,10 +1,12 @@
 import { deriveIdentifier, type Cipher } from '../crypto/encryption';
-import { getMonthEndDate } from '../schedule/calendarDate';
+import { getMonthEndDate, isCalendarDate } from '../schedule/calendarDate';
 import type { Entity } from '../storage/entity';
 import { normalizeText } from '../text/normalizeText';
 import type { RecordSummary, RecordValues, TimelineDate, VaultRecord } from './record';
 import { decodeRecord } from './recordRegisters';
 import { getTemplate } from './templates';
+import type { FieldDefinition } from './templates/types';
+import { groupBankCode } from './validation/bankNumbers';
 
 type Profile = Cipher & { id: string };
 
@@ -13,6 +15,12 @@ const NUMBER_HASH_LENGTH = 16;
 
 /** Numbers this short are not shown or indexed in part, because the part would be the whole. */
 const MIN_NUMBER_LENGTH = 5;
+
+/** People search for a number with or without the separators that it is shown with. */
+function listAlternativeForms({ type }: FieldDefinition, value: string): string[] {
+  if (type === 'phone') return [value.replace(/\D/g, '')];
+  return type === 'sortCode' || type === 'bsb' ? [groupBankCode(type, value)] : [];
+}
 
 /** `record` may be unsaved, as when it is checked for duplicates. */
 export function summarizeRecord(
@@ -32,7 +40,8 @@ export function summarizeRecord(
     searchText: '',
   };
 
-  for (const { key, type, isSecret, isAccountNumber, timelineKind } of template.fields) {
+  for (const definition of template.fields) {
+    const { key, type, isSecret, isAccountNumber, timelineKind } = definition;
     const value = record.fields[key];
     if (!value) continue;
     if (isAccountNumber) {
@@ -45,10 +54,11 @@ export function summarizeRecord(
     }
     if (timelineKind) {
       const date = type === 'monthYear' ? getMonthEndDate(value) : value;
-      timelineDates.push({ kind: timelineKind, date, fieldKey: key });
+      // Sync can merge a value of another type into a record whose category changed.
+      if (isCalendarDate(date)) timelineDates.push({ kind: timelineKind, date, fieldKey: key });
     }
     if (isSecret) continue;
-    searchTerms.push(value);
+    searchTerms.push(value, ...listAlternativeForms(definition, value));
     if (key === template.subtitleFieldKey) summary.subtitle = value;
     if (key === template.kindFieldKey) summary.kind = value;
   }

@@ -15,6 +15,11 @@ export function compactIdentifier(text: string): string {
     .toUpperCase();
 }
 
+/** Also removes a label that was pasted with its value, as in "Sort code: 20-41-63". */
+function compactLabelledCode(text: string): string {
+  return compactIdentifier(text).replace(/^[A-Z/]{3,20}:(?=.)/, '');
+}
+
 /** Returns the IBAN in upper case without spaces, after checking its country's format and mod 97. */
 export function parseIban(text: string): string {
   const iban = compactIdentifier(text).replace(/^IBAN:?/, '');
@@ -38,7 +43,7 @@ export function parseIban(text: string): string {
 }
 
 export function parseBic(text: string): string {
-  const bic = compactIdentifier(text);
+  const bic = compactLabelledCode(text);
   if (bic.length !== 8 && bic.length !== 11) {
     throw new ValidationError('bicLength', `BIC length must be 8 or 11, received ${bic.length}`, {
       actualLength: bic.length,
@@ -49,7 +54,7 @@ export function parseBic(text: string): string {
 }
 
 export function parseIfsc(text: string): string {
-  const ifsc = compactIdentifier(text);
+  const ifsc = compactLabelledCode(text);
   assertLength(ifsc, IFSC_LENGTH, 'ifscLength');
   if (!/^[A-Z]{4}0[A-Z\d]{6}$/.test(ifsc)) {
     throw new ValidationError('ifscFormat', 'IFSC must be 4 letters, 0 and 6 alphanumerics');
@@ -73,7 +78,7 @@ export function parseDigits(text: string): string {
 }
 
 function parseFixedDigits(text: string, expectedLength: number, errorCode: string): string {
-  const digits = parseDigits(compactIdentifier(text));
+  const digits = parseDigits(compactLabelledCode(text));
   assertLength(digits, expectedLength, errorCode);
   return digits;
 }
@@ -84,6 +89,13 @@ export function parseSortCode(text: string): string {
 
 export function parseBsb(text: string): string {
   return parseFixedDigits(text, 6, 'bsbLength');
+}
+
+/** Adds the hyphens that banks print: 20-41-63 and 062-000. */
+export function groupBankCode(type: 'sortCode' | 'bsb', digits: string): string {
+  return type === 'sortCode'
+    ? digits.replace(/^(\d{2})(\d{2})(\d{2})$/, '$1-$2-$3')
+    : digits.replace(/^(\d{3})(\d{3})$/, '$1-$2');
 }
 
 export function parseRoutingNumber(text: string): string {

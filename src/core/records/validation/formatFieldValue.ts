@@ -4,6 +4,7 @@ import { isPlainDecimal } from '../../money/parseAmount';
 import { isCalendarDate } from '../../schedule/calendarDate';
 import { formatLongDate, formatNumericDate } from '../../schedule/formatDate';
 import type { FieldDefinition } from '../templates/types';
+import { groupBankCode } from './bankNumbers';
 
 export interface FieldFormatOptions {
   locale: string;
@@ -60,9 +61,8 @@ export function formatFieldValue(
     case 'cardNumber':
       return groupCardNumber(value);
     case 'sortCode':
-      return value.replace(/^(\d{2})(\d{2})(\d{2})$/, '$1-$2-$3');
     case 'bsb':
-      return value.replace(/^(\d{3})(\d{3})$/, '$1-$2');
+      return groupBankCode(definition.type, value);
     default:
       return value;
   }
