@@ -7,6 +7,7 @@ export type MessagesByCode<Code extends string = string> = Partial<
 const FALLBACK_MESSAGE = 'Something went wrong. Try again, and restart Kinfolio if it continues.';
 
 const VAULT_MESSAGES: Record<VaultErrorCode, string> = {
+  attachmentNotArrived: 'A file hasn’t arrived on this device yet. Sync, then try again.',
   decryptionFailed: 'This data is damaged and can’t be opened. Restore it from a backup.',
   diskFull: 'This device is out of storage. Free up some space and try again.',
   freeLimitReached: 'You’ve reached the free limit. Unlock Kinfolio in Settings to add more.',

@@ -21,6 +21,7 @@ export class ValidationError<Code extends string = string> extends DomainError<C
 }
 
 export type VaultErrorCode =
+  | 'attachmentNotArrived'
   | 'decryptionFailed'
   | 'diskFull'
   | 'freeLimitReached'

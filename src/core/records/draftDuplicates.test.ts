@@ -1,7 +1,12 @@
 import { writeTemporaryFile } from '../../../dev/fakes/fileContents';
 import { createPdfFile } from '../../../dev/sample/sampleFiles';
+import { storeTestAttachment } from '../../../tests/support/createFamilyVault';
 import { createTestVault, type TestRecord } from '../../../tests/support/createTestVault';
-import { decryptToTemporaryFile, storeAttachment } from '../attachments/attachmentStore';
+import {
+  decryptToTemporaryFile,
+  getAttachmentPath,
+  storeAttachment,
+} from '../attachments/attachmentStore';
 import { readFileBytes } from '../storage/files';
 import { findIntroducedDuplicate, mergeIntoRecord } from './draftDuplicates';
 import { getRecord } from './readRecords';
@@ -62,6 +67,17 @@ describe('mergeIntoRecord', () => {
     expect(await getRecord(session, targetId)).toMatchObject({
       value: '5',
       fields: { notes: 'Synced' },
+    });
+  });
+
+  test('names a file that sync has not delivered as the cause of a refusal', async () => {
+    const { session, services, targetId, edit } = await createEdit({ title: 'Other' }, {});
+    const attachment = await storeTestAttachment(session);
+    await patchRecord(session, edit.recordId, { attachments: [attachment] });
+    await services.fileSystem.remove(getAttachmentPath(session.vault, attachment.id));
+
+    await expect(mergeIntoRecord(session, targetId, edit)).rejects.toMatchObject({
+      code: 'attachmentNotArrived',
     });
   });
 

@@ -13,7 +13,7 @@ import type { Attachment, VaultRecord } from './record';
 import { parseRegisterName } from './recordRegisters';
 import { createWrite, writeRecords } from './recordStore';
 
-class MoveError extends DomainError<'attachmentNotArrived' | 'recordChanged'> {
+class MoveError extends DomainError<'recordChanged'> {
   override readonly name = 'MoveError';
 }
 
@@ -59,11 +59,6 @@ export async function moveRecord(
   const record = await getRecord(session, recordId);
   if (getProfileLog(session, profileId).id === record.profileId) {
     throw new RangeError(`profileId must differ from the record's, received ${profileId}`);
-  }
-  const [missingAttachment] = await listMissingAttachments(vault, record);
-  if (missingAttachment) {
-    const message = `attachment ${missingAttachment.id} has no file on this device`;
-    throw new MoveError('attachmentNotArrived', message);
   }
 
   const copiesById = new Map<string, Attachment>();
