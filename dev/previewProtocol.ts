@@ -18,7 +18,8 @@ export const DEVICE_SIZES = {
 export type DeviceSize = keyof typeof DEVICE_SIZES;
 
 /** `none` is a fresh install, `sample` the sample family's owner, and `family` all its profiles. */
-export type VaultPreset = 'none' | 'empty' | 'sample' | 'family' | 'extremeTotals' | 'large';
+export type VaultPreset =
+  'none' | 'empty' | 'sample' | 'family' | 'extremeTotals' | 'damaged' | 'large';
 
 /** The simulated state of the phone and its surroundings. It survives a reload and a reinstall. */
 export interface DeviceConditions {

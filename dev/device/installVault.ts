@@ -3,6 +3,7 @@ import { lockVault } from '../../src/core/vault/vault';
 import { SqlJsDatabaseDriver } from '../browser/SqlJsDatabaseDriver';
 import type { VaultPreset } from '../previewProtocol';
 import { createConfirmedVault } from '../sample/createConfirmedVault';
+import { loadDamagedVault } from '../sample/loadDamagedVault';
 import { loadExtremeTotals } from '../sample/loadExtremeTotals';
 import { loadLargeVault } from '../sample/loadLargeVault';
 import { loadSampleFamily } from '../sample/loadSampleFamily';
@@ -22,6 +23,7 @@ const VAULT_LOADERS: Record<Exclude<VaultPreset, 'none'>, VaultLoader> = {
   sample: (services) => loadSampleFamily(services),
   family: (services) => loadSampleFamily(services, { includesRelatives: true }),
   extremeTotals: loadExtremeTotals,
+  damaged: loadDamagedVault,
   large: (services) => loadLargeVault(services, LARGE_VAULT_RECORD_COUNT),
 };
 

@@ -22,6 +22,7 @@ export function VaultSection({ deviceId, recoveryCode }: VaultSectionProps): Rea
           'Empty vault': () => relaunchDevice(deviceId, 'empty'),
           'Large vault': () => relaunchDevice(deviceId, 'large'),
           'Extreme totals': () => relaunchDevice(deviceId, 'extremeTotals'),
+          'Damaged vault': () => relaunchDevice(deviceId, 'damaged'),
         }}
       />
       <Row label="Test PIN of these vaults">

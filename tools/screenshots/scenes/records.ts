@@ -97,6 +97,51 @@ export const scenarios: Scenarios = {
     await device.pressText('Ravi');
     await device.waitForText(/Ravi’s profile/);
     await capture('records-detail-other-profile');
+    await device.pressButton('Delete record');
+    await device.waitForText(/moved to Trash$/);
+    await device.pressButton('Back');
+    await device.pressTab('Records');
+    await device.pressText('Trash');
+    await device.getByRole('button', 'Whole family').waitFor();
+    await capture('records-trash-family');
+  },
+
+  async damage({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'damaged' });
+    await openCategory(device, 'Bank accounts');
+    await device.pressText('Everyday account');
+    await device.waitForText(/not on this device yet$/);
+    await capture('records-detail-undelivered');
+    await device.pressText('December statement.pdf');
+    await device.waitForText('Not on this device yet');
+    await capture('records-attachment-undelivered');
+    await device.pressButton('Back');
+    await device.pressText('Account terms.pdf');
+    await device.waitForText('This file is damaged');
+    await capture('records-attachment-damaged');
+    await device.pressButton('Back');
+    await device.pressButton('Back');
+    await device.pressButton('Back');
+
+    await device.waitForText(/2 records are damaged/);
+    await capture('records-damaged-banner');
+    await device.pressButton('Review');
+    await device.waitForText('Damaged records');
+    await capture('records-damaged-list');
+    // The order of the two rows depends on their random ids.
+    for (const rowIndex of [1, 0]) {
+      await device.page
+        .getByRole('button', { name: /^Damaged record/ })
+        .nth(rowIndex)
+        .click();
+      await device.waitForText('This record is damaged');
+      if (rowIndex === 1) await capture('records-damaged');
+      await device.pressButton('Repair record');
+      await device.waitForText(/^(Savings|Its history is damaged too)$/);
+      const isRepaired = await device.getByText('Savings').isVisible();
+      await capture(isRepaired ? 'records-damaged-repaired' : 'records-damaged-history');
+      await device.pressButton('Back');
+    }
   },
 
   async empty({ openDevice, capture }) {

@@ -16,6 +16,7 @@ import { DetailScreen } from '../../../components/screens/DetailScreen';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/toast/useToast';
 import { exportAttachment } from '../../../core/attachments/exportAttachment';
+import { hasErrorCode } from '../../../core/errors';
 import type { Attachment } from '../../../core/records/record';
 import { writeRecords } from '../../../core/records/recordStore';
 import { useSession } from '../../../state/hooks';
@@ -25,9 +26,14 @@ import { usePermission } from '../../../state/vaultHooks';
 import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { useRecord } from '../recordHooks';
 import { useHasAttachmentFile } from './AttachmentLink';
+import { RestoreFromBackup } from './RestoreFromBackup';
 
 function DecryptedPreview({ attachment }: { attachment: Attachment }): ReactNode {
-  return <AttachmentPreview attachment={attachment} pathQuery={useDecryptedFile(attachment)} />;
+  const pathQuery = useDecryptedFile(attachment);
+  if (hasErrorCode(pathQuery.error, 'decryptionFailed')) {
+    return <RestoreFromBackup title="This file is damaged" subject="file" />;
+  }
+  return <AttachmentPreview attachment={attachment} pathQuery={pathQuery} />;
 }
 
 function AttachmentView({
@@ -62,7 +68,7 @@ function AttachmentView({
       <EmptyState
         icon={RefreshCw}
         title="Not on this device yet"
-        message="This file was added on another device. It arrives the next time you sync with that one."
+        message="This file was added on another device. Sync with that device to get it."
         action={{ label: 'Open Sync', onPress: () => navigation.navigate('Sync') }}
       />
     );

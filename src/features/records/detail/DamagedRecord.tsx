@@ -9,9 +9,9 @@ import { hasErrorCode } from '../../../core/errors';
 import type { RecordSummary } from '../../../core/records/record';
 import { repairRecord } from '../../../core/records/recordStore';
 import { useSession } from '../../../state/hooks';
-import { useAppNavigation } from '../../../state/navigation';
 import { usePermission } from '../../../state/vaultHooks';
 import { PurgeSheet } from '../trash/PurgeSheet';
+import { RestoreFromBackup } from './RestoreFromBackup';
 
 export function DamagedRecord({
   summary,
@@ -20,7 +20,6 @@ export function DamagedRecord({
   summary: RecordSummary;
   onPurged: () => void;
 }): ReactNode {
-  const navigation = useAppNavigation();
   const session = useSession();
   const canEdit = usePermission('canEdit');
   const { showToast } = useToast();
@@ -52,17 +51,7 @@ export function DamagedRecord({
 
   return (
     <>
-      <EmptyState
-        icon={TriangleAlert}
-        tone="danger"
-        title="Its history is damaged too"
-        message={`${session.isOwner ? 'Restore' : 'Ask the vault’s owner to restore'} a backup from before the damage to get this record back.`}
-        action={
-          session.isOwner
-            ? { label: 'Open backups', onPress: () => navigation.navigate('Backups') }
-            : undefined
-        }
-      />
+      <RestoreFromBackup title="Its history is damaged too" subject="record" />
       {canEdit && (
         <Button
           label="Delete for good"

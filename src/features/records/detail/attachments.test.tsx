@@ -7,12 +7,12 @@ import { createTestRecordValues, createTestVault } from '../../../../tests/suppo
 import { launchAndUnlockApp } from '../../../../tests/support/renderApp';
 import { getAttachmentPath, storeAttachment } from '../../../core/attachments/attachmentStore';
 import { createRecord } from '../../../core/records/recordStore';
-import { readFileBytes } from '../../../core/storage/files';
+import { readFileBytes, writeFileBytes } from '../../../core/storage/files';
 import { LOGIN, openLogin } from '../testing/recordActions';
 
 const PDF = { ...createPdfFile('Terms', ['Keep this safe']), name: 'Terms.pdf' };
 
-async function openAttachment({ isDelivered = true } = {}) {
+async function openAttachment({ isDelivered = true, isDamaged = false } = {}) {
   const { services, session, vault } = await createTestVault();
   const attachment = await storeAttachment(
     session,
@@ -21,6 +21,13 @@ async function openAttachment({ isDelivered = true } = {}) {
   await createRecord(session, createTestRecordValues({ ...LOGIN, attachments: [attachment] }));
   const ciphertextPath = getAttachmentPath(vault, attachment.id);
   if (!isDelivered) await services.fileSystem.remove(ciphertextPath);
+  if (isDamaged) {
+    await writeFileBytes(
+      services.fileSystem,
+      ciphertextPath,
+      new Uint8Array(attachment.ciphertextSize),
+    );
+  }
   await launchAndUnlockApp(services);
   await openLogin();
   await pressButton(/Terms\.pdf/);
@@ -51,6 +58,13 @@ test('a file that sync has not delivered says so and cannot be saved', async () 
 
   expect(await screen.findByText('Not on this device yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save a copy' })).toBeNull();
+});
+
+test('a damaged file points to the backups', async () => {
+  await openAttachment({ isDamaged: true });
+
+  expect(await screen.findByText('This file is damaged')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open backups' })).toBeOnTheScreen();
 });
 
 test('Save a copy offers the file after a confirmation', async () => {
