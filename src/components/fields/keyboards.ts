@@ -6,10 +6,10 @@ import type { FieldType } from '../../core/records/templates/types';
 type KeyboardProps = TextInputProps & { isMono?: boolean };
 
 /** Digits with a minus sign and a slash, which the iOS number pads lack. */
-const PUNCTUATED_NUMBER: KeyboardProps = {
+export const PUNCTUATED_NUMBER = {
   keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }),
   autoCorrect: false,
-};
+} satisfies KeyboardProps;
 const DIGITS: KeyboardProps = { keyboardType: 'number-pad', isMono: true };
 const UPPERCASE_CODE: KeyboardProps = { autoCapitalize: 'characters', isMono: true };
 

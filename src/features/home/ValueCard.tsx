@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
 import { describeError } from '../../components/describeError';
-import { KEYBOARD_PROPS } from '../../components/fields/keyboards';
+import { PUNCTUATED_NUMBER } from '../../components/fields/keyboards';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
 import { formatMoney } from '../../core/money/formatMoney';
@@ -104,7 +104,7 @@ export function ValueCard({ record }: { record: VaultRecord }): ReactNode {
         title={record.title}
         label={`${valueLabel} in ${currency}`}
         initialAmount={value}
-        keyboardType={KEYBOARD_PROPS.amount?.keyboardType}
+        keyboardType={PUNCTUATED_NUMBER.keyboardType}
         describeAmount={(amount) => formatMoney(amount, currency, locale)}
         unchangedLabel={value === null ? 'Save' : 'Confirm unchanged'}
         onSave={saveValue}
