@@ -17,6 +17,7 @@ import { updateBackupState } from '../backupState';
 import { assertAvailableBytes } from '../byteSources';
 import { createLocalBackup } from '../createLocalBackup';
 import { getLocalBackupPath, listLocalBackups, runBackupExclusive } from '../localBackups';
+import { closeBackup } from '../openBackup';
 import { scaleProgress, sumSizes } from '../progress';
 import { copyBackupAttachments, copyBackupRows } from './copyBackupRows';
 import { runOnLiveVault } from './liveVault';
@@ -103,20 +104,23 @@ function openOwnerProfile(
   return startSession(vault, getOwnerProfile(vault).id, access.ownerKey.slice(), onProgress);
 }
 
-/**
- * Builds the restored vault beside the live one, switches to it with one rename, and opens the
- * owner's profile. `pins` are the new PINs after a code, and null after the vault PIN.
- */
-export function restoreBackup(
+function copyPlanKeys(plan: RestorePlan): RestorePlan {
+  const { backup, access } = plan;
+  const vaultKeys = { masterKey: access.masterKey.slice(), ownerKey: access.ownerKey.slice() };
+  return {
+    ...plan,
+    backup: { ...backup, keys: { ...vaultKeys, backupKey: backup.keys.backupKey.slice() } },
+    access: { ...access, ...vaultKeys },
+  };
+}
+
+function installBackup(
   services: Services,
   plan: RestorePlan,
   pins: RecoveryPins | null,
   onProgress?: ProgressListener,
 ): Promise<Session> {
   const { backup, access, session, liveVault } = plan;
-  if ((pins === null) !== (access.enteredKitId === null)) {
-    throw new RangeError('pins must be set if and only if a recovery code was entered');
-  }
 
   async function populateVault(stagedVault: Vault): Promise<void> {
     await copyBackupRows(backup, stagedVault, scaleProgress(onProgress, 0, 20));
@@ -145,4 +149,24 @@ export function restoreBackup(
       throw error;
     });
   });
+}
+
+/**
+ * Builds the restored vault beside the live one, switches to it with one rename, and opens the
+ * owner's profile. `pins` are the new PINs after a code, and null after the vault PIN.
+ */
+export function restoreBackup(
+  services: Services,
+  plan: RestorePlan,
+  pins: RecoveryPins | null,
+  onProgress?: ProgressListener,
+): Promise<Session> {
+  if ((pins === null) !== (plan.access.enteredKitId === null)) {
+    throw new RangeError('pins must be set if and only if a recovery code was entered');
+  }
+  // A lock closes `plan` at any await, and a key slot must never be built from a zeroed key.
+  const planCopy = copyPlanKeys(plan);
+  return installBackup(services, planCopy, pins, onProgress).finally(() =>
+    closeBackup(planCopy.backup),
+  );
 }
