@@ -59,6 +59,18 @@ test('flushing backs up a pending edit', async () => {
   expect((await readLatestBackup(vault)).sequence).toBe(2);
 });
 
+test('flushing copies outside an edit that is already in an in-app backup', async () => {
+  const { services, session, vault, scheduler } = await createWatchedVault();
+  await setBackupLocation(vault, { token: 'documents', name: 'Documents' });
+  await addRecord(session, 'New');
+  services.clock.advanceTime(LOCAL_BACKUP_DELAY_MS);
+
+  await scheduler.flushEdits();
+  await readLatestBackup(vault);
+
+  expect((await readBackupStatus(vault)).uncopiedChangeCount).toBe(0);
+});
+
 test('flushing gives up waiting while other backup work runs', async () => {
   const { services, session, scheduler } = await createWatchedVault();
   await addRecord(session, 'New');

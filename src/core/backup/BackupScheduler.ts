@@ -52,7 +52,8 @@ export class BackupScheduler {
   /** Backs up pending edits if that is quick. It settles soon either way: a lock waits for it. */
   async flushEdits(): Promise<void> {
     const { database, services } = this.vault;
-    if (!this.cancelLocalTimer) return;
+    // This timer is the later of the two, so it is set while either backup is pending.
+    if (!this.cancelOutsideTimer) return;
     const recordCount = await countStoredRecords(database).catch(() => Infinity);
     if (recordCount > MAX_FLUSH_RECORD_COUNT) return;
     await new Promise<void>((resolve) => {
