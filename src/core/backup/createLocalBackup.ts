@@ -66,7 +66,7 @@ export async function createLocalBackup(
 
   try {
     await storeCurrentBackupKey(vault);
-    // The bulk of the copying happens here, before the snapshot blocks saves.
+    // Copying the files first keeps the snapshot short, so that a save rarely invalidates it.
     await fillAttachmentPool(vault, await listSavedAttachments(database), {
       verifiesPool,
       onProgress: scaleProgress(onProgress, 0, 50),

@@ -1,5 +1,5 @@
 import { createMemorySource, type ByteSource } from '../crypto/chunkedEncryption';
-import { unwrapBackupKey } from '../crypto/keySlots';
+import { unwrapBackupKey, type StoredRecoverySlot } from '../crypto/keySlots';
 import { encodeUtf8 } from '../encoding';
 import { listSavedAttachments } from '../storage/attachmentTable';
 import type { SqlReader } from '../storage/Database';
@@ -16,6 +16,7 @@ import { FORMAT_NAME, FORMAT_VERSION, type BackupHeader } from './header';
 import { readArchiveFile } from './localBackups';
 import { readBackupChunks } from './openBackup';
 import { scaleProgress } from './progress';
+import { readConsistently } from './readConsistently';
 import { formatReadme } from './readme';
 import { RECOVERY_PAGE_HTML } from './recoveryPage.generated';
 import { writeTar, type TarEntry } from './tar';
@@ -24,7 +25,7 @@ import { writeVaultRows } from './writeVaultRows';
 interface Snapshot {
   header: BackupHeader;
   headerBytes: Uint8Array;
-  backupKey: Uint8Array;
+  slot: StoredRecoverySlot;
   marker: ChangeMarker;
 }
 
@@ -61,17 +62,18 @@ async function writeBodyFile(
     writeBody({ crypto, key: backupKey }, { headerHash, sink }, (writeChunk) =>
       writeVaultRows(reader, attachments, writeChunk, onProgress),
     ),
-  );
+  ).finally(() => backupKey.fill(0));
   const marker = { ...(await readDatabaseMarker(reader)), awaitedAttachmentIds: absentIds };
-  return { header, headerBytes, backupKey, marker };
+  return { header, headerBytes, slot, marker };
 }
 
 async function verifyBackupFile(
-  { services }: Vault,
+  { services, log }: Vault,
   path: string,
-  backupKey: Uint8Array,
+  slot: StoredRecoverySlot,
   onProgress: ProgressListener,
 ): Promise<void> {
+  const backupKey = unwrapBackupKey(log, slot);
   try {
     const archive = await readArchiveFile(services, path);
     const backup = { ...archive, crypto: services.crypto, keys: { backupKey } };
@@ -79,6 +81,8 @@ async function verifyBackupFile(
   } catch (cause) {
     if (!(cause instanceof BackupError)) throw cause;
     throw new BackupError('verificationFailed', 'the new backup does not read back', {}, { cause });
+  } finally {
+    backupKey.fill(0);
   }
 }
 
@@ -91,10 +95,10 @@ export async function writeBackupFile(
   const { fileSystem } = vault.services;
   // A tar entry starts with its size, so the body goes to a file of its own first.
   const bodyPath = `${path}.body`;
-  const { header, headerBytes, backupKey, marker } = await vault.database.readSnapshot((reader) =>
-    writeBodyFile(vault, reader, bodyPath, scaleProgress(onProgress, 0, 60)),
-  );
   try {
+    const { header, headerBytes, slot, marker } = await readConsistently(vault.database, (reader) =>
+      writeBodyFile(vault, reader, bodyPath, scaleProgress(onProgress, 0, 60)),
+    );
     const entries = [
       createTarEntry(README_NAME, createMemorySource(encodeUtf8(formatReadme(header)))),
       createTarEntry(RECOVERY_PAGE_NAME, createMemorySource(encodeUtf8(RECOVERY_PAGE_HTML))),
@@ -102,10 +106,9 @@ export async function writeBackupFile(
       createTarEntry(BODY_NAME, await openFileSource(fileSystem, bodyPath)),
     ];
     await writeFileWith(fileSystem, path, (sink) => writeTar(sink, entries, header.createdAt));
-    await verifyBackupFile(vault, path, backupKey, scaleProgress(onProgress, 70, 100));
+    await verifyBackupFile(vault, path, slot, scaleProgress(onProgress, 70, 100));
     return { header, marker };
   } finally {
-    backupKey.fill(0);
     await removeQuietly(fileSystem, bodyPath);
   }
 }
