@@ -84,6 +84,17 @@ test('a premium or an instalment is never listed as a payment to stop', async ()
   expect(await listTitles('paymentsToKeep', records)).toEqual(['lifeInsurance', 'loan']);
 });
 
+test.each([
+  ['a subscription without a schedule', { category: 'subscription' }, 1],
+  ['a subscription with one renewal date', { category: 'subscription', dueDate: '2027-03-01' }, 1],
+  ['a bill without a schedule', { category: 'bill' }, 1],
+  ['a one-time bill', { category: 'bill', dueDate: '2027-03-01' }, 0],
+])('the payments to stop, given %s', async (_name, record, expectedCount) => {
+  const titles = await listTitles('paymentsToStop', [{ ...record, recurrence: 'none' }]);
+
+  expect(titles).toHaveLength(expectedCount);
+});
+
 test('records in Trash are left out', async () => {
   expect(await listTitles('accounts', [{ deletedAt: 1 }])).toEqual([]);
 });

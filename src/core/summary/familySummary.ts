@@ -3,7 +3,7 @@ import { DecimalSum } from '../money/DecimalSum';
 import { formatMoney } from '../money/formatMoney';
 import type { VaultRecord } from '../records/record';
 import { sortByTitle } from '../records/search';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches, yieldToEventLoop } from '../yieldToEventLoop';
 import type { Detail } from './recordDetails';
 import { createSummaryEntry, type SummaryEntry, type SummaryOptions } from './summaryEntry';
 import {
@@ -26,30 +26,44 @@ export interface SummarySection {
 
 export type FamilySummary = SummarySection[];
 
-type RecordGroup = Pick<SummarySection, 'title' | 'country'> & { records: VaultRecord[] };
+/** One record's position in one section. It is small, so that the record itself can be collected. */
+export interface SummaryListing extends Pick<
+  VaultRecord,
+  'title' | 'country' | 'currency' | 'value' | 'isLiability'
+> {
+  sectionId: SummarySectionId;
+  isUrgent: boolean;
+  entry: SummaryEntry;
+}
+
+type ListingGroup = Pick<SummarySection, 'title' | 'country'> & { listings: SummaryListing[] };
 
 /** The country with the most records first, and records without a country last. */
-function groupByCountry(title: string, records: readonly VaultRecord[]): RecordGroup[] {
-  const groups = new Map<string | null, VaultRecord[]>();
-  for (const record of records) {
-    const group = groups.get(record.country);
-    if (group) group.push(record);
-    else groups.set(record.country, [record]);
+function groupByCountry(title: string, listings: readonly SummaryListing[]): ListingGroup[] {
+  const groups = new Map<string | null, SummaryListing[]>();
+  for (const listing of listings) {
+    const group = groups.get(listing.country);
+    if (group) group.push(listing);
+    else groups.set(listing.country, [listing]);
   }
-  const getRank = (group: RecordGroup): number => (group.country ? group.records.length : 0);
+  const getRank = (group: ListingGroup): number => (group.country ? group.listings.length : 0);
   const otherTitle = groups.size > 1 ? `${title}: no country given` : title;
   return [...groups]
     .map(([country, group]) => ({
       title: country ? `${title}: ${getCountryName(country)}` : otherTitle,
       country,
-      records: group,
+      listings: group,
     }))
     .sort((left, right) => getRank(right) - getRank(left));
 }
 
-function describeTotal(label: string, records: readonly VaultRecord[], locale: string): Detail[] {
+function describeTotal(
+  label: string,
+  listings: readonly SummaryListing[],
+  locale: string,
+): Detail[] {
   const sums = new Map<string, DecimalSum>();
-  for (const { currency, value } of records) {
+  for (const { currency, value } of listings) {
     if (currency === null || value === null) continue;
     const sum = sums.get(currency) ?? new DecimalSum();
     sum.addAmount(value);
@@ -59,49 +73,68 @@ function describeTotal(label: string, records: readonly VaultRecord[], locale: s
   return amounts.length > 0 ? [{ label, text: amounts.join(' + ') }] : [];
 }
 
-function describeTotals(records: readonly VaultRecord[], locale: string): Detail[] {
-  return [
-    ...describeTotal(
-      'Owned',
-      records.filter(({ isLiability }) => !isLiability),
-      locale,
-    ),
-    ...describeTotal(
-      'Owed',
-      records.filter(({ isLiability }) => isLiability),
-      locale,
-    ),
-  ];
+function describeTotals(listings: readonly SummaryListing[], locale: string): Detail[] {
+  const assets = listings.filter(({ isLiability }) => !isLiability);
+  const debts = listings.filter(({ isLiability }) => isLiability);
+  return [...describeTotal('Owned', assets, locale), ...describeTotal('Owed', debts, locale)];
 }
 
-async function createSections(
-  definition: SectionDefinition,
-  sortedRecords: readonly VaultRecord[],
-  options: SummaryOptions,
-): Promise<SummarySection[]> {
-  const { id, title, advice, emptyText, includesRecord, isUrgent = () => false } = definition;
-  const matches = sortedRecords.filter(includesRecord);
+function createSections(
+  { id, title, advice, emptyText }: SectionDefinition,
+  allListings: readonly SummaryListing[],
+  locale: string,
+): SummarySection[] {
+  const matches = sortByTitle(allListings.filter(({ sectionId }) => sectionId === id));
   if (matches.length === 0) {
     return emptyText
       ? [{ id, title, advice: emptyText, country: null, totals: [], entries: [] }]
       : [];
   }
-  const ordered = [...matches.filter(isUrgent), ...matches.filter((record) => !isUrgent(record))];
+  const ordered = [
+    ...matches.filter(({ isUrgent }) => isUrgent),
+    ...matches.filter(({ isUrgent }) => !isUrgent),
+  ];
   const groups =
     id === 'accounts'
       ? groupByCountry(title, ordered)
-      : [{ title, country: null, records: ordered }];
+      : [{ title, country: null, listings: ordered }];
+  return groups.map(({ listings, ...heading }) => ({
+    ...heading,
+    id,
+    advice,
+    totals: id === 'accounts' ? describeTotals(listings, locale) : [],
+    entries: listings.map(({ entry }) => entry),
+  }));
+}
 
-  const sections: SummarySection[] = [];
-  for (const { records, ...heading } of groups) {
-    const entries: SummaryEntry[] = [];
-    await processInBatches(records, (batch) => {
-      entries.push(...batch.map((record) => createSummaryEntry(record, definition, options)));
-    });
-    const totals = id === 'accounts' ? describeTotals(records, options.locale) : [];
-    sections.push({ ...heading, id, advice, totals, entries });
+/** One listing for each section that includes `record`, and none for a record in Trash. */
+export function createListings(record: VaultRecord, options: SummaryOptions): SummaryListing[] {
+  const { title, country, currency, value, isLiability, deletedAt } = record;
+  if (deletedAt !== null) return [];
+  return SECTION_DEFINITIONS.filter(({ includesRecord }) => includesRecord(record)).map(
+    (definition) => ({
+      title,
+      country,
+      currency,
+      value,
+      isLiability,
+      sectionId: definition.id,
+      isUrgent: definition.isUrgent?.(record) ?? false,
+      entry: createSummaryEntry(record, definition, options),
+    }),
+  );
+}
+
+export async function groupListings(
+  listings: readonly SummaryListing[],
+  locale: string,
+): Promise<FamilySummary> {
+  const summary: FamilySummary = [];
+  for (const definition of SECTION_DEFINITIONS) {
+    summary.push(...createSections(definition, listings, locale));
+    await yieldToEventLoop();
   }
-  return sections;
+  return summary;
 }
 
 /** What an executor needs first. Records in Trash are left out. */
@@ -109,10 +142,9 @@ export async function createFamilySummary(
   records: readonly VaultRecord[],
   options: SummaryOptions,
 ): Promise<FamilySummary> {
-  const sortedRecords = sortByTitle(records.filter(({ deletedAt }) => deletedAt === null));
-  const summary: FamilySummary = [];
-  for (const definition of SECTION_DEFINITIONS) {
-    summary.push(...(await createSections(definition, sortedRecords, options)));
-  }
-  return summary;
+  const listings: SummaryListing[] = [];
+  await processInBatches(records, (batch) => {
+    listings.push(...batch.flatMap((record) => createListings(record, options)));
+  });
+  return groupListings(listings, options.locale);
 }

@@ -36,10 +36,12 @@ function describeAmount(
   locale: string,
 ): Detail | null {
   if (!amountKind || !record.currency) return null;
+  const paymentLabel =
+    record.recurrence === 'none' ? 'Payment' : RECURRENCE_LABELS[record.recurrence];
   const { label, amount } = {
     cover: { label: 'Cover', amount: record.fields.coverAmount },
     value: { label: record.isLiability ? 'Owed' : 'Value', amount: record.value },
-    payment: { label: RECURRENCE_LABELS[record.recurrence], amount: record.paymentAmount },
+    payment: { label: paymentLabel, amount: record.paymentAmount },
   }[amountKind];
   if (!amount || !isPlainDecimal(amount)) return null;
   return { label, text: formatMoney(amount, record.currency, locale) };

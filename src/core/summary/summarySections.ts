@@ -49,7 +49,9 @@ function isRecurringPayment({
   paymentAmount,
   dueDate,
 }: VaultRecord): boolean {
-  if (category === 'subscription' || category === 'bill') return recurrence !== 'none';
+  // A provider keeps charging whether or not its schedule was entered.
+  if (category === 'subscription') return true;
+  if (category === 'bill') return recurrence !== 'none' || dueDate === null;
   const hasPayment = paymentAmount !== null || dueDate !== null;
   return recurrence !== 'none' && hasPayment && getTemplate(category).paymentLabel !== undefined;
 }
