@@ -12,7 +12,7 @@ import { FieldFrame } from '../fields/FieldFrame';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useToast } from '../toast/useToast';
-import type { DisplayField } from './listRecordFields';
+import type { DisplayField } from '../../core/records/listRecordFields';
 import { RevealButton } from './RevealButton';
 import { useCopyWithToast, type CopyText } from './useCopyWithToast';
 

@@ -7,7 +7,11 @@ import { Card } from '../Card';
 import { Chip, ChipRow } from '../Chip';
 import { useLocale } from '../componentContext';
 import { FieldFrame } from '../fields/FieldFrame';
-import { listExtraFields, listScheduleFields, listTemplateFields } from './listRecordFields';
+import {
+  listExtraFields,
+  listScheduleFields,
+  listTemplateFields,
+} from '../../core/records/listRecordFields';
 import { RecordFieldRow, type FieldActions } from './RecordFieldRow';
 
 interface RecordFieldsProps extends FieldActions {

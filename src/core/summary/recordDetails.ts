@@ -1,6 +1,4 @@
-import type { VaultRecord } from '../records/record';
-import type { FieldDefinition } from '../records/templates/types';
-import { formatFieldValue } from '../records/validation/formatFieldValue';
+import type { DisplayField } from '../records/listRecordFields';
 
 export interface Detail {
   label: string;
@@ -12,21 +10,15 @@ export interface NamedProfile {
   name: string;
 }
 
-const VISIBLE_DIGIT_COUNT = 4;
-
-/** Of a secret, only the end of an account number is returned, and only if that is not all of it. */
-export function describeWithoutSecret(
-  { fields, currency }: VaultRecord,
-  definition: FieldDefinition,
-  locale: string,
-): Detail | null {
-  const { key, label, isSecret, isAccountNumber } = definition;
-  const value = fields[key];
-  if (!value) return null;
-  if (!isSecret) return { label, text: formatFieldValue(definition, value, { locale, currency }) };
-  const number = value.replace(/[\s-]/g, '');
-  if (!isAccountNumber || number.length <= VISIBLE_DIGIT_COUNT) return null;
-  return { label, text: `ending ${number.slice(-VISIBLE_DIGIT_COUNT)}` };
+/** Of a secret, only the end of an account number is returned. */
+export function describeWithoutSecret({
+  label,
+  text,
+  maskedText,
+  lastDigits,
+}: DisplayField): Detail | null {
+  if (maskedText === undefined) return { label, text };
+  return lastDigits ? { label, text: `ending ${lastDigits}` } : null;
 }
 
 /** Null when there is only one profile, where naming it on every record adds nothing. */

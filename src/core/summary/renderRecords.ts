@@ -1,11 +1,16 @@
 import { getCountryName } from '../money/countries';
 import { formatMoney } from '../money/formatMoney';
 import { CATEGORY_IDS } from '../records/categories';
+import {
+  listExtraFields,
+  listScheduleFields,
+  listTemplateFields,
+  MASKED_TEXT,
+  type DisplayField,
+} from '../records/listRecordFields';
 import type { Attachment, VaultRecord } from '../records/record';
 import { sortByTitle } from '../records/search';
-import { getFieldDefinition, getTemplate } from '../records/templates';
-import { formatFieldValue } from '../records/validation/formatFieldValue';
-import { formatLongDate, RECURRENCE_LABELS } from '../schedule/formatDate';
+import { getTemplate } from '../records/templates';
 import { html, type SafeHtml } from '../text/escapeHtml';
 import { formatCount } from '../text/formatCount';
 import { processInBatches } from '../yieldToEventLoop';
@@ -20,55 +25,22 @@ export interface RecordsOptions extends SummaryOptions {
   renderAttachment?: (attachment: Attachment) => SafeHtml;
 }
 
-function describeSecret(
-  label: string,
-  text: string,
-  { includesSecrets }: RecordsOptions,
-): ReportDetail {
-  return includesSecrets ? { label, text, isSecret: true } : { label, text: 'Hidden' };
-}
-
-function listTemplateDetails(record: VaultRecord, options: RecordsOptions): ReportDetail[] {
-  const { locale, includesSecrets } = options;
-  return getTemplate(record.category).fields.flatMap((definition) => {
-    const value = record.fields[definition.key];
-    if (!value) return [];
-    const isRevealed = definition.isSecret && includesSecrets;
-    const detail = isRevealed ? null : describeWithoutSecret(record, definition, locale);
-    return (
-      detail ??
-      describeSecret(definition.label, formatFieldValue(definition, value, { locale }), options)
-    );
-  });
-}
-
-function listExtraDetails(record: VaultRecord, options: RecordsOptions): ReportDetail[] {
-  const { category, fields, customFields, totpSecret } = record;
-  // A key that the template lacks came from a newer version or a sync merge, and may be a secret.
-  const unknownFields = Object.entries(fields).filter(
-    ([key]) => !getFieldDefinition(category, key),
-  );
+function listFields(record: VaultRecord, locale: string): DisplayField[] {
+  const { totpSecret: text } = record;
   return [
-    ...customFields.map(({ label, value, isSecret }) =>
-      isSecret ? describeSecret(label, value, options) : { label, text: value },
-    ),
-    ...unknownFields.map(([key, value]) => describeSecret(key, value, options)),
-    ...(totpSecret ? [describeSecret('Two-factor setup key', totpSecret, options)] : []),
+    ...listTemplateFields(record, locale),
+    ...listExtraFields(record),
+    ...(text
+      ? [{ key: 'totpSecret', label: 'Two-factor setup key', text, maskedText: MASKED_TEXT }]
+      : []),
+    ...listScheduleFields(record, locale),
   ];
 }
 
-function listScheduleDetails(record: VaultRecord, locale: string): ReportDetail[] {
-  const { category, currency, paymentAmount, dueDate, recurrence } = record;
-  const details: ReportDetail[] = [];
-  if (paymentAmount !== null && currency) {
-    const label = getTemplate(category).paymentLabel ?? 'Payment';
-    details.push({ label, text: formatMoney(paymentAmount, currency, locale) });
-  }
-  if (dueDate) details.push({ label: 'Next due', text: formatLongDate(dueDate, locale) });
-  if (details.length > 0 && recurrence !== 'none') {
-    details.push({ label: 'Repeats', text: RECURRENCE_LABELS[recurrence] });
-  }
-  return details;
+function describeField(field: DisplayField, includesSecrets: boolean): ReportDetail {
+  const { label, text, maskedText } = field;
+  if (includesSecrets) return { label, text, isSecret: maskedText !== undefined };
+  return describeWithoutSecret(field) ?? { label, text: 'Hidden' };
 }
 
 function renderRecord(record: VaultRecord, options: RecordsOptions): SafeHtml {
@@ -88,9 +60,7 @@ function renderRecord(record: VaultRecord, options: RecordsOptions): SafeHtml {
         ? { label: valueLabel, text: formatMoney(value, currency, locale) }
         : null,
     details: [
-      ...listTemplateDetails(record, options),
-      ...listExtraDetails(record, options),
-      ...listScheduleDetails(record, locale),
+      ...listFields(record, locale).map((field) => describeField(field, options.includesSecrets)),
       ...(tags.length > 0 ? [{ label: 'Tags', text: tags.join(', ') }] : []),
       ...record.attachments.map((attachment) => ({
         label: 'Attachment',

@@ -1,6 +1,7 @@
 import { formatMoney } from '../money/formatMoney';
 import { isPlainDecimal } from '../money/parseAmount';
 import type { CategoryId } from '../records/categories';
+import { describeTemplateField } from '../records/listRecordFields';
 import type { VaultRecord } from '../records/record';
 import { getFieldDefinition, getTemplate } from '../records/templates';
 import { RECURRENCE_LABELS } from '../schedule/formatDate';
@@ -52,16 +53,18 @@ export function createSummaryEntry(
   section: SectionDefinition,
   { profiles, locale }: SummaryOptions,
 ): SummaryEntry {
-  const { category, title } = record;
+  const { category, title, fields, currency } = record;
   const { singularName, subtitleFieldKey } = getTemplate(category);
 
   function describeField(key: string): Detail | null {
     const definition = getFieldDefinition(category, key);
-    return definition ? describeWithoutSecret(record, definition, locale) : null;
+    const value = fields[key];
+    if (!definition || !value) return null;
+    return describeWithoutSecret(describeTemplateField(definition, value, { locale, currency }));
   }
 
   const details = section.fieldKeys.flatMap((key) => describeField(key) ?? []);
-  if (category === 'legalDocument' && !record.fields.originalLocation) {
+  if (category === 'legalDocument' && !fields.originalLocation) {
     details.unshift({ label: 'Where the original is kept', text: 'Not recorded' });
   }
   const description = describeField(subtitleFieldKey)?.text.replace(/\s*\n\s*/g, ', ');

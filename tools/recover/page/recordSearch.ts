@@ -1,4 +1,5 @@
 import { CATEGORY_IDS } from '../../../src/core/records/categories';
+import { listTemplateFields } from '../../../src/core/records/listRecordFields';
 import type { VaultRecord } from '../../../src/core/records/record';
 import { sortByTitle } from '../../../src/core/records/search';
 import { getTemplate } from '../../../src/core/records/templates';
@@ -7,13 +8,13 @@ import type { SummaryOptions } from '../../../src/core/summary/summaryEntry';
 import { normalizeText } from '../../../src/core/text/normalizeText';
 
 function createSearchText(record: VaultRecord, { profiles, locale }: SummaryOptions): string {
-  const { pluralName, fields } = getTemplate(record.category);
+  const { pluralName } = getTemplate(record.category);
   const terms = [
     record.title,
     pluralName,
     findProfileName(profiles, record.profileId),
     ...record.tags,
-    ...fields.map((definition) => describeWithoutSecret(record, definition, locale)?.text),
+    ...listTemplateFields(record, locale).map((field) => describeWithoutSecret(field)?.text),
     ...record.customFields.map(({ label, value, isSecret }) =>
       isSecret ? label : `${label} ${value}`,
     ),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { InlineAction } from '../../../components/InlineAction';
-import { MASKED_TEXT } from '../../../components/record/listRecordFields';
+import { MASKED_TEXT } from '../../../core/records/listRecordFields';
 import { RevealButton } from '../../../components/record/RevealButton';
 import { Text } from '../../../components/Text';
 import type { PressHandler } from '../../../components/Touchable';

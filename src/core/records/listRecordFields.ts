@@ -1,11 +1,11 @@
-import { formatMoney } from '../../core/money/formatMoney';
-import { formatFieldKey } from '../../core/records/historyDescription';
-import type { RecordValues } from '../../core/records/record';
-import { getFieldDefinition, getTemplate } from '../../core/records/templates';
-import type { FieldDefinition, FieldType } from '../../core/records/templates/types';
-import { getLinkUrl } from '../../core/records/validation/contactDetails';
-import { formatFieldValue } from '../../core/records/validation/formatFieldValue';
-import { formatLongDate, formatMonthYear, RECURRENCE_LABELS } from '../../core/schedule/formatDate';
+import { formatMoney } from '../money/formatMoney';
+import { formatFieldKey } from './historyDescription';
+import type { RecordValues } from './record';
+import { getFieldDefinition, getTemplate } from './templates';
+import type { FieldDefinition, FieldType } from './templates/types';
+import { getLinkUrl } from './validation/contactDetails';
+import { formatFieldValue } from './validation/formatFieldValue';
+import { formatLongDate, formatMonthYear, RECURRENCE_LABELS } from '../schedule/formatDate';
 
 export const MASKED_TEXT = '••••••••';
 
@@ -16,6 +16,8 @@ export interface DisplayField {
   text: string;
   /** Present for a secret: what shows until it is revealed. */
   maskedText?: string;
+  /** Present for an account number: the part of it that is not secret. */
+  lastDigits?: string;
   /** Present for a value that has a copy button. */
   clipboardText?: string;
   linkUrl?: string;
@@ -36,19 +38,28 @@ const MONOSPACED_TYPES: readonly FieldType[] = [
 ];
 const COPYABLE_TYPES: readonly FieldType[] = [...MONOSPACED_TYPES, 'phone', 'email', 'url'];
 
-/** The mask has a fixed length, so it does not disclose the length of the value. */
-function maskValue({ type, isAccountNumber }: FieldDefinition, value: string): string {
+const VISIBLE_DIGIT_COUNT = 4;
+
+/** Undefined where the last digits would be the whole number. */
+function getLastDigits({ isAccountNumber }: FieldDefinition, value: string): string | undefined {
   const number = value.replace(/[\s-]/g, '');
-  if (!isAccountNumber || number.length <= 4) return MASKED_TEXT;
-  return `${type === 'cardNumber' ? '•••• •••• ••••' : '••••'} ${number.slice(-4)}`;
+  const isLongNumber = isAccountNumber && number.length > VISIBLE_DIGIT_COUNT;
+  return isLongNumber ? number.slice(-VISIBLE_DIGIT_COUNT) : undefined;
 }
 
-function describeTemplateField(
+/** The mask has a fixed length, so it does not disclose the length of the value. */
+function formatMask(type: FieldType, lastDigits: string | undefined): string {
+  if (!lastDigits) return MASKED_TEXT;
+  return `${type === 'cardNumber' ? '•••• •••• ••••' : '••••'} ${lastDigits}`;
+}
+
+export function describeTemplateField(
   definition: FieldDefinition,
   value: string,
   options: { locale: string; currency: string | null },
 ): DisplayField {
   const { key, label, type, isSecret } = definition;
+  const lastDigits = isSecret ? getLastDigits(definition, value) : undefined;
   const isMonthYear = type === 'monthYear' && /^\d{4}-(0[1-9]|1[0-2])$/.test(value);
   return {
     key: `field.${key}`,
@@ -56,7 +67,8 @@ function describeTemplateField(
     text: isMonthYear
       ? formatMonthYear(value, options.locale)
       : formatFieldValue(definition, value, options),
-    maskedText: isSecret ? maskValue(definition, value) : undefined,
+    maskedText: isSecret ? formatMask(type, lastDigits) : undefined,
+    lastDigits,
     clipboardText: isSecret || COPYABLE_TYPES.includes(type) ? value : undefined,
     linkUrl: isSecret ? undefined : (getLinkUrl(type, value) ?? undefined),
     isMono: isSecret || MONOSPACED_TYPES.includes(type),
