@@ -4,11 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { BenefitList } from '../../components/BenefitList';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
 import { Logo } from '../../components/Logo';
-import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { useAppSelector } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
@@ -73,16 +71,7 @@ export function WelcomeScreen(): ReactNode {
           message="Its backups were kept. Restore one with the recovery code on your Emergency Kit."
         />
       ) : (
-        <Card>
-          {BENEFITS.map(({ icon, accent, ...text }) => (
-            <Row
-              key={accent}
-              {...text}
-              isTitleStrong
-              leading={<IconTile icon={icon} accent={accent} />}
-            />
-          ))}
-        </Card>
+        <BenefitList benefits={BENEFITS} />
       )}
     </FlowScreen>
   );
