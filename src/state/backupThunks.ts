@@ -35,7 +35,9 @@ export function restoreAndEnterVault(
       await lockVault(session.vault);
       return dispatch(lockApp());
     }
-    if (pins && !plan.replacingKitId) dispatch(setPendingRoute({ name: 'FamilySummary' }));
+    if (pins && !plan.replacingKitId) {
+      dispatch(setPendingRoute({ name: 'FamilySummary', params: { isAfterRestore: true } }));
+    }
     await dispatch(enterSession(session));
     dispatch(setRestoreToastDue(true));
   };

@@ -12,6 +12,7 @@ import { nodeCryptoProvider } from '../../src/adapters/node/cryptoProvider';
 import { generateRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import { launchChromium } from '../../tools/browser/launchChromium';
 import { PreviewSession } from '../../tools/browser/PreviewSession';
+import { readPdfText } from './printedPages';
 
 const SAMPLE_PASSWORD = 'tV7!qLm2-Rw9#kZe';
 const directory = mkdtempSync(path.join(tmpdir(), 'kinfolio-recovery-page-'));
@@ -120,6 +121,19 @@ test('a secret is in the page only after Show secrets', async () => {
   await pressButton('Show secrets');
 
   await page.getByText(SAMPLE_PASSWORD, { exact: true }).waitFor();
+});
+
+test('Print prints the summary without the page’s controls', async () => {
+  await choosePath('Choose the backup file', backupPath);
+  await submitCode(recoveryCode);
+  await page.evaluate("addEventListener('beforeprint', () => (document.title = 'Printing'))");
+
+  await pressButton('Print');
+  await page.waitForFunction("document.title === 'Printing'");
+
+  const text = readPdfText(await page.pdf());
+  assert.match(text, /Who to call.*Payments to stop/s);
+  assert.doesNotMatch(text, /All records|Type the recovery code/);
 });
 
 test('a search without a match says so', async () => {

@@ -19,6 +19,8 @@ interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'>
   getCardKey?: (item: Item) => string;
   /** The read behind `items`. Its error and loading states replace the rows. */
   query?: Query<unknown>;
+  /** Replaces the skeleton. */
+  loading?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function CardList<Item>({
   getSectionLabel,
   getCardKey = getSectionLabel,
   query,
+  loading,
   empty,
   footer,
   ...listProps
@@ -54,7 +57,13 @@ export function CardList<Item>({
     );
   }
 
-  const placeholder = query ? <AsyncContent query={query}>{() => empty}</AsyncContent> : empty;
+  const placeholder = query ? (
+    <AsyncContent query={query} loading={loading}>
+      {() => empty}
+    </AsyncContent>
+  ) : (
+    empty
+  );
 
   return (
     <FlashList

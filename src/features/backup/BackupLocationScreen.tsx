@@ -1,16 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Lock from 'lucide-react-native/icons/lock';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 
 import { BACKUP_MESSAGES } from '../../components/backupMessages';
 import { Banner } from '../../components/Banner';
+import { BenefitList } from '../../components/BenefitList';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { describeError } from '../../components/describeError';
-import { IconTile } from '../../components/IconTile';
 import { getOnboardingStep } from '../../components/onboardingSteps';
 import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
@@ -32,8 +33,8 @@ import { useBackupStatus } from '../../state/backupHooks';
 import { useAppDispatch, useSession } from '../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
-import { ProgressRow } from './ProgressRow';
-import { useProgress } from './useProgress';
+import { ProgressRow } from '../../components/ProgressRow';
+import { useProgress } from '../../state/useProgress';
 
 const LOCATION_MESSAGES = {
   ...BACKUP_MESSAGES,
@@ -89,6 +90,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
   const { fraction, runWithProgress } = useProgress();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const [hasChosenDirectory, setHasChosenDirectory] = useState(false);
   const location = status?.location;
   const isBroken = !!location && status.failures.location !== null;
   const isBusy = fraction !== null;
@@ -107,6 +109,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
     const directory = await vault.services.externalStorage.pickDirectory();
     if (!directory) return;
     await runWithProgress((onProgress) => setBackupLocation(vault, directory, onProgress));
+    setHasChosenDirectory(true);
   }
 
   async function stopCopying(): Promise<void> {
@@ -178,16 +181,15 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
           />
         </Section>
       ) : (
-        <Card>
-          {BENEFITS.map(({ icon, accent, ...text }) => (
-            <Row
-              key={accent}
-              {...text}
-              isTitleStrong
-              leading={<IconTile icon={icon} accent={accent} />}
-            />
-          ))}
-        </Card>
+        <BenefitList benefits={BENEFITS} />
+      )}
+      {location && hasChosenDirectory && (
+        <Banner
+          tone="brand"
+          icon={PenLine}
+          title="Write this folder on your Emergency Kit."
+          message={`Put “${location.name}” and how to get into it under “Where the backup is”.`}
+        />
       )}
       {!location?.isOffDevice && (
         <Banner tone="warning" message="A folder on this phone doesn’t survive losing the phone." />

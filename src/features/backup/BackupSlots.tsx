@@ -2,13 +2,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../core/text/formatCount';
 import { formatFileSize } from '../../core/text/formatFileSize';
-import { useBackupBanner, useBackupStatus } from '../../state/backupHooks';
+import { useBackupStatus } from '../../state/backupHooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
 import { createStyles } from '../../theme/createStyles';
@@ -30,11 +29,6 @@ export function BackupStatusLine(): ReactNode {
       </Text>
     </View>
   );
-}
-
-export function BackupBanner(): ReactNode {
-  const banner = useBackupBanner();
-  return banner && <Banner {...banner} />;
 }
 
 export function BackupSafetyRow(): ReactNode {

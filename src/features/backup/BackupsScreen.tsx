@@ -30,8 +30,8 @@ import { useAppNavigation, type RouteTarget } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
 import { BackupList } from './BackupList';
 import { describeBackupStatus } from './describeBackups';
-import { ProgressRow } from './ProgressRow';
-import { useProgress } from './useProgress';
+import { ProgressRow } from '../../components/ProgressRow';
+import { useProgress } from '../../state/useProgress';
 
 const STATUS_ICONS = { success: Check, neutral: Archive, danger: TriangleAlert };
 

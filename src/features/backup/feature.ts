@@ -1,7 +1,7 @@
 import type { Feature } from '../../state/feature';
 import { BackupEffects } from './BackupEffects';
 import { BackupLocationScreen } from './BackupLocationScreen';
-import { BackupBanner, BackupSafetyRow, BackupStatusLine } from './BackupSlots';
+import { BackupSafetyRow, BackupStatusLine } from './BackupSlots';
 import { BackupsScreen } from './BackupsScreen';
 import { PublicRestoreScreen, SessionRestoreScreen } from './restore/RestoreScreen';
 
@@ -15,7 +15,6 @@ export const backupFeature: Feature = {
   slots: {
     SessionEffects: BackupEffects,
     HomeStatus: BackupStatusLine,
-    HomeNotices: BackupBanner,
     SafetyRow: BackupSafetyRow,
   },
 };

@@ -1,11 +1,14 @@
 import Eye from 'lucide-react-native/icons/eye';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ProgressRow } from '../../components/ProgressRow';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
+import type { Session } from '../../core/profiles/session';
 import type { FamilySummary, SummarySection } from '../../core/summary/familySummary';
 import { readFamilySummary } from '../../core/summary/sessionSummary';
 import type { SummaryEntry } from '../../core/summary/summaryEntry';
@@ -14,6 +17,7 @@ import { authenticateUser } from '../../state/authentication';
 import { useAppDispatch, useAppSelector, useSession } from '../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { setNetWorthRevealed } from '../../state/sessionSlice';
+import { useProgress } from '../../state/useProgress';
 import { usePermission, useVaultQuery } from '../../state/vaultHooks';
 import { PrintSummaryButton } from './PrintSummaryButton';
 import { SummaryFilter, type SummaryTopic } from './SummaryFilter';
@@ -40,7 +44,12 @@ export function FamilySummaryScreen({ route }: ScreenProps<'FamilySummary'>): Re
   const canExport = usePermission('canExport');
   const isRevealed = useAppSelector((state) => state.session.isNetWorthRevealed);
   const areAmountsVisible = isRevealed || route.params?.isAfterRestore === true;
-  const query = useVaultQuery(readFamilySummary, ['record', 'profile']);
+  const { fraction, runWithProgress } = useProgress();
+  const loadSummary = useCallback(
+    (session: Session) => runWithProgress((onProgress) => readFamilySummary(session, onProgress)),
+    [runWithProgress],
+  );
+  const query = useVaultQuery(loadSummary, ['record', 'profile']);
   const { summary, unreadableCount = 0 } = query.data ?? {};
   const [topic, setTopic] = useState<SummaryTopic | null>(null);
   const items = useMemo(() => listItems(summary ?? [], topic), [summary, topic]);
@@ -71,6 +80,11 @@ export function FamilySummaryScreen({ route }: ScreenProps<'FamilySummary'>): Re
       list={
         <CardList
           query={query}
+          loading={
+            <Card>
+              <ProgressRow label="Reading the records" fraction={fraction ?? 0} />
+            </Card>
+          }
           items={items}
           getKey={({ section, entry }) => `${section.title}/${entry?.recordId}`}
           getCardKey={({ section }) => section.title}

@@ -70,6 +70,17 @@ test('the groups of another code are refused', async () => {
   expect(await screen.findByText(/^Group \d doesn’t match/)).toBeOnTheScreen();
 });
 
+test('choosing a folder after the kit is printed asks to write it on the kit', async () => {
+  const { code } = await renderKitSetup();
+  await pressButton('Print the kit');
+  await enterRecoveryCode(code);
+  await pressButton('Confirm');
+
+  await pressButton('Choose a folder');
+
+  expect(await screen.findByText(/Write this folder on your Emergency Kit/)).toBeOnTheScreen();
+});
+
 test('read-only mode, which cannot confirm the kit, continues to Home', async () => {
   await renderKitSetup({ isRooted: true });
 

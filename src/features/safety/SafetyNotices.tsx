@@ -1,5 +1,4 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
@@ -10,10 +9,11 @@ import { Row } from '../../components/Row';
 import { useToast } from '../../components/toast/useToast';
 import { acknowledgeKit, readKitChange, type KitChange } from '../../core/kit/kitAcknowledgement';
 import type { Session } from '../../core/profiles/session';
+import { useBackupBanner } from '../../state/backupHooks';
 import { useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
-import { describeProgress } from './safetySteps';
+import { describeProgress, describeUncopiedChanges } from './safetySteps';
 import { useSafetySteps, type SafetyStatus } from './useSafetySteps';
 
 function loadKitChange({ vault }: Session): Promise<KitChange | null> {
@@ -56,20 +56,23 @@ function PendingKitNotice({ facts: { kitId, pendingKitId } }: SafetyStatus): Rea
   );
 }
 
-function NextStepNotice({ steps }: SafetyStatus): ReactNode {
+/** One notice: a backup failure, or else the next step, or else what the outside copy lacks. */
+function NextStepNotice({ status }: { status: SafetyStatus | undefined }): ReactNode {
   const navigation = useAppNavigation();
-  const step = steps.find(
+  const banner = useBackupBanner();
+  const step = status?.steps.find(
     ({ check: { problem }, route }) => problem && problem !== 'vaultEmpty' && route,
   );
-  if (!step?.route) return null;
+  if (banner?.tone === 'danger' || !status || !step?.route) return banner && <Banner {...banner} />;
   const { title, route } = step;
+  const lines = [describeProgress(status.steps), describeUncopiedChanges(status.facts)];
   return (
     <Card>
       <Row
-        title={describeProgress(steps)}
+        title={title}
         isTitleStrong
-        subtitle={`Next: ${title.charAt(0).toLowerCase()}${title.slice(1)}`}
-        leading={<StatusIcon icon={ShieldAlert} tone="warning" size={40} />}
+        subtitle={lines.filter(Boolean).join('\n')}
+        leading={<StatusIcon icon={LifeBuoy} tone="warning" size={40} />}
         hasChevron
         onPress={() => navigation.dispatch({ type: 'NAVIGATE', payload: route })}
       />
@@ -78,12 +81,12 @@ function NextStepNotice({ steps }: SafetyStatus): ReactNode {
 }
 
 export function SafetyNotices(): ReactNode {
-  const { data: status } = useSafetySteps();
+  const { data: status, isLoading } = useSafetySteps();
   return (
     <>
       <KitChangeNotice />
       {status && <PendingKitNotice {...status} />}
-      {status && <NextStepNotice {...status} />}
+      {!isLoading && <NextStepNotice status={status} />}
     </>
   );
 }

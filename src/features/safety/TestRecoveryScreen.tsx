@@ -5,13 +5,14 @@ import { Card } from '../../components/Card';
 import { useHaptics } from '../../components/componentContext';
 import type { MessagesByCode } from '../../components/describeError';
 import { IconTile } from '../../components/IconTile';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressRow } from '../../components/ProgressRow';
 import { RecoveryCodeEntry } from '../../components/RecoveryCodeEntry';
 import { Row } from '../../components/Row';
 import { testRecovery, type RecoveryTestResult } from '../../core/backup/testRecovery';
 import { getCurrentKitId } from '../../core/vault/emergencyKit';
 import { useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
+import { useProgress } from '../../state/useProgress';
 import { RecoveryTestResultScreen } from './RecoveryTestResultScreen';
 
 const DAMAGED_MESSAGE =
@@ -28,21 +29,12 @@ export function TestRecoveryScreen(): ReactNode {
   const vault = useVault();
   const navigation = useAppNavigation();
   const haptics = useHaptics();
-  const [percent, setPercent] = useState<number | null>(null);
+  const { fraction, runWithProgress } = useProgress();
   const [result, setResult] = useState<RecoveryTestResult>();
 
   async function runTest(code: string): Promise<void> {
-    setPercent(0);
-    try {
-      setResult(
-        await testRecovery(vault, code, (completedCount, totalCount) =>
-          setPercent(Math.round((100 * completedCount) / totalCount)),
-        ),
-      );
-      haptics.playFeedback('success');
-    } finally {
-      setPercent(null);
-    }
+    setResult(await runWithProgress((onProgress) => testRecovery(vault, code, onProgress)));
+    haptics.playFeedback('success');
   }
 
   if (result) return <RecoveryTestResultScreen result={result} />;
@@ -59,17 +51,12 @@ export function TestRecoveryScreen(): ReactNode {
       <Card>
         <Row
           title={`Kit ${getCurrentKitId(vault)}`}
-          subtitle={
-            percent === null
-              ? 'Tried against your newest backup'
-              : 'Reading every record and attachment…'
-          }
+          subtitle="Tried against your newest backup"
           leading={<IconTile icon={LifeBuoy} accent="rose" />}
-        >
-          {percent !== null && (
-            <ProgressBar fraction={percent / 100} accessibilityLabel="Testing recovery" />
-          )}
-        </Row>
+        />
+        {fraction !== null && (
+          <ProgressRow label="Reading every record and file" fraction={fraction} />
+        )}
       </Card>
     </RecoveryCodeEntry>
   );

@@ -64,11 +64,13 @@ export function describeCheck(
   return { check, route, title: PASSED_TITLES[check.id], note };
 }
 
-/** Null when the backup folder lacks nothing. */
+/** Null when a checked copy holds every change. */
 export function describeUncopiedChanges({ backup }: SafetyFacts): string | null {
   const { location, uncopiedChangeCount } = backup;
-  if (!location || uncopiedChangeCount === 0) return null;
-  return `The copy in ${location.name} lacks ${formatCount(uncopiedChangeCount, 'change')}`;
+  if (uncopiedChangeCount === 0) return null;
+  return location
+    ? `The copy in ${location.name} lacks ${formatCount(uncopiedChangeCount, 'change')}`
+    : `${formatCount(uncopiedChangeCount, 'record isn’t', 'records aren’t')} in a backup folder`;
 }
 
 export function describeProgress(steps: readonly SafetyStep[]): string {

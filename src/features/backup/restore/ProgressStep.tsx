@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { StatusIcon } from '../../../components/IconTile';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
-import { ProgressRow } from '../ProgressRow';
+import { ProgressRow } from '../../../components/ProgressRow';
 
 const CONTENT_BY_TASK = {
   checking: {

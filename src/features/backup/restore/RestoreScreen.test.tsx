@@ -19,7 +19,7 @@ import { getCurrentKitId } from '../../../core/vault/emergencyKit';
 
 let source;
 beforeAll(async () => {
-  source = await createTestVault({ records: [{ title: 'Savings' }] });
+  source = await createTestVault({ records: [{ title: 'Savings', value: '1200' }] });
   source.bytes = await createBackupBytes(source.vault);
   source.kitId = getCurrentKitId(source.vault);
 });
@@ -66,6 +66,16 @@ test('a file and the typed code restore on a fresh install, and open the summary
 
   expect(await screen.findByRole('heading', { name: 'Family summary' })).toBeOnTheScreen();
   await launchAndUnlockApp(services, NEW_PINS.pin);
+});
+
+test('the summary shows its amounts after a restore, without asking for the new PIN', async () => {
+  await chooseFile(source.bytes);
+  await submitCode(source.recoveryCode);
+
+  await pressButton('Restore this backup');
+  await chooseNewPin();
+
+  expect(await screen.findByText('Value: $1,200.00')).toBeOnTheScreen();
 });
 
 test('scanning the kit opens the backup', async () => {

@@ -13,7 +13,7 @@ import { useAppDispatch, useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useQuery } from '../../../state/useQuery';
 import { useVaultRevision } from '../../../state/vaultHooks';
-import { ProgressRow } from '../ProgressRow';
+import { ProgressRow } from '../../../components/ProgressRow';
 import { BackupCard } from './BackupCard';
 import { ChooseBackupStep } from './ChooseBackupStep';
 import { FailureStep } from './FailureStep';

@@ -19,7 +19,7 @@ import { removeQuietly } from '../../../core/storage/files';
 import type { RecoveryPins } from '../../../core/vault/recoverVault';
 import { restoreAndEnterVault } from '../../../state/backupThunks';
 import { useAppDispatch, useServices } from '../../../state/hooks';
-import { useProgress } from '../useProgress';
+import { useProgress } from '../../../state/useProgress';
 
 export interface BackupSource {
   archive: BackupArchive;
