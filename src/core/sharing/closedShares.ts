@@ -10,7 +10,7 @@ const CLOCK_SKEW_MS = 10 * 60_000;
 /** Smaller clock movements are not recorded, which limits writes and ignores network corrections. */
 const CLOCK_RESOLUTION_MS = 60_000;
 
-export type CloseReason = 'expired' | 'revoked';
+type CloseReason = 'expired' | 'revoked';
 
 export interface ShareLifetime {
   id: string;
@@ -19,7 +19,7 @@ export interface ShareLifetime {
 }
 
 /** What this device remembers so that a share that ended stays so. */
-export interface ClosedShares {
+interface ClosedShares {
   reasonsById: Record<string, CloseReason>;
   lastSeenTimeMs: number;
   clockRollbacks: { fromMs: number; toMs: number }[];

@@ -1,7 +1,7 @@
 export const HOUR_MS = 60 * 60_000;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const MIN_DURATION_MS = HOUR_MS;
+export const MIN_DURATION_MS = 1 * HOUR_MS;
 export const MAX_DURATION_MS = 30 * DAY_MS;
 
 export const MAX_PACKAGE_BYTES = 200 * 1024 * 1024;

@@ -2,6 +2,7 @@ import { createTestVault, type TestRecord } from '../../../../tests/support/crea
 import { createMemorySource } from '../../crypto/chunkedEncryption';
 import type { Session } from '../../profiles/session';
 import { readFileBytes } from '../../storage/files';
+import { waitUntil } from '../../sync/testing/syncTestSupport';
 import type { Vault } from '../../vault/vault';
 import { createShare, type CreatedShare, type ShareRequest } from '../createShare';
 import { importShare, inspectPackage } from '../importShare';
@@ -75,4 +76,8 @@ export async function listStoredCopies({
   );
   const directories = await services.fileSystem.listDirectory(`${directory}/shares`);
   return [...rows, ...directories].map(({ name }) => name);
+}
+
+export function waitUntilCopiesDeleted(vault: Vault): Promise<void> {
+  return waitUntil(async () => (await listStoredCopies(vault)).length === 0);
 }
