@@ -1,4 +1,5 @@
 import type { ByteSource } from '../crypto/chunkedEncryption';
+import { computeSha256 } from '../crypto/computeSha256';
 import { encodeHex } from '../encoding';
 import type { CryptoProvider } from '../services/cryptoProvider';
 import { BackupError } from './BackupError';
@@ -30,12 +31,6 @@ export interface BackupArchive {
   files: BackupFiles;
 }
 
-export function hashHeader(crypto: CryptoProvider, headerBytes: Uint8Array): Uint8Array {
-  const hasher = crypto.createSha256Hasher();
-  hasher.update(headerBytes);
-  return hasher.digest();
-}
-
 /** Reads a backup from its unpacked files. Files that are not part of it are ignored. */
 export async function readBackupFiles(
   crypto: CryptoProvider,
@@ -53,7 +48,7 @@ export async function readBackupFiles(
   if (!body) throw new BackupError('backupTruncated', `${BODY_NAME} is missing`);
 
   // Without this check, a damaged recovery slot would be reported as a wrong code.
-  const headerHash = hashHeader(crypto, headerBytes);
+  const headerHash = computeSha256(crypto, headerBytes);
   if (encodeHex(await readExactBytes(body, 0, HEADER_HASH_LENGTH)) !== encodeHex(headerHash)) {
     throw new BackupError('backupDamaged', `${BODY_NAME} belongs to a different ${HEADER_NAME}`);
   }

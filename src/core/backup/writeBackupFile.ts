@@ -1,4 +1,5 @@
 import { createMemorySource, type ByteSource } from '../crypto/chunkedEncryption';
+import { computeSha256 } from '../crypto/computeSha256';
 import { unwrapBackupKey, type StoredRecoverySlot } from '../crypto/keySlots';
 import { encodeUtf8 } from '../encoding';
 import { listSavedAttachments } from '../storage/attachmentTable';
@@ -6,7 +7,7 @@ import type { SqlReader } from '../storage/Database';
 import { removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
-import { BODY_NAME, hashHeader, HEADER_NAME, README_NAME, RECOVERY_PAGE_NAME } from './archive';
+import { BODY_NAME, HEADER_NAME, README_NAME, RECOVERY_PAGE_NAME } from './archive';
 import { fillAttachmentPool } from './attachmentPool';
 import { BackupError } from './BackupError';
 import { writeBody } from './body';
@@ -56,7 +57,7 @@ async function writeBodyFile(
     missingAttachmentIds: attachments.map(({ id }) => id).filter((id) => !pooledIds.has(id)),
   };
   const headerBytes = encodeUtf8(`${JSON.stringify(header, null, 2)}\n`);
-  const headerHash = hashHeader(crypto, headerBytes);
+  const headerHash = computeSha256(crypto, headerBytes);
   const backupKey = unwrapBackupKey(vault.log, slot);
   await writeFileWith(fileSystem, bodyPath, (sink) =>
     writeBody({ crypto, key: backupKey }, { headerHash, sink }, (writeChunk) =>
