@@ -1,5 +1,11 @@
 import { ValidationError } from '../errors';
-import { addDays, addMonths, isCalendarDate } from './calendarDate';
+import {
+  addDays,
+  addMonths,
+  getDaysBetween,
+  isCalendarDate,
+  splitCalendarDate,
+} from './calendarDate';
 import type { CalendarDate, Recurrence } from './types';
 
 export interface Schedule {
@@ -20,6 +26,22 @@ export function getNextDueDate({ dueDate, recurrence, anchorDay }: Schedule): Ca
   }
   if (recurrence === 'weekly') return addDays(dueDate, 7);
   return addMonths(dueDate, MONTHS_PER_STEP[recurrence], anchorDay);
+}
+
+/** Advances `dueDate` by whole steps in constant time, to at most two steps before `date`. */
+export function getOccurrenceBefore(
+  { dueDate, recurrence, anchorDay }: Schedule,
+  date: CalendarDate,
+): CalendarDate {
+  if (recurrence === 'none' || dueDate >= date) return dueDate;
+  if (recurrence === 'weekly') {
+    const dayCount = getDaysBetween(dueDate, date) - 1;
+    return addDays(dueDate, dayCount - (dayCount % 7));
+  }
+  const [start, end] = [splitCalendarDate(dueDate), splitCalendarDate(date)];
+  const monthCount = (end.year - start.year) * 12 + end.month - start.month - 1;
+  if (monthCount <= 0) return dueDate;
+  return addMonths(dueDate, monthCount - (monthCount % MONTHS_PER_STEP[recurrence]), anchorDay);
 }
 
 /** Returns the first occurrence from `schedule.dueDate` on that is not in `paidDueDates`. */

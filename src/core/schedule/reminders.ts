@@ -1,14 +1,21 @@
 import type { RecordSummary } from '../records/record';
 import { formatCount } from '../text/formatCount';
 import { addDays } from './calendarDate';
-import { hasTimelineDate, listRecordTimeline, sortByDate, type TimelineItem } from './timeline';
+import {
+  hasTimelineDate,
+  hasTimelineDateUntil,
+  listRecordTimeline,
+  sortByDate,
+  type TimelineItem,
+} from './timeline';
 import type { CalendarDate } from './types';
 
 /** Enough to refill the system's schedule while a profile stays closed for a long time. */
 const MAX_STORED_REMINDERS = 300;
 
-/** Repeats are projected only as far as needed to reach `MAX_STORED_REMINDERS`. */
-const PROJECTION_DAY_COUNTS = [1, 31, 732];
+/** A large vault reaches `MAX_STORED_REMINDERS` within days, so short periods are tried first. */
+const SEARCH_DAY_COUNTS = [1, 4, 16, 64, 256];
+const MAX_PROJECTION_DAY_COUNT = 732;
 
 export interface Reminder {
   /** Starts with the record id, followed by a slash. */
@@ -19,6 +26,11 @@ export interface Reminder {
   offsetDays: number;
   /** Present only when the profile shows record names in notifications. */
   recordTitle?: string;
+}
+
+interface PeriodOptions {
+  showsRecordNames: boolean;
+  includesLaterDates?: boolean;
 }
 
 const EVENT_DESCRIPTIONS: Record<Reminder['kind'], string> = {
@@ -47,29 +59,52 @@ export function getReminderRecordId(reminderId: string): string {
   return reminderId.split('/')[0] ?? '';
 }
 
-function listRecordReminders(
-  summary: RecordSummary,
+/**
+ * Every reminder from `today` to `dayCount` days later. With `includesLaterDates`, also those of
+ * dates beyond that period, without their repeats.
+ */
+function listPeriodReminders(
+  summaries: readonly RecordSummary[],
   today: CalendarDate,
   dayCount: number,
-  showsRecordNames: boolean,
+  { showsRecordNames, includesLaterDates }: PeriodOptions,
 ): Reminder[] {
-  const { reminderOffsetsDays = [], title } = summary;
-  const projectionEndDate = addDays(today, dayCount + Math.max(0, ...reminderOffsetsDays));
+  // Records share a few offsets, so each offset's dates are computed once.
+  const datesByDayCount: CalendarDate[] = [];
+  const getDateAfter = (count: number): CalendarDate =>
+    (datesByDayCount[count] ??= addDays(today, count));
+
   const reminders: Reminder[] = [];
-  for (const { id, kind, date: eventDate } of listRecordTimeline(
-    summary,
-    today,
-    projectionEndDate,
-  )) {
-    if (eventDate < today) continue;
-    for (const offsetDays of reminderOffsetsDays) {
-      const date = addDays(eventDate, -offsetDays);
-      if (date < today) continue;
-      const recordTitle = showsRecordNames ? title : undefined;
-      reminders.push({ id: `${id}/${offsetDays}`, date, kind, offsetDays, recordTitle });
+  for (const summary of summaries) {
+    const { reminderOffsetsDays = [], title } = summary;
+    const endDate = getDateAfter(dayCount + Math.max(0, ...reminderOffsetsDays));
+    if (!includesLaterDates && !hasTimelineDateUntil(summary, endDate)) continue;
+    const recordTitle = showsRecordNames ? title : undefined;
+    for (const { id, kind, date: eventDate } of listRecordTimeline(summary, today, endDate)) {
+      for (const offsetDays of reminderOffsetsDays) {
+        if (eventDate < getDateAfter(offsetDays)) continue;
+        if (!includesLaterDates && eventDate > getDateAfter(dayCount + offsetDays)) continue;
+        const date = addDays(eventDate, -offsetDays);
+        reminders.push({ id: `${id}/${offsetDays}`, date, kind, offsetDays, recordTitle });
+      }
     }
   }
   return reminders;
+}
+
+function listCandidateReminders(
+  summaries: readonly RecordSummary[],
+  today: CalendarDate,
+  showsRecordNames: boolean,
+): Reminder[] {
+  for (const dayCount of SEARCH_DAY_COUNTS) {
+    const reminders = listPeriodReminders(summaries, today, dayCount, { showsRecordNames });
+    // Today's reminders may already have fired, so they do not count as enough.
+    const laterCount = reminders.filter(({ date }) => date > today).length;
+    if (laterCount >= MAX_STORED_REMINDERS) return reminders;
+  }
+  const options = { showsRecordNames, includesLaterDates: true };
+  return listPeriodReminders(summaries, today, MAX_PROJECTION_DAY_COUNT, options);
 }
 
 /** The nearest reminders of one profile from `today` on, earliest first. */
@@ -79,19 +114,7 @@ export function listReminders(
   showsRecordNames: boolean,
 ): Reminder[] {
   const datedSummaries = summaries.filter(hasTimelineDate);
-  let reminders: Reminder[] = [];
-  for (const dayCount of PROJECTION_DAY_COUNTS) {
-    reminders = datedSummaries.flatMap((summary) =>
-      listRecordReminders(summary, today, dayCount, showsRecordNames),
-    );
-    // Today's reminders may already have fired, so they do not count as enough.
-    const lastCompleteDate = addDays(today, dayCount);
-    const laterCount = reminders.filter(
-      ({ date }) => date > today && date <= lastCompleteDate,
-    ).length;
-    if (laterCount >= MAX_STORED_REMINDERS) break;
-  }
-  const sorted = sortByDate(reminders);
+  const sorted = sortByDate(listCandidateReminders(datedSummaries, today, showsRecordNames));
   return [
     ...sorted.filter(({ date }) => date === today).slice(0, MAX_STORED_REMINDERS),
     ...sorted.filter(({ date }) => date > today).slice(0, MAX_STORED_REMINDERS),

@@ -1,5 +1,5 @@
 import type { RecordSummary } from '../records/record';
-import { getNextDueDate } from './getNextDueDate';
+import { getNextDueDate, getOccurrenceBefore } from './getNextDueDate';
 import type { CalendarDate } from './types';
 
 export interface TimelineItem {
@@ -27,6 +27,7 @@ function listDueDates(
   const dates = [dueDate];
   if (!recurrence) return dates;
   const schedule = { dueDate, recurrence, anchorDay: anchorDay ?? Number(dueDate.slice(8)) };
+  schedule.dueDate = getOccurrenceBefore(schedule, today);
   while (schedule.dueDate < endDate) {
     const date = (schedule.dueDate = getNextDueDate(schedule));
     if (date >= today && date <= endDate && !paidDueDates?.includes(date)) dates.push(date);
@@ -81,6 +82,24 @@ export function listTimeline(
       .filter(hasTimelineDate)
       .flatMap((summary) => listRecordTimeline(summary, today, projectionEndDate)),
   );
+}
+
+/** The overdue items and those up to `endDate`, earliest first. */
+export function listTimelineUntil(
+  summaries: readonly RecordSummary[],
+  today: CalendarDate,
+  endDate: CalendarDate,
+): TimelineItem[] {
+  const nearSummaries = summaries.filter((summary) => hasTimelineDateUntil(summary, endDate));
+  return listTimeline(nearSummaries, today, endDate).filter(({ date }) => date <= endDate);
+}
+
+export function hasTimelineDateUntil(
+  { dueDate, timelineDates }: RecordSummary,
+  endDate: CalendarDate,
+): boolean {
+  if (dueDate !== undefined && dueDate <= endDate) return true;
+  return timelineDates !== undefined && timelineDates.some(({ date }) => date <= endDate);
 }
 
 export function hasTimelineDate({ dueDate, timelineDates }: RecordSummary): boolean {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StatusIcon } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { addDays } from '../../core/schedule/calendarDate';
+import { listTimelineUntil } from '../../core/schedule/timeline';
 import type { SlotProps } from '../../state/feature';
 import { useAppNavigation } from '../../state/navigation';
 import { NotificationsBanner } from './NotificationsBanner';
@@ -15,10 +15,8 @@ const MAX_ROW_COUNT = 5;
 
 export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): ReactNode {
   const navigation = useAppNavigation();
-  const { items, today } = useTimeline(UPCOMING_DAY_COUNT);
-  const endDate = addDays(today, UPCOMING_DAY_COUNT);
-  const nearItems = items.filter(({ date }) => date <= endDate);
-  const hiddenCount = nearItems.length - MAX_ROW_COUNT;
+  const { items, today } = useTimeline(listTimelineUntil, UPCOMING_DAY_COUNT);
+  const hiddenCount = items.length - MAX_ROW_COUNT;
   const openReminders = (): void => navigation.navigate('Tabs', { screen: 'Reminders' });
 
   return (
@@ -27,7 +25,7 @@ export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): 
         heading={`Next ${UPCOMING_DAY_COUNT} days`}
         action={{ label: 'See all', onPress: openReminders }}
       >
-        {nearItems.slice(0, MAX_ROW_COUNT).map((item) => (
+        {items.slice(0, MAX_ROW_COUNT).map((item) => (
           <TimelineRow
             key={item.id}
             item={item}
@@ -43,7 +41,7 @@ export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): 
             onPress={openReminders}
           />
         )}
-        {nearItems.length === 0 && (
+        {items.length === 0 && (
           <Row
             leading={<StatusIcon icon={CalendarCheck} tone="success" size={36} />}
             title="Nothing is due"
@@ -51,7 +49,7 @@ export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): 
           />
         )}
       </Section>
-      {nearItems.length > 0 && <NotificationsBanner />}
+      {items.length > 0 && <NotificationsBanner />}
     </>
   );
 }

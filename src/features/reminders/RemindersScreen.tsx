@@ -12,7 +12,7 @@ import { formatMoney } from '../../core/money/formatMoney';
 import { addDays } from '../../core/schedule/calendarDate';
 import { formatMonthYear } from '../../core/schedule/formatDate';
 import { sumAmountsDue } from '../../core/schedule/sumAmountsDue';
-import type { TimelineItem } from '../../core/schedule/timeline';
+import { listTimeline, type TimelineItem } from '../../core/schedule/timeline';
 import type { CalendarDate } from '../../core/schedule/types';
 import { useAppNavigation } from '../../state/navigation';
 import { useConverter } from '../../state/useRates';
@@ -43,7 +43,7 @@ export function RemindersScreen(): ReactNode {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const canEdit = usePermission('canEdit');
-  const { items, today } = useTimeline(PROJECTION_DAY_COUNT);
+  const { items, today } = useTimeline(listTimeline, PROJECTION_DAY_COUNT);
   const { markOccurrencePaid } = usePaymentActions();
   const [changedItem, setChangedItem] = useState<TimelineItem | null>(null);
   const caption = useAmountDueCaption(items, today);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { addDays } from '../../core/schedule/calendarDate';
-import { listTimeline, type TimelineItem } from '../../core/schedule/timeline';
+import type { listTimeline, TimelineItem } from '../../core/schedule/timeline';
 import type { CalendarDate } from '../../core/schedule/types';
 import { useAppSelector } from '../../state/hooks';
 import { useToday } from '../../state/useNow';
@@ -9,16 +9,19 @@ import { useSummaries } from '../../state/vaultHooks';
 
 export const UPCOMING_DAY_COUNT = 30;
 
-/** The timeline of the chosen scope, with payments repeated for `projectionDayCount` days. */
-export function useTimeline(projectionDayCount: number): {
+/** The timeline of the chosen scope, from `listItems` with an end date `dayCount` days ahead. */
+export function useTimeline(
+  listItems: typeof listTimeline,
+  dayCount: number,
+): {
   items: TimelineItem[];
   today: CalendarDate;
 } {
   const summaries = useSummaries(useAppSelector((state) => state.session.scope));
   const today = useToday();
   const items = useMemo(
-    () => listTimeline(summaries, today, addDays(today, projectionDayCount)),
-    [summaries, today, projectionDayCount],
+    () => listItems(summaries, today, addDays(today, dayCount)),
+    [listItems, summaries, today, dayCount],
   );
   return { items, today };
 }

@@ -13,6 +13,11 @@ export const scenarios: Scenarios = {
     await device.pressButton(/^Mark paid/);
     await device.waitForText(/marked paid/);
     await capture('reminders-marked-paid');
+  },
+
+  async times({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.pressTab('Reminders');
     await device.pressButton('Reminder times');
     await device.waitForText(/Each alert comes/);
     await capture('reminders-times');
@@ -23,7 +28,8 @@ export const scenarios: Scenarios = {
 
   async payments({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
-    await device.pressText('Electricity');
+    await device.pressTab('Reminders');
+    await device.pressButton(/Electricity.*in 3 days/);
     await device.waitForText('Mark paid');
     await capture('reminders-record');
     await device.pressText(/^Last paid/);
