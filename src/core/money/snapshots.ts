@@ -4,7 +4,7 @@ import { toCalendarDate } from '../schedule/calendarDate';
 import type { CalendarDate } from '../schedule/types';
 import type { SqlReader } from '../storage/Database';
 import { areValuesEqual, getFieldValues } from '../storage/entity';
-import { readCollection } from '../storage/readEntities';
+import { readCollection, readEntities } from '../storage/readEntities';
 import { writeEntities } from '../storage/writeEntities';
 import { getVaultSettings } from '../vault/vaultSettings';
 import { createConverter, type Converter } from './converter';
@@ -41,6 +41,21 @@ export async function readSnapshots(
     .sort((left, right) => (left.date < right.date ? 1 : -1));
 }
 
+function getSnapshotId(log: ProfileLog, date: CalendarDate): string {
+  return deriveIdentifier(log, `snapshot/${date}`);
+}
+
+/** Tries `date` itself first, so that a save does not decrypt years of daily snapshots. */
+async function readLatestSnapshot(
+  reader: SqlReader,
+  log: ProfileLog,
+  date: CalendarDate,
+): Promise<Snapshot | undefined> {
+  const id = getSnapshotId(log, date);
+  const entity = (await readEntities(reader, log, [id])).get(id);
+  return entity ? getFieldValues<Snapshot>(entity) : (await readSnapshots(reader, log, date))[0];
+}
+
 function computeTotals(log: ProfileLog, converter: Converter): SnapshotTotals {
   const { values } = subtotalRecords(log.index.getActiveSummaries());
   const sums = [...sumByCurrency(values, getSignedAmount)];
@@ -66,12 +81,12 @@ export async function writeSnapshots(session: Session): Promise<void> {
   for (const log of session.profileLogs.values()) {
     await vault.database.runTransaction(async (transaction) => {
       const totals = computeTotals(log, converter);
-      const [latest] = await readSnapshots(transaction, log, date);
+      const latest = await readLatestSnapshot(transaction, log, date);
       const isUnchanged = latest
         ? areValuesEqual(latest.totals, totals)
         : Object.keys(totals.subtotals).length === 0;
       if (isUnchanged) return;
-      const id = deriveIdentifier(log, `snapshot/${date}`);
+      const id = getSnapshotId(log, date);
       await writeEntities(transaction, log, 'snapshot', [{ id, values: { date, totals } }]);
     });
   }
