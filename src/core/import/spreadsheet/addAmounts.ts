@@ -17,6 +17,8 @@ export interface AmountOptions {
   defaultCurrency: string;
   /** The currency that each amount column's heading names. */
   headerCurrencies: ReadonlyMap<string, string | undefined>;
+  /** The multiplier that each amount column's heading names. */
+  headerScales: ReadonlyMap<string, number>;
 }
 
 interface Amount {
@@ -81,7 +83,7 @@ function addPayment(builder: RecordBuilder, { cell, amount }: Amount): void {
 export function addAmounts(
   builder: RecordBuilder,
   getCell: CellReader,
-  { decimalMark, defaultCurrency, headerCurrencies }: AmountOptions,
+  { decimalMark, defaultCurrency, headerCurrencies, headerScales }: AmountOptions,
 ): void {
   const { values } = builder;
   const currencyCell = getCell('currency');
@@ -93,7 +95,8 @@ export function addAmounts(
   function readAmount(target: UniqueTarget): Amount | null {
     const cell = getCell(target);
     if (isPlaceholder(cell.text)) return null;
-    const amount = builder.parseCell(cell, (text) => parseCellAmount(text, decimalMark));
+    const scale = headerScales.get(target) ?? 1;
+    const amount = builder.parseCell(cell, (text) => parseCellAmount(text, decimalMark, scale));
     if (amount === null) return null;
     const impliedCurrency = values.currency ?? headerCurrencies.get(target) ?? defaultCurrency;
     const currency = findEmbeddedCurrency(cell.text, impliedCurrency) ?? impliedCurrency;
@@ -102,6 +105,7 @@ export function addAmounts(
       keepAsCustomField(builder, cell, `its currency ${problem}`);
       return null;
     }
+    if (scale !== 1) builder.addNotice(`${cell.label}: ${cell.text.trim()} is read as ${amount}.`);
     values.currency = currency;
     return { cell, amount };
   }

@@ -81,6 +81,16 @@ const RECURRENCE_PATTERNS: Record<Recurrence, RegExp> = {
 const PLACEHOLDER_PATTERN = /^([$€£₹]? *[-–—]+|n\/?a|none|null)?$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^-?\d([.,]\d+)?e[+-]\d{1,2}$/i;
 
+/** In a cell, "Cr" can also mean a credit balance, so only the whole words scale an amount. */
+const INDIAN_SCALE_PATTERN = /^(.{0,100}\d) ?((?:lakh|lac|crore)s?)$/i;
+const NON_SCALE_PATTERN = /dr ?\/ ?cr|cr ?\/ ?dr|401 ?\(?k/i;
+const SCALES = [
+  { pattern: /^(thousands?|000s?|k|tsd)$/i, scale: 1e3 },
+  { pattern: /^(lakhs?|lacs?)$/i, scale: 1e5 },
+  { pattern: /^(millions?|mio|mn)$/i, scale: 1e6 },
+  { pattern: /^(crores?|cr)$/i, scale: 1e7 },
+];
+
 /** From 1927 to 2119, with an optional time of day. */
 const DAY_NUMBER_PATTERN = /^([1-7]\d{4})([.,]\d+)?$/;
 const DAY_NUMBER_EPOCH = '1899-12-30';
@@ -93,7 +103,26 @@ export function isScientificNotation(text: string): boolean {
   return SCIENTIFIC_NOTATION_PATTERN.test(text.trim());
 }
 
-export function parseCellAmount(text: string, decimalMark: DecimalMark): string {
+/** The multiplier that a word such as "lakhs" stands for. */
+export function findScale(word: string): number | undefined {
+  return SCALES.find(({ pattern }) => pattern.test(word))?.scale;
+}
+
+/** The multiplier in a heading such as "Value (Rs. lakhs)" or "Balance ($000)", or else 1. */
+export function getHeaderScale(header: string): number {
+  const words = header.replace(NON_SCALE_PATTERN, '').split(/[^a-z\d]+/i);
+  return words.map(findScale).find(Boolean) ?? 1;
+}
+
+/** `columnScale` multiplies an amount that names no scale of its own. */
+export function parseCellAmount(text: string, decimalMark: DecimalMark, columnScale = 1): string {
+  const [, numeral = text, scaleWord] = INDIAN_SCALE_PATTERN.exec(text.trim()) ?? [];
+  const scale = scaleWord ? (findScale(scaleWord) ?? 1) : columnScale;
+  const amount = parseUnscaledAmount(numeral, decimalMark);
+  return scale === 1 ? amount : new Big(amount).times(scale).toFixed();
+}
+
+function parseUnscaledAmount(text: string, decimalMark: DecimalMark): string {
   if (isScientificNotation(text)) return new Big(text.trim().replace(',', '.')).toFixed();
   return parseAmount(text, decimalMark === '.' ? 'en-US' : 'de-DE');
 }

@@ -1,7 +1,7 @@
 import { ValidationError } from '../../errors';
 import { getNumberFormat } from '../../money/numberFormat';
 import type { CategoryId } from '../../records/categories';
-import { getFieldDefinition } from '../../records/templates';
+import { getFieldDefinition, getTemplate } from '../../records/templates';
 import { MAX_FIELD_LENGTH } from '../../records/validation/limits';
 import { normalizeText } from '../../text/normalizeText';
 import { SKIP_REASONS } from '../messages';
@@ -12,6 +12,7 @@ import type { CsvTable, RowConverter } from '../types';
 import { addAmounts, type AmountOptions, type CellReader } from './addAmounts';
 import {
   findEmbeddedCurrency,
+  getHeaderScale,
   isPlaceholder,
   isScientificNotation,
   parseCellAmount,
@@ -87,6 +88,11 @@ function isTotalRow(cells: readonly string[], targets: readonly ColumnTarget[]):
   return labels.length === 1 ? TOTAL_PHRASE_PATTERN.test(label) : TOTAL_LABEL_PATTERN.test(label);
 }
 
+function hasOnlyPayment(getCell: CellReader): boolean {
+  const isFilled = (target: UniqueTarget): boolean => !isPlaceholder(getCell(target).text);
+  return isFilled('paymentAmount') && !isFilled('value') && !isFilled('debt');
+}
+
 function addTypeName(builder: RecordBuilder, cell: Cell): void {
   const { category, fields } = builder.values;
   if (isBlank(cell.text) || findCategoryByName(cell.text) === category) return;
@@ -104,7 +110,10 @@ function addDetails(builder: RecordBuilder, getCell: CellReader, { dateOrder }: 
   }
 
   builder.setDueDate(parseTarget('dueDate', (text) => parseCellDate(text, dateOrder)));
-  values.recurrence = parseTarget('recurrence', parseRecurrence) ?? values.recurrence;
+  // An unreadable frequency, such as "Fortnightly", must not fall back to the template's.
+  if (!isBlank(getCell('recurrence').text)) {
+    values.recurrence = parseTarget('recurrence', parseRecurrence) ?? 'none';
+  }
   values.country = parseTarget('country', parseCountry);
   builder.addTags(getCell('tags').text.split(/[,;]/));
   builder.setTotpSecret(getCell('totpSecret').text);
@@ -139,18 +148,22 @@ export function createSpreadsheetConverter(
     headerCurrencies: new Map(
       columns.map(({ target, label }) => [target, findEmbeddedCurrency(label, defaultCurrency)]),
     ),
+    headerScales: new Map(columns.map(({ target, label }) => [target, getHeaderScale(label)])),
   };
   /** The category that the latest heading row names, such as "Credit cards". */
   let sectionCategory: CategoryId | undefined;
 
-  function chooseCategory(typeName: string, title: string): CategoryId {
+  function chooseCategory(getCell: CellReader, title: string): CategoryId {
+    const typeName = getCell('category').text;
     const typeCategory = isBlank(typeName)
       ? undefined
       : (categoriesByType.get(normalizeText(typeName)) ?? guessCategory(typeName, title));
     if (typeCategory) return typeCategory;
     // In a list of logins, "Home bank" names a website and not an asset.
     if (defaultCategory === 'digitalAccount') return defaultCategory;
-    return sectionCategory ?? guessCategory(title) ?? defaultCategory;
+    const category = sectionCategory ?? guessCategory(title) ?? defaultCategory;
+    // "Car payment" with a payment and no value is a bill, not a vehicle.
+    return !getTemplate(category).paymentLabel && hasOnlyPayment(getCell) ? 'bill' : category;
   }
 
   return ({ rowNumber, cells }) => {
@@ -173,7 +186,7 @@ export function createSpreadsheetConverter(
       return { rowNumber, title, reason: SKIP_REASONS.heading };
     }
 
-    const category = chooseCategory(getCell('category').text, title);
+    const category = chooseCategory(getCell, title);
     const builder = new RecordBuilder(category, parseField);
     addTypeName(builder, getCell('category'));
     addAmounts(builder, getCell, amountOptions);

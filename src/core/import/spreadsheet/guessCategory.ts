@@ -11,48 +11,60 @@ function matchWords(alternatives: string): RegExp {
   return new RegExp(`\\b(?:${alternatives})s?\\b`);
 }
 
-const INSURANCE_PATTERN = /\b(insurance|assurance|policy|policies|seguro)\b|versicherung/;
+const INSURANCE_PATTERN = matchWords(
+  'insurance|assurance|policy|policies|seguro|(term|whole|universal) life|life cover|term plan|lic|ulip|mediclaim|\\w*versicherung(en)?',
+);
 
 const INSURANCE_RULES: [CategoryId, RegExp][] = [
-  ['healthInsurance', matchWords('health|medical|dental|vision|mediclaim|kranken\\w*')],
+  [
+    'healthInsurance',
+    matchWords('health|medical|dental|vision|mediclaim|\\w*kranken\\w*|zahn\\w*'),
+  ],
   ['autoInsurance', matchWords('auto|car|motor|vehicle|bike|kfz\\w*')],
-  ['homeInsurance', matchWords('home|house|homeowner|renter|content|building|property|haus\\w*')],
+  [
+    'homeInsurance',
+    matchWords(
+      'home|house|homeowner|renter|content|building|property|haus\\w*|\\w*gebaude\\w*|\\w*haftpflicht\\w*',
+    ),
+  ],
   ['travelInsurance', matchWords('travel|trip|reise\\w*')],
 ];
 
 /** The first match wins, so "car loan" is a loan and "property tax" is a bill. */
 const RULES: [CategoryId, RegExp][] = [
   ['idCard', matchWords("id|identity|passport|driv(er'?s?|ing) licen[cs]e|aadhaar|pan card")],
-  ['creditCard', matchWords('credit ?card|visa|mastercard|amex|kreditkarte')],
+  ['creditCard', matchWords('credit ?card|visa|mastercard|amex|barclaycard|kreditkarte')],
   [
     'loan',
-    matchWords('loan|mortgage|debt|heloc|liabilit(y|ie)|line of credit|kredit|darlehen|hypothek'),
+    matchWords(
+      'loan|mortgage|debt|heloc|liabilit(y|ie)|line of credit|(credit|equity) line|(car|auto|vehicle) financ(e|ing)|\\w*(kredit|darlehen|finanzierung)|hypothek',
+    ),
   ],
   [
     'retirement',
     matchWords(
-      'retirement|pension|40[13] ?\\(?[kb]|ira|roth|sipp|super(annuation)?|[ep]pf|nps|rrsp|annuity',
+      'retirement|pension|40[13] ?\\(?[kb]|ira|roth|sipp|super(annuation)?|[ep]pf|nps|rrsp|annuity|\\w*rente|riester|altersvorsorge',
     ),
   ],
   ['crypto', matchWords('crypto(currency)?|bitcoin|btc|ethereum|eth')],
   [
     'investment',
     matchWords(
-      'investment|brokerage|stock|share|etf|(mutual|index) fund|bond|529|portfolio|depot|equit(y|ie)',
+      'investment|brokerage|stock|share|etf|(mutual|index) fund|bond|529|portfolio|(s&s|lifetime) isa|sip|demat|\\w*(depot|fonds)|aktien|(?<!home )equit(y|ie)',
     ),
   ],
   ['safeDepositBox', matchWords('(safe|safety|deposit) box|safe deposit|locker')],
   [
     'bankAccount',
     matchWords(
-      'checking|chequing|current account|saving|cash|deposit|cd|fd|money market|girokonto|sparkonto|tagesgeld|konto',
+      'checking|chequing|current account|saving|cash|deposit|cd|fd|money market|isa|hsa|hysa|\\w*konto|tagesgeld|festgeld|sparbuch|bauspar\\w*',
     ),
   ],
   ['subscription', matchWords('subscription|membership|streaming|abo')],
   [
     'bill',
     matchWords(
-      'bill|utilit(y|ie)|electric(ity)?|gas|water|internet|broadband|phone|mobile|rent|(council|property) tax|expense|tuition|rechnung',
+      'bill|utilit(y|ie)|electric(ity)?|gas|water|internet|broadband|phone|mobile|rent|(council|property) tax|expense|tuition|tv licen[cs]e|rechnung|strom|miete',
     ),
   ],
   ['taxRecord', matchWords('tax|taxe')],
@@ -65,7 +77,9 @@ const RULES: [CategoryId, RegExp][] = [
   ['vehicle', matchWords('vehicle|car|auto|truck|motorcycle|boat')],
   [
     'property',
-    matchWords('propert(y|ie)|real estate|house|home|apartment|flat|condo|land|immobilie'),
+    matchWords(
+      'propert(y|ie)|real estate|house|home|apartment|flat|condo|land|plot|immobilie|\\w*(haus|wohnung)',
+    ),
   ],
   ['collectible', matchWords('collect[ia]ble|jewell?e?ry|gold|silver|art|watch|antique|valuable')],
   ['businessRecord', matchWords('business|company|llc')],

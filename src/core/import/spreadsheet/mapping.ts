@@ -3,8 +3,13 @@ import type { FieldType } from '../../records/templates/types';
 import { normalizeText } from '../../text/normalizeText';
 import { isSecretName, listFieldsByName } from '../names';
 import type { CsvTable } from '../types';
-import type { DecimalMark } from './cellValues';
-import { isUniqueTarget, matchHeader, type ColumnTarget } from './columnTargets';
+import { isPlaceholder, type DecimalMark } from './cellValues';
+import {
+  isGenericAmountHeader,
+  isUniqueTarget,
+  matchHeader,
+  type ColumnTarget,
+} from './columnTargets';
 import {
   inferDateOrder,
   inferDecimalMark,
@@ -35,6 +40,8 @@ export interface TypeName {
 export const AMOUNT_TARGETS: readonly ColumnTarget[] = ['value', 'debt', 'paymentAmount'];
 const DATE_TARGETS: readonly ColumnTarget[] = ['dueDate', 'expiryDate'];
 const SAMPLE_COUNT = 3;
+const LAYOUT_SAMPLE_ROW_COUNT = 200;
+const BILL_HEADER_PATTERN = /\b(bill|subscription|expense|payee|service)\b/i;
 
 export function isSecretColumn(header: string, target: ColumnTarget): boolean {
   if (['secret', 'password', 'totpSecret', 'accountNumber'].includes(target)) return true;
@@ -74,6 +81,24 @@ function suggestTargets(table: CsvTable): ColumnTarget[] {
   return targets.map((target, index) => (index === titleIndex ? 'title' : target));
 }
 
+/** True when the column is filled in at least three quarters of the first rows. */
+function isMostlyFilled({ rows }: CsvTable, columnIndex: number): boolean {
+  const sample = rows.slice(0, LAYOUT_SAMPLE_ROW_COUNT);
+  const filledRows = sample.filter(({ cells }) => !isPlaceholder(cells[columnIndex] ?? ''));
+  return filledRows.length >= 0.75 * sample.length;
+}
+
+/** In a list of bills, "Amount" is what recurs, and must not add to net worth. */
+function isBillList(table: CsvTable, targets: readonly ColumnTarget[]): boolean {
+  const getHeader = (target: ColumnTarget): string => table.headers[targets.indexOf(target)] ?? '';
+  if (!isGenericAmountHeader(getHeader('value')) || targets.includes('paymentAmount')) return false;
+  return (
+    BILL_HEADER_PATTERN.test(getHeader('title')) ||
+    isMostlyFilled(table, targets.indexOf('recurrence')) ||
+    (!targets.includes('category') && isMostlyFilled(table, targets.indexOf('dueDate')))
+  );
+}
+
 function suggestDefaultCategory(targets: readonly ColumnTarget[]): CategoryId {
   if (targets.includes('value')) return 'bankAccount';
   if (targets.includes('debt')) return 'loan';
@@ -83,6 +108,7 @@ function suggestDefaultCategory(targets: readonly ColumnTarget[]): CategoryId {
 
 export function suggestMapping(table: CsvTable, defaultCurrency: string): SpreadsheetMapping {
   const targets = suggestTargets(table);
+  if (isBillList(table, targets)) targets[targets.indexOf('value')] = 'paymentAmount';
   return {
     targets,
     categoriesByType: new Map(),

@@ -12,6 +12,18 @@ test.each([
   ['Property tax', 'bill'],
   ['Real estate', 'property'],
   ['Stocks', 'investment'],
+  ['Term Life', 'lifeInsurance'],
+  ['LIC', 'lifeInsurance'],
+  ['Mediclaim', 'healthInsurance'],
+  ['Haftpflichtversicherung', 'homeInsurance'],
+  ['Home equity line', 'loan'],
+  ['Home equity', 'property'],
+  ['Car finance', 'loan'],
+  ['Baufinanzierung', 'loan'],
+  ['Autokredit', 'loan'],
+  ['S&S ISA', 'investment'],
+  ['Wertpapierdepot', 'investment'],
+  ['Riester-Rente', 'retirement'],
 ])('the type %j is a %s', (type, category) => {
   expect(parseRecord(HEADER, `Ours,${type},1`).category).toBe(category);
 });
