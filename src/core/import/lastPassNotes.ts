@@ -5,15 +5,15 @@ import type { RecordBuilder } from './RecordBuilder';
 interface NoteType {
   category: CategoryId;
   kind?: string;
-  /** Template field keys by LastPass label. Every other line becomes a secret custom field. */
+  /** Secret template fields by LastPass label. Every other line becomes a secret custom field. */
   fieldKeys: Record<string, string>;
 }
 
-const ID_FIELD_KEYS = { Name: 'holder', Number: 'documentNumber', 'Expiration Date': 'expiryDate' };
+const ID_FIELD_KEYS = { Number: 'documentNumber' };
 
 const DEFAULT_NOTE_TYPE: NoteType = {
   category: 'digitalAccount',
-  fieldKeys: { Username: 'username', Password: 'password' },
+  fieldKeys: { Password: 'password' },
 };
 
 const NOTE_TYPES = new Map(
@@ -21,7 +21,6 @@ const NOTE_TYPES = new Map(
     'Bank Account': {
       category: 'bankAccount',
       fieldKeys: {
-        'Bank Name': 'institution',
         'Account Number': 'accountNumber',
         'IBAN Number': 'iban',
         Pin: 'pin',
@@ -30,16 +29,14 @@ const NOTE_TYPES = new Map(
     'Credit Card': {
       category: 'creditCard',
       fieldKeys: {
-        'Name on Card': 'holder',
         Number: 'cardNumber',
         'Security Code': 'securityCode',
-        'Expiration Date': 'expiryDate',
       },
     },
     Passport: { category: 'idCard', kind: 'Passport', fieldKeys: ID_FIELD_KEYS },
     "Driver's License": { category: 'idCard', kind: 'Driving licence', fieldKeys: ID_FIELD_KEYS },
     'Social Security': { category: 'idCard', kind: 'Social Security', fieldKeys: ID_FIELD_KEYS },
-    'Health Insurance': { category: 'healthInsurance', fieldKeys: { Company: 'institution' } },
+    'Health Insurance': { category: 'healthInsurance', fieldKeys: {} },
     Membership: {
       category: 'subscription',
       fieldKeys: { 'Membership Number': 'accountNumber', Password: 'password' },

@@ -1,3 +1,4 @@
+import { getFieldDefinition } from '../records/templates';
 import { parseLines, parseRecord } from './testing/parseLines';
 
 const BITWARDEN =
@@ -70,11 +71,34 @@ test('a LastPass card becomes a credit card with no searchable note', () => {
     'NoteType:Credit Card\nLanguage:en-US\nNumber:4111111111111111\nType:Visa\nStart Date:,\nExpiration Date:March,2029\nNotes:a\nb: c';
   const record = parseRecord(LASTPASS, `http://sn,,,,"${note}",Travel card,,0`);
   expect(record.category).toBe('creditCard');
-  expect(record.fields).toEqual({ cardNumber: '4111111111111111', expiryDate: '2029-03' });
+  expect(record.fields).toEqual({ cardNumber: '4111111111111111' });
   expect(record.customFields).toMatchObject([
     { label: 'Type', value: 'Visa', isSecret: true },
+    { label: 'Expiration Date', value: 'March,2029', isSecret: true },
     { label: 'Note', value: 'a\nb: c', isSecret: true },
   ]);
+});
+
+test.each([
+  'Bank Account',
+  'Credit Card',
+  'Passport',
+  "Driver's License",
+  'Social Security',
+  'Health Insurance',
+  'Membership',
+  'Server',
+])('every line of a LastPass %s note is a secret', (noteType) => {
+  const labels = ['Bank Name', 'Name on Card', 'Name', 'Company', 'Username', 'Password'];
+  const numberLabels = ['Account Number', 'Membership Number', 'Number', 'Security Code', 'Pin'];
+  const lines = [...labels, ...numberLabels].map((label) => `${label}:4242`);
+  const note = [`NoteType:${noteType}`, ...lines].join('\n');
+  const { category, fields, customFields } = parseRecord(LASTPASS, `http://sn,,,,"${note}",A,,0`);
+  const secrets = [
+    ...Object.keys(fields).filter((key) => getFieldDefinition(category, key)?.isSecret),
+    ...customFields.filter(({ isSecret }) => isSecret),
+  ];
+  expect(secrets).toHaveLength(lines.length);
 });
 
 test('a secure note is a secret', () => {
