@@ -14,9 +14,9 @@ import { getRecordValues } from '../records/recordRegisters';
 import { getTemplate } from '../records/templates';
 import type { FieldType } from '../records/templates/types';
 import { RECURRENCES } from '../schedule/types';
+import { createCsvFormatter } from './createCsvFormatter';
 import { escapeCell, unescapeCell } from './csvFormat';
 import { exportCsv } from './exportCsv';
-import { writeCsv } from './writeCsv';
 
 const SPECIAL_CHARACTERS = [...'=+-@\'",; \t\r\n[0\\\ufeff'];
 const text = fc.oneof(
@@ -78,10 +78,10 @@ const recordValues = fc.constantFrom(...CATEGORY_IDS).chain((category) =>
     ),
 );
 
-async function formatCsv(records: RecordValues[]) {
-  const parts: string[] = [];
-  await writeCsv(records, { includesSecrets: true }, (part) => parts.push(part));
-  return parts.join('');
+function formatCsv(records: RecordValues[]) {
+  const categories = new Set(records.map(({ category }) => category));
+  const { header, formatRecords } = createCsvFormatter({ categories, includesSecrets: true });
+  return header + formatRecords(records);
 }
 
 /** The vault's records without their generated ids, in a fixed order. */
@@ -137,16 +137,16 @@ test.each([
   [' pw ', "' pw "],
   ['a;=1+1', "a;'=1+1"],
   ['0042', "'0042"],
-])('the password %j is written as %j and read back', async (password, expectedCell) => {
-  const csv = await formatCsv([createTestRecordValues({ fields: { password } })]);
+])('the password %j is written as %j and read back', (password, expectedCell) => {
+  const csv = formatCsv([createTestRecordValues({ fields: { password } })]);
   expect(Papa.parse<{ Password: string }>(csv, { header: true }).data[0]?.Password).toBe(
     expectedCell,
   );
   expect(parseImportFile(encodeUtf8(csv), 'en-US').records[0]?.fields.password).toBe(password);
 });
 
-test('KWD 12.345 is read back in a locale with a decimal comma', async () => {
-  const csv = await formatCsv([createTestRecordValues({ currency: 'KWD', value: '12.345' })]);
+test('KWD 12.345 is read back in a locale with a decimal comma', () => {
+  const csv = formatCsv([createTestRecordValues({ currency: 'KWD', value: '12.345' })]);
   expect(parseImportFile(encodeUtf8(csv), 'de-DE').records[0]?.value).toBe('12.345');
 });
 

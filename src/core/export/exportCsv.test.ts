@@ -1,6 +1,12 @@
-import { createTestRecordValues, createTestVault } from '../../../tests/support/createTestVault';
+import { generateRecords } from '../../../dev/sample/generateRecords';
+import {
+  createTestRecordValues,
+  createTestVault,
+  reopenTestVault,
+} from '../../../tests/support/createTestVault';
 import { listAuditEvents } from '../audit/auditLog';
 import { decodeUtf8 } from '../encoding';
+import { importRecords } from '../import/importRecords';
 import { parseImportFile } from '../import/parseImportFile';
 import { createProfile, setProfilePin } from '../profiles/manageProfiles';
 import { openProfile } from '../profiles/openProfile';
@@ -51,6 +57,34 @@ test('writes an audit event', async () => {
   const { session } = await createTestVault({ records: [{}] });
   await exportCsv(session, OPTIONS);
   expect((await listAuditEvents(session)).map(({ type }) => type)).toContain('csvExported');
+});
+
+test('writes an audit event in read-only mode too', async () => {
+  const { services } = await createTestVault({ records: [{}] });
+  services.device.isRooted = true;
+  const session = await reopenTestVault(services);
+  await exportCsv(session, OPTIONS);
+  expect(session.vault.isReadOnly).toBe(true);
+  expect((await listAuditEvents(session)).map(({ type }) => type)).toContain('csvExported');
+});
+
+test('reads at most one batch of records at a time', async () => {
+  const { session, vault } = await createTestVault();
+  await importRecords(session, generateRecords(600, 1));
+  const selectRows = jest.spyOn(vault.database, 'selectRows');
+  await exportCsv(session, OPTIONS);
+  const results = await Promise.all(selectRows.mock.results.map(({ value }) => value));
+  expect(results.map((rows) => rows.length)).toEqual([250, 250, 100]);
+});
+
+test('counts a damaged record and exports the others', async () => {
+  const { session, vault, recordIds } = await createTestVault({ records: [{}, {}] });
+  await vault.database.runTransaction((transaction) =>
+    transaction.executeStatement('UPDATE entities SET body = zeroblob(40) WHERE id = ?', [
+      [recordIds[0]!],
+    ]),
+  );
+  expect(await exportCsv(session, OPTIONS)).toEqual({ recordCount: 1, unreadableCount: 1 });
 });
 
 test('keeps the file for the receiving app, then deletes it', async () => {

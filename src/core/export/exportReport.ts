@@ -11,11 +11,11 @@ import {
   type CategoryGroupId,
   type CategoryId,
 } from '../records/categories';
-import { listScopeLogs, listSummaries, type RecordScope } from '../records/readRecords';
-import type { CalendarDate } from '../schedule/types';
+import { listScopeLogs, readAllRecords, type RecordScope } from '../records/readRecords';
+import type { VaultRecord } from '../records/record';
 import { getVaultSettings } from '../vault/vaultSettings';
 import {
-  readExportSource,
+  getExportSource,
   type ExportOptions,
   type ExportResult,
   type ExportSource,
@@ -31,7 +31,14 @@ interface ReportMoney {
   ratesUpdatedAt: number | null;
 }
 
-export interface ReportData extends ExportSource, ReportMoney {
+interface ReportOptions extends ExportOptions {
+  /** False for a report of totals alone, which decrypts no record. */
+  listsRecords: boolean;
+}
+
+export interface ReportData extends ExportSource, ExportResult, ReportMoney {
+  /** Empty unless `listsRecords` is set. */
+  records: VaultRecord[];
   includesSecrets: boolean;
   locale: string;
 }
@@ -39,13 +46,12 @@ export interface ReportData extends ExportSource, ReportMoney {
 async function readMoney(
   session: Session,
   scope: RecordScope,
-  today: CalendarDate,
+  { summaries, today }: ExportSource,
 ): Promise<ReportMoney> {
   const { vault } = session;
   const { preferredCurrency } = getVaultSettings(vault);
   const rates = await readRates(vault);
   const converter = createConverter(rates, preferredCurrency);
-  const summaries = listSummaries(session, scope);
   const netWorth = computeNetWorth(summaries, rates, preferredCurrency);
   const groupTotals = (Object.keys(CATEGORY_IDS_BY_GROUP) as CategoryGroupId[]).map((group) => {
     const categories: readonly CategoryId[] = CATEGORY_IDS_BY_GROUP[group];
@@ -69,15 +75,27 @@ async function readMoney(
 /** `renderHtml` is passed in because it draws with the theme, which core cannot import. */
 export async function exportReport(
   session: Session,
-  { scope, includesSecrets }: ExportOptions,
+  { scope, includesSecrets, listsRecords }: ReportOptions,
   renderHtml: (data: ReportData) => Promise<string>,
 ): Promise<ExportResult> {
   const { printer, device } = session.vault.services;
-  const source = await readExportSource(session, scope);
-  const money = await readMoney(session, scope, source.today);
+  const source = getExportSource(session, scope);
+  const { records, unreadableCount } = listsRecords
+    ? await readAllRecords(session, scope)
+    : { records: [], unreadableCount: source.summaries.filter((item) => item.isUnreadable).length };
+  const recordCount = listsRecords ? records.length : source.summaries.length - unreadableCount;
+  const result = { recordCount, unreadableCount };
+  const money = await readMoney(session, scope, source);
   const { locale } = device.getInfo();
-  const page = await renderHtml({ ...source, ...money, includesSecrets, locale });
+  const page = await renderHtml({
+    ...source,
+    ...money,
+    ...result,
+    records,
+    includesSecrets,
+    locale,
+  });
   const file = await printer.renderPdf(page, `Kinfolio report ${source.today}.pdf`);
   await sharePlaintextFile(session, file, 'reportExported');
-  return { recordCount: source.records.length, unreadableCount: source.unreadableCount };
+  return result;
 }

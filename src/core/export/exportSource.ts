@@ -1,7 +1,7 @@
 import { getProfile, listProfiles, type Profile } from '../profiles/profile';
 import { assertOwner, assertPermission, type Session } from '../profiles/session';
-import { readAllRecords, type RecordScope } from '../records/readRecords';
-import type { VaultRecord } from '../records/record';
+import { listSummaries, type RecordScope } from '../records/readRecords';
+import type { RecordSummary } from '../records/record';
 import { toCalendarDate } from '../schedule/calendarDate';
 import type { CalendarDate } from '../schedule/types';
 
@@ -17,23 +17,20 @@ export interface ExportResult {
 }
 
 export interface ExportSource {
-  records: VaultRecord[];
-  unreadableCount: number;
+  /** The records outside Trash, damaged ones included. */
+  summaries: readonly RecordSummary[];
   /** The profiles in the scope. */
   profiles: Profile[];
   today: CalendarDate;
 }
 
 /** Requires `canExport` and, for the family, the owner. */
-export async function readExportSource(
-  session: Session,
-  scope: RecordScope,
-): Promise<ExportSource> {
+export function getExportSource(session: Session, scope: RecordScope): ExportSource {
   const { vault, profileId } = session;
   assertPermission(session, 'canExport');
   if (scope === 'family') assertOwner(session);
   return {
-    ...(await readAllRecords(session, scope)),
+    summaries: listSummaries(session, scope),
     profiles: scope === 'family' ? listProfiles(vault) : [getProfile(vault, profileId)],
     today: toCalendarDate(vault.services.clock.getTimeMs()),
   };

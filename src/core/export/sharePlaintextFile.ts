@@ -19,7 +19,7 @@ export async function sharePlaintextFile(
     // Throws if the profile closed while the file was being written.
     getProfileLog(session);
     // The event comes first, because the vault may lock while the share sheet is open.
-    if (!vault.isReadOnly) await recordAuditEvent(vault, eventType, subjectId);
+    await recordAuditEvent(vault, eventType, subjectId);
     await shareSheet.shareFile(path, mimeType);
   } catch (error) {
     await removeQuietly(fileSystem, path);

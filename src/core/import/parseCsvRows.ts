@@ -9,6 +9,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32_768;
 /** A spreadsheet can save its whole grid as empty rows. This is the height of Excel's. */
 const MAX_ROW_NUMBER = 1_048_576;
+const MAX_FILLED_ROW_COUNT = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
+const BATCH_ROW_COUNT = 1000;
 /** Excel's delimiter declaration. */
 const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?(\r\n|\r|\n)/i;
 
@@ -17,6 +19,13 @@ interface Dialect {
   newline: '\r' | '\n';
   /** The header has a space after every delimiter, as in a file that was typed by hand. */
   isPadded: boolean;
+}
+
+interface RowBatch {
+  rows: CsvRow[];
+  /** In characters, this batch included. */
+  parsedLength: number;
+  totalLength: number;
 }
 
 export function isBlank(text: string): boolean {
@@ -58,31 +67,53 @@ function removePadding(text: string, delimiter: string): string {
   return text.replace(new RegExp(`("[^"]*")|([${delimiter}]) `, 'g'), '$1$2');
 }
 
-/** Returns the non-empty rows, and stops at the first row past the limit. */
-export function parseCsvRows(text: string): CsvRow[] {
-  const body = text.replace(DELIMITER_LINE_PATTERN, '');
-  const { delimiter, newline, isPadded } = detectDialect(body.slice(0, SAMPLE_LENGTH));
+/** Parses the next rows of `text`, and returns them with the number of characters consumed. */
+function parseBatch(
+  text: string,
+  { delimiter, newline }: Dialect,
+  firstRowNumber: number,
+): { rows: CsvRow[]; length: number } {
   const rows: CsvRow[] = [];
-  let rowNumber = 0;
-  Papa.parse<string[]>(isPadded ? removePadding(body, delimiter) : body, {
+  let length = text.length;
+  Papa.parse<string[]>(text, {
     delimiter,
     newline,
-    // Fast mode splits the whole text before the first step, so the row limit could not stop it.
+    // Fast mode splits the whole text before the first step.
     fastMode: false,
-    step({ data: cells, errors }) {
-      rowNumber += 1;
+    step({ data: cells, errors, meta }, parser) {
+      const rowNumber = firstRowNumber + rows.length;
       if (errors.length > 0) {
         throw new ValidationError('unbalancedQuote', `row ${rowNumber} has an unbalanced quote`, {
           rowNumber,
         });
       }
-      const maxRowCount = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
-      if (rows.length > maxRowCount || rowNumber > MAX_ROW_NUMBER + 1) throw createRowLimitError();
-      if (cells.every(isBlank)) return;
       const lastCell = cells.at(-1);
       if (lastCell?.endsWith('\r')) cells[cells.length - 1] = lastCell.slice(0, -1);
       rows.push({ rowNumber, cells });
+      // Papa Parse drops a byte order mark that starts its input, which would shift `meta.cursor`.
+      if (rows.length < BATCH_ROW_COUNT || text[meta.cursor] === Papa.BYTE_ORDER_MARK) return;
+      length = meta.cursor;
+      parser.abort();
     },
   });
-  return rows;
+  return { rows, length };
+}
+
+/** Yields the non-empty rows in batches, and throws at the first batch past the row limit. */
+export function* parseCsvRows(text: string): Generator<RowBatch> {
+  const rawBody = text.replace(DELIMITER_LINE_PATTERN, '').replace(/^\ufeff+/, '');
+  const dialect = detectDialect(rawBody.slice(0, SAMPLE_LENGTH));
+  const body = dialect.isPadded ? removePadding(rawBody, dialect.delimiter) : rawBody;
+  let [offset, rowCount, filledRowCount] = [0, 0, 0];
+  while (offset < body.length) {
+    const batch = parseBatch(body.slice(offset), dialect, rowCount + 1);
+    const rows = batch.rows.filter(({ cells }) => !cells.every(isBlank));
+    offset += batch.length;
+    rowCount += batch.rows.length;
+    filledRowCount += rows.length;
+    if (filledRowCount > MAX_FILLED_ROW_COUNT || rowCount > MAX_ROW_NUMBER + 1) {
+      throw createRowLimitError();
+    }
+    yield { rows, parsedLength: offset, totalLength: body.length };
+  }
 }

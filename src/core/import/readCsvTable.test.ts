@@ -7,7 +7,7 @@ import { assertValidRecord } from '../records/validation/assertValidRecord';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from './limits';
 import { IMPORT_ERROR_MESSAGES } from './messages';
 import { parseImportFile } from './parseImportFile';
-import { readCsvTable } from './readCsvTable';
+import { readCsvTable, readCsvTableInBatches } from './readCsvTable';
 
 const SHEET =
   'Name,Type,Balance,Due date,Notes\nCafé fund,Savings,"1,200.50",2027-01-31,"a\nb"\nRent,Bill,(900),31/01/2027,\n';
@@ -49,6 +49,33 @@ test('names the row of an unclosed quote', () => {
 test('numbers rows as a spreadsheet does', () => {
   const { rows } = readCsvTable(encodeUtf8('Name,Notes\n\nA,"x\ny"\nB,z'));
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 4]);
+});
+
+describe('a file of several batches', () => {
+  const names = Array.from({ length: 2500 }, (_, index) => `Name ${index}`);
+
+  test.each(['\n', '\r\n', '\r'])(
+    'keeps every row and its number with the newline %j',
+    async (newline) => {
+      const lines = ['Name,Notes', ...names.map((name) => `${name},"a\n""b"" c"`)];
+      const { rows } = await readCsvTableInBatches(encodeUtf8(lines.join(newline)));
+      expect(rows).toEqual(
+        names.map((name, index) => ({ rowNumber: index + 2, cells: [name, 'a\n"b" c'] })),
+      );
+    },
+  );
+
+  test('keeps a row that starts with a byte order mark where a batch would end', () => {
+    const markedNames = names.with(999, '\ufeffJoined');
+    const { rows } = readCsvTable(encodeUtf8(['Name', ...markedNames].join('\n')));
+    expect(rows.map(({ cells }) => cells[0])).toEqual(markedNames);
+  });
+
+  test('reports progress after each batch', async () => {
+    const onProgress = jest.fn();
+    await readCsvTableInBatches(createRows(2500), onProgress);
+    expect(onProgress).toHaveBeenCalledTimes(3);
+  });
 });
 
 test('keeps the first row of a sheet that has no headings', () => {

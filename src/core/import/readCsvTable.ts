@@ -1,12 +1,12 @@
 import { ValidationError } from '../errors';
+import { yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
 import { decodeCsvText } from './decodeCsvText';
 import { findHeaderRow } from './findHeaderRow';
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from './limits';
 import { createRowLimitError, isBlank, parseCsvRows } from './parseCsvRows';
-import type { CsvTable } from './types';
+import type { CsvRow, CsvTable } from './types';
 
-export function readCsvTable(bytes: Uint8Array): CsvTable {
-  const allRows = parseCsvRows(decodeCsvText(bytes));
+function createTable(allRows: readonly CsvRow[]): CsvTable {
   const { index, width } = findHeaderRow(allRows.map(({ cells }) => cells));
   const rows = allRows.slice(index + 1);
   if (rows.length === 0) throw new ValidationError('noRows', 'file has no data rows');
@@ -31,4 +31,22 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
       allRows[index]?.cells[column]?.replace(/\s+/g, ' ').trim() || `Column ${column + 1}`,
   );
   return { headers, leadingRows: allRows.slice(0, Math.max(index, 0)), rows };
+}
+
+export function readCsvTable(bytes: Uint8Array): CsvTable {
+  return createTable([...parseCsvRows(decodeCsvText(bytes))].flatMap(({ rows }) => rows));
+}
+
+/** Like `readCsvTable`, but yields to the UI between batches. */
+export async function readCsvTableInBatches(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<CsvTable> {
+  const allRows: CsvRow[] = [];
+  for (const { rows, parsedLength, totalLength } of parseCsvRows(decodeCsvText(bytes))) {
+    allRows.push(...rows);
+    onProgress?.(parsedLength, totalLength);
+    await yieldToEventLoop();
+  }
+  return createTable(allRows);
 }

@@ -63,17 +63,15 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
   const texts = FORMAT_TEXTS[format];
   const canHoldSecrets = parts.includes('records');
   const includesSecrets = isSecretsSwitchOn && canHoldSecrets;
-  const isReportTooLong =
-    format === 'pdf' &&
-    recordCount > MAX_LISTED_RECORD_COUNT &&
-    parts.some((part) => part !== 'netWorth');
+  const listsRecords = parts.some((part) => part !== 'netWorth');
+  const isReportTooLong = format === 'pdf' && listsRecords && recordCount > MAX_LISTED_RECORD_COUNT;
 
   async function exportFile(startStage: StageStarter): Promise<void> {
     setIsConfirming(false);
     setResult(null);
     if (!(await dispatch(authenticateUser('export your records')))) return;
     const onProgress = await startStage(texts.progress);
-    const options = { scope, includesSecrets };
+    const options = { scope, includesSecrets, listsRecords };
     setResult(
       format === 'csv'
         ? await exportCsv(session, options, onProgress)
@@ -99,6 +97,13 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
     <>
       {error ? <Banner tone="danger" message={describeError(error)} /> : null}
       {result && <ResultBanner {...result} />}
+      {isReportTooLong && (
+        <Banner
+          tone="warning"
+          title={`A report can list up to ${formatCount(MAX_LISTED_RECORD_COUNT, 'record')}.`}
+          message={`This one has ${formatCount(recordCount, 'record')}. Tick only Net worth, or export a CSV, which has no limit.`}
+        />
+      )}
       <Button
         label={texts.action}
         icon={Share}
@@ -117,12 +122,6 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
     >
       <ScopeSection scope={scope} onChange={setScope} />
       {format === 'pdf' && <ReportPartsSection parts={parts} onChange={setParts} />}
-      {isReportTooLong && (
-        <Banner
-          tone="warning"
-          message={`A report can list up to ${formatCount(MAX_LISTED_RECORD_COUNT, 'record')}. Choose net worth alone, or export a CSV.`}
-        />
-      )}
       {canHoldSecrets && (
         <Section label="Secrets" footer={texts.footer}>
           <ToggleRow

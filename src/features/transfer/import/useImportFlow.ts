@@ -6,7 +6,7 @@ import { convertRowsInBatches, detectSource } from '../../../core/import/convert
 import { importRecords, undoImport } from '../../../core/import/importRecords';
 import { pickImportFile, type ImportFile } from '../../../core/import/pickImportFile';
 import { planImport, type ImportCandidate } from '../../../core/import/planImport';
-import { readCsvTable } from '../../../core/import/readCsvTable';
+import { readCsvTableInBatches } from '../../../core/import/readCsvTable';
 import { createSpreadsheetConverter } from '../../../core/import/spreadsheet/createSpreadsheetConverter';
 import { suggestMapping, type SpreadsheetMapping } from '../../../core/import/spreadsheet/mapping';
 import type { CsvTable, RowConverter, SkippedRow } from '../../../core/import/types';
@@ -73,9 +73,8 @@ export function useImportFlow(): ImportFlow {
   async function openFile(startStage: StageStarter): Promise<void> {
     const pickedFile = await pickImportFile(session.vault.services);
     if (!pickedFile) return;
-    await startStage('Opening the file');
     const { bytes, ...identity } = pickedFile;
-    const table = readCsvTable(bytes);
+    const table = await readCsvTableInBatches(bytes, await startStage('Opening the file'));
     const source = detectSource(table);
     const file = { ...identity, table, sourceName: source?.name ?? null };
     if (source) return openReview(file, source.convertRow, startStage);

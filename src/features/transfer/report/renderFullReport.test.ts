@@ -16,7 +16,7 @@ async function createReport(
   { includesSecrets = false, parts = REPORT_PARTS as readonly ReportPart[] } = {},
 ) {
   const { session, services } = await createTestVault({ records });
-  await exportReport(session, { scope: 'profile', includesSecrets }, (data) =>
+  await exportReport(session, { scope: 'profile', includesSecrets, listsRecords: true }, (data) =>
     renderFullReport(data, parts),
   );
   return { session, page: services.printer.renderedHtml[0]! };

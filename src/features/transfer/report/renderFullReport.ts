@@ -18,10 +18,10 @@ const PART_RENDERERS: Record<ReportPart, (data: ReportData) => SafeHtml | Promis
   records: (data) => renderRecords(data.records, data),
 };
 
-function describeReport({ today, locale, records, unreadableCount }: ReportData): string {
+function describeReport({ today, locale, recordCount, unreadableCount }: ReportData): string {
   const parts = [
     formatLongDate(today, locale),
-    formatCount(records.length, 'record'),
+    formatCount(recordCount, 'record'),
     unreadableCount > 0 && `${formatCount(unreadableCount, 'damaged record')} left out`,
     'Made with Kinfolio',
   ];

@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 
-import { CATEGORY_IDS } from '../records/categories';
+import { CATEGORY_IDS, type CategoryId } from '../records/categories';
 import type { RecordValues } from '../records/record';
 import { getFieldDefinition, getTemplate } from '../records/templates';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
 import {
   CSV_FORMAT_VERSION,
   CSV_HEADERS,
@@ -17,18 +16,19 @@ import {
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 
-const FIELD_KEYS = [
-  ...new Set(
-    CATEGORY_IDS.flatMap((category) => getTemplate(category).fields.map(({ key }) => key)),
-  ),
-];
-
 type CsvRecord = RecordValues & { profileId?: string };
 
-export interface CsvOptions {
+interface CsvOptions {
+  /** Each template field of these categories gets a column. */
+  categories: ReadonlySet<CategoryId>;
   includesSecrets: boolean;
   /** Adds the Profile column. */
   profileNames?: ReadonlyMap<string, string>;
+}
+
+interface CsvFormatter {
+  header: string;
+  formatRecords: (records: readonly CsvRecord[]) => string;
 }
 
 interface Column {
@@ -52,41 +52,37 @@ function createFlagColumn(column: 'isLiability' | 'isLiquid' | 'isInvestment'): 
   return createTextColumn(column, (record) => (record[column] ? 'yes' : 'no'));
 }
 
-function isFieldExported(record: CsvRecord, key: string, includesSecrets: boolean): boolean {
-  const definition = getFieldDefinition(record.category, key);
-  return definition !== undefined && (includesSecrets || !definition.isSecret);
-}
-
-/** "accountNumber" is headed "Account number". A column is present only if a record fills it. */
-function listFieldColumns(records: readonly CsvRecord[], includesSecrets: boolean): Column[] {
-  const usedKeys = new Set<string>();
-  for (const record of records) {
-    for (const key in record.fields) {
-      if (!usedKeys.has(key) && isFieldExported(record, key, includesSecrets)) usedKeys.add(key);
+/** "accountNumber" is headed "Account number". */
+function listFieldColumns({ categories, includesSecrets }: CsvOptions): Column[] {
+  const categoriesByKey = new Map<string, Set<CategoryId>>();
+  for (const category of CATEGORY_IDS.filter((id) => categories.has(id))) {
+    for (const { key, isSecret } of getTemplate(category).fields) {
+      if (isSecret && !includesSecrets) continue;
+      categoriesByKey.set(key, (categoriesByKey.get(key) ?? new Set<CategoryId>()).add(category));
     }
   }
-  return FIELD_KEYS.filter((key) => usedKeys.has(key)).map((key) => ({
+  return [...categoriesByKey].map(([key, fieldCategories]) => ({
     header: key.charAt(0).toUpperCase() + key.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase(),
-    getCell(record) {
-      const value = record.fields[key];
-      return value && isFieldExported(record, key, includesSecrets) ? escapeCell(value) : '';
+    getCell({ category, fields }) {
+      const value = fields[key];
+      return value && fieldCategories.has(category) ? escapeCell(value) : '';
     },
   }));
 }
 
-function encodeExtraFields(record: CsvRecord, includesSecrets: boolean): string {
-  // A key that the template lacks came from a newer version or a sync merge, and may be a secret.
-  const unknownFields = Object.entries(record.fields)
-    .filter(([key]) => !getFieldDefinition(record.category, key))
+function encodeExtraFields(record: CsvRecord, { categories, includesSecrets }: CsvOptions): string {
+  // A field has no column when a sync changed the category during the export, or when its key came
+  // from a newer version or a merge. It may be a secret.
+  const hasColumns = categories.has(record.category);
+  const fieldsWithoutColumn = Object.entries(record.fields)
+    .filter(([key]) => !hasColumns || !getFieldDefinition(record.category, key))
     .map(([label, value]) => ({ label, value, isSecret: true }));
-  const fields = [...record.customFields, ...unknownFields];
+  const fields = [...record.customFields, ...fieldsWithoutColumn];
   return encodeCustomFields(fields.filter(({ isSecret }) => includesSecrets || !isSecret));
 }
 
-function listColumns(
-  records: readonly CsvRecord[],
-  { includesSecrets, profileNames }: CsvOptions,
-): Column[] {
+function listColumns(options: CsvOptions): Column[] {
+  const { includesSecrets, profileNames } = options;
   const columns = [
     createTextColumn('title', ({ title }) => title),
     createTextColumn('category', ({ category }) => getTemplate(category).singularName),
@@ -99,8 +95,8 @@ function listColumns(
     createTextColumn('recurrence', ({ recurrence }) => (recurrence === 'none' ? '' : recurrence)),
     createTextColumn('country', ({ country }) => country),
     createTextColumn('tags', ({ tags }) => encodeTags(tags)),
-    ...listFieldColumns(records, includesSecrets),
-    createTextColumn('customFields', (record) => encodeExtraFields(record, includesSecrets)),
+    ...listFieldColumns(options),
+    createTextColumn('customFields', (record) => encodeExtraFields(record, options)),
     includesSecrets && createTextColumn('totpSecret', ({ totpSecret }) => totpSecret),
     createFlagColumn('isLiability'),
     createFlagColumn('isLiquid'),
@@ -118,22 +114,12 @@ function formatRows(rows: string[][]): string {
   return Papa.unparse(sparseRows, { newline: NEWLINE }) + NEWLINE;
 }
 
-/** Passes the file's text to `writeText` in consecutive parts. */
-export async function writeCsv(
-  records: readonly CsvRecord[],
-  options: CsvOptions,
-  writeText: (text: string) => unknown,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  const columns = listColumns(records, options);
-  await writeText(BYTE_ORDER_MARK + formatRows([columns.map(({ header }) => header)]));
-  await processInBatches(
-    records,
-    async (batch) => {
-      await writeText(
-        formatRows(batch.map((record) => columns.map(({ getCell }) => getCell(record)))),
-      );
-    },
-    onProgress,
-  );
+/** The file is `header` followed by the text of each batch of records. */
+export function createCsvFormatter(options: CsvOptions): CsvFormatter {
+  const columns = listColumns(options);
+  return {
+    header: BYTE_ORDER_MARK + formatRows([columns.map(({ header }) => header)]),
+    formatRecords: (records) =>
+      formatRows(records.map((record) => columns.map(({ getCell }) => getCell(record)))),
+  };
 }
