@@ -1,11 +1,11 @@
 import path from 'node:path';
-import { createInterface } from 'node:readline/promises';
 import { text as readText } from 'node:stream/consumers';
 
 import { nodeCryptoProvider } from '../../src/adapters/node/cryptoProvider';
 import { formatCount } from '../../src/core/text/formatCount';
 import { describeRecoveryError } from './messages';
 import { describeBackup, describeUnreadableRecords, openRecovery } from './openRecovery';
+import { promptForCode } from './promptForCode';
 import { readBackupPath } from './readBackupPath';
 import { assertOutputDirectoryEmpty, writeRecovery } from './writeRecovery';
 
@@ -16,10 +16,9 @@ The recovery code is read from standard input.`;
 
 const EXIT_CODES = { success: 0, failure: 1, usage: 2, incomplete: 3 };
 
-async function readCode(): Promise<string> {
-  if (!process.stdin.isTTY) return readText(process.stdin);
-  const prompt = createInterface({ input: process.stdin, output: process.stderr });
-  return prompt.question('Recovery code: ').finally(() => prompt.close());
+function readCode(): Promise<string> {
+  const { stdin, stderr } = process;
+  return stdin.isTTY ? promptForCode(stdin, stderr) : readText(stdin);
 }
 
 async function recoverBackup(backupPath: string, outputDirectory: string): Promise<number> {

@@ -25,6 +25,7 @@ const MESSAGES: Record<string, (details: ErrorDetails) => string> = {
   recoveryCodeTypo: ({ groupNumber }) => describeTypo(Number(groupNumber)),
   wrongRecoveryCode: ({ kitId }) =>
     `That code belongs to a different kit. This backup opens with kit ${kitId}: look for that id at the top of the page.`,
+  promptCancelled: () => 'Cancelled. Nothing was written.',
   outputNotEmpty: () =>
     'The output directory isn’t empty. Name a new one, so that nothing is overwritten.',
   backupNotFound: () => 'There is no file or directory at that backup path.',
