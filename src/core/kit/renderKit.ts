@@ -40,7 +40,7 @@ function renderSteps(kitId: string): SafeHtml {
     ['Install Kinfolio', 'on any phone or tablet. There is no account to sign in to.'],
     ['Tap “Restore from a backup”', 'and choose the backup.'],
     ['Scan the square or type the code,', 'then choose a new PIN.'],
-    ['Read the family summary.', 'It says who to call, what to claim and what to stop.'],
+    ['Read the family summary', 'under Safety: who to call, what to claim and what to stop.'],
   ];
   return html`<ol>
     ${steps.map(

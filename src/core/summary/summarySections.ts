@@ -118,7 +118,8 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
   {
     id: 'paymentsToStop',
     title: 'Payments to stop',
-    advice: 'Cancel these, or move the ones the home needs to another name.',
+    advice:
+      'Cancel what nobody needs. Keep paying taxes, fees and the home’s bills, and move them to another name.',
     emptyText: 'No bills or subscriptions are recorded.',
     includesRecord: (record) =>
       isRecurringPayment(record) && !HARMFUL_TO_STOP.includes(record.category),

@@ -188,7 +188,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
           tone="brand"
           icon={PenLine}
           title="Write this folder on your Emergency Kit."
-          message={`Put “${location.name}” and how to get into it under “Where the backup is”.`}
+          message={`Under “Where the backup is”, put “${location.name}” and how to get into it.`}
         />
       )}
       {!location?.isOffDevice && (

@@ -40,6 +40,8 @@ export const scenarios: Scenarios = {
 
   async checklist({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
+    await device.waitForText(/^2 of 4 safety steps done/);
+    await capture('safety-home-uncopied');
     await device.pressTab('Safety');
     await device.waitForText('Backed up');
     await capture('safety-incomplete');

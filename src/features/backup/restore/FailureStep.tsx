@@ -81,7 +81,7 @@ export function FailureStep({
       {isDamaged && !localBackup && (
         <Banner
           tone="neutral"
-          message="The folder that it came from may hold an older copy. The date is in each file’s name."
+          message="The folder that it came from may hold an older copy. The date is in each file’s name. If there is none, unpack this one on a computer and open recover.html, which may still read the records."
         />
       )}
     </FlowScreen>
