@@ -8,7 +8,16 @@ module.exports = {
     'tests/support/jest/*',
     'tools/screenshots/scenes/*.ts',
   ],
-  ignoreBinaries: ['keepassxc-cli'],
-  // The OCR model is loaded by path, and jest-expo's module mapper names the icon package.
-  ignoreDependencies: ['@tesseract.js-data/eng', '@expo/vector-icons'],
+  ignoreBinaries: ['keepassxc-cli', 'pdfinfo', 'pdftoppm'],
+  ignoreDependencies: [
+    // Loaded by path.
+    '@tesseract.js-data/eng',
+    // Named by jest-expo's module mapper.
+    '@expo/vector-icons',
+    // Options of the transformer in jest.config.js.
+    /^@babel\/plugin-transform-/,
+    '@babel/preset-typescript',
+  ],
+  // Jest resolves an environment from the project root, and knip from the test file.
+  ignoreUnresolved: ['./tests/support/jest/TimeZoneEnvironment.js'],
 };
