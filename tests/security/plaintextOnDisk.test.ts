@@ -88,7 +88,11 @@ let storedBytes;
 beforeAll(async () => {
   device = await createTestVault({ ownerName: MARKER });
   const { session, vault } = device;
-  await createProfile(session, { name: MARKER, color: '#128BA5', relationship: 'child' });
+  await createProfile(session, {
+    name: `${MARKER} junior`,
+    color: '#128BA5',
+    relationship: 'child',
+  });
   await updateProfile(session, session.profileId, { showsRecordNamesInNotifications: true });
   for (const category of CATEGORY_IDS) await createRecordWithEveryField(session, category);
   await scheduleReminders(session);
