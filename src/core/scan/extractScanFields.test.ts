@@ -125,10 +125,13 @@ describe('a bill', () => {
     expect(extractScanFields([line], 'bill')).toMatchObject({ paymentAmount, currency });
   });
 
-  test.each(['Amount due £12.50 CR', 'Amount due -£12.50', 'Total 312 kWh', 'Amount due $8A.20'])(
-    'takes no amount from %j',
-    (line) => expect(extractScanFields([line], 'bill')).toEqual({}),
-  );
+  test.each([
+    'Amount due £12.50 CR',
+    'Amount due -£12.50',
+    'Total 312 kWh',
+    'Amount due $8A.20',
+    'Amount due $8420',
+  ])('takes no amount from %j', (line) => expect(extractScanFields([line], 'bill')).toEqual({}));
 
   test('prefers the amount due to a total', () => {
     const lines = ['Total $90.00', 'Amount due $40.00'];

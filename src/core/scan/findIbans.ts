@@ -12,6 +12,7 @@ import {
 
 const START_PATTERN = new RegExp(`\\b[A-Za-z0158]{2} ?${DIGIT_LIKE}{2}`, 'g');
 const MIN_DIGIT_COUNT = 8;
+const MAX_COUNT_PER_LINE = 3;
 /** A text whose length differs from its country's by more is not reported as a misread IBAN. */
 const MAX_LENGTH_ERROR = 3;
 
@@ -68,6 +69,7 @@ function findIbanInLine(lines: string[], lineIndex: number): Finding[] {
     const ibanText = toUpperCaseCode(isWrapped ? wrappedText : text);
     if (countDigits(ibanText) < MIN_DIGIT_COUNT) continue;
     if (Math.abs(ibanText.length - length) > MAX_LENGTH_ERROR) continue;
+    if (findings.length === MAX_COUNT_PER_LINE) break;
     findings.push({
       key: 'iban',
       reading: readIban(ibanText, accountPattern),

@@ -53,6 +53,45 @@ test('omits values that pass their own check digits but not the composite', () =
   expect(extractFields('D231458907UTO7408122F1204159<<<<<<<5')).toEqual({});
 });
 
+test.each([
+  ['lost', '0111207M361029SWE<<<<<<<<<<<8'],
+  ['doubled', '9405158M34071161GBR<<<<<<<<<<<4'],
+])('omits an expiry whose %s digit passes the check by chance', (_, line) => {
+  expect(extractFields(line).expiryDate).toBeUndefined();
+});
+
+test('omits a number in which two look-alikes cancel out', () => {
+  const fields = extractFields('IDINDV829028S<8<<<<<<<<<<<<<<<', '6812193M2906117IND<<<<<<<<<<<4');
+  expect(fields.documentNumber).toBeUndefined();
+});
+
+test('omits a birth date whose doubled digit passes the check by chance', () => {
+  expect(extractFields('GD78290685SWE84003179F3206124<<<<<<<<<<<<<<04').birthDate).toBeUndefined();
+});
+
+test.each([
+  ['a doubled digit', 'IDUSA752443331<0<<<<<<<<<<<<<<<', '7604049M3306013USA<<<<<<<<<<<0'],
+  ['BB in place of 88', 'IDSWEBB69355248<<<<<<<<<<<<<<<', '7604278M2802208SWE<<<<<<<<<<<0'],
+])('omits a TD1 number with %s', (_, numberLine, dataLine) => {
+  expect(extractFields(numberLine, dataLine).documentNumber).toBeUndefined();
+});
+
+describe('two misread characters that pass the check digit', () => {
+  const MISREAD_LINE = 'HH08876814GBR7408122F1204159<<<<<<<<<<<<<<02';
+
+  test('are left to the user when the printed number differs', () => {
+    const [finding] = analyzeScan(['WM0887681', MISREAD_LINE], 'idCard').findings;
+    expect(finding?.reading).toEqual({
+      status: 'ambiguous',
+      candidates: ['HH0887681', 'WM0887681'],
+    });
+  });
+
+  test('are omitted when the fillers are misread too', () => {
+    expect(extractFields(MISREAD_LINE.replace('<<<<<', 'cceec')).documentNumber).toBeUndefined();
+  });
+});
+
 describe('a final K, which has the value of a filler', () => {
   const LINE = 'AB123456K4UTO7408122F1204159';
 

@@ -41,14 +41,16 @@ export function createReading(values: readonly (string | null)[], text: string):
   return { status: 'ambiguous', candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
 }
 
+export function getAcceptedValue(reading: Reading): string | null {
+  return reading.status === 'accepted' ? reading.value : null;
+}
+
 /** Combines findings of one key. Accepted values that differ become candidates. */
 function combineFindings(first: Finding, findings: Finding[]): Finding {
   const acceptedFindings = findings.filter(({ reading }) => reading.status === 'accepted');
   const [firstAccepted] = acceptedFindings;
   if (!firstAccepted) return first;
-  const values = findings.map(({ reading }) =>
-    reading.status === 'accepted' ? reading.value : null,
-  );
+  const values = findings.map(({ reading }) => getAcceptedValue(reading));
   return {
     ...firstAccepted,
     reading: createReading(values, ''),

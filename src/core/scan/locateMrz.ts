@@ -26,14 +26,14 @@ const MAX_TD2_LINE_LENGTH = 39;
 const MIN_DATE_DIGIT_COUNT = 9;
 
 const DATES = '[\\dOISB]{7}[MFX<][\\dOISB]{7}';
-const STATE = '[A-Z0158<]{3}';
+const STATE = '[A-Z01568<]{3}';
 const TD1_NUMBER_PATTERN = new RegExp(`^([ACI1][A-Z<])${STATE}(.{9})([\\dOISB<])(.*)$`);
 const TD1_DATA_PATTERN = new RegExp(`^(${DATES})(${STATE})(.*)$`);
 /** TD2 and TD3 share their first 28 positions. The number may have lost or gained characters. */
 const TD3_DATA_PATTERN = new RegExp(`^(.{7,11})(.)(${STATE})(${DATES})(.*)$`);
 const NAME_PATTERN = /^[A-Z]+(<[A-Z]+)*<<[A-Z]+(<[A-Z]+)*/;
 /** Runs of fillers are commonly recognised as K, L, C, E or S. */
-const MISREAD_FILLERS_PATTERN = /(<[KLCES]|[KL]{3})[KLCES<]*$/;
+const MISREAD_FILLERS_PATTERN = /(?<=[A-Z])(<[KLCES]+)+$|<?([KL]{3}|CCC).*$/;
 
 /** Returns an empty string for a line that cannot be part of a zone. */
 function normalizeLine(line: string): string {
@@ -47,8 +47,12 @@ function normalizeLine(line: string): string {
 function readName(text: string): string {
   const name = NAME_PATTERN.exec(convertToLetters(text))?.[0] ?? '';
   // A name followed by intact fillers keeps a final initial such as K.
-  const isIntact = /^<*$/.test(text.slice(name.length)) && !/[KL]{3}/.test(name);
+  const isIntact = /^<*$/.test(text.slice(name.length)) && !/[KL]{3}|CCC/.test(name);
   return isIntact ? name : name.replace(MISREAD_FILLERS_PATTERN, '');
+}
+
+function convertStateCode(code: string): string {
+  return convertToLetters(code).replaceAll('6', 'G');
 }
 
 function convertDates(dates: string): string {
@@ -80,7 +84,7 @@ function locateTwoLineZone(lines: string[]): MrzParts | null {
     documentNumberCheckDigit: convertToDigits(checkDigit),
     documentNumberSuffix: '',
     dates: convertDates(dates),
-    nationality: convertToLetters(nationality),
+    nationality: convertStateCode(nationality),
     trailer,
     name: readName(nameLine.slice(5)),
     lineIndexes: [nameIndex, dataIndex],
@@ -111,7 +115,7 @@ function locateThreeLineZone(lines: string[]): MrzParts | null {
     documentNumberCheckDigit: convertToDigits(checkDigit),
     documentNumberSuffix,
     dates: convertDates(dates),
-    nationality: convertToLetters(nationality),
+    nationality: convertStateCode(nationality),
     trailer,
     name: readName(lines[nameIndex] ?? ''),
     lineIndexes: [numberIndex, dataIndex, nameIndex],

@@ -32,7 +32,7 @@ const DAY = `(?=.?\\d)${D}{1,2}(?:st|nd|rd|th)?`;
 const YEAR = `(?:${D}{4}|${D}{2})`;
 const DATE_PATTERN = new RegExp(
   `^(?:${D}{4}[-/.]${D}{1,2}[-/.]${D}{1,2}|${D}{1,2} ?[-/.] ?${D}{1,2} ?[-/.] ?${YEAR}|` +
-    `${DAY}\\.?[ -]?(${MONTH})\\.?(?: ?/ ?${MONTH})?,?[ -]?${YEAR}|(${MONTH})\\.? ?${DAY}[, ] ?${YEAR})(?!\\w)`,
+    `${DAY}\\.?[ -]?(${MONTH})\\.?(?: ?/ ?${MONTH})?,?[ -]?${YEAR}|(${MONTH})\\.? ?${DAY}[,. ] ?${YEAR})(?!\\w)`,
 );
 const SIGN = '[A-Z]{0,2}[$£€¥₹₩₦₱₪₺]|Rs\\.?|[A-Z]{3}(?![A-Za-z])';
 const NUMERAL = "\\d{1,3}(?: \\d{3})+,\\d{2}|\\d(?:[\\d.,']*\\d)?";
@@ -88,7 +88,13 @@ const readAmount: ValueReader = (text, defaultCurrency) => {
   const value = tryParse(() => parseAmount(numeral, hasGroupingPoint ? 'de-DE' : 'en-US'));
   if (value === null) return { reading: { status: 'invalid', text: numeral }, length, currency };
   const isCredit = /^ ?(CR|credit|in credit)\b/i.test(text.slice(length));
-  return { reading: { status: isCredit ? 'unverified' : 'accepted', value }, length, currency };
+  // Recognition often loses a decimal point, and these currencies would group a fourth digit.
+  const mayLackDecimalMark = /^\d{4,}$/.test(numeral) && /[$£€]/.test(match[0]);
+  return {
+    reading: { status: isCredit || mayLackDecimalMark ? 'unverified' : 'accepted', value },
+    length,
+    currency,
+  };
 };
 
 const readIdentifier: ValueReader = (text) => {

@@ -15,6 +15,8 @@ const PAGE_RATIO = 0.707;
 const SIDE_MARGIN = 20;
 /** Leaves room for the hint above the frame and the torch button below it. */
 const VERTICAL_MARGIN = 68;
+/** A lower viewfinder, as on a small phone with large text, is its own frame. */
+const MIN_VIEWFINDER_HEIGHT = 300;
 const CORNER_RADIUS = 14;
 
 const PAGE_GUIDE = { ratio: PAGE_RATIO, hint: 'Fit the page in the frame' };
@@ -47,26 +49,28 @@ export function FrameGuide({ category }: { category: CategoryId }): ReactNode {
 
   return (
     <View style={styles.guide} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {width > 0 && (
-        <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
-          <Path
-            d={`M0 0H${size.width}V${size.height}H0z${getRoundedRectanglePath(x, y, width, height)}`}
-            fill={FIXED_COLORS.cameraBackground}
-            fillOpacity={0.6}
-            fillRule="evenodd"
-          />
-          <Rect
-            {...{ x, y, width, height }}
-            rx={CORNER_RADIUS}
-            fill="none"
-            stroke={FIXED_COLORS.onAccent}
-            strokeWidth={2}
-          />
-        </Svg>
+      {size.height >= MIN_VIEWFINDER_HEIGHT && (
+        <>
+          <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+            <Path
+              d={`M0 0H${size.width}V${size.height}H0z${getRoundedRectanglePath(x, y, width, height)}`}
+              fill={FIXED_COLORS.cameraBackground}
+              fillOpacity={0.6}
+              fillRule="evenodd"
+            />
+            <Rect
+              {...{ x, y, width, height }}
+              rx={CORNER_RADIUS}
+              fill="none"
+              stroke={FIXED_COLORS.onAccent}
+              strokeWidth={2}
+            />
+          </Svg>
+          <Text variant="calloutStrong" isCentered style={styles.hint}>
+            {hint}
+          </Text>
+        </>
       )}
-      <Text variant="calloutStrong" isCentered style={styles.hint}>
-        {hint}
-      </Text>
     </View>
   );
 }

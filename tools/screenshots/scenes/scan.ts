@@ -37,7 +37,7 @@ export const scenarios: Scenarios = {
     await device.pressButton('Take photo');
     await device.waitForText('Check the details');
     await capture('scan-review-ambiguous-date');
-    await device.scrollToText('Previous balance $61.10');
+    await device.scrollToText(/^Previous balance/);
     await capture('scan-review-lines');
     await device.pressText('14 Alder Road, Portland');
     await device.waitForText('Which field is this?');
@@ -55,7 +55,7 @@ export const scenarios: Scenarios = {
       lines: [
         'Harbour Bank',
         'Sort code\t12-34-56',
-        'Account number: 98765l32',
+        'Account number: 98765432',
         'IBAN: GB82 WEST 1234 5698 7654 33',
       ],
     });
