@@ -6,7 +6,7 @@ import { findCardDetails, findCardNumbers } from './findCardDetails';
 import { findIbans } from './findIbans';
 import { selectFinding, type Finding } from './findings';
 import { findLabelledValues, type LabelledValue } from './findLabelledValues';
-import { findMrzFields } from './findMrzFields';
+import { findMrzFields, markUnconfirmedValues } from './findMrzFields';
 import { findInstitution, findUnlabelledValues } from './findUnlabelledValues';
 import { listScanFields } from './scanFields';
 
@@ -76,16 +76,15 @@ export function analyzeScan(
       : findCardNumbers(lines.some((line) => CARD_WORD_PATTERN.test(line)) ? unlabelledLines : []);
   const institutions = category === 'idCard' ? [] : findInstitution(unlabelledLines);
 
+  const listLabelledFindings = (isFallback: boolean): Finding[] => {
+    const values = labelledValues.filter(({ rule }) => rule.isFallback === isFallback);
+    return markUnconfirmedValues(assignFields(values, fields), lines);
+  };
+
   const sourcesByPrecedence = [
     [...mrzFindings, ...ibans, ...cardNumbers],
-    assignFields(
-      labelledValues.filter(({ rule }) => !rule.isFallback),
-      fields,
-    ),
-    assignFields(
-      labelledValues.filter(({ rule }) => rule.isFallback),
-      fields,
-    ),
+    listLabelledFindings(false),
+    listLabelledFindings(true),
     [...institutions, ...findUnlabelledValues(printedLines)],
     category === 'creditCard' ? findCardDetails(omitLines(lines, institutions), cardNumbers) : [],
   ];

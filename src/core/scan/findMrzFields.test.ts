@@ -92,6 +92,12 @@ describe('two misread characters that pass the check digit', () => {
   });
 });
 
+test('omits the printed number when the zone is too damaged to confirm it', () => {
+  expect(extractFields('Document No. JTI48486', 'JT148486<1USAD103266F 3304134< ccec<<hB')).toEqual(
+    {},
+  );
+});
+
 describe('a final K, which has the value of a filler', () => {
   const LINE = 'AB123456K4UTO7408122F1204159';
 

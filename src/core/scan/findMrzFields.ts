@@ -2,11 +2,12 @@ import { states, type ParseResult } from 'mrz';
 
 import { isCalendarDate } from '../schedule/calendarDate';
 import type { CalendarDate } from '../schedule/types';
-import { getAcceptedValue, type Finding, type Reading } from './findings';
+import { getAcceptedValue, markUnverified, type Finding, type Reading } from './findings';
 import { locateMrz, type MrzParts } from './locateMrz';
 import { DOCUMENT_NUMBER_LENGTH, hasFailed, parseZone } from './parseZone';
 import { readDocumentNumber } from './readDocumentNumber';
 
+const CHECKED_KEYS = ['documentNumber', 'birthDate', 'expiryDate'];
 const TRAILER_LENGTHS = { TD1: 12, TD2: 8, TD3: 16 };
 const FIRST_EXPIRY_YEAR_IN_1900S = 70;
 const FALLBACK_LATEST_BIRTH_DATE = '2039-12-31';
@@ -75,15 +76,13 @@ function readCheckedFields(
   const isDoubtful =
     passCount === 1 ||
     (passCount === 3 && number.status === 'accepted' && failsCompositeCheck(parts, result));
-  const applyDoubt = (reading: Reading): Reading =>
-    isDoubtful && reading.status === 'accepted' ? { ...reading, status: 'unverified' } : reading;
 
   const readings = Object.entries({
     ...(parts.documentNumber !== '' && { documentNumber: number }),
     birthDate,
     expiryDate,
   });
-  return readings.map(([key, reading]) => [key, applyDoubt(reading)]);
+  return readings.map(([key, reading]) => [key, isDoubtful ? markUnverified(reading) : reading]);
 }
 
 function getDocumentKind(documentCode: string): string | undefined {
@@ -114,5 +113,15 @@ export function findMrzFields(lines: string[], today?: CalendarDate): Finding[] 
   );
   return [...readCheckedFields(parts, printedWords, today), ...readUncheckedFields(parts)].map(
     ([key, reading]) => ({ key, reading, lineIndexes }),
+  );
+}
+
+/** On a document with a zone, a printed value that the zone could not confirm is unverified. */
+export function markUnconfirmedValues(printedFindings: Finding[], lines: string[]): Finding[] {
+  if (!lines.some((line) => /<<|«/.test(line))) return printedFindings;
+  return printedFindings.map((finding) =>
+    CHECKED_KEYS.includes(finding.key)
+      ? { ...finding, reading: markUnverified(finding.reading) }
+      : finding,
   );
 }

@@ -45,6 +45,10 @@ export function getAcceptedValue(reading: Reading): string | null {
   return reading.status === 'accepted' ? reading.value : null;
 }
 
+export function markUnverified(reading: Reading): Reading {
+  return reading.status === 'accepted' ? { ...reading, status: 'unverified' } : reading;
+}
+
 /** Combines findings of one key. Accepted values that differ become candidates. */
 function combineFindings(first: Finding, findings: Finding[]): Finding {
   const acceptedFindings = findings.filter(({ reading }) => reading.status === 'accepted');
