@@ -17,8 +17,8 @@ function createAssociatedData(context: string): Uint8Array {
   return encodeUtf8(`kinfolio/1/${context}`);
 }
 
-// Locking zeroes key buffers, and an operation that is still running must not continue with one.
-function assertKeyPresent(key: Uint8Array): void {
+/** Locking zeroes key buffers, and an operation that is still running must not use or store one. */
+export function assertKeyPresent(key: Uint8Array): void {
   if (key.every((byte) => byte === 0)) throw new VaultError('vaultLocked', 'key has been zeroed');
 }
 

@@ -3,7 +3,13 @@ import { Type, type Static } from '@sinclair/typebox';
 import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '../encoding';
 import { ValidationError, VaultError } from '../errors';
 import type { CryptoProvider } from '../services/cryptoProvider';
-import { encryptBytes, KEY_LENGTH, tryDecryptBytes, type Cipher } from './encryption';
+import {
+  assertKeyPresent,
+  encryptBytes,
+  KEY_LENGTH,
+  tryDecryptBytes,
+  type Cipher,
+} from './encryption';
 import {
   createKdfParameters,
   derivePasswordKey,
@@ -21,6 +27,7 @@ export function assertValidPin(pin: string): void {
 }
 
 export function wrapKey(cipher: Cipher, context: string, key: Uint8Array): string {
+  assertKeyPresent(key);
   return encodeBase64(encryptBytes(cipher, `key/${context}`, key));
 }
 
@@ -38,6 +45,7 @@ export async function deriveWrapKey(
   const pinKey = pinInput
     ? await derivePasswordKey(crypto, pinInput.pin, pinInput.kdf)
     : new Uint8Array(KEY_LENGTH);
+  assertKeyPresent(key);
   const derivedKey = crypto.deriveHkdfKey(key, pinKey, encodeUtf8(`kinfolio/1/${purpose}`));
   pinKey.fill(0);
   return derivedKey;
@@ -118,6 +126,7 @@ export async function createRecoverySlot(
 ): Promise<StoredRecoverySlot> {
   const kdf = createKdfParameters(crypto);
   const key = await derivePasswordKey(crypto, code, kdf);
+  assertKeyPresent(ownerKey);
   const backupKey = crypto.getRandomBytes(KEY_LENGTH);
   const keys = concatBytes([masterKey, ownerKey, backupKey]);
   const slot = {
