@@ -1,7 +1,6 @@
-import { Mutex } from 'async-mutex';
-
 import type { Services } from '../services';
 import type { FileSystem } from '../services/fileSystem';
+import { createDeviceMutex } from '../storage/createDeviceMutex';
 import { BACKUPS_DIRECTORY } from '../vault/vaultDirectories';
 import { getAttachmentEntryName, readBackupArchive, type BackupArchive } from './archive';
 import { BackupError } from './BackupError';
@@ -31,17 +30,8 @@ export interface LocalBackup {
 
 type BackupServices = Pick<Services, 'fileSystem' | 'crypto'>;
 
-const mutexes = new WeakMap<FileSystem, Mutex>();
-
 /** Serialises work on the backup directories. It outlives a vault, whose work may outlive a lock. */
-export function runBackupExclusive<Result>(
-  { fileSystem }: BackupServices,
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  const mutex = mutexes.get(fileSystem) ?? new Mutex();
-  mutexes.set(fileSystem, mutex);
-  return mutex.runExclusive(operation);
-}
+export const runBackupExclusive = createDeviceMutex();
 
 export function getBackupDirectory(vaultId: string): string {
   return `${BACKUPS_DIRECTORY}/${vaultId}`;

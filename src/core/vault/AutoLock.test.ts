@@ -98,3 +98,10 @@ test('activity restarts the idle timeout', () => {
   clock.advanceTime(4 * MINUTE_MS);
   expect(lock).not.toHaveBeenCalled();
 });
+
+test('the first touch after a computer slept past the idle timeout locks', () => {
+  const { clock, autoLock, lock } = startAutoLock(MINUTE_MS);
+  clock.setTime(clock.getTimeMs() + 5 * MINUTE_MS);
+  autoLock.recordActivity();
+  expect(lock).toHaveBeenCalled();
+});

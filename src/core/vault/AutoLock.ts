@@ -28,15 +28,17 @@ export class AutoLock {
     this.lastActivity = this.getInstant();
   }
 
-  /** Calls `lock` when the vault must lock, until `stopWatching`. */
+  /** Calls `lock` when the vault must lock, until `stopWatching`. A second call replaces `lock`. */
   startWatching(getDelayMs: () => number, lock: () => void): void {
     const { appLifecycle } = this.services;
+    const wasWatching = this.target !== null;
     this.target = { getDelayMs, lock };
-    this.backgroundPeriod = null;
     this.lastActivity = this.getInstant();
+    if (wasWatching) return this.lockOrSchedule();
+    this.backgroundPeriod = null;
     this.subscriptions = [
       appLifecycle.addAppStateListener((state) => this.handleAppState(state)),
-      appLifecycle.addScreenOffListener(lock),
+      appLifecycle.addScreenOffListener(() => this.target?.lock()),
     ];
     this.handleAppState(appLifecycle.getAppState());
   }
@@ -47,10 +49,10 @@ export class AutoLock {
     this.target = null;
   }
 
-  /** Restarts the idle timeout. */
+  /** Restarts the idle timeout, unless it passed while the timer slept with the computer. */
   recordActivity(): void {
     if (this.backgroundPeriod) return;
-    if (this.getElapsedMs(this.lastActivity) === Infinity) this.target?.lock();
+    if (this.getElapsedMs(this.lastActivity) >= this.getIdleTimeoutMs()) this.target?.lock();
     this.lastActivity = this.getInstant();
   }
 
@@ -95,12 +97,16 @@ export class AutoLock {
     if (!this.target) return;
     const { start, allowedMs } = this.backgroundPeriod ?? {
       start: this.lastActivity,
-      allowedMs: Math.max(this.target.getDelayMs(), MIN_IDLE_TIMEOUT_MS),
+      allowedMs: this.getIdleTimeoutMs(),
     };
     const remainingMs = allowedMs - this.getElapsedMs(start);
     if (remainingMs <= 0) this.target.lock();
     else
       this.cancelTimer = this.services.clock.startTimer(() => this.lockOrSchedule(), remainingMs);
+  }
+
+  private getIdleTimeoutMs(): number {
+    return Math.max(this.target?.getDelayMs() ?? 0, MIN_IDLE_TIMEOUT_MS);
   }
 
   private getInstant(): Instant {

@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { assertWritable, writeEntities } from '../storage/writeEntities';
 import { generateKit, writePendingKit } from './emergencyKit';
 import { installVault } from './installVault';
-import type { Vault } from './vault';
+import { lockVault, type Vault } from './vault';
 import { writeVaultSettings } from './vaultSettings';
 
 export interface NewVault {
@@ -50,5 +50,8 @@ export async function createVault(services: Services, input: NewVault): Promise<
   const vaultId = createId(crypto);
   const vault = await installVault(services, { vaultId, masterKey, pin: input.pin, populateVault });
   masterKey.fill(0);
-  return startSession(vault, owner.id, owner.key);
+  return startSession(vault, owner.id, owner.key).catch(async (error: unknown) => {
+    await lockVault(vault);
+    throw error;
+  });
 }

@@ -1,11 +1,21 @@
+import { assertKeyPresent } from '../crypto/encryption';
 import { createDeviceId } from '../crypto/identifiers';
 import { VaultError } from '../errors';
 import type { Services } from '../services';
 import { removeQuietly } from '../storage/files';
 import { writeLocalValue } from '../storage/localData';
-import { writeFailedAttemptCount } from './keystoreItems';
+import { resetFailedAttemptCount } from './keystoreItems';
 import { createPinSlot, readBoundPinSlot, writePinSlot, type PinSlot } from './pinSlot';
-import { loadVault, lockVault, openVaultDatabase, type Vault, type VaultIdentity } from './vault';
+import { runVaultExclusive } from './runVaultExclusive';
+import {
+  loadVault,
+  lockVault,
+  openVaultDatabase,
+  zeroKeys,
+  type Vault,
+  type VaultIdentity,
+  type VaultKeys,
+} from './vault';
 import {
   activateStagedDirectory,
   findVaultDirectory,
@@ -36,23 +46,17 @@ async function copyPinSlot(
   const bound = await readBoundPinSlot(vault.services, vault.database);
   if (!bound) throw new VaultError('keystoreUnavailable', 'deviceSecret is missing');
   bound.deviceSecret.key.fill(0);
+  assertKeyPresent(vault.pinWrapKey);
   return { slot: bound.slot, pinWrapKey: vault.pinWrapKey.slice() };
 }
 
-/**
- * Builds a vault beside the current one, under a new `deviceId`, and switches to it with one
- * rename. Creating, restoring and joining a vault all end here.
- */
-export async function installVault(services: Services, options: InstallOptions): Promise<Vault> {
+async function stageAndActivateVault(
+  services: Services,
+  { vaultId, replacedVault, populateVault }: InstallOptions,
+  slot: PinSlot,
+  keys: VaultKeys,
+): Promise<Vault> {
   const { fileSystem, crypto } = services;
-  const { vaultId, masterKey, pin, replacedVault, populateVault } = options;
-  if (!replacedVault && (await findVaultDirectory(fileSystem))) {
-    throw new VaultError('vaultExists', 'a vault already exists on this device');
-  }
-  const { slot, pinWrapKey } =
-    pin === null ? await copyPinSlot(replacedVault) : await createPinSlot(services, masterKey, pin);
-  const keys = { masterKey: masterKey.slice(), pinWrapKey };
-
   await fileSystem.remove(STAGING_DIRECTORY);
   await fileSystem.createDirectory(STAGING_DIRECTORY);
   let directory: string;
@@ -77,9 +81,33 @@ export async function installVault(services: Services, options: InstallOptions):
     throw error;
   }
 
-  await writeFailedAttemptCount(services, 0);
+  await resetFailedAttemptCount(services);
   await clearWipeNotice(fileSystem);
   await removeInactiveDirectories(fileSystem);
   const database = await openVaultDatabase(services, directory);
   return loadVault(services, { directory, database }, keys);
+}
+
+/**
+ * Builds a vault beside the current one, under a new `deviceId`, and switches to it with one
+ * rename. Creating, restoring and joining a vault all end here.
+ */
+export function installVault(services: Services, options: InstallOptions): Promise<Vault> {
+  const { masterKey, pin, replacedVault } = options;
+  return runVaultExclusive(services, async () => {
+    if (!replacedVault && (await findVaultDirectory(services.fileSystem))) {
+      throw new VaultError('vaultExists', 'a vault already exists on this device');
+    }
+    const { slot, pinWrapKey } =
+      pin === null
+        ? await copyPinSlot(replacedVault)
+        : await createPinSlot(services, masterKey, pin);
+    const keys = { masterKey: masterKey.slice(), pinWrapKey };
+    try {
+      return await stageAndActivateVault(services, options, slot, keys);
+    } catch (error) {
+      zeroKeys(keys);
+      throw error;
+    }
+  });
 }

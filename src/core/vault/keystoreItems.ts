@@ -2,6 +2,7 @@ import { KEY_LENGTH } from '../crypto/encryption';
 import { decodeBase64, encodeBase64 } from '../encoding';
 import { VaultError } from '../errors';
 import type { Services } from '../services';
+import type { Keystore } from '../services/keystore';
 
 export const MAX_PIN_ATTEMPTS = 5;
 
@@ -27,12 +28,37 @@ export async function readOrCreateDeviceSecret(services: Services): Promise<Uint
   return deviceSecret;
 }
 
-export async function readFailedAttemptCount({ keystore }: Services): Promise<number> {
+/** The keystores whose count predates a successful unlock, because they refused the reset. */
+const keystoresAwaitingReset = new WeakSet<Keystore>();
+
+export async function readFailedAttemptCount(services: Services): Promise<number> {
+  const { keystore } = services;
+  if (keystoresAwaitingReset.has(keystore)) {
+    await resetFailedAttemptCount(services);
+    return 0;
+  }
   return Number(await callKeystore(() => keystore.getItem('failedAttemptCount')));
 }
 
-export function writeFailedAttemptCount({ keystore }: Services, count: number): Promise<void> {
-  return callKeystore(() => keystore.setItem('failedAttemptCount', String(count)));
+export async function writeFailedAttemptCount(
+  { keystore }: Services,
+  count: number,
+): Promise<void> {
+  await callKeystore(() => keystore.setItem('failedAttemptCount', String(count)));
+  keystoresAwaitingReset.delete(keystore);
+}
+
+/**
+ * Never rejects, since a right fifth PIN would otherwise leave a count that wipes the vault. A full
+ * disk can refuse the write and allow the deletion; if both fail, each later read tries again.
+ */
+export async function resetFailedAttemptCount(services: Services): Promise<void> {
+  try {
+    await writeFailedAttemptCount(services, 0).catch(() => deleteFailedAttemptCount(services));
+    keystoresAwaitingReset.delete(services.keystore);
+  } catch {
+    keystoresAwaitingReset.add(services.keystore);
+  }
 }
 
 export function deleteKeystoreKeys({ keystore }: Services): Promise<void> {

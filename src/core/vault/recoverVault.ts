@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import type { Transaction } from '../storage/Database';
 import { readRecoverySlot } from '../storage/KeySlotTable';
 import { writeLocalValue } from '../storage/localData';
-import { writeFailedAttemptCount } from './keystoreItems';
+import { resetFailedAttemptCount } from './keystoreItems';
 import { createPinSlot, readBoundPinSlot, writePinSlot } from './pinSlot';
 import { unlockWith } from './unlockVault';
 import { loadVault, lockVault, type Vault, type VaultIdentity } from './vault';
@@ -89,7 +89,7 @@ export async function recoverVault(
       await writeAuditEvent(transaction, vault, 'vaultRecovered');
     });
     vault.pinWrapKey = pinWrapKey;
-    await writeFailedAttemptCount(services, 0);
+    await resetFailedAttemptCount(services);
     return await startSession(vault, getOwnerProfile(vault).id, ownerKey);
   } catch (error) {
     ownerKey.fill(0);

@@ -1,4 +1,5 @@
 import { writeAuditEvent } from '../audit/auditLog';
+import { assertKeyPresent } from '../crypto/encryption';
 import { encodeBase64 } from '../encoding';
 import type { Services } from '../services';
 import { callKeystore } from './keystoreItems';
@@ -19,8 +20,12 @@ export async function changeVaultPin(vault: Vault, newPin: string): Promise<void
   vault.pinWrapKey = pinWrapKey;
 }
 
-export function storeBiometricKey({ services, pinWrapKey }: Vault, prompt: string): Promise<void> {
-  return callKeystore(() => services.keystore.setBiometricKey(encodeBase64(pinWrapKey), prompt));
+export async function storeBiometricKey(
+  { services, pinWrapKey }: Vault,
+  prompt: string,
+): Promise<void> {
+  assertKeyPresent(pinWrapKey);
+  await callKeystore(() => services.keystore.setBiometricKey(encodeBase64(pinWrapKey), prompt));
 }
 
 export function deleteBiometricKey({ keystore }: Services): Promise<void> {

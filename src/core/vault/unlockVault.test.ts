@@ -164,3 +164,19 @@ test('a biometric key from before a PIN change no longer unlocks', async () => {
   await lockVault(vault);
   expect(await unlockWithBiometrics(services, 'prompt')).toEqual({ status: 'invalidated' });
 });
+
+test.each([
+  ['writes', ['setItem']],
+  ['writes and deletions', ['setItem', 'deleteItem']],
+])('a right fifth PIN does not wipe when the keystore then refuses %s', async (_name, methods) => {
+  const services = await createLockedVault();
+  await enterWrongPins(services, 4);
+  const deriveKey = services.crypto.derivePbkdf2Key;
+  services.crypto.derivePbkdf2Key = (...inputs) => {
+    for (const method of methods)
+      jest.spyOn(services.keystore, method).mockRejectedValue('refused');
+    return deriveKey(...inputs);
+  };
+  await lockVault((await unlockWithPin(services, TEST_PIN)).vault);
+  expect(await inspectVault(services)).toEqual(lockedStatus(0));
+});

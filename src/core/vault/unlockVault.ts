@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import { deleteUnreferencedAttachmentFiles } from '../attachments/attachmentCleanup';
 import { assertValidPin, deriveWrapKey } from '../crypto/keySlots';
 import { decodeBase64 } from '../encoding';
@@ -10,19 +8,25 @@ import {
   callKeystore,
   MAX_PIN_ATTEMPTS,
   readFailedAttemptCount,
+  resetFailedAttemptCount,
   writeFailedAttemptCount,
 } from './keystoreItems';
 import { readBoundPinSlot, unwrapMasterKey, type BoundPinSlot } from './pinSlot';
-import { loadVault, lockVault, openVaultDatabase, type Vault, type VaultKeys } from './vault';
+import { runVaultExclusive } from './runVaultExclusive';
+import {
+  loadVault,
+  lockVault,
+  openVaultDatabase,
+  zeroKeys,
+  type Vault,
+  type VaultKeys,
+} from './vault';
 import { findVaultDirectory } from './vaultDirectories';
 import { wipeVault } from './wipeVault';
 
 export type PinFailure = { status: 'wrongPin'; failedAttemptCount: number } | { status: 'wiped' };
 
 type Unlocked = { status: 'unlocked'; vault: Vault };
-
-// Two overlapping checks would read the same count and store one increment.
-const pinCheckMutex = new Mutex();
 
 /** Opens the live vault's database for `getKeys`, and closes it again unless that yields keys. */
 export async function unlockWith<Failure extends { status: string }>(
@@ -32,16 +36,19 @@ export async function unlockWith<Failure extends { status: string }>(
   const directory = await findVaultDirectory(services.fileSystem);
   if (!directory) throw new VaultError('notFound', 'no vault exists on this device');
   const database = await openVaultDatabase(services, directory);
+  let keys: VaultKeys | null = null;
   try {
     const result = await getKeys(database);
     if ('status' in result) {
       await database.close();
       return result;
     }
-    const vault = await loadVault(services, { directory, database }, result);
+    keys = result;
+    const vault = await loadVault(services, { directory, database }, keys);
     await deleteUnreferencedAttachmentFiles(vault);
     return { status: 'unlocked', vault };
   } catch (error) {
+    if (keys) zeroKeys(keys);
     await database.close();
     throw error;
   }
@@ -58,7 +65,7 @@ function checkPin(
   database: Database,
   pin: string,
 ): Promise<VaultKeys | PinFailure> {
-  return pinCheckMutex.runExclusive(async () => {
+  return runVaultExclusive(services, async () => {
     assertValidPin(pin);
     const { slot, deviceSecret } = await requirePinSlot(services, database);
     const failedAttemptCount = (await readFailedAttemptCount(services)) + 1;
@@ -69,7 +76,7 @@ function checkPin(
     deviceSecret.key.fill(0);
     const masterKey = unwrapMasterKey(services.crypto, slot, pinWrapKey);
     if (masterKey) {
-      await writeFailedAttemptCount(services, 0);
+      await resetFailedAttemptCount(services);
       return { masterKey, pinWrapKey };
     }
     return failedAttemptCount === MAX_PIN_ATTEMPTS
@@ -94,8 +101,7 @@ export async function verifyVaultPin(
 ): Promise<{ status: 'correct' } | PinFailure> {
   const result = await checkPin(vault.services, vault.database, pin);
   if (!('status' in result)) {
-    result.masterKey.fill(0);
-    result.pinWrapKey.fill(0);
+    zeroKeys(result);
     return { status: 'correct' };
   }
   if (result.status === 'wiped') {
@@ -119,7 +125,7 @@ export function unlockWithBiometrics(
     const pinWrapKey = decodeBase64(result.value);
     const masterKey = unwrapMasterKey(services.crypto, slot, pinWrapKey);
     if (!masterKey) return { status: 'invalidated' };
-    await writeFailedAttemptCount(services, 0);
+    await resetFailedAttemptCount(services);
     return { masterKey, pinWrapKey };
   });
 }

@@ -80,13 +80,18 @@ export async function loadVault(
   };
 }
 
+/** Work that is still running fails with `vaultLocked` when it next uses a key. */
+export function zeroVaultKeys(vault: Vault): void {
+  endSession(vault);
+  zeroKeys({ masterKey: vault.log.key, pinWrapKey: vault.pinWrapKey });
+}
+
 /** Lets queued writes finish, then zeroes every key. */
-export async function lockVault(vault: Vault): Promise<void> {
-  try {
-    await vault.database.close();
-  } finally {
-    endSession(vault);
-    vault.log.key.fill(0);
-    vault.pinWrapKey.fill(0);
-  }
+export function lockVault(vault: Vault): Promise<void> {
+  return vault.database.close().finally(() => zeroVaultKeys(vault));
+}
+
+export function zeroKeys({ masterKey, pinWrapKey }: VaultKeys): void {
+  masterKey.fill(0);
+  pinWrapKey.fill(0);
 }

@@ -7,6 +7,7 @@ import {
   readFailedAttemptCount,
 } from './keystoreItems';
 import { readBoundPinSlot } from './pinSlot';
+import { runVaultExclusive } from './runVaultExclusive';
 import { openVaultDatabase } from './vault';
 import { findVaultDirectory, removeInactiveDirectories } from './vaultDirectories';
 import { finishPendingWipe, hasWipeNotice, wipeVault } from './wipeVault';
@@ -18,8 +19,7 @@ export type VaultStatus =
   | { state: 'recoveryRequired' }
   | { state: 'newerFormat' };
 
-/** Finishes whatever an earlier run left undone. Call it only while no vault is unlocked. */
-export async function inspectVault(services: Services): Promise<VaultStatus> {
+async function cleanUpAndReadStatus(services: Services): Promise<VaultStatus> {
   const { fileSystem } = services;
   await finishPendingWipe(services);
   await fileSystem.clearTemporaryFiles();
@@ -46,4 +46,9 @@ export async function inspectVault(services: Services): Promise<VaultStatus> {
     if (hasErrorCode(error, 'newerFormat')) return { state: 'newerFormat' };
     throw error;
   }
+}
+
+/** Finishes whatever an earlier run left undone. Call it only while no vault is unlocked. */
+export function inspectVault(services: Services): Promise<VaultStatus> {
+  return runVaultExclusive(services, () => cleanUpAndReadStatus(services));
 }
