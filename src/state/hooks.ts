@@ -45,7 +45,7 @@ export function useAppState(): AppState {
   return useSyncExternalStore(subscribe, () => appLifecycle.getAppState());
 }
 
-/** Runs `task` when the profile is about to close; its keys are zeroed only once it settles. */
+/** Runs `task` when the profile is about to close; its keys wait up to 5 seconds for it. */
 export function useBeforeProfileClose(task: () => Promise<void>): void {
   const { beforeCloseTasks } = useRuntime();
   useEffect(() => {

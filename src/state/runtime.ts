@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { Session } from '../core/profiles/session';
 import type { Services } from '../core/services';
 import type { Unsubscribe } from '../core/services/subscription';
@@ -11,9 +13,15 @@ export interface Runtime {
   readonly autoLock: AutoLock;
   /** Run while the keys are still present, before a profile closes. */
   readonly beforeCloseTasks: Set<() => Promise<void>>;
+  /** Settles when the tasks of the screens that closed last have. */
+  screensClosed: Promise<void>;
+  readonly openingMutex: Mutex;
+  /** Increases when a lock begins. */
+  lockCount: number;
   /** The latest vault and session. They remain, without keys, while their screens unmount. */
   vault: Vault | null;
   session: Session | null;
+  /** Null while the app is locked. */
   stopWatchingVault: Unsubscribe | null;
   syncEngine: SyncEngine | null;
   resolveAuthentication: ((isAuthenticated: boolean) => void) | null;
@@ -55,6 +63,9 @@ export function createRuntime(services: Services): Runtime {
     services: exemptSystemUi(services, autoLock),
     autoLock,
     beforeCloseTasks: new Set(),
+    screensClosed: Promise.resolve(),
+    openingMutex: new Mutex(),
+    lockCount: 0,
     vault: null,
     session: null,
     stopWatchingVault: null,

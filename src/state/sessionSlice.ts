@@ -30,7 +30,7 @@ interface SessionState {
   /** Whose records Home and Reminders cover. */
   scope: RecordScope;
   authenticationRequest: AuthenticationRequest | null;
-  /** Opened once a profile is open, such as the record of a tapped reminder. */
+  /** Opened once the open profile's navigator is ready. */
   pendingRoute: RouteTarget | null;
   /** The notification that was tapped, until a profile is open to handle it. */
   tappedNotificationId: string | null;
@@ -59,7 +59,6 @@ export const sessionSlice = createSlice({
       navigatorKey: state.navigatorKey + 1,
       isReadOnly: state.isReadOnly,
       isBiometricPromptDue: state.isBiometricPromptDue,
-      pendingRoute: state.pendingRoute,
       tappedNotificationId: state.tappedNotificationId,
     }),
     setReadOnly(state, { payload }: PayloadAction<boolean>) {

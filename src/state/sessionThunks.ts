@@ -1,123 +1,136 @@
-import { openProfile } from '../core/profiles/openProfile';
 import { listProfiles } from '../core/profiles/profile';
-import { endSession, type Session } from '../core/profiles/session';
-import { watchShares } from '../core/sharing/watchShares';
+import { endSession } from '../core/profiles/session';
+import type { Services } from '../core/services';
+import type { Clock } from '../core/services/clock';
 import { readDeviceSettings } from '../core/vault/deviceSettings';
-import { getCurrentKitId, readPendingKit } from '../core/vault/emergencyKit';
-import { lockVault, type Vault } from '../core/vault/vault';
+import { lockVault, zeroVaultKeys, type Vault } from '../core/vault/vault';
 import { inspectVault } from '../core/vault/vaultStatus';
 import { finishAuthentication } from './authentication';
 import { setDeviceSettings } from './deviceSettingsSlice';
-import { setBiometricPromptDue, setReadOnly, setStatus } from './sessionSlice';
+import { setBiometricPromptDue, setReadOnly, setStatus, type AppStatus } from './sessionSlice';
 import type { AppThunk } from './store';
 
-function loadStatus(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+const BEFORE_CLOSE_TIMEOUT_MS = 5_000;
+/** A transaction that is still running after this fails with `vaultLocked` and rolls back. */
+const QUEUED_WRITE_TIMEOUT_MS = 30_000;
+
+/** Resolves when every promise has settled, or after `timeoutMs`. */
+function waitUntilSettled(
+  clock: Clock,
+  promises: Promise<unknown>[],
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimeout = clock.startTimer(resolve, timeoutMs);
+    void Promise.allSettled(promises).then(cancelTimeout).then(resolve);
+  });
+}
+
+function waitUntilActive({ appLifecycle }: Services): Promise<void> {
+  return new Promise((resolve) => {
+    const removeListener = appLifecycle.addAppStateListener((state) => {
+      if (state !== 'active') return;
+      removeListener();
+      resolve();
+    });
+  });
+}
+
+/** Shows what is on the device, unless a later `lockApp` call has taken over. */
+function loadStatus(lockNumber: number): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, runtime) => {
+    const { services } = runtime;
+    if (runtime.lockCount !== lockNumber) return;
+    const wasActive = services.appLifecycle.getAppState() === 'active';
+    let status: AppStatus;
     try {
       dispatch(setReadOnly(services.device.isCompromised()));
-      const status = await inspectVault(services);
+      status = await inspectVault(services);
       dispatch(setDeviceSettings(await readDeviceSettings(services.settingsStore)));
-      dispatch(setStatus(status));
     } catch {
-      dispatch(setStatus({ state: 'failed' }));
+      // The iOS keychain refuses every call while the device itself is locked.
+      const isActive = services.appLifecycle.getAppState() === 'active';
+      if (!isActive) await waitUntilActive(services);
+      if (!wasActive || !isActive) return dispatch(loadStatus(lockNumber));
+      status = { state: 'failed' };
     }
+    if (runtime.lockCount === lockNumber) dispatch(setStatus(status));
   };
 }
 
 /** Unmounts every screen at once, and resolves when their unsaved work is stored. */
-function closeScreens(): AppThunk<Promise<unknown>> {
-  return (dispatch, _getState, { beforeCloseTasks, services }) => {
-    const tasks = [...beforeCloseTasks].map((runTask) => runTask());
+function closeScreens(): AppThunk<Promise<void>> {
+  return (dispatch, getState, runtime) => {
+    if (getState().session.status.state === 'loading') return runtime.screensClosed;
+    const { clipboard, clock } = runtime.services;
+    const tasks = [...runtime.beforeCloseTasks].map((runTask) => runTask());
+    if (runtime.stopWatchingVault) tasks.push(clipboard.clearSensitiveText());
     dispatch(finishAuthentication(false));
     dispatch(setStatus({ state: 'loading' }));
-    return Promise.allSettled([...tasks, services.clipboard.clearSensitiveText()]);
+    runtime.screensClosed = waitUntilSettled(clock, tasks, BEFORE_CLOSE_TIMEOUT_MS);
+    return runtime.screensClosed;
   };
 }
 
 /** Locks the vault, if one is unlocked, and leaves the cover showing. */
 export function stopApp(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, runtime) => {
+    const { vault, services } = runtime;
+    const screensClosed = dispatch(closeScreens());
+    runtime.lockCount++;
+    runtime.autoLock.stopWatching();
     runtime.stopWatchingVault?.();
     runtime.stopWatchingVault = null;
-    const { vault } = runtime;
+    await screensClosed;
     if (!vault) return;
-    await dispatch(closeScreens());
-    // lockVault zeroes the keys even when closing the database fails.
-    await lockVault(vault).catch(() => undefined);
+    const locking = lockVault(vault).catch(() => undefined);
+    await waitUntilSettled(services.clock, [locking], QUEUED_WRITE_TIMEOUT_MS);
+    zeroVaultKeys(vault);
+    await locking;
   };
 }
 
 /** Locks and shows what is on the device now. It also starts the app, and follows a wipe. */
 export function lockApp({ promptsBiometrics = false } = {}): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, runtime) => {
     dispatch(setBiometricPromptDue(promptsBiometrics));
-    await dispatch(stopApp());
-    await dispatch(loadStatus());
+    const stopping = dispatch(stopApp());
+    const lockNumber = runtime.lockCount;
+    await stopping;
+    await dispatch(loadStatus(lockNumber));
   };
 }
 
-function watchVault(vault: Vault): AppThunk {
+/** Calls `onLockDue` when auto-lock applies. A later call replaces the callback. */
+export function startAutoLock(onLockDue: () => void): AppThunk {
+  return (_dispatch, getState, { autoLock }) =>
+    autoLock.startWatching(() => getState().deviceSettings.autoLockSeconds * 1000, onLockDue);
+}
+
+/** Shows an unlocked vault until auto-lock applies, or until the open profile is deleted. */
+export function showVault(vault: Vault, status: AppStatus): AppThunk {
   return (dispatch, getState, runtime) => {
+    runtime.vault = vault;
+    runtime.session = vault.session ?? runtime.session;
     runtime.stopWatchingVault?.();
-    const removeChangeListener = vault.changeFeed.addListener(({ collection }) => {
-      const { status } = getState().session;
-      if (collection !== 'profile' || status.state !== 'open') return;
-      const wasDeleted = !listProfiles(vault).some(({ id }) => id === status.profileId);
+    runtime.stopWatchingVault = vault.changeFeed.addListener(({ collection }) => {
+      const { status: current } = getState().session;
+      if (collection !== 'profile' || current.state !== 'open') return;
+      const wasDeleted = !listProfiles(vault).some(({ id }) => id === current.profileId);
       if (wasDeleted) void dispatch(leaveProfile());
     });
-    // Not a session effect: received shares must also expire while the profile picker shows.
-    const stopWatchingShares = watchShares(vault);
-    runtime.stopWatchingVault = () => {
-      stopWatchingShares();
-      removeChangeListener();
-      runtime.autoLock.stopWatching();
-    };
-    runtime.autoLock.startWatching(
-      () => getState().deviceSettings.autoLockSeconds * 1000,
-      () => void dispatch(lockApp({ promptsBiometrics: true })),
-    );
-  };
-}
-
-/** Shows an open profile, whether it was just created, unlocked, restored or switched to. */
-export function enterSession(session: Session): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, runtime) => {
-    const { vault, profileId } = session;
-    const isKitSetupPending = (await readPendingKit(session))?.kitId === getCurrentKitId(vault);
-    runtime.vault = vault;
-    runtime.session = session;
-    dispatch(setStatus({ state: 'open', profileId, isKitSetupPending }));
-    dispatch(watchVault(vault));
-  };
-}
-
-/** Shows the profile picker, which is skipped while there is one profile without a PIN. */
-export function enterVault(vault: Vault): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, runtime) => {
-    const [profile, ...otherProfiles] = listProfiles(vault);
-    if (profile && !profile.hasPin && otherProfiles.length === 0) {
-      try {
-        const result = await openProfile(vault, profile.id);
-        if (result.status === 'opened') return await dispatch(enterSession(result.session));
-      } catch (error) {
-        await lockVault(vault);
-        throw error;
-      }
-    }
-    runtime.vault = vault;
-    dispatch(setStatus({ state: 'selectingProfile' }));
-    dispatch(watchVault(vault));
+    dispatch(setStatus(status));
+    dispatch(startAutoLock(() => void dispatch(lockApp({ promptsBiometrics: true }))));
   };
 }
 
 /** Closes the open profile and shows the profile picker. The vault stays unlocked. */
 export function leaveProfile(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, runtime) => {
-    const { vault } = runtime;
-    if (!vault) return;
+  return async (dispatch, getState, runtime) => {
+    const { vault, lockCount } = runtime;
+    if (!vault || getState().session.status.state !== 'open') return;
     await dispatch(closeScreens());
     endSession(vault);
-    const wasLockedMeanwhile = runtime.stopWatchingVault === null;
-    if (!wasLockedMeanwhile) dispatch(setStatus({ state: 'selectingProfile' }));
+    if (runtime.lockCount === lockCount) dispatch(setStatus({ state: 'selectingProfile' }));
   };
 }

@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { PinPad } from '../../components/PinPad';
 import { FlowScreen } from '../../components/screens/FlowScreen';
-import { unlockWithBiometrics, unlockWithPin } from '../../core/vault/unlockVault';
+import { unlockWithBiometrics, unlockWithPin, type PinFailure } from '../../core/vault/unlockVault';
 import { updateDeviceSettings } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useAppSelector, useAppState, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { setBiometricPromptDue } from '../../state/sessionSlice';
-import { enterVault } from '../../state/sessionThunks';
+import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
 import { PinAttemptNotice } from './PinAttemptNotice';
 import { usePinAttempts } from './usePinAttempts';
@@ -34,19 +34,29 @@ export function PinUnlockScreen({
 
   const submitPin = (pin: string): Promise<boolean> =>
     runAttempt(async () => {
-      const result = await unlockWithPin(services, pin);
-      if (result.status !== 'unlocked') return result;
-      await dispatch(enterVault(result.vault));
-      return null;
+      let failure: PinFailure | null = null;
+      await dispatch(
+        unlockApp(async () => {
+          const result = await unlockWithPin(services, pin);
+          if (result.status === 'unlocked') return result.vault;
+          failure = result;
+          return null;
+        }),
+      );
+      return failure;
     });
 
   const promptBiometrics = (): Promise<boolean> =>
     runAttempt(async () => {
-      const result = await unlockWithBiometrics(services, 'Unlock Kinfolio');
-      if (result.status === 'unlocked') await dispatch(enterVault(result.vault));
-      if (result.status === 'invalidated') {
-        await dispatch(updateDeviceSettings({ biometricUnlock: 'invalidated' }));
-      }
+      await dispatch(
+        unlockApp(async () => {
+          const result = await unlockWithBiometrics(services, 'Unlock Kinfolio');
+          if (result.status === 'invalidated') {
+            await dispatch(updateDeviceSettings({ biometricUnlock: 'invalidated' }));
+          }
+          return result.status === 'unlocked' ? result.vault : null;
+        }),
+      );
       return null;
     });
 

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { RecoveryCodeEntry } from '../../components/RecoveryCodeEntry';
 import { RecoveryPinsFlow } from '../../components/RecoveryPinsFlow';
 import { checkRecoveryCode, recoverVault } from '../../core/vault/recoverVault';
-import { updateDeviceSettings } from '../../state/deviceSettingsSlice';
+import { disableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
-import { enterSession } from '../../state/sessionThunks';
+import { unlockApp } from '../../state/unlockThunks';
 
 export function RecoverVaultScreen(): ReactNode {
   const services = useServices();
@@ -20,10 +20,14 @@ export function RecoverVaultScreen(): ReactNode {
         hasOwnerPin={accepted.hasOwnerPin}
         onBack={() => setAccepted(null)}
         onChoose={async (pins) => {
-          const session = await recoverVault(services, accepted.code, pins);
-          await dispatch(enterSession(session));
-          // The stored biometric key belongs to the old PIN.
-          await dispatch(updateDeviceSettings({ biometricUnlock: 'off' }));
+          await dispatch(
+            unlockApp(async () => {
+              const { vault } = await recoverVault(services, accepted.code, pins);
+              // The stored biometric key belongs to the old PIN. If it stays, unlocking discards it.
+              await dispatch(disableBiometricUnlock()).catch(() => undefined);
+              return vault;
+            }),
+          );
         }}
       />
     );

@@ -6,7 +6,7 @@ import { createVault } from '../../core/vault/createVault';
 import { enableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
-import { enterSession } from '../../state/sessionThunks';
+import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
 import { BiometricsStep } from './BiometricsStep';
 import { OwnerStep, type OwnerDetails } from './OwnerStep';
@@ -40,10 +40,14 @@ export function CreateVaultScreen(): ReactNode {
   }
 
   const finishSetup = async (owner: OwnerDetails): Promise<void> => {
-    const session = await createVault(services, { pin, ...owner });
-    // A cancelled system prompt leaves biometrics off, and the vault is complete without them.
-    if (usesBiometrics) await dispatch(enableBiometricUnlock(session.vault)).catch(() => undefined);
-    await dispatch(enterSession(session));
+    await dispatch(
+      unlockApp(async () => {
+        const { vault } = await createVault(services, { pin, ...owner });
+        // A cancelled system prompt leaves biometrics off, and the vault is complete without them.
+        if (usesBiometrics) await dispatch(enableBiometricUnlock(vault)).catch(() => undefined);
+        return vault;
+      }),
+    );
   };
 
   return (

@@ -3,8 +3,9 @@ import { endSession } from '../../core/profiles/session';
 import type { Vault } from '../../core/vault/vault';
 import type { RouteTarget } from '../../state/navigation';
 import { setPendingRoute } from '../../state/sessionSlice';
-import { enterSession } from '../../state/sessionThunks';
+import { showVault } from '../../state/sessionThunks';
 import type { AppThunk } from '../../state/store';
+import { readUnlockedStatus, runOpeningExclusive } from '../../state/unlockThunks';
 
 interface ProfileEntry {
   profileId: string;
@@ -18,17 +19,22 @@ export function enterProfile(
   vault: Vault,
   { profileId, pin, nextRoute }: ProfileEntry,
 ): AppThunk<Promise<ProfilePinFailure | null>> {
-  return async (dispatch, getState) => {
-    const { navigatorKey } = getState().session;
-    const result = await openProfile(vault, profileId, pin);
-    if (result.status !== 'opened') return result;
-    const wasLockedMeanwhile = getState().session.navigatorKey !== navigatorKey;
-    if (wasLockedMeanwhile) {
-      endSession(vault);
-      return null;
-    }
-    if (nextRoute) dispatch(setPendingRoute(nextRoute));
-    await dispatch(enterSession(result.session));
-    return null;
-  };
+  return (dispatch) =>
+    dispatch(
+      runOpeningExclusive(async (hasScreenClosed) => {
+        const result = await openProfile(vault, profileId, pin);
+        if (result.status !== 'opened') return result;
+        const status = await readUnlockedStatus(vault).catch((error: unknown) => {
+          endSession(vault);
+          throw error;
+        });
+        if (hasScreenClosed()) {
+          endSession(vault);
+          return null;
+        }
+        dispatch(showVault(vault, status));
+        if (nextRoute) dispatch(setPendingRoute(nextRoute));
+        return null;
+      }),
+    );
 }

@@ -9,7 +9,7 @@ import { joinVault } from '../../core/sync/completePairing';
 import { parseDeviceName } from '../../core/sync/devices';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
-import { enterVault, lockApp } from '../../state/sessionThunks';
+import { unlockApp } from '../../state/unlockThunks';
 import { PairingFacts } from './PairingFacts';
 import { PairingFlow } from './PairingFlow';
 import { INPUT_MESSAGES } from './syncText';
@@ -47,9 +47,7 @@ export function JoinVaultScreen(): ReactNode {
         initialMode="scan"
         onBack={showNameStep}
         finishPairing={async (link, onProgress) => {
-          const vault = await joinVault(link, step.pin, onProgress);
-          // The vault is installed by now, so a failure to open it leads to the lock screen.
-          await dispatch(enterVault(vault)).catch(() => dispatch(lockApp()));
+          await dispatch(unlockApp(() => joinVault(link, step.pin, onProgress)));
         }}
       />
     );
