@@ -2,11 +2,11 @@ import { fetch } from 'expo/fetch';
 
 import type { Services } from '../../core/services';
 import { createHttpRateSource } from '../http/createHttpRateSource';
-import { systemClock } from '../shared/systemClock';
 import { createAppLifecycle } from './appLifecycle';
 import { biometrics } from './biometrics';
 import { cameraPermission } from './cameraPermission';
 import { createClipboard } from './clipboard';
+import { clock } from './clock';
 import { cryptoProvider } from './cryptoProvider';
 import { databaseDriver } from './databaseDriver';
 import { device } from './device';
@@ -26,7 +26,6 @@ import { createTransport } from './transport';
 
 /** Call once, before the first render: some adapters register process-wide handlers. */
 export function createNativeServices(): Services {
-  const clock = systemClock;
   const defaultUrlTemplate = device.getInfo().defaultRateUrl;
   return {
     appLifecycle: createAppLifecycle(),

@@ -1,4 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
+import { AppState, Platform } from 'react-native';
 
 import { printer } from './printer';
 import { createNativeError } from './testing/createNativeError';
@@ -10,9 +11,39 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'IN' }]
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 setUpFakeDisk();
 
+const appStateListeners = new Set();
+
+function setAppState(state) {
+  AppState.currentState = state;
+  for (const listener of appStateListeners) listener(state);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  setAppState('active');
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+afterEach(() => jest.useRealTimers());
+
 test('prints on A4 outside the countries that use Letter', async () => {
-  expect(await printer.printHtml('<p>Kit</p>')).toBe(true);
+  const printing = printer.printHtml('<p>Kit</p>');
+  await jest.runAllTimersAsync();
+  expect(await printing).toBe(true);
   expect(printAsync).toHaveBeenLastCalledWith({ html: '<p>Kit</p>', width: 595, height: 842 });
+});
+
+test('on Android, printing lasts until the app returns from the dialog', async () => {
+  const onResolved = jest.fn();
+  const printing = printer.printHtml('').then(onResolved);
+  await jest.advanceTimersByTimeAsync(100);
+  setAppState('background');
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(onResolved).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+  setAppState('active');
+  await printing;
 });
 
 test('resolves false when the print sheet is cancelled', async () => {

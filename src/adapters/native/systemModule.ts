@@ -5,6 +5,8 @@ import type { ExternalDirectory } from '../../core/services/externalStorage';
 declare class SystemModule extends NativeModule<{ onScreenOff(): void }> {
   /** iOS only. On Android the manifest excludes every file. */
   excludeFromBackup(directoryUri: string): void;
+  /** Android only. */
+  waitForTimeout(delayMs: number): Promise<void>;
   setSensitiveClipboardText(text: string, expiryMs: number): Promise<void>;
   /** Resolves false when the system hides the clipboard because the app has no input focus. */
   clearSensitiveClipboardText(): Promise<boolean>;
