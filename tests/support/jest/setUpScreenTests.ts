@@ -15,6 +15,15 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// @gluestack-ui/toast reads React Native's deprecated SafeAreaView. Every other warning still shows.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key, message) => key !== 'safe-area-view-deprecated' && warnOnce(key, message),
+  };
+});
+
 // Reanimated is slow to load, so only tests that import it set it up.
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
