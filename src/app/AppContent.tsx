@@ -25,6 +25,7 @@ export function AppContent({ views }: { views: NativeViews }): ReactNode {
   const isFontLoadFinished = useFonts(FONT_ASSETS).some(Boolean);
   const hasStarted = isFontLoadFinished && navigatorKey > 0;
   const isUnlocked = status.state === 'open' || status.state === 'selectingProfile';
+  const isCovered = status.state === 'loading' || (isUnlocked && !isActive);
   const recordActivity = useCallback(() => autoLock.recordActivity(), [autoLock]);
 
   useEffect(() => {
@@ -43,22 +44,24 @@ export function AppContent({ views }: { views: NativeViews }): ReactNode {
       }}
     >
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <ActivityContext value={recordActivity}>
-        {/* The key also discards open sheets and toasts, which can name a record. */}
-        <ComponentProvider
-          key={navigatorKey}
-          haptics={services.haptics}
-          views={views}
-          locale={services.device.getInfo().locale}
-        >
-          <ReadOnlyNoticeProvider isReadOnly={isReadOnly}>
-            <ErrorBoundary onRestart={() => void dispatch(lockApp())}>
-              {status.state !== 'loading' && <RootNavigator status={status} />}
-            </ErrorBoundary>
-          </ReadOnlyNoticeProvider>
-        </ComponentProvider>
-      </ActivityContext>
-      {(status.state === 'loading' || (isUnlocked && !isActive)) && <PrivacyCover />}
+      <View style={styles.root} aria-hidden={isCovered} collapsable={false}>
+        <ActivityContext value={recordActivity}>
+          {/* The key also discards open sheets and toasts, which can name a record. */}
+          <ComponentProvider
+            key={navigatorKey}
+            haptics={services.haptics}
+            views={views}
+            locale={services.device.getInfo().locale}
+          >
+            <ReadOnlyNoticeProvider isReadOnly={isReadOnly}>
+              <ErrorBoundary onRestart={() => void dispatch(lockApp())}>
+                {status.state !== 'loading' && <RootNavigator status={status} />}
+              </ErrorBoundary>
+            </ReadOnlyNoticeProvider>
+          </ComponentProvider>
+        </ActivityContext>
+      </View>
+      {isCovered && <PrivacyCover />}
     </View>
   );
 }

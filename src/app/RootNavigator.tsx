@@ -6,7 +6,7 @@ import {
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 import { FeatureSlot } from '../state/feature';
-import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { useAppDispatch, useAppSelector, useRuntime } from '../state/hooks';
 import { useAppNavigation, type RouteName } from '../state/navigation';
 import { setPendingRoute, type AppStatus } from '../state/sessionSlice';
 import { useTheme } from '../theme/ThemeProvider';
@@ -48,6 +48,7 @@ function PendingRouteOpener(): null {
 /** Mounted afresh for each status, so locking unmounts every screen with its decrypted state. */
 export function RootNavigator({ status }: { status: AppStatus }): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const { autoLock } = useRuntime();
   const [isReady, setIsReady] = useState(false);
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -57,6 +58,8 @@ export function RootNavigator({ status }: { status: AppStatus }): ReactNode {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
+      // TalkBack and keyboards activate controls without a touch.
+      onStateChange={() => autoLock.recordActivity()}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

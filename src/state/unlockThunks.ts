@@ -65,7 +65,7 @@ export function unlockApp(unlock: () => Promise<Vault | null>): AppThunk<Promise
       } catch (error) {
         if (vault) await lockVault(vault).catch(() => undefined);
         const wasInstalled = (await findVaultDirectory(fileSystem)) !== previousDirectory;
-        if (wasInstalled) await dispatch(lockApp());
+        if (wasInstalled || isLockDue) await dispatch(lockApp());
         throw error;
       } finally {
         if (!runtime.stopWatchingVault) runtime.autoLock.stopWatching();

@@ -91,6 +91,23 @@ test('the app switcher sees a cover', async () => {
   expect(services.appLifecycle.isScreenPrivacyEnabled).toBe(true);
 });
 
+test('screen readers cannot reach the screens under the cover', async () => {
+  const { services } = await renderUnlockedApp();
+  await setAppState(services, 'inactive');
+  expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+});
+
+test('an accepted recovery code is forgotten when the screen turns off', async () => {
+  const { services, recoveryCode } = await createDeviceWithoutKeystore();
+  await renderApp(services);
+  await pressButton('Use recovery code');
+  fireEvent.changeText(await screen.findByLabelText('Group 1'), recoveryCode);
+  await pressButton('Continue');
+  await pressButton('1');
+  await act(async () => services.appLifecycle.turnScreenOff());
+  expect(await screen.findByText('This vault needs its recovery code')).toBeOnTheScreen();
+});
+
 test('a database without its keystore opens with the recovery code and a new PIN', async () => {
   const { services, recoveryCode } = await createDeviceWithoutKeystore();
   await renderApp(services);

@@ -11,6 +11,7 @@ import type { Session } from '../../../core/profiles/session';
 import { authenticateUser } from '../../../state/authentication';
 import { useAppDispatch, useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
+import { useLockOnScreenOff } from '../../../state/useLockOnScreenOff';
 import { useQuery } from '../../../state/useQuery';
 import { useVaultRevision } from '../../../state/vaultHooks';
 import { ProgressRow } from '../../../components/ProgressRow';
@@ -37,6 +38,8 @@ function RestoreFlow({ session, backupPath, revision }: RestoreFlowProps): React
   const query = useQuery(loadBackups, revision);
   const flow = useRestoreFlow(session);
   const { step, setStep, fraction } = flow;
+  const holdsKeys = 'plan' in step || (step.name === 'failed' && step.review !== undefined);
+  useLockOnScreenOff(session === null && holdsKeys);
 
   const chosenBackup = query.data?.find(({ path }) => path === backupPath);
   const hasChosenBackup = chosenBackup !== undefined;
