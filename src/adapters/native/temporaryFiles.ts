@@ -2,16 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 
 import type { TemporaryFile } from '../../core/services/fileSystem';
+import { sanitizeFileName } from '../../core/storage/temporaryFiles';
 import { mapDiskFullError } from './nativeErrors';
 import { createDirectory, findEntry, getFileUri, getParentPath } from './sandboxPaths';
-
-const MAX_FILE_NAME_LENGTH = 80; // At most 3 UTF-8 bytes per code unit, under the limit of 255.
-
-/** Names from document providers are arbitrary text. Keeps the end, which has the extension. */
-function sanitizeFileName(name: string): string {
-  const suffix = name.slice(-MAX_FILE_NAME_LENGTH).replace(/^[\udc00-\udfff]/, '');
-  return suffix.replace(/[/\\\0]/g, '_').replace(/^\.*$/, 'file');
-}
 
 /**
  * Brings a file that a library returned under `cache/`. A `file://` source is the library's own
