@@ -29,9 +29,12 @@ export function AppContent({ views }: { views: NativeViews }): ReactNode {
   const recordActivity = useCallback(() => autoLock.recordActivity(), [autoLock]);
 
   useEffect(() => {
-    if (!hasStarted) return;
-    void services.appLifecycle.enableScreenPrivacy();
-    void services.appLifecycle.hideSplashScreen();
+    // It fails while the app has no window, so each activation tries again.
+    if (hasStarted && isActive) services.appLifecycle.enableScreenPrivacy().catch(() => undefined);
+  }, [hasStarted, isActive, services]);
+
+  useEffect(() => {
+    if (hasStarted) void services.appLifecycle.hideSplashScreen();
   }, [hasStarted, services]);
 
   if (!hasStarted) return null;

@@ -15,6 +15,7 @@ function toAppState(status: AppStateStatus): AppState {
 /** Keeps the splash screen visible until `hideSplashScreen`, so call it before the first render. */
 export function createAppLifecycle(): AppLifecycle {
   void SplashScreen.preventAutoHideAsync();
+  let privacyCallCount = 0;
 
   return {
     getAppState: () => toAppState(NativeAppState.currentState),
@@ -29,8 +30,14 @@ export function createAppLifecycle(): AppLifecycle {
       return () => subscription.remove();
     },
     async enableScreenPrivacy() {
-      // On Android, FLAG_SECURE hides the app switcher preview as well.
-      if (Platform.OS === 'ios') await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+      privacyCallCount++;
+      if (Platform.OS === 'android') {
+        // FLAG_SECURE, which also hides the app switcher preview, is lost when Android recreates
+        // the activity. The library sets it only for a key that it has not seen.
+        return preventScreenCaptureAsync(`call-${privacyCallCount}`);
+      }
+      // Each call adds another pair of observers.
+      if (privacyCallCount === 1) await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
       await preventScreenCaptureAsync();
     },
     hideSplashScreen: () => SplashScreen.hideAsync(),

@@ -6,7 +6,7 @@ export interface AppLifecycle {
   getAppState(): AppState;
   addAppStateListener(listener: (state: AppState) => void): Unsubscribe;
   addScreenOffListener(listener: () => void): Unsubscribe;
-  /** Blocks screen capture and covers the app switcher. Call once, after the first render. */
+  /** Blocks screen capture and covers the app switcher. Call after each activation. */
   enableScreenPrivacy(): Promise<void>;
   hideSplashScreen(): Promise<void>;
 }
