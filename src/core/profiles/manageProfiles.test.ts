@@ -19,6 +19,7 @@ import {
   updateProfile,
 } from './manageProfiles';
 import { getProfile, listProfiles } from './profile';
+import { endSession } from './session';
 
 const CHILD_VALUES = { ...MEMBER_VALUES, name: 'Anya', relationship: 'child' };
 
@@ -77,6 +78,14 @@ test('a user of the household profile cannot put a PIN on it', async () => {
   await expect(setProfilePin(household, id, MEMBER_PIN)).rejects.toMatchObject({
     code: 'permissionDenied',
   });
+});
+
+test('a PIN change that outlasts its session leaves the old PIN working', async () => {
+  const { session, vault, ownerId, openOwner } = await createFamilyVault();
+  const change = setProfilePin(session, ownerId, '918273');
+  endSession(vault);
+  await expect(change).rejects.toMatchObject({ code: 'vaultLocked' });
+  expect(listSummaries(await openOwner(), 'profile')).toHaveLength(1);
 });
 
 describe('the audit log', () => {

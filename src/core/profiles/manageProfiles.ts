@@ -148,6 +148,8 @@ export async function setProfilePin(
   }
   const slot = await createMemberSlot(vault.log, log, pin);
   await vault.database.runTransaction(async (transaction) => {
+    // Throws if the profile closed or was deleted during key derivation, which zeroes `log.key`.
+    getProfileLog(session, profileId);
     await vault.keySlots.writeSlot(transaction, `member/${profileId}`, slot);
     const eventType = pin === null ? 'profilePinRemoved' : 'profilePinChanged';
     await writeAuditEvent(transaction, vault, eventType, profileId);
