@@ -35,6 +35,7 @@ import { beginKitReplacement, confirmKit } from '../../src/core/vault/emergencyK
 import { mergeRemoteChanges } from '../../src/core/vault/mergeRemoteChanges';
 import { setPreferredCurrency } from '../../src/core/vault/vaultSettings';
 import { eraseEverything } from '../../src/core/vault/wipeVault';
+import { updateRateSettings } from '../../src/features/settings/updateRateSettings';
 import {
   createFamilyVault,
   MEMBER_VALUES,
@@ -59,6 +60,8 @@ const EDIT_OPERATIONS = {
   changeTimelineDate: ({ session, recordId }) => changeTimelineDate(session, { recordId }, null),
   storeAttachment: ({ session }) => storeTestAttachment(session),
   clearManualRate: ({ session }) => clearManualRate(session, 'EUR'),
+  updateRateSettings: ({ session }) =>
+    updateRateSettings(session, { isRateRefreshEnabled: false })(jest.fn()),
   setPreferredCurrency: ({ session }) => setPreferredCurrency(session, 'EUR'),
 };
 

@@ -12,10 +12,10 @@ import { SearchableOptionSheet } from '../../components/sheets/SearchableOptionS
 import { useErrorToast } from '../../components/toast/useErrorToast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { setPreferredCurrency } from '../../core/vault/vaultSettings';
-import { updateDeviceSettings } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useAppSelector, useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { usePermission, useVaultSettings } from '../../state/vaultHooks';
+import { updateRateSettings } from './updateRateSettings';
 import { useRateSourceName } from './useRateSourceName';
 
 function describeSection(isReadOnly: boolean, canEdit: boolean, hasSource: boolean): string {
@@ -64,7 +64,7 @@ export function MoneySection(): ReactNode {
             isOn={isRefreshEnabled}
             isDisabled={!canEdit}
             onChange={(isOn) =>
-              dispatch(updateDeviceSettings({ isRateRefreshEnabled: isOn })).catch(showError)
+              dispatch(updateRateSettings(session, { isRateRefreshEnabled: isOn })).catch(showError)
             }
           />
         )}

@@ -8,9 +8,9 @@ import { Section } from '../../components/Section';
 import { useToast } from '../../components/toast/useToast';
 import { parseRateUrlTemplate } from '../../core/money/parseRateUrlTemplate';
 import { refreshRates } from '../../core/money/rateStore';
-import { updateDeviceSettings } from '../../state/deviceSettingsSlice';
-import { useAppDispatch, useAppSelector, useVault } from '../../state/hooks';
+import { useAppDispatch, useAppSelector, useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
+import { updateRateSettings } from './updateRateSettings';
 
 const URL_MESSAGES: MessagesByCode = {
   rateUrlInvalid: 'That isn’t a complete web address. Check it for spaces and typos.',
@@ -20,7 +20,8 @@ const URL_MESSAGES: MessagesByCode = {
 };
 
 export function RateSourceScreen(): ReactNode {
-  const vault = useVault();
+  const session = useSession();
+  const { vault } = session;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showToast } = useToast();
@@ -46,7 +47,7 @@ export function RateSourceScreen(): ReactNode {
     setIsSaving(true);
     try {
       const urlTemplate = parseRateUrlTemplate(text);
-      await dispatch(updateDeviceSettings({ rateUrlTemplate: urlTemplate }));
+      await dispatch(updateRateSettings(session, { rateUrlTemplate: urlTemplate }));
       navigation.goBack();
       if (urlTemplate && isRateRefreshEnabled) void checkSource(urlTemplate);
     } catch (error) {
