@@ -41,7 +41,14 @@ export const scenarios: Scenarios = {
     await device.waitForText('Ravi’s profile is blocked');
     await capture('profiles-blocked');
     await device.pressButton('Choose another profile');
-    await device.pressText('Anya');
+    await device.pressText('Maya');
+    await device.pressButton('Forgot this PIN?');
+    await device.waitForText(/Enter the recovery code from/);
+    await capture('profiles-owner-forgot-pin');
+    await device.pressButton('Use recovery code');
+    await device.waitForText('Enter the recovery code');
+    await device.pressButton('Back');
+    await device.unlockVault('Anya');
     await openSettings(device);
     await device.pressText(/^Child/);
     await device.waitForText('Only Maya can change these.');
