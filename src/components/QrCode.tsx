@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { create as createQrCode } from 'qrcode';
+import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import QrCodeSvg from 'react-native-qrcode-svg';
 
 import { FIXED_COLORS } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { SIZES } from '../theme/metrics';
+import { computeQrCodeLayout } from './qrCodeLayout';
 
-// The standard's 4 modules for a version 3 code (29 modules); denser codes get more than 4.
-const QUIET_ZONE_FRACTION = 4 / 37;
+const MAX_CORNER_RADIUS = 24;
 
 interface QrCodeProps {
   text: string;
@@ -25,18 +26,28 @@ export function QrCode({
   errorCorrectionLevel = 'M',
 }: QrCodeProps): ReactNode {
   const styles = useStyles();
-  const outerSize = Math.min(size, useWindowDimensions().width - 2 * SIZES.screenInset);
-  const padding = Math.round(outerSize * QUIET_ZONE_FRACTION);
+  const { width, scale } = useWindowDimensions();
+  // A fixed mask skips the search for the best one, which does not affect the size.
+  const moduleCount = useMemo(
+    () => createQrCode(text, { errorCorrectionLevel, maskPattern: 0 }).modules.size,
+    [text, errorCorrectionLevel],
+  );
+  const { symbolSize, padding } = computeQrCodeLayout({
+    moduleCount,
+    preferredSize: Math.min(size, width - 2 * SIZES.screenInset),
+    maxSize: width,
+    pixelRatio: scale,
+  });
   return (
     <View
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      style={[styles.ground, { padding }]}
+      style={[styles.ground, { padding, borderRadius: Math.min(padding, MAX_CORNER_RADIUS) }]}
     >
       <QrCodeSvg
         value={text}
-        size={outerSize - 2 * padding}
+        size={symbolSize}
         ecl={errorCorrectionLevel}
         color={FIXED_COLORS.qrModule}
         backgroundColor={FIXED_COLORS.qrBackground}
@@ -46,5 +57,5 @@ export function QrCode({
 }
 
 const useStyles = createStyles(() => ({
-  ground: { alignSelf: 'center', borderRadius: 24, backgroundColor: FIXED_COLORS.qrBackground },
+  ground: { alignSelf: 'center', backgroundColor: FIXED_COLORS.qrBackground },
 }));
