@@ -9,6 +9,7 @@ import {
   createTestShare,
   importTestShare,
 } from '../../core/sharing/testing/shareTestSupport';
+import { attachFile } from '../../core/sync/testing/syncTestSupport';
 import { chooseShareFile, enterPasscode, openSharesScreen } from './testing/shareScreenActions';
 
 async function createPackage() {
@@ -58,6 +59,21 @@ test('an open record leaves the screen when its share expires', async () => {
 
   expect(await screen.findByText('This share has ended')).toBeOnTheScreen();
   expect(screen.queryByText('Harbor Bank')).toBeNull();
+});
+
+test('a file that is neither a photo nor a PDF says why it does not open', async () => {
+  const { sender, recipient, recordIds } = await createSenderAndRecipient();
+  const file = { name: 'terms.zip', mimeType: 'application/zip' };
+  await attachFile(sender.session, recordIds[0], new Uint8Array(10), file);
+  await importTestShare(recipient.session, await createTestShare(sender.session, recordIds));
+  await launchSharesScreen(recipient.services);
+  await pressButton(/^Joint checking/);
+  await screen.findByText('From Maya');
+  await pressButton(/^Joint checking/);
+
+  await pressButton(/^terms\.zip/);
+
+  expect(await screen.findByText('Kinfolio can’t show this file')).toBeOnTheScreen();
 });
 
 describe('has its own message for', () => {

@@ -7,9 +7,9 @@ import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 import { attachFile } from '../../core/sync/testing/syncTestSupport';
 import { fillShareForm, openSharesScreen } from './testing/shareScreenActions';
 
-async function renderShareForm() {
+async function renderShareForm(file?: { name: string; mimeType: string }) {
   const { services, session, recordIds } = await createTestVault({ records: [{ title: 'Loan' }] });
-  await attachFile(session, recordIds[0], new Uint8Array(5000));
+  await attachFile(session, recordIds[0], new Uint8Array(5000), file);
   await launchAndUnlockApp(services);
   await openSharesScreen();
   await fillShareForm('Loan');
@@ -31,6 +31,14 @@ test('says beforehand that a share is too large for a QR code', async () => {
 
   expect(await screen.findByText(/too much for a QR code/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Show QR code' })).toBeNull();
+});
+
+test('says beforehand that the recipient cannot open a file', async () => {
+  await renderShareForm({ name: 'terms.zip', mimeType: 'application/zip' });
+
+  await pressSwitch(/^Include attachments/);
+
+  expect(await screen.findByText(/1 won’t open for them/)).toBeOnTheScreen();
 });
 
 test('creates nothing until the user has authenticated', async () => {

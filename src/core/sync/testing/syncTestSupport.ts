@@ -73,8 +73,9 @@ export async function attachFile(
   session: Session,
   recordId: string,
   bytes: Uint8Array,
+  { name, mimeType } = { name: 'policy.pdf', mimeType: 'application/pdf' },
 ): Promise<Attachment> {
-  const contents = { name: 'policy.pdf', mimeType: 'application/pdf', bytes };
+  const contents = { name, mimeType, bytes };
   const file = await writeTemporaryFile(session.vault.services.fileSystem, contents);
   const attachment = await storeAttachment(session, file);
   const { attachments } = await getRecord(session, recordId);

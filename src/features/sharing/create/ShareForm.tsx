@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { getPreviewType } from '../../../components/record/AttachmentPreview';
 import { FormScreen } from '../../../components/screens/FormScreen';
 import { ToggleRow } from '../../../components/ToggleRow';
 import type { Session } from '../../../core/profiles/session';
@@ -43,11 +44,15 @@ interface ShareFormProps {
 }
 
 function describeAttachments({ attachments, missingAttachmentCount }: SharePlan): string {
-  const files = formatCount(attachments.length, 'file');
-  if (missingAttachmentCount > 0) {
-    return `${files}. ${missingAttachmentCount} left out, not on this device yet`;
-  }
-  return attachments.length > 0 ? files : 'These records have none';
+  if (attachments.length + missingAttachmentCount === 0) return 'These records have none';
+  const unviewableCount = attachments.filter((file) => getPreviewType(file) === 'none').length;
+  return [
+    formatCount(attachments.length, 'file'),
+    unviewableCount > 0 && `${unviewableCount} won’t open for them: only photos and PDFs do`,
+    missingAttachmentCount > 0 && `${missingAttachmentCount} left out, not on this device yet`,
+  ]
+    .filter(Boolean)
+    .join('. ');
 }
 
 export function ShareForm({
