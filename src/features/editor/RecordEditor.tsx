@@ -12,6 +12,7 @@ import { diffDraft } from '../../core/records/draftChanges';
 import type { RecordValues } from '../../core/records/record';
 import { getTemplate } from '../../core/records/templates';
 import type { PickedFile } from '../../core/services/filePicker';
+import { lowercaseName } from '../../core/text/lowercaseName';
 import { useSlotComponents } from '../../state/feature';
 import { useAppNavigation } from '../../state/navigation';
 import { AttachBar } from './attachments/AttachBar';
@@ -29,10 +30,7 @@ import type { EditorSource } from './loadEditorSource';
 import { useRecordSaver } from './useRecordSaver';
 
 function getScreenTitle({ category }: RecordValues, isNew: boolean): string {
-  // The pattern leaves an abbreviation such as "ID" in capitals.
-  const name = getTemplate(category).singularName.replace(/^[A-Z][a-z]/, (start) =>
-    start.toLowerCase(),
-  );
+  const name = lowercaseName(getTemplate(category).singularName);
   return `${isNew ? 'New' : 'Edit'} ${name}`;
 }
 

@@ -140,6 +140,7 @@ export const scenarios: Scenarios = {
       await device.waitForText(/^(Savings|Its history is damaged too)$/);
       const isRepaired = await device.getByText('Savings').isVisible();
       await capture(isRepaired ? 'records-damaged-repaired' : 'records-damaged-history');
+      await device.getByText('Record repaired').waitFor({ state: 'hidden' });
       await device.pressButton('Back');
     }
   },

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { useToast } from '../../../components/toast/useToast';
+import { useCopyWithToast } from '../../../components/record/useCopyWithToast';
 import { generatePassword } from '../../../core/passwords/generatePassword';
 import {
   DEFAULT_PASSWORD_OPTIONS,
   type PasswordOptions,
 } from '../../../core/passwords/passwordOptions';
 import { useServices } from '../../../state/hooks';
-import { CLIPBOARD_EXPIRY_MS, useCopyText } from '../../../state/useCopyText';
+import { useCopyText } from '../../../state/useCopyText';
 
 export interface PasswordGenerator {
   options: PasswordOptions;
@@ -19,8 +19,7 @@ export interface PasswordGenerator {
 
 export function usePasswordGenerator(): PasswordGenerator {
   const { crypto } = useServices();
-  const copyText = useCopyText();
-  const { showToast } = useToast();
+  const copyWithToast = useCopyWithToast(useCopyText());
 
   function createState(options: PasswordOptions): { options: PasswordOptions; password: string } {
     const password = generatePassword(options, (byteCount) => crypto.getRandomBytes(byteCount));
@@ -31,14 +30,6 @@ export function usePasswordGenerator(): PasswordGenerator {
   return {
     ...state,
     regeneratePassword: (changes) => setState(createState({ ...state.options, ...changes })),
-    copyPassword: () =>
-      copyText(state.password, { isSecret: true }).then(
-        () =>
-          showToast({
-            tone: 'success',
-            message: `Copied. It clears in ${CLIPBOARD_EXPIRY_MS / 1000} seconds.`,
-          }),
-        () => showToast({ tone: 'danger', message: 'The password couldn’t be copied. Try again.' }),
-      ),
+    copyPassword: () => copyWithToast('Password', state.password, { isSecret: true }),
   };
 }

@@ -7,6 +7,7 @@ import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import type { CategoryId } from '../../../core/records/categories';
 import type { RecordSummary } from '../../../core/records/record';
 import { getFieldDefinition, getTemplate } from '../../../core/records/templates';
+import { lowercaseName } from '../../../core/text/lowercaseName';
 import { TagChips, useCommonTags } from './TagChips';
 
 export interface ListFilter {
@@ -18,11 +19,6 @@ export interface ListFilter {
 export const EMPTY_FILTER: ListFilter = { query: '', tags: [], kind: null };
 
 const ANY_KIND = '';
-
-/** "bank accounts", but "ID cards". */
-export function getLowerCaseName(name: string): string {
-  return name.replace(/^[A-Z](?![A-Z])/, (letter) => letter.toLowerCase());
-}
 
 interface ListFiltersProps {
   category: CategoryId;
@@ -50,7 +46,7 @@ export function ListFilters({
   return (
     <>
       <SearchField
-        label={`Search ${getLowerCaseName(pluralName)}`}
+        label={`Search ${lowercaseName(pluralName)}`}
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />

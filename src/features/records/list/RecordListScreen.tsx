@@ -9,10 +9,11 @@ import type { CategoryId } from '../../../core/records/categories';
 import { searchRecords } from '../../../core/records/search';
 import { getTemplate } from '../../../core/records/templates';
 import { formatCount } from '../../../core/text/formatCount';
+import { lowercaseName } from '../../../core/text/lowercaseName';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useSortedSummaries } from '../../../state/useSortedSummaries';
 import { usePermission, useSummaries } from '../../../state/vaultHooks';
-import { EMPTY_FILTER, getLowerCaseName, ListFilters } from './ListFilters';
+import { EMPTY_FILTER, ListFilters } from './ListFilters';
 import { NoMatches } from './NoMatches';
 import { RecordResults } from './RecordResults';
 
@@ -58,9 +59,7 @@ export function RecordListView({
           : 'This profile has no records in this category.'
       }
       action={
-        canEdit
-          ? { label: `Add ${getLowerCaseName(singularName)}`, onPress: openEditor }
-          : undefined
+        canEdit ? { label: `Add ${lowercaseName(singularName)}`, onPress: openEditor } : undefined
       }
     />
   );
