@@ -1,6 +1,6 @@
 import { useServices } from './hooks';
 
-export const CLIPBOARD_EXPIRY_MS = 30_000;
+const CLIPBOARD_EXPIRY_MS = 30_000;
 
 let cancelPendingClear: (() => void) | null = null;
 

@@ -24,7 +24,7 @@ function groupCardNumber(value: string): string {
 }
 
 /** An amount for a text input: grouped, padded to the currency's minor units and never rounded. */
-export function formatAmountForEditing(
+function formatAmountForEditing(
   amount: string,
   currency: string | null,
   locale: string,

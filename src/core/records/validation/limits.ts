@@ -3,9 +3,9 @@ import { ValidationError } from '../../errors';
 import type { RecordValues } from '../record';
 
 export const MAX_FIELD_LENGTH = 100_000;
-export const MAX_CUSTOM_FIELD_COUNT = 200;
-export const MAX_TAG_COUNT = 100;
-export const MAX_RECORD_BYTES = 1_000_000;
+const MAX_CUSTOM_FIELD_COUNT = 200;
+const MAX_TAG_COUNT = 100;
+const MAX_RECORD_BYTES = 1_000_000;
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
