@@ -5,7 +5,7 @@ import { normalizeDigits } from '../text/normalizeDigits';
 import { isCurrencyCode } from './currencies';
 import { getNumberFormat } from './numberFormat';
 
-export const MAX_AMOUNT_DIGITS = 40;
+const MAX_AMOUNT_DIGITS = 40;
 const MAX_TEXT_LENGTH = 100;
 
 /** A currency sign with up to two letters, as in "US$". The cent sign would change the value. */
