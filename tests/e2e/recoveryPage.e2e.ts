@@ -123,15 +123,23 @@ test('a secret is in the page only after Show secrets', async () => {
   await page.getByText(SAMPLE_PASSWORD, { exact: true }).waitFor();
 });
 
-test('Print prints the summary without the page’s controls', async () => {
+test('Print starts the browser’s printing', async () => {
   await choosePath('Choose the backup file', backupPath);
   await submitCode(recoveryCode);
   await page.evaluate("addEventListener('beforeprint', () => (document.title = 'Printing'))");
 
   await pressButton('Print');
+
   await page.waitForFunction("document.title === 'Printing'");
+});
+
+test('the printed summary leaves out the page’s controls', async () => {
+  await choosePath('Choose the backup file', backupPath);
+  await submitCode(recoveryCode);
+  await page.getByRole('heading', { name: 'Who to call' }).waitFor();
 
   const text = readPdfText(await page.pdf());
+
   assert.match(text, /Who to call.*Payments to stop/s);
   assert.doesNotMatch(text, /All records|Type the recovery code/);
 });

@@ -59,7 +59,7 @@ export function SafetyChecklist({ facts, steps }: SafetyStatus): ReactNode {
         key={check.id}
         title={title}
         isDone={check.problem === null}
-        note={notes.filter(Boolean).join('. ')}
+        note={notes.filter(Boolean).join('\n')}
         trailingSubtext={formatPassedAt(step)}
         onPress={
           route ? () => navigation.dispatch({ type: 'NAVIGATE', payload: route }) : undefined
