@@ -11,6 +11,7 @@ import { backupSlice } from './backupSlice';
 import { deviceSettingsSlice } from './deviceSettingsSlice';
 import type { Runtime } from './runtime';
 import { sessionSlice } from './sessionSlice';
+import { createSyncListener } from './syncListener';
 import { syncSlice } from './syncSlice';
 
 const reducer = combineSlices(sessionSlice, deviceSettingsSlice, backupSlice, syncSlice);
@@ -24,6 +25,6 @@ export function createStore(runtime: Runtime): Store<RootState> & { dispatch: Ap
     reducer,
     devTools: false,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: runtime } }),
+      getDefaultMiddleware({ thunk: { extraArgument: runtime } }).prepend(createSyncListener(runtime)),
   });
 }

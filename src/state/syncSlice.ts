@@ -18,7 +18,11 @@ export const syncSlice = createSlice({
       Object.assign(state, payload);
     },
   },
-  extraReducers: (builder) => builder.addCase(setStatus, () => initialState),
+  // The engine keeps running from the profile picker into a profile.
+  extraReducers: (builder) =>
+    builder.addCase(setStatus, (state, { payload }) =>
+      payload.state === 'open' ? state : initialState,
+    ),
 });
 
 export const { updateSyncState } = syncSlice.actions;

@@ -23,7 +23,7 @@ export class SyncEngine {
   private isStopped = false;
 
   constructor(
-    private readonly vault: Vault,
+    readonly vault: Vault,
     private readonly onStatusChange: SyncStatusListener,
   ) {
     this.subscriptions = [

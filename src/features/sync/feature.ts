@@ -5,7 +5,6 @@ import { ConflictScreen } from './ConflictScreen';
 import { DeviceScreen } from './DeviceScreen';
 import { JoinVaultScreen } from './JoinVaultScreen';
 import { PairDeviceScreen } from './PairDeviceScreen';
-import { SyncEffects } from './SyncEffects';
 import { SyncSafetyRow } from './SyncSafetyRow';
 import { SyncScreen } from './SyncScreen';
 
@@ -17,5 +16,5 @@ export const syncFeature: Feature = {
     SyncDevice: DeviceScreen,
     SyncConflict: ConflictScreen,
   },
-  slots: { SessionEffects: SyncEffects, SafetyRow: SyncSafetyRow },
+  slots: { SafetyRow: SyncSafetyRow },
 };
