@@ -1,11 +1,12 @@
 import { TEST_PIN } from '../../dev/testPin';
 import { createTestVault } from '../../tests/support/createTestVault';
-import { yieldToEventLoop } from '../core/yieldToEventLoop';
+import { getProfileLog } from '../core/profiles/session';
 import { readLocalValue, writeLocalValue } from '../core/storage/localData';
 import { DEFAULT_DEVICE_SETTINGS, writeDeviceSettings } from '../core/vault/deviceSettings';
 import { writeFailedAttemptCount } from '../core/vault/keystoreItems';
 import { storeBiometricKey } from '../core/vault/unlockMethods';
 import { unlockWithBiometrics, unlockWithPin, verifyVaultPin } from '../core/vault/unlockVault';
+import { yieldToEventLoop } from '../core/yieldToEventLoop';
 import { createRuntime } from './runtime';
 import { setPendingRoute } from './sessionSlice';
 import { leaveProfile, lockApp } from './sessionThunks';
@@ -160,4 +161,17 @@ describe('locking', () => {
     await dispatch(lockApp());
     expect(getState().session.pendingRoute).toBeNull();
   });
+});
+
+test('leaving a profile keeps its key until a long transaction commits', async () => {
+  const { services, runtime, dispatch } = await startUnlockedApp();
+  const { key } = getProfileLog(runtime.session);
+  const transaction = runtime.vault.database.runTransaction(async () => {
+    await yieldToEventLoop();
+    services.clock.advanceTime(10_000);
+    await yieldToEventLoop();
+    return isZeroed(key);
+  });
+  await dispatch(leaveProfile());
+  expect(await transaction).toBe(false);
 });

@@ -127,9 +127,11 @@ export function showVault(vault: Vault, status: AppStatus): AppThunk {
 /** Closes the open profile and shows the profile picker. The vault stays unlocked. */
 export function leaveProfile(): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
-    const { vault, lockCount } = runtime;
+    const { vault, lockCount, services } = runtime;
     if (!vault || getState().session.status.state !== 'open') return;
     await dispatch(closeScreens());
+    const queuedWrites = vault.database.readSnapshot(() => Promise.resolve());
+    await waitUntilSettled(services.clock, [queuedWrites], QUEUED_WRITE_TIMEOUT_MS);
     endSession(vault);
     if (runtime.lockCount === lockCount) dispatch(setStatus({ state: 'selectingProfile' }));
   };
