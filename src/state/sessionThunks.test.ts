@@ -122,9 +122,11 @@ describe('locking', () => {
     const { services, runtime, dispatch } = await startUnlockedApp();
     void runtime.vault.database.runTransaction(() => new Promise(() => undefined));
     void dispatch(lockApp());
-    await yieldToEventLoop();
-    services.clock.advanceTime(MINUTE_MS);
-    await yieldToEventLoop();
+    // The timeout for queued writes starts when the one for unsaved work has expired.
+    for (const timeoutMs of [5_000, 30_000]) {
+      services.clock.advanceTime(timeoutMs);
+      await yieldToEventLoop();
+    }
     expect(isZeroed(runtime.vault.log.key)).toBe(true);
   });
 
