@@ -4,7 +4,7 @@ import type { CalendarDate } from '../schedule/types';
 import { normalizeDigits } from '../text/normalizeDigits';
 import { findCardDetails, findCardNumbers } from './findCardDetails';
 import { findIbans } from './findIbans';
-import { selectFinding, type Finding } from './findings';
+import { markUnverified, selectFinding, type Finding } from './findings';
 import { findLabelledValues, type LabelledValue } from './findLabelledValues';
 import { findMrzFields, markUnconfirmedValues } from './findMrzFields';
 import { findInstitution, findUnlabelledValues } from './findUnlabelledValues';
@@ -14,6 +14,7 @@ import { listScanFields } from './scanFields';
 export const MAX_LINE_COUNT = 400;
 export const MAX_LINE_LENGTH = 300;
 
+const PAST_DATE_KEYS = ['birthDate', 'issueDate'];
 const CARD_WORD_PATTERN = /\b(visa|master ?card|maestro|rupay|debit|card|thru)\b/i;
 
 export interface ScanOptions {
@@ -54,6 +55,14 @@ function assignFields(values: LabelledValue[], fields: FieldDefinition[]): Findi
   });
 }
 
+/** A two-digit year can put a date of birth or of issue in the wrong century. */
+function checkPastDate(finding: Finding, today: CalendarDate | undefined): Finding {
+  const { key, reading } = finding;
+  if (!today || !PAST_DATE_KEYS.includes(key) || reading.status !== 'accepted') return finding;
+  if (reading.value <= today) return finding;
+  return { ...finding, reading: markUnverified(reading) };
+}
+
 /** Interprets recognised text for a record of `category`, including what needs the user. */
 export function analyzeScan(
   recognizedLines: string[],
@@ -88,7 +97,9 @@ export function analyzeScan(
     [...institutions, ...findUnlabelledValues(printedLines)],
     category === 'creditCard' ? findCardDetails(omitLines(lines, institutions), cardNumbers) : [],
   ];
-  const findings = fields.flatMap(({ key }) => selectFinding(key, sourcesByPrecedence) ?? []);
+  const findings = fields
+    .flatMap(({ key }) => selectFinding(key, sourcesByPrecedence) ?? [])
+    .map((finding) => checkPastDate(finding, today));
   return { findings, unusedLines: [...new Set(omitLines(lines, findings))].filter(Boolean) };
 }
 

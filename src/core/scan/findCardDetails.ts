@@ -34,7 +34,7 @@ const START_LABEL_PATTERN = /from|since|issued/i;
 const END_LABEL_PATTERN = /thru|exp|until|end|upto/i;
 const NAME_PATTERN = /^[A-ZÀ-Þ][A-ZÀ-Þ.'-]*( [A-ZÀ-Þ][A-ZÀ-Þ.'-]*){1,4}$/;
 const CARD_WORD_PATTERN =
-  /\b(VISA|MASTER ?CARD|EXPRESS|DISCOVER|RUPAY|DINERS|BANK|CREDIT|DEBIT|CARD|VALID|THRU|FROM|EXPIRES|MEMBER|SINCE|MONTH|YEAR|PLATINUM|SIGNATURE|INFINITE|ELITE|REWARDS?|PREFERRED|BUSINESS|CASH ?BACK|CAPITAL|FARGO|ONLY|SERVICE|CODE|NAME)\b/;
+  /\b(VISA|MASTER ?CARD|EXPRESS|DISCOVER|RUPAY|DINERS|BANK|CREDIT|DEBIT|CARD|VALID|THRU|FROM|EXPIRES|MEMBER|SINCE|MONTH|YEAR|PLATINUM|TITANIUM|CLASSIC|WORLD|TRAVEL\w*|MILES|POINTS|SAPPHIRE|RESERVE|UNLIMITED|PREMIER|PREMIUM|CORPORATE|PREPAID|CONTACTLESS|INTERNATIONAL|SIGNATURE|INFINITE|ELITE|REWARDS?|PREFERRED|BUSINESS|CASH ?BACK|CAPITAL|FARGO|ONLY|TRANSFERABLE|AUTHORI[SZ]ED|SERVICE|CODE|NAME)\b/;
 
 function readCardNumber(text: string): Reading {
   const digits = convertToDigits(text);
@@ -91,10 +91,12 @@ function findExpiry(lines: string[]): Finding[] {
   const [latest] = months.sort((left, right) => (left.value < right.value ? 1 : -1));
   if (!latest) return [];
   const line = lines[latest.lineIndex] ?? '';
+  const hasStartLabelNearby =
+    START_LABEL_PATTERN.test(lines[latest.lineIndex - 1] ?? '') ||
+    lines.some((text) => /valid from/i.test(text));
   const mayBeStart =
     months.length === 1 &&
-    (START_LABEL_PATTERN.test(line) ||
-      (!END_LABEL_PATTERN.test(line) && lines.some((text) => /valid from/i.test(text))));
+    (START_LABEL_PATTERN.test(line) || (!END_LABEL_PATTERN.test(line) && hasStartLabelNearby));
   const reading: Reading = { status: mayBeStart ? 'unverified' : 'accepted', value: latest.value };
   return [{ key: 'expiryDate', reading, lineIndexes: [latest.lineIndex] }];
 }

@@ -91,16 +91,29 @@ function getDocumentKind(documentCode: string): string | undefined {
   return /^I[D<]$/.test(documentCode) ? 'National ID' : undefined;
 }
 
-function readUncheckedFields(parts: MrzParts): [key: string, reading: Reading][] {
+/** True for "ANNAKMARIA" on a page that prints "ANNA": the K is a misread filler. */
+function hasMisreadFiller(name: string, printedNames: string[]): boolean {
+  return name
+    .split(' ')
+    .filter((word) => !printedNames.includes(word))
+    .some((word) => word.split('K').some((part) => printedNames.includes(part)));
+}
+
+function readUncheckedFields(
+  parts: MrzParts,
+  printedNames: string[],
+): [key: string, reading: Reading][] {
   const { firstName, lastName } = parseZone(parts, parts.documentNumber).fields;
   const values = {
     holder: [firstName, lastName].filter(Boolean).join(' '),
     nationality: COUNTRY_NAMES[parts.nationality.replaceAll('<', '')],
     kind: getDocumentKind(parts.documentCode),
   };
-  return Object.entries(values).flatMap(([key, value]) =>
-    value ? [[key, { status: 'accepted', value }]] : [],
-  );
+  return Object.entries(values).flatMap(([key, value]) => {
+    if (!value) return [];
+    const isDoubtful = key === 'holder' && hasMisreadFiller(value, printedNames);
+    return [[key, { status: isDoubtful ? 'unverified' : 'accepted', value }]];
+  });
 }
 
 /** Reads a TD1, TD2 or TD3 machine-readable zone. `today` decides the century of a birth date. */
@@ -108,12 +121,13 @@ export function findMrzFields(lines: string[], today?: CalendarDate): Finding[] 
   const parts = locateMrz(lines);
   if (!parts) return [];
   const { lineIndexes } = parts;
-  const printedWords = lines.flatMap((line, index) =>
-    lineIndexes.includes(index) ? [] : (line.match(/\b[A-Z\d]{6,14}\b/g) ?? []),
-  );
-  return [...readCheckedFields(parts, printedWords, today), ...readUncheckedFields(parts)].map(
-    ([key, reading]) => ({ key, reading, lineIndexes }),
-  );
+  const printedText = lines.filter((_, index) => !lineIndexes.includes(index)).join(' ');
+  const printedWords = printedText.match(/\b[A-Z\d]{6,14}\b/g) ?? [];
+  const printedNames = printedText.toUpperCase().match(/\b[A-Z]{3,}\b/g) ?? [];
+  return [
+    ...readCheckedFields(parts, printedWords, today),
+    ...readUncheckedFields(parts, printedNames),
+  ].map(([key, reading]) => ({ key, reading, lineIndexes }));
 }
 
 /** On a document with a zone, a printed value that the zone could not confirm is unverified. */

@@ -12,6 +12,7 @@ const ORGANISATION_PATTERN =
   /(bank|\b(banco|banque|sparkasse|credit union|building society|insurance|assurance|mutual|health(care)?|life|blue (cross|shield)|energy|electric(ity)?|power|gas|water|utilities|telecom|mobile|wireless|broadband|council|stadtwerke|financial|ltd|limited|plc|inc|llc|gmbh))\b/i;
 const DOCUMENT_WORD_PATTERN =
   /\b(your|you|our|we|dear|please|thank|bill|invoice|statement|details|charges?|usage|used|supply|summary|account|policy|certificate|card|plan|number)\b/i;
+const ADDRESS_PATTERN = / (house|road|rd|street|st|lane|avenue|ave|drive|way|court|close)\.?,?$/i;
 const NAME_PATTERN = /^[A-ZÀ-Þ][A-Za-zÀ-ÿ&.,'’ -]{2,49}$/;
 const DOCUMENT_TITLE_PATTERN = / (bill|invoice|statement)$/i;
 const MAX_NAME_WORD_COUNT = 6;
@@ -37,6 +38,7 @@ export function findInstitution(lines: string[]): Finding[] {
       NAME_PATTERN.test(name) &&
       name.split(' ').length <= MAX_NAME_WORD_COUNT &&
       !DOCUMENT_WORD_PATTERN.test(name) &&
+      !ADDRESS_PATTERN.test(name) &&
       (domains.has(compactName(name)) || isOrganisationName(name)),
   );
   const value = names[lineIndex];

@@ -70,7 +70,7 @@ export const LABEL_RULES: readonly LabelRule[] = [
     ['dueDate'],
     '(?:payment |premium )?due (?:date|by|on)|date due|(?:please )?pay(?:able)? (?:by|before)|payment due|f[aä]llig am',
   ),
-  defineRule('date', ['dueDate'], 'due|by(?= \\d)', true),
+  defineRule('date', ['dueDate'], 'due|(?<=[\\d€] )by(?= \\d)', true),
   defineRule(
     'date',
     ['expiryDate', 'renewalDate'],
@@ -82,6 +82,7 @@ export const LABEL_RULES: readonly LabelRule[] = [
   defineRule('date', ['birthDate'], 'date of birth|birth ?date|d\\.?o\\.?b'),
   defineRule('date', ['maturityDate'], 'maturity date|matures(?: on)?'),
   defineRule('date', [], '(?:bill|billing|invoice|statement|reading) date|date'),
+  defineRule('date', [], '(?:past|previous|last|reading|inspection|service) due(?: date)?'),
 
   defineRule(
     'amount',
@@ -89,7 +90,11 @@ export const LABEL_RULES: readonly LabelRule[] = [
     '(?:total )?amount (?:due|payable|to pay)|total (?:due|payable|to pay)|balance due|please pay|payment due(?=:? ?[$£€₹])|(?:annual |monthly |total )?premium|monthly payment|rechnungsbetrag',
   ),
   defineRule('amount', ['paymentAmount'], 'total(?: amount)?|(?:bill )?amount', true),
-  defineRule('amount', ['value'], '(?:closing|ending|new|current|outstanding|account) balance'),
+  defineRule(
+    'amount',
+    ['value'],
+    '(?:closing|ending|new|current|outstanding|account) balance|kontostand',
+  ),
   defineRule('amount', ['value'], 'balance', true),
   defineRule('amount', ['coverAmount'], 'sum (?:insured|assured)|(?:cover|coverage|face) amount'),
   defineRule('amount', ['deductible'], 'deductible|excess'),
@@ -109,13 +114,14 @@ export const LABEL_RULES: readonly LabelRule[] = [
   defineRule(
     'text',
     ['insured', 'holder'],
-    '(?:member|subscriber|insured)(?: name)?|named insured|life insured|name',
+    '(?:member|subscriber|insured)(?: name)?|named insured|life insured|name(?: of (?:the )?(?:insured|member|(?:account |policy ?)holder))?(?! of )',
   ),
   defineRule(
     'text',
     ['institution'],
     'bank name|bank(?=:)|provider(?=:)|insurer|supplier|issued by',
   ),
+  defineRule('text', [], "(?:pcp|doctor|agent|employer|group|father|mother|spouse)(?:'s)? name"),
   defineRule('text', ['branch'], 'branch(?: name)?'),
   defineRule('text', ['nominee'], 'nominee|beneficiary'),
   defineRule('text', ['plan'], 'plan(?: name)?'),
@@ -126,6 +132,6 @@ export const LABEL_RULES: readonly LabelRule[] = [
   defineRule(
     'phone',
     ['phone'],
-    '(?:tele)?phone(?:~)?|tel|call(?: us)?(?: on| at)?|claims(?: line| phone)?|helpline|(?:customer|member) (?:services?|care)',
+    '(?:tele)?phone(?:~)?|tel(?:efon)?|call(?: us)?(?: on| at)?|claims(?: line| phone)?|helpline|(?:customer|member) (?:services?|care)',
   ),
 ];

@@ -13,8 +13,9 @@ interface LabelMatch {
   end: number;
 }
 
-/** Punctuation and filler words between a label and its value. A minus sign is part of a value. */
-const SEPARATOR_PATTERN = /^(?:[ :;.,#=|_]|-(?= )|(?:is|of) |\([^\d()]{1,20}\))*/;
+/** Punctuation and filler words between a label and its value. A dash before money is a minus. */
+const SEPARATOR_PATTERN =
+  /^(?:[ :;.,#=|_]|-(?= (?![$£€₹]|[\d,.]+[.,]\d{2}(?![\d.])))|(?:is|of) |\([^\d()]{1,20}\))*/;
 
 export function trimSeparator(text: string): string {
   return text.replace(SEPARATOR_PATTERN, '').trim();

@@ -14,8 +14,11 @@ import { parseEmail, parsePhone, parseUrl } from '../records/validation/contactD
 import { findMonthByName } from '../schedule/monthNames';
 import { parseDate } from '../schedule/parseDate';
 import { normalizeText } from '../text/normalizeText';
+import { DATE_PATTERN } from './datePattern';
 import { createReading, tryParse, type Reading } from './findings';
 import { convertToDigits, convertToLetters, countDigits, DIGIT_LIKE as D } from './lookAlikes';
+import { readIdentifier } from './readIdentifier';
+import { readProperName } from './readProperName';
 
 export interface ValueMatch {
   reading: Reading;
@@ -27,21 +30,18 @@ export interface ValueMatch {
 /** Reads a value at the start of `text`. `defaultCurrency` settles a shared symbol such as "$". */
 type ValueReader = (text: string, defaultCurrency?: string) => ValueMatch | null;
 
-const MONTH = '[A-Za-zÀ-ÿ]{3,10}';
-const DAY = `(?=.?\\d)${D}{1,2}(?:st|nd|rd|th)?`;
-const YEAR = `(?:${D}{4}|${D}{2})`;
-const DATE_PATTERN = new RegExp(
-  `^(?:${D}{4}[-/.]${D}{1,2}[-/.]${D}{1,2}|${D}{1,2} ?[-/.] ?${D}{1,2} ?[-/.] ?${YEAR}|` +
-    `${DAY}\\.?[ -]?(${MONTH})\\.?(?: ?/ ?${MONTH})?,?[ -]?${YEAR}|(${MONTH})\\.? ?${DAY}[,. ] ?${YEAR})(?!\\w)`,
-);
 const SIGN = '[A-Z]{0,2}[$£€¥₹₩₦₱₪₺]|Rs\\.?|[A-Z]{3}(?![A-Za-z])';
 const NUMERAL = "\\d{1,3}(?: \\d{3})+,\\d{2}|\\d(?:[\\d.,']*\\d)?";
 const AMOUNT_PATTERN = new RegExp(
   `^(?:(${SIGN}) ?)?(${NUMERAL})(?:/-)?(?: ?(${SIGN})(?! ?\\d))?(?![\\w/%-]|[.,]\\w)`,
 );
-const IDENTIFIER_PATTERN =
-  /^(?:[A-Z]{1,4} )?(?=[A-Za-z/-]*\d)[A-Za-z\d]+(?:[/-][A-Za-z\d]+)*(?: \d{1,6}(?![\w/.,-]))*(?![\w*•]|[.,]\d)/;
-const MIN_IDENTIFIER_DIGIT_COUNT = 3;
+/** After a numeral, these show that it is not the whole amount, or is not money. */
+const SCALE_OR_UNIT_PATTERN =
+  /^ ?(thousand|lakhs?|lacs?|crores?|million|billion|mio|mn|k|m|kwh|m3|units|therms|gallons|[gm]b)\b/i;
+const SPLIT_NUMERAL_PATTERN = /^[.,]? [.,]? ?\d/;
+/** These can reverse an amount's meaning, and a record's amounts have no sign. */
+const SIGN_WORD_PATTERN = /^ ?(CR|DR|OD|(in )?(credit|debit)|overdrawn)\b/i;
+const OPENING_HOURS_PATTERN = / \d{1,2}(\/7|:\d\d| ?(hours|hrs|days|[ap]\.?m)\b).*/i;
 const CURRENCY_MINOR_UNITS_LIKE_A_GROUP = 3;
 
 function createReader(pattern: RegExp, parseText: (text: string) => string): ValueReader {
@@ -81,40 +81,53 @@ const readAmount: ValueReader = (text, defaultCurrency) => {
   const currency = findCurrency(prefix ?? suffix ?? '', defaultCurrency);
   const hasMoneyShape = currency !== undefined || (!prefix && /[.,]\d{2,3}$/.test(numeral));
   if (!hasMoneyShape || DATE_PATTERN.test(text)) return null;
+  const remainder = text.slice(length);
+  const isSplit =
+    !/[.,]\d{2}$/.test(numeral) &&
+    SPLIT_NUMERAL_PATTERN.test(remainder) &&
+    !DATE_PATTERN.test(remainder.trimStart());
+  if (isSplit || SCALE_OR_UNIT_PATTERN.test(suffix ?? remainder)) return null;
   // On a printed page, a lone separator before 3 digits groups them, except in dinars and rials.
   const hasGroupingPoint =
     numeral.includes('.') &&
     getMinorUnits(currency ?? defaultCurrency ?? '') !== CURRENCY_MINOR_UNITS_LIKE_A_GROUP;
   const value = tryParse(() => parseAmount(numeral, hasGroupingPoint ? 'de-DE' : 'en-US'));
   if (value === null) return { reading: { status: 'invalid', text: numeral }, length, currency };
-  const isCredit = /^ ?(CR|credit|in credit)\b/i.test(text.slice(length));
+  const mayBeNegative = SIGN_WORD_PATTERN.test(remainder);
   // Recognition often loses a decimal point, and these currencies would group a fourth digit.
   const mayLackDecimalMark = /^\d{4,}$/.test(numeral) && /[$£€]/.test(match[0]);
   return {
-    reading: { status: isCredit || mayLackDecimalMark ? 'unverified' : 'accepted', value },
+    reading: { status: mayBeNegative || mayLackDecimalMark ? 'unverified' : 'accepted', value },
     length,
     currency,
   };
 };
 
-const readIdentifier: ValueReader = (text) => {
-  const value = IDENTIFIER_PATTERN.exec(text)?.[0];
-  if (!value || countDigits(value) < MIN_IDENTIFIER_DIGIT_COUNT) return null;
-  const isMasked = /xxx/i.test(value);
-  if (isMasked || DATE_PATTERN.exec(value)?.[0] === value) return null;
-  // No checksum can decide a look-alike among the digits of an identifier.
-  const hasLookAlike = /\d[OoIl]|[Ool]\d|^\d+[SB]\d+$/.test(value);
-  return {
-    reading: { status: hasLookAlike ? 'unverified' : 'accepted', value },
-    length: value.length,
-  };
+const readPhoneNumber = createReader(/^[+(]?\d[\d ().-]{5,18}\d/, parsePhone);
+
+const readPhone: ValueReader = (text) => {
+  const phoneText = text.replace(OPENING_HOURS_PATTERN, '');
+  const match = readPhoneNumber(phoneText);
+  const isCutShort = match && /^(\w|[ .-]\w*\d)/.test(phoneText.slice(match.length));
+  return isCutShort ? null : match;
 };
 
-function repairIfsc(text: string): string {
-  const branchCode = convertToDigits(text.slice(4));
-  const isNumeric = /^\d+$/.test(branchCode);
-  return convertToLetters(text.slice(0, 4)) + (isNumeric ? branchCode : `0${text.slice(5)}`);
-}
+/** A branch code may hold letters and has no checksum, so an S or a B there has two readings. */
+const readIfsc: ValueReader = (text) => {
+  const code = /^[A-Zl0158]{4}[0Oo][A-Zlo\d]{5,7}\b/.exec(text)?.[0];
+  if (code === undefined) return null;
+  const branchText = code.slice(5);
+  const branchDigits = convertToDigits(branchText);
+  const isNumeric = /^\d+$/.test(branchDigits);
+  const branchCodes = [
+    ...(isNumeric ? [branchDigits] : []),
+    ...(!isNumeric || /[SB]/.test(branchText) ? [branchText] : []),
+  ];
+  const values = branchCodes.map((branchCode) =>
+    tryParse(() => parseIfsc(`${convertToLetters(code.slice(0, 4))}0${branchCode}`)),
+  );
+  return { reading: createReading(values, code), length: code.length };
+};
 
 function repairBic(text: string): string {
   const bic = compactIdentifier(text);
@@ -122,9 +135,7 @@ function repairBic(text: string): string {
 }
 
 export const VALUE_READERS = {
-  text: createReader(/^[A-ZÀ-Þ][A-Za-zÀ-ÿ.,'’&-]*( [A-Za-zÀ-ÿ.,'’&-]+(?![\w]))*(?!\w)/, (text) =>
-    text.replace(/[ ,-]+$/, ''),
-  ),
+  text: readProperName,
   identifier: readIdentifier,
   digits: createReader(/^\d{3,10}\b/, (text) => text),
   date: readDate,
@@ -132,7 +143,7 @@ export const VALUE_READERS = {
   decimal: createReader(/^\d{1,2}([.,]\d{1,3})?(?= ?%)/, (text) =>
     parseAmount(text.replace(',', '.'), 'en-US'),
   ),
-  phone: createReader(/^[+(]?\d[\d ().-]{5,18}\d/, parsePhone),
+  phone: readPhone,
   email: createReader(/^[\w.+-]+@[\w-]+(\.[\w-]+)+/, parseEmail),
   url: createReader(/^(https?:\/\/|www\.)[\w-]+(\.[\w-]+)+(\/[\w/-]*)?/i, parseUrl),
   sortCode: createDigitsReader(`${D}{2}(?: ?[-.]? ?${D}{2}){2}`, parseSortCode),
@@ -141,7 +152,7 @@ export const VALUE_READERS = {
     `${D}{8,10}|${D}{3}[ -]${D}{3}[ -]${D}{3}|${D}{4}[ -]${D}{4}[ -]${D}`,
     parseRoutingNumber,
   ),
-  ifsc: createReader(/^[A-Zl0158]{4}[0Oo][A-Zlo\d]{5,7}\b/, (text) => parseIfsc(repairIfsc(text))),
+  ifsc: readIfsc,
   bic: createReader(/^[A-Z][A-Z0158]{3} ?[A-Z0158]{2} ?[A-Z\d]{2}( ?XXX|[A-Z\d]{3})?\b/, (text) =>
     parseBic(repairBic(text)),
   ),
