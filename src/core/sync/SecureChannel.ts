@@ -25,6 +25,7 @@ export class SecureChannel {
   private readonly writeMutex = new Mutex();
   private cancelHeartbeat: Unsubscribe | null = null;
   private isClosing = false;
+  private hasRefused = false;
 
   constructor(
     readonly stream: FrameStream,
@@ -35,13 +36,14 @@ export class SecureChannel {
     this.scheduleHeartbeat();
   }
 
-  sendMessage(message: Message, payload: Uint8Array = EMPTY): Promise<void> {
+  async sendMessage(message: Message, payload: Uint8Array = EMPTY): Promise<void> {
+    this.assertNotRefused();
     const json = encodeJson(message);
     const header = new DataView(new ArrayBuffer(HEADER_LENGTH));
     header.setUint32(0, json.length);
     header.setUint32(4, payload.length);
     const bytes = concatBytes([new Uint8Array(header.buffer), json, payload]);
-    return this.writeMutex.runExclusive(async () => {
+    await this.writeMutex.runExclusive(async () => {
       for (let offset = 0; offset < bytes.length; offset += MAX_PLAINTEXT_LENGTH) {
         await this.writePlaintext(bytes.subarray(offset, offset + MAX_PLAINTEXT_LENGTH));
       }
@@ -51,6 +53,7 @@ export class SecureChannel {
   /** Rejects for any other type, and with the peer's reason for a `refuse` message. */
   async readMessage<Type extends MessageType>(...types: Type[]): Promise<ReceivedMessage<Type>> {
     const { json, payload } = await this.readMessageBytes();
+    this.assertNotRefused();
     let message: Message;
     try {
       message = parseMessage<MessageType>(decodeUtf8(json), [...types, 'refuse']);
@@ -68,7 +71,9 @@ export class SecureChannel {
   async refusePeer(reason: Message<'refuse'>['reason']): Promise<void> {
     if (this.isClosing) return;
     this.closeAfterPeer();
-    await this.sendMessage({ type: 'refuse', reason }).catch(() => undefined);
+    const refusal = this.sendMessage({ type: 'refuse', reason });
+    this.hasRefused = true;
+    await refusal.catch(() => undefined);
   }
 
   closeAfterPeer(): void {
@@ -84,6 +89,11 @@ export class SecureChannel {
     this.isClosing = true;
     this.cancelHeartbeat?.();
     this.stream.close(error);
+  }
+
+  /** The connection lingers after a refusal, and must carry nothing more in that time. */
+  private assertNotRefused(): void {
+    if (this.hasRefused) throw new SyncError('connectionLost', 'this device refused the peer');
   }
 
   /** Empty frames keep the peer from timing out during a long merge or while a user decides. */

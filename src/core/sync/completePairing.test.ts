@@ -78,6 +78,17 @@ test('changes neither device when the owner says that the digits differ', async 
   expect(await inspectVault(joining.services)).toMatchObject({ state: 'empty' });
 });
 
+test('sends no key when the peer confirms just after the owner cancelled', async () => {
+  const { ownerLink, joiningLink } = await linkJoiningDevice();
+  const pairing = completePairing(ownerLink);
+  await joiningLink.peerConfirmation;
+
+  await cancelPairing(ownerLink);
+  await joiningLink.channel.sendMessage({ type: 'confirm' });
+
+  await expect(pairing).rejects.toMatchObject({ code: 'connectionLost' });
+});
+
 test('ends a pairing that nobody confirms', async () => {
   const { owner, ownerLink } = await linkJoiningDevice();
   owner.services.clock.advanceTime(PAIRING_TIMEOUT_MS);
