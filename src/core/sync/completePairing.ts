@@ -3,6 +3,7 @@ import { KEY_LENGTH } from '../crypto/encryption';
 import { getOwnerProfile } from '../profiles/profile';
 import type { Transaction } from '../storage/Database';
 import { installVault } from '../vault/installVault';
+import { mergeRemoteChanges } from '../vault/mergeRemoteChanges';
 import type { Vault } from '../vault/vault';
 import { writePairedDevice, writeSyncKey } from './devices';
 import type { PairingLink } from './pairingLink';
@@ -10,8 +11,8 @@ import { DEFAULT_SYNC_PORT } from './peerAddress';
 import { exchangeHello } from './peerConnection';
 import { SyncError } from './syncError';
 import type { SyncProgressListener } from './syncProgress';
-import { mergeWithProgress, syncWithPeer } from './syncWithPeer';
-import { receiveChanges, sendChanges } from './transferChanges';
+import { syncWithPeer } from './syncWithPeer';
+import { pullChanges, sendChanges } from './transferChanges';
 
 /** The owner's side confirms first, and a side without the owner only answers. */
 async function exchangeConfirmations(link: PairingLink): Promise<void> {
@@ -104,8 +105,14 @@ export async function joinVault(
   if (!peerDeviceId) throw new RangeError('link.peer.vault must not be null');
 
   async function populateVault(stagedVault: Vault): Promise<void> {
-    const changes = await receiveChanges(stagedVault, channel, onProgress);
-    await mergeWithProgress(stagedVault, changes, onProgress);
+    // A failure discards the staged vault, so each push is stored at once instead of held in memory.
+    const keySlots = await pullChanges(
+      stagedVault,
+      channel,
+      (changeSets) => mergeRemoteChanges(stagedVault, { changeSets, keySlots: [] }),
+      onProgress,
+    );
+    await mergeRemoteChanges(stagedVault, { changeSets: [], keySlots });
     // Throws for a vault that nobody could open.
     getOwnerProfile(stagedVault);
     await storePairing(stagedVault, link, peerDeviceId as string);

@@ -1,4 +1,4 @@
-import { mergeRemoteChanges, type RemoteChanges } from '../vault/mergeRemoteChanges';
+import { mergeRemoteChanges } from '../vault/mergeRemoteChanges';
 import type { Vault } from '../vault/vault';
 import { authorizePeer, type PeerConnection } from './peerConnection';
 import type { SecureChannel } from './SecureChannel';
@@ -22,16 +22,6 @@ async function runInTurn<Received, Sent>(
   return { sent: await send(), received: await receive() };
 }
 
-export function mergeWithProgress(
-  vault: Vault,
-  changes: RemoteChanges,
-  onProgress?: SyncProgressListener,
-): Promise<void> {
-  return mergeRemoteChanges(vault, changes, (completedCount, totalCount) =>
-    onProgress?.({ stage: 'merging', completedCount, totalCount }),
-  );
-}
-
 async function exchangeChanges(
   vault: Vault,
   channel: SecureChannel,
@@ -44,7 +34,9 @@ async function exchangeChanges(
   );
   // The owner may have removed the peer during the transfer.
   await authorizePeer(vault, channel);
-  await mergeWithProgress(vault, received, onProgress);
+  await mergeRemoteChanges(vault, received, (completedCount, totalCount) =>
+    onProgress?.({ stage: 'merging', completedCount, totalCount }),
+  );
   return { receivedCount: countRecordChanges(received.changeSets), sentCount: sent };
 }
 

@@ -1,5 +1,6 @@
 import { concatBytes } from '../encoding';
 import { selectChangeSets } from '../storage/changeSetTable';
+import type { KeySlotRow } from '../storage/KeySlotTable';
 import type { ChangeSetRow } from '../storage/rowEncryption';
 import type { RemoteChanges } from '../vault/mergeRemoteChanges';
 import type { Vault } from '../vault/vault';
@@ -119,22 +120,23 @@ function decodePush(push: ReceivedMessage<'push'>): ChangeSetRow[] {
   return rows;
 }
 
-/** Pulls everything that this device lacks, and stores none of it. */
-export async function receiveChanges(
+/** Pulls everything that this device lacks, passes on each push, and returns the key slots. */
+export async function pullChanges(
   vault: Vault,
   channel: SecureChannel,
+  onPush: (changeSets: ChangeSetRow[]) => unknown,
   onProgress?: SyncProgressListener,
-): Promise<RemoteChanges> {
+): Promise<KeySlotRow[]> {
   const { versionVector, keySlots, deletedProfileIds } = await readReplicaState(vault);
   const keySlotVersions = Object.fromEntries(keySlots.map(({ id, version }) => [id, version]));
   await channel.sendMessage({ type: 'pull', versionVector, keySlotVersions, deletedProfileIds });
 
-  const changeSets: ChangeSetRow[] = [];
+  let completedCount = 0;
   for (;;) {
     const message = await channel.readMessage('push', 'pushEnd');
     if (message.type === 'pushEnd') {
       message.keySlots.forEach(assertValidKeySlot);
-      return { changeSets, keySlots: message.keySlots };
+      return message.keySlots;
     }
     const { logId, deviceId, firstSequence, totalCount } = message;
     const sequences = (versionVector[logId] ??= {});
@@ -144,7 +146,19 @@ export async function receiveChanges(
       throw new SyncError('invalidMessage', text);
     }
     sequences[deviceId] = firstSequence + message.changeSets.length - 1;
-    for (const row of decodePush(message)) changeSets.push(row);
-    onProgress?.({ stage: 'receiving', completedCount: changeSets.length, totalCount });
+    await onPush(decodePush(message));
+    completedCount += message.changeSets.length;
+    onProgress?.({ stage: 'receiving', completedCount, totalCount });
   }
+}
+
+/** Pulls everything that this device lacks, and stores none of it. */
+export async function receiveChanges(
+  vault: Vault,
+  channel: SecureChannel,
+  onProgress?: SyncProgressListener,
+): Promise<RemoteChanges> {
+  const pushes: ChangeSetRow[][] = [];
+  const keySlots = await pullChanges(vault, channel, (rows) => pushes.push(rows), onProgress);
+  return { changeSets: pushes.flat(), keySlots };
 }
