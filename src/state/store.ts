@@ -25,6 +25,8 @@ export function createStore(runtime: Runtime): Store<RootState> & { dispatch: Ap
     reducer,
     devTools: false,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: runtime } }).prepend(createSyncListener(runtime)),
+      getDefaultMiddleware({ thunk: { extraArgument: runtime } }).prepend(
+        createSyncListener(runtime),
+      ),
   });
 }

@@ -87,6 +87,14 @@ test('reports a device on another network as unreachable', async () => {
   await expect(scanCode()).rejects.toMatchObject({ code: 'unreachable' });
 });
 
+test('names the cause when the Wi-Fi gives out public addresses', async () => {
+  const { services, session } = await createTestVault();
+  Object.assign(services.transport, { host: '203.0.113.9' });
+  await expect(PairingOffer.open(toPairingDevice(session))).rejects.toMatchObject({
+    code: 'networkNotLocal',
+  });
+});
+
 test('reports denied local network access', async () => {
   const { services, scanCode } = await showCode();
   services.discovery.localNetworkPermission.status = 'denied';

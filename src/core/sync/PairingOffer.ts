@@ -15,7 +15,7 @@ import {
   type PairingEndpoint,
   type PairingLink,
 } from './pairingLink';
-import { isLocalHost } from './peerAddress';
+import { diagnoseNetwork, isLocalHost } from './peerAddress';
 import { SyncError } from './syncError';
 
 /** A one-time pairing code and the listener that accepts it. */
@@ -49,7 +49,9 @@ export class PairingOffer {
     const { transport, crypto, clock, appLifecycle } = device.services;
     const endpoint = await createPairingEndpoint(device);
     const hosts = (await transport.getLocalHosts()).filter(isLocalHost).slice(0, MAX_HOST_COUNT);
-    if (hosts.length === 0) throw new SyncError('unreachable', 'this device has no local address');
+    if (hosts.length === 0) {
+      throw new SyncError(await diagnoseNetwork(transport), 'this device has no local address');
+    }
 
     const offer = new PairingOffer(endpoint);
     await offer.updateListener();

@@ -7,7 +7,7 @@ import { ActiveSyncs } from './ActiveSyncs';
 import { listPeerDevices, type PairedDevice } from './devices';
 import { connectToAddress } from './handshake';
 import { NetworkPresence } from './NetworkPresence';
-import { DEFAULT_SYNC_PORT } from './peerAddress';
+import { DEFAULT_SYNC_PORT, diagnoseNetwork } from './peerAddress';
 import {
   acceptPeerConnection,
   openPeerConnection,
@@ -76,7 +76,8 @@ export class SyncRunner {
       const devices = listPeerDevices(this.vault);
       const reachedIds = await this.syncWithDevices(devices, address);
       await this.activeSyncs.waitUntilIdle();
-      if (reachedIds.size === 0) this.reportStatus({ failureCode: 'unreachable' });
+      if (reachedIds.size > 0) return;
+      this.reportStatus({ failureCode: await diagnoseNetwork(this.vault.services.transport) });
     });
   }
 

@@ -1,5 +1,5 @@
 import { ValidationError } from '../errors';
-import type { PeerAddress } from '../services/transport';
+import type { PeerAddress, Transport } from '../services/transport';
 import { normalizeDigits } from '../text/normalizeDigits';
 
 /** Every device prefers this port, so that a host alone is usually a complete address. */
@@ -12,6 +12,15 @@ const LOCAL_HOST_PATTERN =
 /** False for an internet host, to which a forged pairing code could otherwise send the vault. */
 export function isLocalHost(host: string): boolean {
   return LOCAL_HOST_PATTERN.test(host);
+}
+
+/** Why no peer can be reached: this Wi-Fi gives out public addresses, or the cause is unknown. */
+export async function diagnoseNetwork(
+  transport: Transport,
+): Promise<'networkNotLocal' | 'unreachable'> {
+  const hosts = await transport.getLocalHosts();
+  const hasOnlyPublicHosts = hosts.length > 0 && !hosts.some(isLocalHost);
+  return hasOnlyPublicHosts && (await transport.isOnWifi()) ? 'networkNotLocal' : 'unreachable';
 }
 
 export function formatPeerAddress({ host, port }: PeerAddress): string {

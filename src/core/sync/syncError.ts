@@ -10,6 +10,7 @@ export type SyncErrorCode =
   | 'handshakeFailed'
   | 'invalidMessage'
   | 'localNetworkDenied'
+  | 'networkNotLocal'
   | 'newerVersion'
   | 'noVault'
   | 'ownerRequired'

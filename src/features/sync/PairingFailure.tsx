@@ -14,6 +14,7 @@ export const PICTURE_SIZE = 72;
 
 const ICONS_BY_CODE: Record<string, LucideIcon> = {
   unreachable: WifiOff,
+  networkNotLocal: WifiOff,
   localNetworkDenied: WifiOff,
   codeExpired: TimerOff,
 };

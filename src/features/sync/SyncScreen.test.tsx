@@ -41,6 +41,13 @@ test('asks for the same Wi-Fi when no device answers', async () => {
   expect(await screen.findByText('Connect both devices to the same Wi-Fi')).toBeOnTheScreen();
 });
 
+test('says so when the Wi-Fi gives out public addresses', async () => {
+  const { first } = await renderPairedApp();
+  Object.assign(first.services.transport, { host: '203.0.113.9' });
+  await pressButton('Sync now');
+  expect(await screen.findByText('This Wi-Fi can’t be used for sync')).toBeOnTheScreen();
+});
+
 test('syncs at a typed address', async () => {
   const { second, network } = await renderPairedApp();
   network.setDiscoveryBlocked(true);

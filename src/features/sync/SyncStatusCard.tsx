@@ -35,7 +35,7 @@ function FailureCard({
   onTypeAddress: () => void;
 }): ReactNode {
   const { device } = useServices();
-  const isNetworkFailure = code === 'unreachable' || code === 'localNetworkDenied';
+  const isNetworkFailure = ['unreachable', 'networkNotLocal', 'localNetworkDenied'].includes(code);
   return (
     <Card>
       <StatusHeader

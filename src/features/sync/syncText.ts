@@ -24,6 +24,11 @@ const FAILURE_TEXTS: Record<string, FailureText> = {
     title: 'Connect both devices to the same Wi-Fi',
     message: 'Keep Kinfolio open and unlocked on both, then try again.',
   },
+  networkNotLocal: {
+    title: 'This Wi-Fi can’t be used for sync',
+    message:
+      'It gives devices internet addresses, and Kinfolio syncs only on a private network. Use your home Wi-Fi or a phone’s hotspot.',
+  },
   localNetworkDenied: {
     title: 'Local network access is off',
     message: 'Kinfolio needs it to reach your other devices. Turn on Local Network in Settings.',
