@@ -68,6 +68,8 @@ export interface DeviceControls {
   resetClock(): Promise<void>;
   setAppState(state: AppState): Promise<void>;
   turnScreenOff(): Promise<void>;
+  /** Holds a transfer still once `byteCount` more bytes have crossed the network. */
+  stallNetworkAfter(byteCount: number): Promise<void>;
   changeBiometricEnrolment(): Promise<void>;
   tapNotification(id: string): Promise<void>;
   setClipboardText(text: string): Promise<void>;

@@ -40,6 +40,8 @@ export function createDeviceControls(device: PreviewDevice): DeviceControls {
     resetClock: async () => clock.setTime(Date.now()),
     setAppState: async (state) => appLifecycle.setAppState(state),
     turnScreenOff: async () => appLifecycle.turnScreenOff(),
+    stallNetworkAfter: async (byteCount) =>
+      services.transport.network.stallConnectionsAfter(byteCount),
     changeBiometricEnrolment: async () => services.keystore.changeBiometricEnrolment(),
     tapNotification: async (id) => notifier.tapNotification(id),
     setClipboardText: (text) => clipboard.setText(text),

@@ -12,6 +12,7 @@ export class FakeNetwork {
   maxChunkLength = 16_384;
   isDiscoveryBlocked = false;
   private bytesUntilDrop = Infinity;
+  private bytesUntilStall = Infinity;
   private readonly connections = new Set<FakeConnection>();
 
   /** The result implements both `Transport` and `Discovery`. */
@@ -41,6 +42,11 @@ export class FakeNetwork {
   /** Drops every connection, once, when `byteCount` more bytes have been delivered. */
   dropConnectionsAfter(byteCount: number): void {
     this.bytesUntilDrop = byteCount;
+  }
+
+  /** Discards every write after the one that passes `byteCount`, and closes nothing. */
+  stallConnectionsAfter(byteCount: number): void {
+    this.bytesUntilStall = byteCount;
   }
 
   notifyBrowsers(): void {
@@ -73,6 +79,8 @@ export class FakeNetwork {
   }
 
   private deliverBytes(sourceHost: string, destination: FakeConnection, bytes: Uint8Array): void {
+    if (this.bytesUntilStall <= 0) return;
+    this.bytesUntilStall -= bytes.length;
     const length = Math.min(bytes.length, this.bytesUntilDrop);
     for (let offset = 0; offset < length; offset += this.maxChunkLength) {
       const chunk = bytes.slice(offset, Math.min(length, offset + this.maxChunkLength));

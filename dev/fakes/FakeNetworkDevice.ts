@@ -21,7 +21,7 @@ export class FakeNetworkDevice implements Transport, Discovery {
   private nextEphemeralPort = FIRST_EPHEMERAL_PORT;
 
   constructor(
-    private readonly network: FakeNetwork,
+    readonly network: FakeNetwork,
     readonly host: string,
   ) {}
 

@@ -79,6 +79,7 @@ export function VerifyStep({
         picture={picture}
         title={`Syncing with ${peerName}`}
         message="Keep Kinfolio open on both devices."
+        onBack={onCancel}
         footer={cancelButton}
       >
         <Card isPadded>

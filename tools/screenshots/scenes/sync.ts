@@ -46,6 +46,23 @@ export const scenarios: Scenarios = {
     await capture('sync-pair-done');
   },
 
+  async progress({ openDevicePair, capture }) {
+    const [owner, joining] = await openDevicePair({ vault: 'sample' }, {});
+    await openSyncScreen(owner);
+    await owner.pressButton('Pair new');
+    await startPairing(owner, 'Show a code');
+    await owner.waitForText(/^Works once/);
+    await startJoining(joining, 'Ravi’s phone');
+    await joining.scanQrCodeOf(owner);
+    await owner.waitForText('Do the numbers match?');
+    // More than the sample vault's first push, and less than all of them.
+    await owner.controls.stallNetworkAfter(250_000);
+    await owner.pressButton('They match');
+    await joining.waitForText(/^Receiving changes/);
+    await capture('sync-join-progress', joining);
+    await capture('sync-pair-progress');
+  },
+
   async paired({ openDevicePair, capture }) {
     const [owner, partner] = await openDevicePair({ vault: 'sample' }, {});
     await joinThroughScreens(owner, partner);
