@@ -1,5 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
+import { HOUR_MS } from '../../src/core/durations';
 import { EXTERNAL_DIRECTORY_PATH } from '../browser/BrowserExternalStorage';
 import { findDisplayedQrCode } from '../browser/qrCodes';
 import { downloadBlob } from '../browser/shareSheet';
@@ -31,7 +30,7 @@ export function createDeviceControls(device: PreviewDevice): DeviceControls {
     setConditions: (changes) => updateConditions(device, changes),
     async moveClock(durationMs) {
       // Timers advance through the last hour only: a one-second timer would fire millions of times.
-      const timerDurationMs = Math.min(Math.max(durationMs, 0), millisecondsInHour);
+      const timerDurationMs = Math.min(Math.max(durationMs, 0), HOUR_MS);
       clock.setTime(clock.getTimeMs() + durationMs - timerDurationMs);
       notifier.fireDueNotifications();
       clock.advanceTime(timerDurationMs);

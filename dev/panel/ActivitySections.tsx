@@ -1,6 +1,6 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/core/durations';
 import { promptForFile } from '../browser/filePicker';
 import { type DeviceConnection, getDeviceWindow, relaunchDevice } from './deviceConnection';
 import { ButtonRow, Row, Section } from './inputs';
@@ -29,11 +29,11 @@ function LifecycleSection({ deviceId, state, controls }: DeviceConnection): Reac
       </Row>
       <ButtonRow
         actions={{
-          '+1 minute': () => controls.moveClock(millisecondsInMinute),
-          '+1 hour': () => controls.moveClock(millisecondsInHour),
-          '+1 day': () => controls.moveClock(millisecondsInDay),
-          '+30 days': () => controls.moveClock(30 * millisecondsInDay),
-          '−1 hour': () => controls.moveClock(-millisecondsInHour),
+          '+1 minute': () => controls.moveClock(MINUTE_MS),
+          '+1 hour': () => controls.moveClock(HOUR_MS),
+          '+1 day': () => controls.moveClock(DAY_MS),
+          '+30 days': () => controls.moveClock(30 * DAY_MS),
+          '−1 hour': () => controls.moveClock(-HOUR_MS),
           'Real time': () => controls.resetClock(),
         }}
       />

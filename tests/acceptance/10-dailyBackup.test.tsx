@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createManualBackup } from '../../src/core/backup/runBackups';
+import { HOUR_MS } from '../../src/core/durations';
 import { openTab, pressButton } from '../support/appActions';
 import { createTestVault } from '../support/createTestVault';
 import { launchAndUnlockApp } from '../support/renderApp';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 test('acceptance 10: opening 25 hours after the last backup makes one, and 7 are listed', async () => {
   const { services, vault } = await createTestVault({ records: [{}] });

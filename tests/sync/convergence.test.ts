@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { pairDevices } from '../../dev/sample/pairDevices';
+import { DAY_MS } from '../../src/core/durations';
 import { createBackupBytes } from '../support/backups';
 import { hasErrorCode } from '../../src/core/errors';
 import { deleteProfile } from '../../src/core/profiles/manageProfiles';
@@ -13,7 +14,6 @@ import {
   trashRecords,
   writeRecords,
 } from '../../src/core/records/recordStore';
-import { DAY_MS } from '../../src/core/schedule/calendarDate';
 import { markPaid } from '../../src/core/schedule/payments';
 import { readHistory } from '../../src/core/storage/readEntities';
 import { findDevice } from '../../src/core/sync/devices';

@@ -1,6 +1,7 @@
+import { DAY_MS } from '../../core/durations';
 import { systemClock } from './systemClock';
 
-const THIRTY_DAYS_MS = 30 * 86_400_000;
+const THIRTY_DAYS_MS = 30 * DAY_MS;
 
 jest.useFakeTimers();
 

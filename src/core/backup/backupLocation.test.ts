@@ -7,7 +7,7 @@ import {
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
 import { recordAuditEvent } from '../audit/auditLog';
-import { DAY_MS } from '../schedule/calendarDate';
+import { DAY_MS } from '../durations';
 import { clearBackupLocation, setBackupLocation, setLocationOffDevice } from './backupLocation';
 import { readBackupStatus } from './backupStatus';
 import { createManualBackup, runDueBackups } from './runBackups';

@@ -1,6 +1,6 @@
 import { replaceKit } from '../../../tests/support/backups';
 import { createTestVault } from '../../../tests/support/createTestVault';
-import { DAY_MS } from '../schedule/calendarDate';
+import { DAY_MS } from '../durations';
 import { setBackupLocation } from './backupLocation';
 import { listLocalBackups } from './localBackups';
 import { deleteOldKitBackups, listOldKitBackups } from './oldKitBackups';

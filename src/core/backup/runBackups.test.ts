@@ -11,13 +11,11 @@ import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { getAttachmentPath } from '../attachments/attachmentStore';
 import { recordAuditEvent } from '../audit/auditLog';
+import { DAY_MS, HOUR_MS } from '../durations';
 import { purgeRecords } from '../records/recordStore';
-import { DAY_MS } from '../schedule/calendarDate';
 import { readBackupStatus } from './backupStatus';
 import { getPoolDirectory, listLocalBackups } from './localBackups';
 import { createManualBackup, runDueBackups, shareBackup } from './runBackups';
-
-const HOUR_MS = DAY_MS / 24;
 
 function runDue(vault) {
   return runDueBackups(vault, { includesOutsideCopy: true });

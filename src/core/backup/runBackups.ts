@@ -1,6 +1,6 @@
 import { recordAuditEvent } from '../audit/auditLog';
+import { DAY_MS } from '../durations';
 import { hasErrorCode } from '../errors';
-import { DAY_MS } from '../schedule/calendarDate';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';

@@ -1,10 +1,11 @@
 import { recordAuditEvent, type AuditEventType } from '../audit/auditLog';
+import { MINUTE_MS } from '../durations';
 import { getProfileLog, type Session } from '../profiles/session';
 import type { TemporaryFile } from '../services/fileSystem';
 import { removeQuietly } from '../storage/files';
 
 /** On Android the receiving app may read the file after the share sheet has closed. */
-export const EXPORTED_FILE_LIFETIME_MS = 2 * 60_000;
+export const EXPORTED_FILE_LIFETIME_MS = 2 * MINUTE_MS;
 
 /** Audits the export, offers the file and then deletes it. Locking deletes it early. */
 export async function sharePlaintextFile(

@@ -1,5 +1,5 @@
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
-import { DAY_MS } from '../schedule/calendarDate';
+import { DAY_MS } from '../durations';
 import {
   clearManualRate,
   isRateStale,

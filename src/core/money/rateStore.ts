@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
 import { deriveIdentifier } from '../crypto/encryption';
+import { DAY_MS } from '../durations';
 import { ValidationError } from '../errors';
 import { assertPermission, type Session } from '../profiles/session';
-import { DAY_MS } from '../schedule/calendarDate';
 import type { RateTable } from '../services/rateSource';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import { assertWritable, writeEntities } from '../storage/writeEntities';

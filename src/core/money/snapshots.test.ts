@@ -3,10 +3,10 @@ import {
   createTestVault,
   reopenTestVault,
 } from '../../../tests/support/createTestVault';
+import { DAY_MS } from '../durations';
 import { createProfile } from '../profiles/manageProfiles';
 import { getProfileLog, type Session } from '../profiles/session';
 import { patchRecord, writeRecords } from '../records/recordStore';
-import { DAY_MS } from '../schedule/calendarDate';
 import { refreshRates } from './rateStore';
 import { readSnapshots, writeSnapshots } from './snapshots';
 

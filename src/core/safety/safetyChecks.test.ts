@@ -1,4 +1,4 @@
-import { DAY_MS } from '../schedule/calendarDate';
+import { DAY_MS } from '../durations';
 import { listSafetyChecks } from './safetyChecks';
 
 const NOW_MS = Date.UTC(2027, 0, 11);

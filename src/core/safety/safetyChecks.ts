@@ -1,4 +1,4 @@
-import { DAY_MS } from '../schedule/calendarDate';
+import { DAY_MS } from '../durations';
 import type { SafetyFacts } from './safetyFacts';
 
 /** A backup is taken daily on opening, so an older one means that backups are not running. */

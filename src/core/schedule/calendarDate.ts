@@ -1,7 +1,7 @@
+import { DAY_MS } from '../durations';
 import type { CalendarDate } from './types';
 
 // Calendar arithmetic runs in UTC, where every day has 24 hours.
-export const DAY_MS = 86_400_000;
 
 export interface DateParts {
   year: number;

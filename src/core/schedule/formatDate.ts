@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '../durations';
 import { formatCount } from '../text/formatCount';
 import { memoizeByKey } from '../text/memoizeByKey';
 import { getDaysBetween, splitCalendarDate, toCalendarDate, toUtcTimeMs } from './calendarDate';
 import { getDateOrder } from './parseDate';
 import type { CalendarDate, Recurrence } from './types';
 
-const MINUTE_MS = 60_000;
 const MAX_DAYS_SHOWN_AS_DAYS = 60;
 const AVERAGE_DAYS_PER_MONTH = 30.4375;
 

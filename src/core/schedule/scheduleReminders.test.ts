@@ -1,12 +1,12 @@
 /** @jest-environment ./tests/support/jest/TimeZoneEnvironment.js */
 import { createTestRecordValues, createTestVault } from '../../../tests/support/createTestVault';
+import { DAY_MS } from '../durations';
 import { createProfile, deleteProfile, updateProfile } from '../profiles/manageProfiles';
 import { openProfile } from '../profiles/openProfile';
 import { createRecord, trashRecords } from '../records/recordStore';
 import { markPaid } from './payments';
 import { REFILL_NOTIFICATION_ID, scheduleReminders } from './scheduleReminders';
 
-const DAY_MS = 86_400_000;
 const BILL = {
   category: 'bill',
   title: 'Water',

@@ -1,8 +1,8 @@
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
 import type { TestRecord } from '../../../tests/support/createTestVault';
+import { DAY_MS } from '../durations';
 import { getRecord } from '../records/readRecords';
 import { patchRecord, trashRecords, updateRecord } from '../records/recordStore';
-import { DAY_MS } from '../schedule/calendarDate';
 import { markPaid } from '../schedule/payments';
 import {
   dismissConflicts,

@@ -1,9 +1,7 @@
 import { FakeAppLifecycle } from '../../../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { MINUTE_MS, SECOND_MS } from '../durations';
 import { AutoLock } from './AutoLock';
-
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
 
 function startAutoLock(delayMs) {
   const clock = new FakeClock({ timeMs: Date.UTC(2027, 0, 11) });

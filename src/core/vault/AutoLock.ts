@@ -1,12 +1,13 @@
+import { MINUTE_MS } from '../durations';
 import type { Services } from '../services';
 import type { AppState } from '../services/appLifecycle';
 import type { Unsubscribe } from '../services/subscription';
 
-const MAX_EXEMPTION_MS = 2 * 60_000;
+const MAX_EXEMPTION_MS = 2 * MINUTE_MS;
 /** Android delivers a picker's result just before the app becomes active again. */
 const RETURN_GRACE_MS = 2_000;
 /** A desktop window can stay active indefinitely, so the foreground has a timeout too. */
-const MIN_IDLE_TIMEOUT_MS = 5 * 60_000;
+const MIN_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Network time corrections are smaller than this. */
 const CLOCK_TOLERANCE_MS = 2_000;
 

@@ -5,9 +5,9 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { revealNetWorth } from '../../../tests/support/revealNetWorth';
+import { DAY_MS } from '../../core/durations';
 import { writeSnapshots } from '../../core/money/snapshots';
 import { patchRecord } from '../../core/records/recordStore';
-import { DAY_MS } from '../../core/schedule/calendarDate';
 
 /** $100 on 15 March, and $160 ten days later. */
 async function renderTrend() {

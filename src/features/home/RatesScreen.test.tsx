@@ -4,8 +4,8 @@ import { pressButton } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp, renderUnlockedApp } from '../../../tests/support/renderApp';
 import { revealNetWorth } from '../../../tests/support/revealNetWorth';
+import { DAY_MS } from '../../core/durations';
 import { refreshRates } from '../../core/money/rateStore';
-import { DAY_MS } from '../../core/schedule/calendarDate';
 
 const EURO_ACCOUNT = { currency: 'EUR', value: '1000' };
 

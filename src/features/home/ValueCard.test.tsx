@@ -4,7 +4,7 @@ import { pressButton } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { revealNetWorth } from '../../../tests/support/revealNetWorth';
-import { DAY_MS } from '../../core/schedule/calendarDate';
+import { DAY_MS } from '../../core/durations';
 
 /** An account of €1,000 that was last updated 3 days ago. */
 async function openAccount() {

@@ -8,7 +8,7 @@ import { launchAndUnlockApp, renderUnlockedApp } from '../../../tests/support/re
 import { setBackupLocation, setLocationOffDevice } from '../../core/backup/backupLocation';
 import { testRecovery } from '../../core/backup/testRecovery';
 import { generateRecoveryCode } from '../../core/crypto/recoveryCode';
-import { DAY_MS } from '../../core/schedule/calendarDate';
+import { DAY_MS } from '../../core/durations';
 import { getCurrentKitId } from '../../core/vault/emergencyKit';
 import { openAsMember } from './testing/openAsMember';
 

@@ -5,9 +5,9 @@ import { createPairedVaults, syncVaults } from '../../../tests/support/createPai
 import { reopenTestVault, type TestRecord } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { createBackupBytes, NEW_PINS } from '../../../tests/support/backups';
+import { DAY_MS } from '../../core/durations';
 import { getRecord } from '../../core/records/readRecords';
 import { patchRecord } from '../../core/records/recordStore';
-import { DAY_MS } from '../../core/schedule/calendarDate';
 import { SyncEngine } from '../../core/sync/SyncEngine';
 import { restoreOnNewDevice } from '../../core/sync/testing/syncTestSupport';
 import { openSyncScreen } from './testing/syncScreenActions';

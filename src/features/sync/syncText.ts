@@ -1,6 +1,7 @@
 import { describeError, type MessagesByCode } from '../../components/describeError';
+import { DAY_MS } from '../../core/durations';
 import { DomainError } from '../../core/errors';
-import { DAY_MS, toCalendarDate } from '../../core/schedule/calendarDate';
+import { toCalendarDate } from '../../core/schedule/calendarDate';
 import { formatDateTime, formatTime } from '../../core/schedule/formatDate';
 import { findDevice } from '../../core/sync/devices';
 import type { SyncProgress } from '../../core/sync/syncProgress';
