@@ -2,6 +2,7 @@ import { listProfiles } from '../core/profiles/profile';
 import { endSession } from '../core/profiles/session';
 import type { Services } from '../core/services';
 import type { Clock } from '../core/services/clock';
+import { watchShares } from '../core/sharing/watchShares';
 import { readDeviceSettings } from '../core/vault/deviceSettings';
 import { lockVault, zeroVaultKeys, type Vault } from '../core/vault/vault';
 import { inspectVault } from '../core/vault/vaultStatus';
@@ -113,12 +114,18 @@ export function showVault(vault: Vault, status: AppStatus): AppThunk {
     runtime.vault = vault;
     runtime.session = vault.session ?? runtime.session;
     runtime.stopWatchingVault?.();
-    runtime.stopWatchingVault = vault.changeFeed.addListener(({ collection }) => {
+    const removeChangeListener = vault.changeFeed.addListener(({ collection }) => {
       const { status: current } = getState().session;
       if (collection !== 'profile' || current.state !== 'open') return;
       const wasDeleted = !listProfiles(vault).some(({ id }) => id === current.profileId);
       if (wasDeleted) void dispatch(leaveProfile());
     });
+    // Not a session effect: received shares must also expire while the profile picker shows.
+    const stopWatchingShares = watchShares(vault);
+    runtime.stopWatchingVault = () => {
+      stopWatchingShares();
+      removeChangeListener();
+    };
     dispatch(setStatus(status));
     dispatch(startAutoLock(() => void dispatch(lockApp({ promptsBiometrics: true }))));
   };

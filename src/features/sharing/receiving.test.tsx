@@ -61,6 +61,21 @@ test('an open record leaves the screen when its share expires', async () => {
   expect(screen.queryByText('Harbor Bank')).toBeNull();
 });
 
+test('the open app deletes a share’s files when it expires', async () => {
+  const { sender, recipient, recordIds } = await createSenderAndRecipient();
+  const { services, session, vault } = recipient;
+  const listCopies = () => services.fileSystem.listDirectory(`${vault.directory}/shares`);
+  await attachFile(sender.session, recordIds[0], new Uint8Array(10));
+  await importTestShare(session, await createTestShare(sender.session, recordIds));
+  services.clock.advanceTime(HOUR_MS - 5000);
+  await launchAndUnlockApp(services);
+  expect(await listCopies()).toHaveLength(1);
+
+  await advanceTime(services, 5000);
+
+  await waitFor(async () => expect(await listCopies()).toEqual([]));
+});
+
 test('a file that is neither a photo nor a PDF says why it does not open', async () => {
   const { sender, recipient, recordIds } = await createSenderAndRecipient();
   const file = { name: 'terms.zip', mimeType: 'application/zip' };
