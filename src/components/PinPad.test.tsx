@@ -43,6 +43,14 @@ test('a rejected PIN is cleared with error feedback', async () => {
   expect(haptics.playedFeedback.at(-1)).toBe('error');
 });
 
+test('a check that throws shows an error toast', async () => {
+  renderComponent(<PinPad onComplete={() => Promise.reject(new Error('check failed'))} />);
+
+  pressKeys(...'111111');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Something went wrong/);
+});
+
 test('a hardware keyboard enters only digits', () => {
   renderComponent(<PinPad onComplete={() => true} />);
 

@@ -10,6 +10,7 @@ import Animated, {
 import { createStyles } from '../theme/createStyles';
 import { useHaptics } from './componentContext';
 import { PinKeys, type BiometricKey } from './PinKeys';
+import { useErrorToast } from './toast/useErrorToast';
 
 const PIN_LENGTH = 6;
 const SHAKE_OFFSETS = [-12, 10, -8, 5, 0];
@@ -30,6 +31,7 @@ interface PinPadProps {
 export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPadProps): ReactNode {
   const styles = useStyles();
   const haptics = useHaptics();
+  const showError = useErrorToast();
   const inputRef = useRef<TextInput>(null);
   const [pin, setPin] = useState('');
   const shakeOffset = useSharedValue(0);
@@ -51,7 +53,7 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
     if (isBlocked) return;
     const digits = text.replace(/\D/g, '').slice(0, PIN_LENGTH);
     setPin(digits);
-    if (digits.length === PIN_LENGTH) void submitPin(digits);
+    if (digits.length === PIN_LENGTH) submitPin(digits).catch(showError);
   }
 
   function handleKey(text: string): void {

@@ -8,8 +8,12 @@ import {
 } from 'react-native';
 
 import { OPACITIES } from '../theme/metrics';
+import { useErrorToast } from './toast/useErrorToast';
 
-/** If it returns a promise, the control ignores further presses until the promise settles. */
+/**
+ * If it returns a promise, the control ignores further presses until the promise settles, and
+ * shows a rejection in an error toast.
+ */
 export type PressHandler = () => unknown;
 
 export interface Action {
@@ -32,6 +36,7 @@ export function Touchable({
   role = 'button',
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const showError = useErrorToast();
   const isPendingRef = useRef(false);
 
   function handlePress(): void {
@@ -39,7 +44,7 @@ export function Touchable({
     const result = onPress();
     if (result instanceof Promise) {
       isPendingRef.current = true;
-      void result.finally(() => {
+      void result.catch(showError).finally(() => {
         isPendingRef.current = false;
       });
     }

@@ -11,6 +11,7 @@ import { useLayout } from '../../theme/useLayout';
 import { FieldFrame } from '../fields/FieldFrame';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useErrorToast } from '../toast/useErrorToast';
 import { useToast } from '../toast/useToast';
 import type { DisplayField } from '../../core/records/listRecordFields';
 import { RevealButton } from './RevealButton';
@@ -43,6 +44,7 @@ export function RecordFieldRow({
   const styles = useStyles();
   const { isLargeText } = useLayout();
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const copyWithToast = useCopyWithToast(access.copyText);
   const isSecret = maskedText !== undefined;
   const isMasked = isSecret && !access.revealedKeys.includes(key);
@@ -82,7 +84,7 @@ export function RecordFieldRow({
   return (
     <FieldFrame
       label={label}
-      onPressBackground={isPressable ? () => void handlePress() : undefined}
+      onPressBackground={isPressable ? () => void handlePress().catch(showError) : undefined}
       trailing={!isLargeText && buttons}
     >
       <Text

@@ -48,7 +48,7 @@ export function ToastMessage({ message, tone, action, onHide }: ToastMessageProp
           style={styles.action}
           onPress={() => {
             onHide();
-            action.onPress();
+            return action.onPress();
           }}
         >
           <Text variant="action" color="onPrimary">

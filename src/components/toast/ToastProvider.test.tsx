@@ -28,3 +28,13 @@ test('a new toast replaces the visible one', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Second');
 });
+
+test('an action that rejects shows an error toast', async () => {
+  const onPress = () => Promise.reject(new Error('undo failed'));
+  renderComponent(<ToastButton message="Deleted" action={{ label: 'Undo', onPress }} />);
+
+  fireEvent.press(screen.getByText('Show Deleted'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+});

@@ -6,7 +6,7 @@ export interface ToastOptions {
   message: string;
   /** `success` and `danger` add an icon and haptic feedback. */
   tone?: 'success' | 'danger';
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => unknown };
 }
 
 export interface ToastController {

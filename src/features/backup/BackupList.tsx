@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
 import { useLocale } from '../../components/componentContext';
-import { describeError } from '../../components/describeError';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import { useToast } from '../../components/toast/useToast';
@@ -53,10 +52,8 @@ export function BackupList({ isDisabled }: { isDisabled: boolean }): ReactNode {
   async function deleteBackup(backup: LocalBackup): Promise<void> {
     setOpenSheet(null);
     if (!(await dispatch(authenticateUser('delete this backup')))) return;
-    await deleteBackups(session, [backup]).then(
-      () => showToast({ message: 'Backup deleted' }),
-      (error: unknown) => showToast({ message: describeError(error), tone: 'danger' }),
-    );
+    await deleteBackups(session, [backup]);
+    showToast({ message: 'Backup deleted' });
   }
 
   return (

@@ -13,13 +13,13 @@ import { BACKUP_MESSAGES } from '../../components/backupMessages';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { describeError } from '../../components/describeError';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { StatusHeader } from '../../components/StatusHeader';
+import { useErrorToast } from '../../components/toast/useErrorToast';
 import { useToast } from '../../components/toast/useToast';
 import type { BackupStatus } from '../../core/backup/backupStatus';
 import { createManualBackup, shareBackup } from '../../core/backup/runBackups';
@@ -106,6 +106,7 @@ export function BackupsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { vault, isOwner } = useSession();
   const { showToast, hideToast } = useToast();
+  const showError = useErrorToast(BACKUP_MESSAGES);
   const status = useBackupStatus();
   const banner = useBackupBanner();
   const nowMs = useNow();
@@ -122,7 +123,7 @@ export function BackupsScreen(): ReactNode {
       await runWithProgress((onProgress) => operation(vault, onProgress));
       if (nextTask === 'backup') showToast({ message: 'Backed up and checked', tone: 'success' });
     } catch (error) {
-      showToast({ message: describeError(error, BACKUP_MESSAGES), tone: 'danger' });
+      showError(error);
     }
   }
 

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { useLocale } from '../../components/componentContext';
-import { describeError } from '../../components/describeError';
 import { IconButton } from '../../components/IconButton';
 import { useToast } from '../../components/toast/useToast';
 import type { Converter, ManualRate } from '../../core/money/converter';
@@ -46,10 +45,6 @@ export function ManualRateSheet(props: ManualRateSheetProps): ReactNode {
     return `${unitText} is ${formatMoney(Big(rate).times(EXAMPLE_AMOUNT), quoteCurrency, locale)}`;
   }
 
-  function showError(error: unknown): void {
-    showToast({ message: describeError(error), tone: 'danger' });
-  }
-
   async function saveRate(rate: string): Promise<void> {
     const [amount, referenceAmount] = isInverted ? [rate, '1'] : ['1', rate];
     await setManualRate(session, { currency, amount, referenceCurrency, referenceAmount });
@@ -61,7 +56,7 @@ export function ManualRateSheet(props: ManualRateSheetProps): ReactNode {
     onClose();
     showToast({
       message: `Your rate for ${currency} was removed`,
-      action: { label: 'Undo', onPress: () => void setManualRate(session, rate).catch(showError) },
+      action: { label: 'Undo', onPress: () => setManualRate(session, rate) },
     });
   }
 
@@ -92,11 +87,7 @@ export function ManualRateSheet(props: ManualRateSheetProps): ReactNode {
       }
     >
       {manualRate && (
-        <Button
-          label="Remove my rate"
-          variant="outlined"
-          onPress={() => removeRate(manualRate).catch(showError)}
-        />
+        <Button label="Remove my rate" variant="outlined" onPress={() => removeRate(manualRate)} />
       )}
     </AmountSheet>
   );

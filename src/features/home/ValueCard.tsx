@@ -6,7 +6,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
-import { describeError } from '../../components/describeError';
 import { PUNCTUATED_NUMBER } from '../../components/fields/keyboards';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
@@ -47,10 +46,8 @@ export function ValueCard({ record }: { record: VaultRecord }): ReactNode {
   ].filter((detail) => typeof detail === 'string');
   const actionLabel = value === null ? 'Add' : 'Update';
 
-  function undoUpdate(): void {
-    patchRecord(session, id, { value, valueUpdatedAt }).catch((error: unknown) =>
-      showToast({ message: describeError(error), tone: 'danger' }),
-    );
+  function undoUpdate(): Promise<unknown> {
+    return patchRecord(session, id, { value, valueUpdatedAt });
   }
 
   async function saveValue(amount: string): Promise<void> {

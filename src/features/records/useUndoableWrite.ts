@@ -1,4 +1,5 @@
-import { describeError, type MessagesByCode } from '../../components/describeError';
+import type { MessagesByCode } from '../../components/describeError';
+import { useErrorToast } from '../../components/toast/useErrorToast';
 import { useToast } from '../../components/toast/useToast';
 
 type Undo = () => Promise<void>;
@@ -8,17 +9,14 @@ export function useUndoableWrite(
   messagesByCode?: MessagesByCode,
 ): (message: string, write: () => Promise<Undo>) => Promise<boolean> {
   const { showToast } = useToast();
-
-  function showError(error: unknown): void {
-    showToast({ message: describeError(error, messagesByCode), tone: 'danger' });
-  }
+  const showError = useErrorToast(messagesByCode);
 
   return async (message, write) => {
     try {
       const undo = await write();
       showToast({
         message,
-        action: { label: 'Undo', onPress: () => void undo().catch(showError) },
+        action: { label: 'Undo', onPress: () => undo().catch(showError) },
       });
       return true;
     } catch (error) {

@@ -24,10 +24,8 @@ function ChangeDateForm({ item, today, onClose }: ChangeDateProps): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string>();
   const target = { recordId: item.summary.id, fieldKey: item.fieldKey };
 
-  function undoChange(): void {
-    changeTimelineDate(session, target, item.date).catch((error: unknown) =>
-      showToast({ tone: 'danger', message: describeError(error) }),
-    );
+  function undoChange(): Promise<unknown> {
+    return changeTimelineDate(session, target, item.date);
   }
 
   async function saveDate(newDate: CalendarDate | null): Promise<void> {

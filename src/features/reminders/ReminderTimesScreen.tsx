@@ -2,14 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { CategoryIcon } from '../../components/CategoryIcon';
-import { describeError } from '../../components/describeError';
 import { EmptyState } from '../../components/EmptyState';
 import { describeOffsets, ReminderOffsetsSheet } from '../../components/ReminderOffsetsSheet';
 import { Row } from '../../components/Row';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { Skeleton } from '../../components/Skeleton';
-import { useToast } from '../../components/toast/useToast';
+import { useErrorToast } from '../../components/toast/useErrorToast';
 import { patchRecord } from '../../core/records/recordStore';
 import { hasTimelineDate } from '../../core/schedule/timeline';
 import { useAppSelector, useSession } from '../../state/hooks';
@@ -20,7 +19,7 @@ import { usePermission, useSummaries } from '../../state/vaultHooks';
 export function ReminderTimesScreen(): ReactNode {
   const session = useSession();
   const navigation = useAppNavigation();
-  const { showToast } = useToast();
+  const showError = useErrorToast();
   const canEdit = usePermission('canEdit');
   const summaries = useSummaries(useAppSelector((state) => state.session.scope));
   const datedSummaries = useMemo(() => summaries.filter(hasTimelineDate), [summaries]);
@@ -30,9 +29,7 @@ export function ReminderTimesScreen(): ReactNode {
 
   function saveOffsets(reminderOffsetsDays: number[]): void {
     if (!selected) return;
-    patchRecord(session, selected.id, { reminderOffsetsDays }).catch((error: unknown) =>
-      showToast({ tone: 'danger', message: describeError(error) }),
-    );
+    patchRecord(session, selected.id, { reminderOffsetsDays }).catch(showError);
   }
 
   return (

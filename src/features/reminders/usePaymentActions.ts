@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 import { useLocale } from '../../components/componentContext';
-import { describeError } from '../../components/describeError';
+import { useErrorToast } from '../../components/toast/useErrorToast';
 import { useToast } from '../../components/toast/useToast';
 import { formatShortDate } from '../../core/schedule/formatDate';
 import { markPaid, undoPayment } from '../../core/schedule/payments';
@@ -24,8 +24,8 @@ export function usePaymentActions(): Record<
   const today = useToday();
   const lastMarkMsRef = useRef(-Infinity);
   const { showToast } = useToast();
-  const showError = (error: unknown): void =>
-    showToast({ tone: 'danger', message: describeError(error) });
+  const showError = useErrorToast();
+
   const describePayment = (dueDate: CalendarDate): string =>
     `${formatShortDate(dueDate, locale, today)} payment`;
 
@@ -44,7 +44,7 @@ export function usePaymentActions(): Record<
         showToast({
           tone: 'success',
           message: `${describePayment(dueDate)} marked paid`,
-          action: { label: 'Undo', onPress: () => void markOccurrenceUnpaid(recordId, dueDate) },
+          action: { label: 'Undo', onPress: () => markOccurrenceUnpaid(recordId, dueDate) },
         }),
       showError,
     );

@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { describeError } from '../../components/describeError';
 import { StatusIcon } from '../../components/IconTile';
 import { Row } from '../../components/Row';
-import { useToast } from '../../components/toast/useToast';
 import { acknowledgeKit, readKitChange, type KitChange } from '../../core/kit/kitAcknowledgement';
 import type { Session } from '../../core/profiles/session';
 import { useBackupBanner } from '../../state/backupHooks';
@@ -22,14 +20,10 @@ function loadKitChange({ vault }: Session): Promise<KitChange | null> {
 
 function KitChangeNotice(): ReactNode {
   const vault = useVault();
-  const { showToast } = useToast();
   const { data: change, refetch } = useVaultQuery(loadKitChange, ['keySlot']);
   if (!change) return null;
 
-  const acknowledge = (): Promise<void> =>
-    acknowledgeKit(vault, change.kitId).then(refetch, (error: unknown) =>
-      showToast({ message: describeError(error), tone: 'danger' }),
-    );
+  const acknowledge = (): Promise<void> => acknowledgeKit(vault, change.kitId).then(refetch);
   return (
     <Banner
       tone="warning"

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { Section } from '../../components/Section';
 import type { Option } from '../../components/sheets/OptionSheet';
-import { useErrorToast } from '../../components/toast/useErrorToast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { updateProfile } from '../../core/profiles/manageProfiles';
 import type { DeviceSettings } from '../../core/vault/deviceSettings';
@@ -23,7 +22,6 @@ const APPEARANCE_OPTIONS: Option<DeviceSettings['appearance']>[] = [
 export function DisplaySection(): ReactNode {
   const session = useSession();
   const dispatch = useAppDispatch();
-  const showError = useErrorToast();
   const { id, showsRecordNamesInNotifications } = useOpenProfile();
   const appearance = useAppSelector((state) => state.deviceSettings.appearance);
 
@@ -41,16 +39,14 @@ export function DisplaySection(): ReactNode {
         title="Appearance"
         options={APPEARANCE_OPTIONS}
         value={appearance}
-        onChange={(value) => dispatch(updateDeviceSettings({ appearance: value })).catch(showError)}
+        onChange={(value) => dispatch(updateDeviceSettings({ appearance: value }))}
       />
       <ToggleRow
         leading={<IconTile icon={Bell} accent="rose" />}
         title="Record names in notifications"
         isOn={showsRecordNamesInNotifications}
         isDisabled={session.vault.isReadOnly}
-        onChange={(isOn) =>
-          updateProfile(session, id, { showsRecordNamesInNotifications: isOn }).catch(showError)
-        }
+        onChange={(isOn) => updateProfile(session, id, { showsRecordNamesInNotifications: isOn })}
       />
     </Section>
   );

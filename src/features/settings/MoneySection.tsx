@@ -9,7 +9,6 @@ import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SearchableOptionSheet } from '../../components/sheets/SearchableOptionSheet';
-import { useErrorToast } from '../../components/toast/useErrorToast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { setPreferredCurrency } from '../../core/vault/vaultSettings';
 import { useAppDispatch, useAppSelector, useSession } from '../../state/hooks';
@@ -30,7 +29,6 @@ export function MoneySection(): ReactNode {
   const session = useSession();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const showError = useErrorToast();
   const canEdit = usePermission('canEdit');
   const { preferredCurrency } = useVaultSettings();
   const sourceName = useRateSourceName();
@@ -64,7 +62,7 @@ export function MoneySection(): ReactNode {
             isOn={isRefreshEnabled}
             isDisabled={!canEdit}
             onChange={(isOn) =>
-              dispatch(updateRateSettings(session, { isRateRefreshEnabled: isOn })).catch(showError)
+              dispatch(updateRateSettings(session, { isRateRefreshEnabled: isOn }))
             }
           />
         )}
@@ -84,7 +82,7 @@ export function MoneySection(): ReactNode {
         searchLabel="Search currencies"
         options={CURRENCY_OPTIONS}
         selectedValue={preferredCurrency}
-        onSelect={(currency) => setPreferredCurrency(session, currency).catch(showError)}
+        onSelect={(currency) => setPreferredCurrency(session, currency)}
       />
     </>
   );

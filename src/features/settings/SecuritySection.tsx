@@ -7,7 +7,6 @@ import { getBiometricLabel } from '../../components/biometricLabels';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { useErrorToast } from '../../components/toast/useErrorToast';
 import { useToast } from '../../components/toast/useToast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { formatCount } from '../../core/text/formatCount';
@@ -67,12 +66,11 @@ export function SecuritySection(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const checkVaultPin = useVaultPinCheck();
-  const showError = useErrorToast();
   const autoLockSeconds = useAppSelector((state) => state.deviceSettings.autoLockSeconds);
 
   async function changeAutoLock(seconds: DeviceSettings['autoLockSeconds']): Promise<void> {
     if (!(await checkVaultPin('change auto-lock'))) return;
-    await dispatch(updateDeviceSettings({ autoLockSeconds: seconds })).catch(showError);
+    await dispatch(updateDeviceSettings({ autoLockSeconds: seconds }));
   }
 
   async function startPinChange(): Promise<void> {

@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
-import { describeError } from '../../../components/describeError';
 import { EmptyState } from '../../../components/EmptyState';
+import { useErrorToast } from '../../../components/toast/useErrorToast';
 import { useToast } from '../../../components/toast/useToast';
 import { hasErrorCode } from '../../../core/errors';
 import type { RecordSummary } from '../../../core/records/record';
@@ -23,6 +23,7 @@ export function DamagedRecord({
   const session = useSession();
   const canEdit = usePermission('canEdit');
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const [isHistoryDamaged, setIsHistoryDamaged] = useState(false);
   const [isPurgeSheetOpen, setIsPurgeSheetOpen] = useState(false);
   const title = summary.isUnreadable ? 'This record' : summary.title;
@@ -33,7 +34,7 @@ export function DamagedRecord({
       showToast({ message: 'Record repaired', tone: 'success' });
     } catch (error) {
       if (hasErrorCode(error, 'unreadableRow')) setIsHistoryDamaged(true);
-      else showToast({ message: describeError(error), tone: 'danger' });
+      else showError(error);
     }
   }
 
