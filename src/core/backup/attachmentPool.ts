@@ -1,4 +1,5 @@
 import { getAttachmentDirectory } from '../attachments/attachmentCleanup';
+import { createProgressCounter, sumSizes } from '../progress';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import { removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
@@ -6,7 +7,6 @@ import type { ProgressListener } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 import { hashSource, openFileSource } from './byteSources';
 import { getPoolDirectory, readFileSizes } from './localBackups';
-import { createProgressCounter, sumSizes } from './progress';
 
 interface PoolContents {
   pooledIds: Set<string>;

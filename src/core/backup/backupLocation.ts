@@ -1,3 +1,4 @@
+import { scaleProgress } from '../progress';
 import type { ExternalDirectory } from '../services/externalStorage';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
@@ -5,7 +6,6 @@ import { BackupError } from './BackupError';
 import { announceBackupChange, storeFailure } from './backupFailures';
 import { readBackupState, updateBackupState } from './backupState';
 import { runBackupExclusive } from './localBackups';
-import { scaleProgress } from './progress';
 import { copyToLocation, ensureCurrentBackup } from './runBackups';
 
 /** Writes and verifies a first copy in `directory`. If that fails, the current location stays. */

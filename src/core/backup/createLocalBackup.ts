@@ -1,3 +1,4 @@
+import { scaleProgress } from '../progress';
 import { toCalendarDate } from '../schedule/calendarDate';
 import { listSavedAttachments } from '../storage/attachmentTable';
 import { removeQuietly } from '../storage/files';
@@ -16,7 +17,6 @@ import {
   type BackupKind,
   type LocalBackup,
 } from './localBackups';
-import { scaleProgress } from './progress';
 import { writeBackupFile } from './writeBackupFile';
 
 export const MAX_LOCAL_BACKUP_COUNT = 7;

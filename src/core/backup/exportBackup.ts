@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { encodeHex } from '../encoding';
+import { createProgressCounter, sumSizes } from '../progress';
 import { writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
@@ -15,7 +16,6 @@ import {
   readBackupChunks,
   readBackupTables,
 } from './openBackup';
-import { createProgressCounter, sumSizes } from './progress';
 import { writeTar, type TarEntry } from './tar';
 import { createTarEntry } from './writeBackupFile';
 

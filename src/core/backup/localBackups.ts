@@ -1,3 +1,4 @@
+import { sumSizes } from '../progress';
 import type { Services } from '../services';
 import type { FileSystem } from '../services/fileSystem';
 import { createDeviceMutex } from '../storage/createDeviceMutex';
@@ -6,7 +7,6 @@ import { getAttachmentEntryName, readBackupArchive, type BackupArchive } from '.
 import { BackupError } from './BackupError';
 import { createFileSource, openFileSource } from './byteSources';
 import type { BackupHeader } from './header';
-import { sumSizes } from './progress';
 
 // The in-app backups of a vault are `<sequence>-<kind>.tar` in its own directory. They have no
 // attachment entries, and share the files in that directory's `attachments/`.

@@ -3,6 +3,7 @@ import type { ByteSink, ByteSource } from '../crypto/chunkedEncryption';
 import { tryDecryptJson } from '../crypto/encryption';
 import { openRecoverySlot, type RecoveryKeys } from '../crypto/keySlots';
 import { hasErrorCode } from '../errors';
+import { createProgressCounter, sumSizes } from '../progress';
 import type { Attachment } from '../records/record';
 import type { CryptoProvider } from '../services/cryptoProvider';
 import type { AttachmentRow } from '../storage/attachmentTable';
@@ -12,7 +13,6 @@ import { getAttachmentEntryName, type BackupArchive } from './archive';
 import { BackupError } from './BackupError';
 import { readBody, type BodyChunk, type LocalSecretRow } from './body';
 import { hashSource } from './byteSources';
-import { createProgressCounter, sumSizes } from './progress';
 
 /** Enough to authenticate a backup, but not to read a record. */
 export interface BackupBody extends BackupArchive {

@@ -1,5 +1,6 @@
 import { createId } from '../crypto/identifiers';
 import { hasErrorCode } from '../errors';
+import { createProgressCounter, scaleProgress } from '../progress';
 import { toCalendarDate } from '../schedule/calendarDate';
 import { removeQuietly } from '../storage/files';
 import type { Vault } from '../vault/vault';
@@ -10,7 +11,6 @@ import { hashSource, openFileSource } from './byteSources';
 import type { WrittenBackup } from './createLocalBackup';
 import { exportBackup, formatBackupFileName } from './exportBackup';
 import { readLocalBackup } from './localBackups';
-import { createProgressCounter, scaleProgress } from './progress';
 
 export const MAX_OUTSIDE_COPY_COUNT = 3;
 

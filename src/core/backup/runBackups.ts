@@ -1,6 +1,7 @@
 import { recordAuditEvent } from '../audit/auditLog';
 import { DAY_MS } from '../durations';
 import { hasErrorCode } from '../errors';
+import { scaleProgress } from '../progress';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
@@ -11,7 +12,6 @@ import { createLocalBackup, type WrittenBackup } from './createLocalBackup';
 import { exportBackup, formatBackupFileName } from './exportBackup';
 import { listLocalBackups, readLocalBackup, runBackupExclusive } from './localBackups';
 import { callLocation, pruneOutsideCopies, writeOutsideCopy } from './outsideCopy';
-import { scaleProgress } from './progress';
 
 /** A time in the future counts as expired, or a clock that was ahead would suspend backups. */
 function isExpired(vault: Vault, createdAt: number): boolean {

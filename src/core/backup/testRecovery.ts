@@ -1,4 +1,5 @@
 import { writeAuditEvent } from '../audit/auditLog';
+import { createProgressCounter, scaleProgress, sumSizes } from '../progress';
 import { decodeRecord } from '../records/recordRegisters';
 import type { Vault } from '../vault/vault';
 import { writeVaultSettings } from '../vault/vaultSettings';
@@ -12,7 +13,6 @@ import {
   openBackupWithCode,
   type OpenedBackup,
 } from './openBackup';
-import { createProgressCounter, scaleProgress, sumSizes } from './progress';
 import { mapBackupContents } from './readBackupContents';
 import { ensureCurrentBackup } from './runBackups';
 

@@ -2,6 +2,7 @@ import { createMemorySource, type ByteSource } from '../crypto/chunkedEncryption
 import { computeSha256 } from '../crypto/computeSha256';
 import { unwrapBackupKey, type StoredRecoverySlot } from '../crypto/keySlots';
 import { encodeUtf8 } from '../encoding';
+import { scaleProgress } from '../progress';
 import { listSavedAttachments } from '../storage/attachmentTable';
 import type { SqlReader } from '../storage/Database';
 import { removeQuietly, writeFileWith } from '../storage/files';
@@ -16,7 +17,6 @@ import { readDatabaseMarker, type ChangeMarker } from './changeMarker';
 import { FORMAT_NAME, FORMAT_VERSION, type BackupHeader } from './header';
 import { readArchiveFile } from './localBackups';
 import { readBackupChunks } from './openBackup';
-import { scaleProgress } from './progress';
 import { readConsistently } from './readConsistently';
 import { formatReadme } from './readme';
 import { RECOVERY_PAGE_HTML } from './recoveryPage.generated';

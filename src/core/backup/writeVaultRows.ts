@@ -1,3 +1,4 @@
+import { createProgressCounter } from '../progress';
 import { CLOSED_SHARES_SECRET } from '../sharing/closedShares';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import { selectChangeSets } from '../storage/changeSetTable';
@@ -8,7 +9,6 @@ import type { EntityRow } from '../storage/rowEncryption';
 import { processInBatches, yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
 import { BACKUP_KEYS_SECRET } from './backupKeys';
 import type { ChunkWriter, LocalSecretRow } from './body';
-import { createProgressCounter } from './progress';
 
 const MAX_BATCH_ROWS = 250;
 const MAX_BATCH_BYTES = 1024 * 1024;

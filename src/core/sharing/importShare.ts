@@ -1,7 +1,6 @@
 import { decryptAttachment } from '../attachments/attachmentEncryption';
 import { writeAuditEvent } from '../audit/auditLog';
 import { assertAvailableBytes, hashSource, sliceSource } from '../backup/byteSources';
-import { createProgressCounter } from '../backup/progress';
 import {
   decryptChunks,
   getEncryptedSize,
@@ -14,6 +13,7 @@ import { derivePasswordKey } from '../crypto/keyDerivation';
 import { concatBytes, encodeBase64 } from '../encoding';
 import { hasErrorCode } from '../errors';
 import { assertSessionActive, type Session } from '../profiles/session';
+import { createProgressCounter } from '../progress';
 import type { Attachment, RecordValues } from '../records/record';
 import type { Services } from '../services';
 import type { SqlReader } from '../storage/Database';

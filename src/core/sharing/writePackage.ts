@@ -1,6 +1,5 @@
 import { reencryptAttachment } from '../attachments/attachmentEncryption';
 import { getAttachmentPath } from '../attachments/attachmentStore';
-import { createProgressCounter } from '../backup/progress';
 import {
   createMemorySource,
   encryptChunks,
@@ -9,6 +8,7 @@ import {
 } from '../crypto/chunkedEncryption';
 import { createKdfParameters, derivePasswordKey } from '../crypto/keyDerivation';
 import { encodeBase64 } from '../encoding';
+import { createProgressCounter } from '../progress';
 import { readFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';

@@ -1,4 +1,5 @@
 import { getAttachmentPath } from '../../attachments/attachmentStore';
+import { createProgressCounter, sumSizes } from '../../progress';
 import { insertChangeSets } from '../../storage/changeSetTable';
 import type { Transaction } from '../../storage/Database';
 import { VAULT_LOG_ID } from '../../storage/entity';
@@ -14,7 +15,6 @@ import {
   readBackupTables,
   type BackupBody,
 } from '../openBackup';
-import { createProgressCounter, sumSizes } from '../progress';
 
 async function insertChunk(
   transaction: Transaction,

@@ -1,6 +1,7 @@
 import { unwrapKey, type MemberSlot } from '../../crypto/keySlots';
 import { encodeBase64 } from '../../encoding';
 import { assertOwner, type Session } from '../../profiles/session';
+import { scaleProgress } from '../../progress';
 import type { Services } from '../../services';
 import type { KeySlotRow } from '../../storage/KeySlotTable';
 import { compareVersions } from '../../storage/version';
@@ -15,7 +16,6 @@ import {
   verifyBackupAttachments,
   type OpenedBackup,
 } from '../openBackup';
-import { scaleProgress } from '../progress';
 import { mapBackupContents, type BackupProfile } from '../readBackupContents';
 import {
   inspectLiveVault,

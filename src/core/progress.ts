@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from './yieldToEventLoop';
 
 /** Maps one stage of an operation onto the range from `startPercent` to `endPercent`. */
 export function scaleProgress(
