@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { groupBy } from '../collections';
 import type { CategoryId } from '../records/categories';
 import type { RecordSummary } from '../records/record';
 import { createConverter, type Converter, type Rates } from './converter';
@@ -67,20 +68,6 @@ function addPercents(totals: Omit<AllocationShare, 'percent'>[]): AllocationShar
   return shares.map(({ total, percent }) => ({ ...total, percent }));
 }
 
-function groupSubtotals<Key>(
-  subtotals: readonly Subtotal[],
-  getKey: (sample: RecordSummary) => Key,
-): [Key, Subtotal[]][] {
-  const groups = new Map<Key, Subtotal[]>();
-  for (const subtotal of subtotals) {
-    const key = getKey(subtotal.sample);
-    const group = groups.get(key);
-    if (group) group.push(subtotal);
-    else groups.set(key, [subtotal]);
-  }
-  return [...groups];
-}
-
 function getYearlyAmount({ sample, amount }: Subtotal): Big {
   return amount.times(sample.recurrence ? PAYMENTS_PER_YEAR[sample.recurrence] : 0);
 }
@@ -110,13 +97,11 @@ export function computeNetWorth(
   const owed = Big(0).minus(sumValues(selectValues({ kind: 'owed' })));
   const liquid = sumValues(selectValues({ kind: 'liquid' }));
   const yearlyBills = convertSums(sumByCurrency(subtotals.payments, getYearlyAmount), converter);
-  const categoryTotals = groupSubtotals(
-    selectValues({ kind: 'investments' }),
-    ({ category }) => category,
-  )
+  const investments = selectValues({ kind: 'investments' });
+  const categoryTotals = [...groupBy(investments, ({ sample }) => sample.category)]
     .map(([category, included]) => ({ category, amount: sumValues(included) }))
     .filter(({ amount }) => amount.gt(0));
-  const countries = groupSubtotals(values, ({ country }) => country ?? null).map(
+  const countries = [...groupBy(values, ({ sample }) => sample.country ?? null)].map(
     ([country, included]) => ({ country, amount: sumValues(included) }),
   );
   const isExcluded = (summary: RecordSummary): boolean =>

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import type { Converter } from '../money/converter';
+import { sumAmounts } from '../money/DecimalSum';
 import type { TimelineItem } from './timeline';
 
 /** `isComplete` is false when an amount was left out for want of a rate. */
@@ -18,7 +19,7 @@ export function sumAmountsDue(
     converter.convert(subtotal, currency),
   );
   return {
-    total: converted.reduce<Big>((sum, amount) => sum.plus(amount ?? 0), Big(0)),
+    total: sumAmounts(converted.filter((amount) => amount !== null)),
     isComplete: !converted.includes(null),
   };
 }

@@ -1,3 +1,4 @@
+import { sortByKey } from '../collections';
 import type { RecordSummary } from '../records/record';
 import { getNextDueDate, getOccurrenceBefore } from './getNextDueDate';
 import type { CalendarDate } from './types';
@@ -60,15 +61,8 @@ export function listRecordTimeline(
   return items;
 }
 
-/** Groups by date instead of comparing items, which is several times faster without a JIT. */
 export function sortByDate<Item extends { date: CalendarDate }>(items: readonly Item[]): Item[] {
-  const itemsByDate = new Map<CalendarDate, Item[]>();
-  for (const item of items) {
-    const group = itemsByDate.get(item.date);
-    if (group) group.push(item);
-    else itemsByDate.set(item.date, [item]);
-  }
-  return [...itemsByDate.keys()].sort().flatMap((date) => itemsByDate.get(date) ?? []);
+  return sortByKey(items, ({ date }) => date);
 }
 
 /** Every overdue and upcoming item, earliest first. */

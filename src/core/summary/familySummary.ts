@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { getCountryName } from '../money/countries';
 import { DecimalSum } from '../money/DecimalSum';
 import { formatMoney } from '../money/formatMoney';
@@ -40,12 +41,7 @@ type ListingGroup = Pick<SummarySection, 'title' | 'country'> & { listings: Summ
 
 /** The country with the most records first, and records without a country last. */
 function groupByCountry(title: string, listings: readonly SummaryListing[]): ListingGroup[] {
-  const groups = new Map<string | null, SummaryListing[]>();
-  for (const listing of listings) {
-    const group = groups.get(listing.country);
-    if (group) group.push(listing);
-    else groups.set(listing.country, [listing]);
-  }
+  const groups = groupBy(listings, ({ country }) => country);
   const getRank = (group: ListingGroup): number => (group.country ? group.listings.length : 0);
   const otherTitle = groups.size > 1 ? `${title}: no country given` : title;
   return [...groups]
