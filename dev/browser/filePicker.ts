@@ -1,4 +1,4 @@
-import { ValidationError } from '../../src/core/errors';
+import { createFileTooLargeError } from '../../src/core/errors';
 import type { FilePicker, PickedFile, PickOptions } from '../../src/core/services/filePicker';
 import type { BrowserFileSystem } from './BrowserFileSystem';
 
@@ -24,8 +24,7 @@ export function createFilePicker(fileSystem: BrowserFileSystem): FilePicker {
     const file = await promptForFile(acceptedTypes);
     if (!file) return null;
     if (file.size > maxBytes) {
-      const message = `file.size ${file.size} exceeds maxBytes ${maxBytes}`;
-      throw new ValidationError('fileTooLarge', message, { maxBytes });
+      throw createFileTooLargeError(file.size, maxBytes);
     }
     return fileSystem.createTemporaryFile(file.name, file);
   }

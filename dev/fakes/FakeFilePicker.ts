@@ -1,4 +1,4 @@
-import { ValidationError } from '../../src/core/errors';
+import { createFileTooLargeError } from '../../src/core/errors';
 import type { FilePicker, PickedFile, PickOptions } from '../../src/core/services/filePicker';
 import type { FileSystem } from '../../src/core/services/fileSystem';
 import { writeTemporaryFile, type FileContents } from './fileContents';
@@ -20,8 +20,7 @@ export class FakeFilePicker implements FilePicker {
     const file = this.queuedFiles.shift();
     if (!file) return null;
     if (file.bytes.length > maxBytes) {
-      const message = `size must be at most ${maxBytes}, received ${file.bytes.length}`;
-      throw new ValidationError('fileTooLarge', message, { maxBytes });
+      throw createFileTooLargeError(file.bytes.length, maxBytes);
     }
     const copy = await writeTemporaryFile(this.fileSystem, file);
     if (this.originalDeletion === 'unsupported') return copy;

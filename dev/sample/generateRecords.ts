@@ -4,7 +4,7 @@ import { CATEGORY_IDS } from '../../src/core/records/categories';
 import type { RecordValues } from '../../src/core/records/record';
 import { createRecordValues, getTemplate, isFieldOffered } from '../../src/core/records/templates';
 import type { FieldDefinition, FieldType } from '../../src/core/records/templates/types';
-import { addDays, splitCalendarDate } from '../../src/core/schedule/calendarDate';
+import { addDays, getDayOfMonth } from '../../src/core/schedule/calendarDate';
 import type { CalendarDate } from '../../src/core/schedule/types';
 import { SeededRandom } from './SeededRandom';
 
@@ -96,7 +96,7 @@ function generateRecord(random: SeededRandom, today: CalendarDate, index: number
   if (template.paymentLabel && values.recurrence !== 'none') {
     values.paymentAmount = generateAmount(random, 2_000);
     values.dueDate = addDays(today, random.getInteger(-5, 365));
-    values.anchorDay = splitCalendarDate(values.dueDate).day;
+    values.anchorDay = getDayOfMonth(values.dueDate);
   }
   if (template.hasTotp && random.getBoolean(0.2)) {
     values.totpSecret = random.getString(32, BASE32_ALPHABET);

@@ -1,6 +1,6 @@
 import type { Payment, RecordValues } from '../../src/core/records/record';
 import { createRecordValues } from '../../src/core/records/templates';
-import { addDays, addMonths, splitCalendarDate } from '../../src/core/schedule/calendarDate';
+import { addDays, addMonths, getDayOfMonth } from '../../src/core/schedule/calendarDate';
 import { getNextDueDate } from '../../src/core/schedule/getNextDueDate';
 import type { CalendarDate } from '../../src/core/schedule/types';
 import type { SampleRecord } from './sampleRecord';
@@ -66,7 +66,7 @@ export function planSampleHistory(
   }
   if (dueInDays !== undefined) {
     values.dueDate = addDays(today, dueInDays);
-    values.anchorDay = splitCalendarDate(values.dueDate).day;
+    values.anchorDay = getDayOfMonth(values.dueDate);
   }
 
   const startDate = addDays(today, -HISTORY_DAY_COUNT);

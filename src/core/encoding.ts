@@ -20,6 +20,15 @@ export function decodeJson<Value = unknown>(bytes: Uint8Array): Value {
   return JSON.parse(decodeUtf8(bytes)) as Value;
 }
 
+/** Returns undefined for text that is not JSON. The result is not validated. */
+export function tryParseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
 export const { encode: encodeBase64, decode: decodeBase64 } = base64;
 export const { encode: encodeHex, decode: decodeHex } = hex;
 

@@ -20,6 +20,11 @@ export class ValidationError<Code extends string = string> extends DomainError<C
   override readonly name = 'ValidationError';
 }
 
+export function createFileTooLargeError(size: number, maxBytes: number): ValidationError {
+  const message = `size must be at most ${maxBytes}, received ${size}`;
+  return new ValidationError('fileTooLarge', message, { maxBytes });
+}
+
 export type VaultErrorCode =
   | 'attachmentNotArrived'
   | 'decryptionFailed'

@@ -21,7 +21,7 @@ import {
 } from './instrumentServices';
 
 /** 15 March 2027 at noon, local time. */
-export const TEST_TIME_MS = new Date(2027, 2, 15, 12).getTime();
+const TEST_TIME_MS = new Date(2027, 2, 15, 12).getTime();
 
 export interface TestServicesOptions {
   timeMs?: number;

@@ -6,6 +6,7 @@ import type { Session } from '../../src/core/profiles/session';
 import type { RecordValues } from '../../src/core/records/record';
 import { createRecord } from '../../src/core/records/recordStore';
 import { createRecordValues } from '../../src/core/records/templates';
+import { getDayOfMonth } from '../../src/core/schedule/calendarDate';
 import type { NewVault } from '../../src/core/vault/createVault';
 import {
   createTestServices,
@@ -27,7 +28,7 @@ export function createTestRecordValues(overrides: TestRecord = {}): RecordValues
   return {
     ...createRecordValues(category, { country: 'US', currency: 'USD' }),
     title: 'Test record',
-    anchorDay: dueDate ? Number(dueDate.slice(8)) : null,
+    anchorDay: dueDate ? getDayOfMonth(dueDate) : null,
     ...overrides,
   };
 }

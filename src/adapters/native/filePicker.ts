@@ -5,7 +5,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 
-import { ValidationError } from '../../core/errors';
+import { createFileTooLargeError } from '../../core/errors';
 import type { FilePicker, PickedFile, PickOptions } from '../../core/services/filePicker';
 import { getFileUri } from './sandboxPaths';
 import { createTemporaryFile, deleteLibraryCopy, isContentUri } from './temporaryFiles';
@@ -20,9 +20,7 @@ interface PickerAsset {
 function rejectOversizedFile(uri: string, size: number, maxBytes: number): void {
   if (size <= maxBytes) return;
   deleteLibraryCopy(uri);
-  throw new ValidationError('fileTooLarge', `size ${size} exceeds maxBytes ${maxBytes}`, {
-    maxBytes,
-  });
+  throw createFileTooLargeError(size, maxBytes);
 }
 
 function deleteDocument(uri: string): boolean {

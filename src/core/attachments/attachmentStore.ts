@@ -2,7 +2,7 @@ import { getEncryptedSize, type ByteSink } from '../crypto/chunkedEncryption';
 import { KEY_LENGTH } from '../crypto/encryption';
 import { createId } from '../crypto/identifiers';
 import { encodeBase64, encodeHex } from '../encoding';
-import { ValidationError, VaultError } from '../errors';
+import { createFileTooLargeError, VaultError } from '../errors';
 import { assertPermission, type Session } from '../profiles/session';
 import type { Attachment } from '../records/record';
 import type { TemporaryFile } from '../services/fileSystem';
@@ -46,8 +46,7 @@ export async function storeAttachment(
 
   const size = await readFileWith(fileSystem, file.path, async (source) => {
     if (source.size > MAX_ATTACHMENT_BYTES) {
-      const message = `size must be at most ${MAX_ATTACHMENT_BYTES}, received ${source.size}`;
-      throw new ValidationError('fileTooLarge', message, { maxBytes: MAX_ATTACHMENT_BYTES });
+      throw createFileTooLargeError(source.size, MAX_ATTACHMENT_BYTES);
     }
     await writeFileWith(fileSystem, partialPath, (writeBytes) => {
       const sink: ByteSink = (chunk) => {

@@ -2,7 +2,7 @@ import { Type, type Static } from '@sinclair/typebox';
 import { Value } from '@sinclair/typebox/value';
 
 import { RecoverySlotSchema } from '../crypto/keySlots';
-import { decodeJson } from '../encoding';
+import { decodeUtf8, tryParseJson } from '../encoding';
 import { BackupError } from './BackupError';
 
 export const FORMAT_NAME = 'kinfolio-backup';
@@ -32,16 +32,8 @@ const HeaderSchema = Type.Object({
 /** Plaintext, and not authenticated until the body has been opened. */
 export type BackupHeader = Static<typeof HeaderSchema>;
 
-function tryDecodeJson(bytes: Uint8Array): unknown {
-  try {
-    return decodeJson(bytes);
-  } catch {
-    return null;
-  }
-}
-
 export function parseHeader(bytes: Uint8Array): BackupHeader {
-  const value = tryDecodeJson(bytes);
+  const value = tryParseJson(decodeUtf8(bytes));
   if (Value.Check(VersionSchema, value) && value.formatVersion > FORMAT_VERSION) {
     const message = `formatVersion must be at most ${FORMAT_VERSION}, received ${value.formatVersion}`;
     throw new BackupError('backupNewerFormat', message);

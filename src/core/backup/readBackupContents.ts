@@ -1,5 +1,6 @@
 import type { ManualRate, Rates } from '../money/converter';
-import type { StoredProfile } from '../profiles/profile';
+import { RATE_TABLE_SECRET } from '../money/rateStore';
+import { compareProfiles, type StoredProfile } from '../profiles/profile';
 import type { VaultRecord } from '../records/record';
 import { decodeRecord } from '../records/recordRegisters';
 import { getFieldValues, type Entity } from '../storage/entity';
@@ -61,16 +62,12 @@ export async function mapBackupContents<Item extends { profileId: string }>(
     onProgress,
   );
 
-  const getRank = ({ relationship, createdAt }: BackupProfile): number =>
-    relationship === 'owner' ? -1 : createdAt;
   const deletedIds = new Set(profiles.filter(({ deletedAt }) => deletedAt).map(({ id }) => id));
   return {
-    profiles: profiles
-      .filter(({ id }) => !deletedIds.has(id))
-      .sort((left, right) => getRank(left) - getRank(right)),
+    profiles: profiles.filter(({ id }) => !deletedIds.has(id)).sort(compareProfiles),
     settings,
     rates: {
-      table: decryptBackupSecret(backup, await readBackupTables(backup), 'rates'),
+      table: decryptBackupSecret(backup, await readBackupTables(backup), RATE_TABLE_SECRET),
       manualRates,
     },
     hasPairedDevices,

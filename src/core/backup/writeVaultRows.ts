@@ -1,3 +1,4 @@
+import { RATE_TABLE_SECRET } from '../money/rateStore';
 import { createProgressCounter } from '../progress';
 import { CLOSED_SHARES_SECRET } from '../sharing/closedShares';
 import type { AttachmentRow } from '../storage/attachmentTable';
@@ -14,7 +15,7 @@ const MAX_BATCH_ROWS = 250;
 const MAX_BATCH_BYTES = 1024 * 1024;
 
 /** Every other local secret, such as a draft, the device key or a received share, stays here. */
-const BACKED_UP_SECRETS = ['rates', BACKUP_KEYS_SECRET, CLOSED_SHARES_SECRET];
+const BACKED_UP_SECRETS = [RATE_TABLE_SECRET, BACKUP_KEYS_SECRET, CLOSED_SHARES_SECRET];
 
 type RowIdRange = [firstRowId: number, lastRowId: number];
 

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { CATEGORY_IDS, type CategoryId } from '../records/categories';
+import { formatFieldKey } from '../records/formatFieldKey';
 import type { RecordValues } from '../records/record';
 import { getFieldDefinition, getTemplate } from '../records/templates';
 import {
@@ -52,7 +53,6 @@ function createFlagColumn(column: 'isLiability' | 'isLiquid' | 'isInvestment'): 
   return createTextColumn(column, (record) => (record[column] ? 'yes' : 'no'));
 }
 
-/** "accountNumber" is headed "Account number". */
 function listFieldColumns({ categories, includesSecrets }: CsvOptions): Column[] {
   const categoriesByKey = new Map<string, Set<CategoryId>>();
   for (const category of CATEGORY_IDS.filter((id) => categories.has(id))) {
@@ -62,7 +62,7 @@ function listFieldColumns({ categories, includesSecrets }: CsvOptions): Column[]
     }
   }
   return [...categoriesByKey].map(([key, fieldCategories]) => ({
-    header: key.charAt(0).toUpperCase() + key.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase(),
+    header: formatFieldKey(key),
     getCell({ category, fields }) {
       const value = fields[key];
       return value && fieldCategories.has(category) ? escapeCell(value) : '';

@@ -1,6 +1,7 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { Value } from '@sinclair/typebox/value';
 
+import { tryParseJson } from '../encoding';
 import { ValidationError } from '../errors';
 
 // docs/csv-format.md specifies this format.
@@ -55,14 +56,6 @@ export function unescapeCell(text: string): string {
   return text.replace(/^'/, '').replace(ESCAPED_INNER_FORMULA_PATTERN, '$1');
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** A comma-separated list, or JSON when such a list would not read back exactly. */
 export function encodeTags(tags: readonly string[]): string {
   const isPlainList = tags.every((tag) => tag !== '' && !/,|^[\s[]|\s$/.test(tag));
@@ -70,7 +63,7 @@ export function encodeTags(tags: readonly string[]): string {
 }
 
 export function decodeTags(text: string): string[] {
-  const json = text.startsWith('[') ? parseJson(text) : undefined;
+  const json = text.startsWith('[') ? tryParseJson(text) : undefined;
   if (Value.Check(TAGS_SCHEMA, json)) return json;
   return text.split(',').flatMap((tag) => tag.trim() || []);
 }
@@ -81,7 +74,7 @@ export function encodeCustomFields(fields: CsvCustomFields): string {
 }
 
 export function decodeCustomFields(text: string): CsvCustomFields {
-  const json = parseJson(text);
+  const json = tryParseJson(text);
   if (Value.Check(CUSTOM_FIELDS_SCHEMA, json)) return json;
   throw new ValidationError('invalidField', 'text is not a JSON array of custom fields');
 }

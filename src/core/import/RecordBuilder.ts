@@ -6,7 +6,7 @@ import type { FieldDefinition } from '../records/templates/types';
 import { assertValidRecord } from '../records/validation/assertValidRecord';
 import { describeValidationError } from '../records/validation/messages';
 import { parseFieldValue } from '../records/validation/parseFieldValue';
-import { splitCalendarDate } from '../schedule/calendarDate';
+import { getDayOfMonth } from '../schedule/calendarDate';
 import type { CalendarDate } from '../schedule/types';
 import { parseTotpConfig } from '../totp/parseTotpConfig';
 import { describeUnreadableCell, SKIP_REASONS } from './messages';
@@ -99,7 +99,7 @@ export class RecordBuilder {
 
   setDueDate(dueDate: CalendarDate | null): void {
     this.values.dueDate = dueDate;
-    this.values.anchorDay = dueDate === null ? null : splitCalendarDate(dueDate).day;
+    this.values.anchorDay = dueDate === null ? null : getDayOfMonth(dueDate);
   }
 
   buildRow(rowNumber: number, title: string): ImportedRow | SkippedRow {

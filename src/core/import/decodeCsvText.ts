@@ -1,4 +1,4 @@
-import { ValidationError } from '../errors';
+import { createFileTooLargeError, ValidationError } from '../errors';
 import { MAX_IMPORT_BYTES } from './limits';
 
 const SIGNATURE_LENGTH = 64;
@@ -16,11 +16,7 @@ const FILE_SIGNATURES = [
 /** Returns the text without its byte order mark, or throws an error that names the file's type. */
 export function decodeCsvText(bytes: Uint8Array): string {
   if (bytes.length > MAX_IMPORT_BYTES) {
-    throw new ValidationError(
-      'fileTooLarge',
-      `bytes.length must be at most ${MAX_IMPORT_BYTES}, received ${bytes.length}`,
-      { maxBytes: MAX_IMPORT_BYTES },
-    );
+    throw createFileTooLargeError(bytes.length, MAX_IMPORT_BYTES);
   }
   const prefix = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   const signature = FILE_SIGNATURES.find(({ pattern }) => pattern.test(prefix));

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { tryParseJson } from '../encoding';
 import { ValidationError } from '../errors';
 
 const CURRENCY_CODE = /^[A-Z]{3}$/;
@@ -24,14 +25,6 @@ function createError(message: string): ValidationError {
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw createError(`text of length ${text.length} is not JSON`);
-  }
 }
 
 function listQuotes(body: unknown): Quote[] {
@@ -81,7 +74,7 @@ function collectRates(quotes: Quote[]): Map<string, number> {
  * another base, from a provider that ignores the requested one, is converted to `base`.
  */
 export function parseRateResponse(text: string, base: string): Record<string, string> {
-  const quotes = listQuotes(parseJson(text));
+  const quotes = listQuotes(tryParseJson(text));
   if (quotes.length === 0) throw createError('The table is empty');
   const rates = collectRates(quotes);
   const baseRate = rates.get(base);

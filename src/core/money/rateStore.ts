@@ -12,7 +12,7 @@ import type { ManualRate, Rates } from './converter';
 import { isCurrencyCode } from './currencies';
 import { isPlainDecimal } from './parseAmount';
 
-const RATE_TABLE_SECRET_NAME = 'rates';
+export const RATE_TABLE_SECRET = 'rates';
 /** The same for every vault, so that the request says nothing about this one. */
 const REQUESTED_BASE = 'USD';
 const MAX_MANUAL_RATE = 1e12;
@@ -23,7 +23,7 @@ export function isRateStale(updatedAt: number, nowMs: number): boolean {
 }
 
 export function readRateTable(vault: Vault): Promise<RateTable | null> {
-  return readLocalSecret<RateTable>(vault.database, vault.log, RATE_TABLE_SECRET_NAME);
+  return readLocalSecret<RateTable>(vault.database, vault.log, RATE_TABLE_SECRET);
 }
 
 export function listManualRates(vault: Vault): ManualRate[] {
@@ -44,7 +44,7 @@ export async function refreshRates(vault: Vault, urlTemplate: string | null): Pr
     throw new ValidationError('rateResponseInvalid', 'rates must be non-empty and positive');
   }
   await vault.database.runTransaction((transaction) =>
-    writeLocalSecret(transaction, vault.log, RATE_TABLE_SECRET_NAME, table),
+    writeLocalSecret(transaction, vault.log, RATE_TABLE_SECRET, table),
   );
 }
 

@@ -26,16 +26,20 @@ export interface Profile extends StoredProfile {
 }
 
 /** The owner first, then in order of creation. */
+export function compareProfiles(left: StoredProfile, right: StoredProfile): number {
+  const getRank = ({ relationship, createdAt }: StoredProfile): number =>
+    relationship === 'owner' ? -1 : createdAt;
+  return getRank(left) - getRank(right);
+}
+
 export function listProfiles(vault: Vault): Profile[] {
-  const getRank = (profile: Profile): number =>
-    profile.relationship === 'owner' ? -1 : profile.createdAt;
   return [...vault.log.index.getCollection<StoredProfile>('profile')]
     .filter(([id, { deletedAt }]) => !deletedAt && vault.keySlots.hasSlot(`member/${id}`))
     .map(([id, values]) => {
       const hasPin = vault.keySlots.getSlot(`member/${id}`).kdf !== null;
       return { ...values, id, hasPin };
     })
-    .sort((left, right) => getRank(left) - getRank(right));
+    .sort(compareProfiles);
 }
 
 export function getProfile(vault: Vault, profileId: string): Profile {

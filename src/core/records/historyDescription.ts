@@ -4,6 +4,7 @@ import { formatLongDate, formatShortDate, RECURRENCE_LABELS } from '../schedule/
 import type { Recurrence } from '../schedule/types';
 import { formatCount } from '../text/formatCount';
 import type { CategoryId } from './categories';
+import { formatFieldKey } from './formatFieldKey';
 import type { Attachment, CustomField, Payment } from './record';
 import { parseRegisterName, type ScalarRegisterName } from './recordRegisters';
 import { getFieldDefinition, getTemplate } from './templates';
@@ -29,12 +30,6 @@ const FLAG_LABELS = {
   isLiquid: 'Counts as cash',
   isInvestment: 'Counts as an investment',
 };
-
-/** A label for a key that has no definition: "cardNumber" becomes "Card number". */
-export function formatFieldKey(key: string): string {
-  const words = key.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
 
 function describePlainValue(label: string, text: string | null): RegisterDescription {
   return { label, text, isSecret: false };

@@ -1,5 +1,5 @@
 import { formatMoney } from '../money/formatMoney';
-import { formatFieldKey } from './historyDescription';
+import { formatFieldKey } from './formatFieldKey';
 import type { RecordValues } from './record';
 import { getFieldDefinition, getTemplate } from './templates';
 import type { FieldDefinition, FieldType } from './templates/types';

@@ -10,11 +10,15 @@ export interface DateParts {
   day: number;
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8, 10));
+}
+
 export function splitCalendarDate(date: CalendarDate): DateParts {
   return {
     year: Number(date.slice(0, 4)),
     month: Number(date.slice(5, 7)),
-    day: Number(date.slice(8, 10)),
+    day: getDayOfMonth(date),
   };
 }
 

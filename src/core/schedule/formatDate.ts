@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../durations';
 import { formatCount } from '../text/formatCount';
 import { memoizeByKey } from '../text/memoizeByKey';
-import { getDaysBetween, splitCalendarDate, toCalendarDate, toUtcTimeMs } from './calendarDate';
+import { getDayOfMonth, getDaysBetween, toCalendarDate, toUtcTimeMs } from './calendarDate';
 import { getDateOrder } from './parseDate';
 import type { CalendarDate, Recurrence } from './types';
 
@@ -66,7 +66,7 @@ export function formatDateParts(
 ): { month: string; day: string } {
   return {
     month: getMonthFormatter(locale).format(toUtcTimeMs(date)),
-    day: String(splitCalendarDate(date).day),
+    day: String(getDayOfMonth(date)),
   };
 }
 

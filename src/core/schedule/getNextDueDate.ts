@@ -2,6 +2,7 @@ import { ValidationError } from '../errors';
 import {
   addDays,
   addMonths,
+  getDayOfMonth,
   getDaysBetween,
   isCalendarDate,
   splitCalendarDate,
@@ -52,7 +53,7 @@ export function skipPaidOccurrences(
   const { recurrence } = schedule;
   let { dueDate } = schedule;
   if (recurrence === 'none') return dueDate;
-  const anchorDay = schedule.anchorDay ?? Number(dueDate.slice(8));
+  const anchorDay = schedule.anchorDay ?? getDayOfMonth(dueDate);
   while (paidDueDates.has(dueDate)) {
     dueDate = getNextDueDate({ dueDate, recurrence, anchorDay });
   }

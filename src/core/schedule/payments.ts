@@ -3,7 +3,7 @@ import type { VaultRecord } from '../records/record';
 import { writeRecords } from '../records/recordStore';
 import { getFieldDefinition } from '../records/templates';
 import { assertStoredDate } from '../records/validation/parseFieldValue';
-import { toCalendarDate } from './calendarDate';
+import { getDayOfMonth, toCalendarDate } from './calendarDate';
 import { getNextDueDate } from './getNextDueDate';
 import type { CalendarDate } from './types';
 
@@ -24,7 +24,7 @@ export function markPaid(session: Session, recordId: string, dueDate: CalendarDa
   return editRecord(session, recordId, (record) => {
     if (record.dueDate !== dueDate) return {};
     const { recurrence, paymentAmount: amount, currency, payments } = record;
-    const anchorDay = record.anchorDay ?? Number(dueDate.slice(8));
+    const anchorDay = record.anchorDay ?? getDayOfMonth(dueDate);
     return {
       anchorDay,
       dueDate: getNextDueDate({ dueDate, recurrence, anchorDay }),
@@ -63,8 +63,7 @@ export async function changeTimelineDate(
 ): Promise<void> {
   if (date !== null) assertStoredDate(date);
   await editRecord(session, recordId, ({ category, fields }) => {
-    if (!fieldKey)
-      return { dueDate: date, anchorDay: date === null ? null : Number(date.slice(8)) };
+    if (!fieldKey) return { dueDate: date, anchorDay: date === null ? null : getDayOfMonth(date) };
     const isMonthYear = getFieldDefinition(category, fieldKey)?.type === 'monthYear';
     return { fields: { ...fields, [fieldKey]: (isMonthYear ? date?.slice(0, 7) : date) ?? '' } };
   });

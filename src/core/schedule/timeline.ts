@@ -1,5 +1,6 @@
 import { sortByKey } from '../collections';
 import type { RecordSummary } from '../records/record';
+import { getDayOfMonth } from './calendarDate';
 import { getNextDueDate, getOccurrenceBefore } from './getNextDueDate';
 import type { CalendarDate } from './types';
 
@@ -27,7 +28,7 @@ function listDueDates(
   if (!dueDate) return [];
   const dates = [dueDate];
   if (!recurrence) return dates;
-  const schedule = { dueDate, recurrence, anchorDay: anchorDay ?? Number(dueDate.slice(8)) };
+  const schedule = { dueDate, recurrence, anchorDay: anchorDay ?? getDayOfMonth(dueDate) };
   schedule.dueDate = getOccurrenceBefore(schedule, today);
   while (schedule.dueDate < endDate) {
     const date = (schedule.dueDate = getNextDueDate(schedule));

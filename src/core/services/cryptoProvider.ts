@@ -1,9 +1,9 @@
-export interface Sha256Hasher {
+interface Sha256Hasher {
   update(data: Uint8Array): void;
   digest(): Uint8Array;
 }
 
-export interface AesGcmParameters {
+interface AesGcmParameters {
   key: Uint8Array;
   iv: Uint8Array;
   associatedData: Uint8Array;

@@ -17,7 +17,7 @@ export class SafeHtml {
 
 type HtmlValue = SafeHtml | string | number | false | null | undefined | readonly HtmlValue[];
 
-export function escapeHtml(text: string): string {
+function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
 }
 

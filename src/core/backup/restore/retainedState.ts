@@ -1,3 +1,4 @@
+import { RATE_TABLE_SECRET } from '../../money/rateStore';
 import { CLOSED_SHARES_SECRET } from '../../sharing/closedShares';
 import type { Transaction } from '../../storage/Database';
 import {
@@ -16,7 +17,7 @@ import { decryptBackupSecret, readBackupTables, type OpenedBackup } from '../ope
 import { readBackupEntities } from '../readBackupEntities';
 
 const RETAINED_COLLECTIONS = ['device', 'revocation', 'settings'] as const;
-const RETAINED_SECRETS = ['rates', CLOSED_SHARES_SECRET];
+const RETAINED_SECRETS = [RATE_TABLE_SECRET, CLOSED_SHARES_SECRET];
 
 /** What a restore over the same vault must not undo, such as a replaced code or a removed device. */
 export interface RetainedState {
