@@ -4,7 +4,7 @@ import type { Clock } from '../../src/core/services/clock';
 import { buildDeviceUrl, parseLaunchOptions } from '../previewProtocol';
 import { applyConditions, updateConditions } from './conditions';
 import { createPreviewDevice, type PreviewDevice } from './createPreviewDevice';
-import { installVault } from './installVault';
+import { installVaultPreset } from './installVaultPreset';
 import { installTextScaling } from './textScale';
 
 function showSystemBars(clock: Clock): void {
@@ -27,7 +27,7 @@ export async function launchDevice(): Promise<PreviewDevice> {
   installTextScaling();
   applyConditions(device, { ...device.conditions.getValue(), ...conditions });
   if (timeMs !== undefined) device.services.clock.setTime(timeMs);
-  if (vault) await installVault(device, vault);
+  if (vault) await installVaultPreset(device, vault);
   if (hasSystemBars) showSystemBars(device.services.clock);
 
   // A reload must keep the data and conditions, so the URL loses the options that replace them.

@@ -23,12 +23,12 @@ function setUpClipboard() {
       return true;
     },
   });
-  function gainFocus() {
+  function simulateFocus() {
     state.hasFocus = true;
     for (const listener of focusListeners) listener();
   }
   const clock = new FakeClock();
-  return { clipboard: createClipboard(clock), clock, state, gainFocus };
+  return { clipboard: createClipboard(clock), clock, state, simulateFocus };
 }
 
 test('clears a secret when it expires', async () => {
@@ -48,17 +48,17 @@ test('a second secret gets its own full expiry', async () => {
 });
 
 test('a clear requested without focus has happened once focus returns', async () => {
-  const { clipboard, state, gainFocus } = setUpClipboard();
+  const { clipboard, state, simulateFocus } = setUpClipboard();
   await clipboard.setSensitiveText('secret', 30_000);
   state.hasFocus = false;
   await clipboard.clearSensitiveText();
-  gainFocus();
+  simulateFocus();
   expect(state.text).toBe('');
 });
 
 test('gaining focus keeps a secret that has not expired', async () => {
-  const { clipboard, state, gainFocus } = setUpClipboard();
+  const { clipboard, state, simulateFocus } = setUpClipboard();
   await clipboard.setSensitiveText('secret', 30_000);
-  gainFocus();
+  simulateFocus();
   expect(state.text).toBe('secret');
 });

@@ -48,7 +48,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     return join(rootDirectory, path);
   }
 
-  async function remove(path: string): Promise<void> {
+  async function removePath(path: string): Promise<void> {
     fs.rmSync(resolvePath(path), { recursive: true, force: true });
   }
 
@@ -75,8 +75,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
         fs.mkdirSync(dirname(destination), { recursive: true });
         fs.renameSync(resolvePath(sourcePath), destination);
       }),
-    remove,
-    clearTemporaryFiles: () => remove('cache'),
+    remove: removePath,
+    clearTemporaryFiles: () => removePath('cache'),
     async getAvailableBytes() {
       const { bavail, bsize } = fs.statfsSync(rootDirectory);
       return bavail * bsize;

@@ -71,7 +71,7 @@ test('flushing copies outside an edit that is already in an in-app backup', asyn
   expect((await readBackupStatus(vault)).uncopiedChangeCount).toBe(0);
 });
 
-test('flushing gives up waiting while other backup work runs', async () => {
+test('flushing times out while other backup work runs', async () => {
   const { services, session, scheduler } = await createWatchedVault();
   await addRecord(session, 'New');
   void runBackupExclusive(services, () => new Promise(() => undefined));

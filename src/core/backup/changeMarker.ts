@@ -6,7 +6,7 @@ import type { Vault } from '../vault/vault';
 /** The changes that users are told a copy lacks. */
 const COUNTED_COLLECTIONS: readonly Collection[] = ['record', 'profile', 'rate'];
 
-/** The changes that cause a backup. Audit events and snapshots only ride along with one. */
+/** The changes that cause a backup. Audit events and snapshots cause none. */
 export const BACKUP_TRIGGER_COLLECTIONS: readonly Collection[] = [
   ...COUNTED_COLLECTIONS,
   'settings',

@@ -67,12 +67,12 @@ export async function exportBackup(
   const hasher = crypto.createSha256Hasher();
   const addProgress = createProgressCounter(onProgress, sumSizes(entries));
   await writeFileWith(fileSystem, path, (sink) => {
-    const hashingSink = (bytes: Uint8Array): void | Promise<void> => {
+    const hashAndWriteBytes = (bytes: Uint8Array): void | Promise<void> => {
       hasher.update(bytes);
       addProgress(bytes.length);
       return sink(bytes);
     };
-    return writeTar(hashingSink, entries, archive.header.createdAt);
+    return writeTar(hashAndWriteBytes, entries, archive.header.createdAt);
   });
   return encodeHex(hasher.digest());
 }

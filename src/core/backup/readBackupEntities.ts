@@ -76,7 +76,7 @@ export async function readBackupEntities(
     if (isPending) appendRow(pendingRows, row);
   }
 
-  function visitMerged(key: EntityKey, base: Entity | null, rows: ChangeSetRow[] = []): void {
+  function visitMergedEntity(key: EntityKey, base: Entity | null, rows: ChangeSetRow[] = []): void {
     const changeSets = decryptChangeSets(getCipher(key.logId), rows);
     const entity = changeSets.length > 0 ? mergeChangeSets(base, changeSets).entity : base;
     visitEntity({ id: key.id, logId: key.logId, collection: key.collection, entity });
@@ -96,14 +96,14 @@ export async function readBackupEntities(
           const entity = decryptEntity(getCipher(row.logId), row);
           if (!entity) continue;
           unvisitedKeys.delete(row.id);
-          visitMerged(row, entity, pendingRows.get(row.id));
+          visitMergedEntity(row, entity, pendingRows.get(row.id));
         }
       },
       onProgress,
     );
     for (const id of tombstonedIds) unvisitedKeys.delete(id);
     const histories = await readHistories(backup, unvisitedKeys);
-    for (const key of unvisitedKeys.values()) visitMerged(key, null, histories.get(key.id));
+    for (const key of unvisitedKeys.values()) visitMergedEntity(key, null, histories.get(key.id));
   } finally {
     for (const { key } of ciphers.values()) key.fill(0);
   }

@@ -174,7 +174,7 @@ describe('attachments', () => {
     expect(header.attachmentIds).toEqual([attachmentId]);
   });
 
-  test('a shared file that has decayed is repaired before a copy leaves the app', async () => {
+  test('a shared file that is corrupt is repaired before a copy leaves the app', async () => {
     const { services, vault, recoveryCode, recordId, attachmentId } = await createVaultWithFile();
     await runDue(vault);
     flipFirstByte(services, `${getPoolDirectory(vault.vaultId)}/${attachmentId}`);

@@ -42,7 +42,7 @@ export async function ensureCurrentBackup(
   return trackOutcome(vault, 'backup', () => createLocalBackup(vault, 'automatic', options));
 }
 
-/** Exporting authenticates the backup. If it has decayed on disk, a new one repairs that. */
+/** Exporting authenticates the backup. If it is corrupt on disk, a new one replaces it. */
 async function exportWithRepair<Result>(
   vault: Vault,
   backup: WrittenBackup,

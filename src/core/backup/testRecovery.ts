@@ -28,7 +28,7 @@ export interface RecoveryTestResult {
   missingAttachmentCount: number;
 }
 
-async function readEverything(
+async function decryptBackupContents(
   backup: OpenedBackup,
   onProgress: ProgressListener,
 ): Promise<RecoveryTestResult> {
@@ -79,7 +79,7 @@ export async function testRecovery(
     const archive = await readLocalBackup(services, latest);
     const backup = await openBackupWithCode(services.crypto, archive, code);
     const onReadProgress = scaleProgress(onProgress, 30, 100);
-    return readEverything(backup, onReadProgress).finally(() => closeBackup(backup));
+    return decryptBackupContents(backup, onReadProgress).finally(() => closeBackup(backup));
   });
   const recoveryTest = { kitId: result.kitId, testedAt: services.clock.getTimeMs() };
   await vault.database.runTransaction(async (transaction) => {

@@ -75,12 +75,12 @@ describe('a manual rate', () => {
     expect(converter.convert('100', 'GBP')?.toFixed()).toBe('125');
   });
 
-  test('yields to a newer one for the same pair', () => {
+  test('is superseded by a newer one for the same pair', () => {
     const manualRates = [createRate('EUR', '2', 'USD', 1), createRate('USD', '0.25', 'EUR', 2)];
     expect(convertAmount('1', 'EUR', 'USD', manualRates)).toBe('4');
   });
 
-  test('yields to a newer direct one when it is part of an indirect chain', () => {
+  test('is superseded by a newer direct one when it is part of an indirect chain', () => {
     const manualRates = [
       createRate('GBP', '3', 'USD', 1),
       createRate('GBP', '2', 'EUR', 2),

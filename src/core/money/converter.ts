@@ -57,12 +57,15 @@ function scaleQuote(quote: Quote, multiplier: string, divisor: string, updatedAt
 /** Drops each rate that newer ones already imply, so that no two chains of rates disagree. */
 function removeSupersededRates(manualRates: readonly ManualRate[]): ManualRate[] {
   const linkedCurrencies = new Map<string, Set<string>>();
-  const getLinked = (currency: string): Set<string> =>
+  const getLinkedCurrencies = (currency: string): Set<string> =>
     linkedCurrencies.get(currency) ?? new Set([currency]);
   const currentRates: ManualRate[] = [];
   for (const rate of [...manualRates].sort((left, right) => right.updatedAt - left.updatedAt)) {
-    if (getLinked(rate.currency).has(rate.referenceCurrency)) continue;
-    const union = new Set([...getLinked(rate.currency), ...getLinked(rate.referenceCurrency)]);
+    if (getLinkedCurrencies(rate.currency).has(rate.referenceCurrency)) continue;
+    const union = new Set([
+      ...getLinkedCurrencies(rate.currency),
+      ...getLinkedCurrencies(rate.referenceCurrency),
+    ]);
     for (const currency of union) linkedCurrencies.set(currency, union);
     currentRates.push(rate);
   }

@@ -3,8 +3,8 @@ import Big from 'big.js';
 import { tryParseJson } from '../encoding';
 import { ValidationError } from '../errors';
 
-const CURRENCY_CODE = /^[A-Z]{3}$/;
-const DECIMAL_TEXT = /^\d{1,30}(\.\d{1,30})?([eE][+-]?\d{1,3})?$/;
+const CURRENCY_CODE_PATTERN = /^[A-Z]{3}$/;
+const DECIMAL_PATTERN = /^\d{1,30}(\.\d{1,30})?([eE][+-]?\d{1,3})?$/;
 const MIN_RATE = 1e-15;
 const MAX_RATE = 1e15;
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -43,7 +43,7 @@ function parseCode(value: unknown): string {
 }
 
 function parseRate(value: unknown, currency: string): number {
-  const rate = typeof value === 'string' && DECIMAL_TEXT.test(value) ? Number(value) : value;
+  const rate = typeof value === 'string' && DECIMAL_PATTERN.test(value) ? Number(value) : value;
   if (typeof rate !== 'number' || rate < MIN_RATE || rate > MAX_RATE) {
     throw createError(`The rate for ${currency} must be a number from ${MIN_RATE} to ${MAX_RATE}`);
   }
@@ -53,13 +53,13 @@ function parseRate(value: unknown, currency: string): number {
 /** Returns units per unit of the response's own base, which is included with a rate of 1. */
 function collectRates(quotes: Quote[]): Map<string, number> {
   const responseBase = parseCode(quotes[0]?.base);
-  if (!CURRENCY_CODE.test(responseBase)) throw createError('base must be a 3-letter code');
+  if (!CURRENCY_CODE_PATTERN.test(responseBase)) throw createError('base must be a 3-letter code');
   const rates = new Map([[responseBase, 1]]);
   for (const { base, quote, rate } of quotes) {
     if (parseCode(base) !== responseBase) throw createError(`Every base must be ${responseBase}`);
     const currency = parseCode(quote);
     // Providers also list tokens such as USDT, which are not currencies.
-    if (!CURRENCY_CODE.test(currency)) continue;
+    if (!CURRENCY_CODE_PATTERN.test(currency)) continue;
     const value = parseRate(rate, currency);
     if ((rates.get(currency) ?? value) !== value) {
       throw createError(`${currency} has two different rates`);

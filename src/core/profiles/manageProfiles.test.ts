@@ -63,7 +63,7 @@ describe('the owner PIN comes first', () => {
     await expect(setProfilePin(session, ownerId, null)).rejects.toMatchObject(expectedError);
   });
 
-  test('and can go once nothing depends on it', async () => {
+  test('and can be removed once nothing depends on it', async () => {
     const { session, vault, ownerId, memberId } = await createFamilyVault();
     await setProfilePin(session, memberId, null);
     await setProfilePin(session, ownerId, null);

@@ -2,21 +2,21 @@ import { DAY_MS } from '../durations';
 import { listSafetyChecks } from './safetyChecks';
 
 const NOW_MS = Date.UTC(2027, 0, 11);
-const daysAgo = (dayCount) => NOW_MS - dayCount * DAY_MS;
+const getTimeDaysAgo = (dayCount) => NOW_MS - dayCount * DAY_MS;
 
 function listProblems({ backup = {}, ...overrides } = {}) {
   const facts = {
     kitId: '4F7A',
     pendingKitId: null,
-    confirmedKit: { kitId: '4F7A', confirmedAt: daysAgo(400) },
-    recoveryTest: { kitId: '4F7A', testedAt: daysAgo(7) },
+    confirmedKit: { kitId: '4F7A', confirmedAt: getTimeDaysAgo(400) },
+    recoveryTest: { kitId: '4F7A', testedAt: getTimeDaysAgo(7) },
     lastSync: null,
     ...overrides,
     backup: {
       storedRecordCount: 3,
-      lastBackup: { createdAt: daysAgo(1), isCurrentKit: true },
+      lastBackup: { createdAt: getTimeDaysAgo(1), isCurrentKit: true },
       location: { name: 'Family backups', isOffDevice: true },
-      outsideCopy: { createdAt: daysAgo(1), isCurrentKit: true },
+      outsideCopy: { createdAt: getTimeDaysAgo(1), isCurrentKit: true },
       failures: { backup: null, location: null },
       lastSharedAt: null,
       ...backup,
@@ -43,12 +43,12 @@ test.each([
   ['a failed backup', { failures: { backup: 'diskFull' } }, 'backupFailed'],
   [
     'a 3-day-old backup',
-    { lastBackup: { createdAt: daysAgo(3), isCurrentKit: true } },
+    { lastBackup: { createdAt: getTimeDaysAgo(3), isCurrentKit: true } },
     'backupOutdated',
   ],
   [
     'a backup from the future',
-    { lastBackup: { createdAt: daysAgo(-2), isCurrentKit: true } },
+    { lastBackup: { createdAt: getTimeDaysAgo(-2), isCurrentKit: true } },
     'backupOutdated',
   ],
   [
@@ -68,7 +68,7 @@ test.each([
   ],
   [
     'a 31-day-old copy',
-    { outsideCopy: { createdAt: daysAgo(31), isCurrentKit: true } },
+    { outsideCopy: { createdAt: getTimeDaysAgo(31), isCurrentKit: true } },
     'copyOutdated',
   ],
 ])('%s fails its check', (_description, backup, expectedProblem) => {
@@ -79,15 +79,15 @@ test.each([
   [30, []],
   [31, ['locationMissing']],
 ])('without a location, a sync %i days ago leaves %j', (dayCount, expectedProblems) => {
-  const lastSync = { deviceName: 'Tablet', syncedAt: daysAgo(dayCount) };
+  const lastSync = { deviceName: 'Tablet', syncedAt: getTimeDaysAgo(dayCount) };
 
   expect(listProblems({ lastSync, backup: { location: null } })).toEqual(expectedProblems);
 });
 
 test('a sync before the kit was replaced is not a copy off the device', () => {
   const problems = listProblems({
-    confirmedKit: { kitId: '4F7A', confirmedAt: daysAgo(8) },
-    lastSync: { deviceName: 'Tablet', syncedAt: daysAgo(9) },
+    confirmedKit: { kitId: '4F7A', confirmedAt: getTimeDaysAgo(8) },
+    lastSync: { deviceName: 'Tablet', syncedAt: getTimeDaysAgo(9) },
     backup: { location: null },
   });
 
@@ -98,7 +98,7 @@ test.each([
   [365, []],
   [366, ['testExpired']],
 ])('a recovery test %i days ago leaves %j', (dayCount, expectedProblems) => {
-  const recoveryTest = { kitId: '4F7A', testedAt: daysAgo(dayCount) };
+  const recoveryTest = { kitId: '4F7A', testedAt: getTimeDaysAgo(dayCount) };
 
   expect(listProblems({ recoveryTest })).toEqual(expectedProblems);
 });

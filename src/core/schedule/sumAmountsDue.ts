@@ -4,7 +4,7 @@ import type { Converter } from '../money/converter';
 import { sumAmounts } from '../money/DecimalSum';
 import type { TimelineItem } from './timeline';
 
-/** `isComplete` is false when an amount was left out for want of a rate. */
+/** `isComplete` is false when an amount was left out because its currency has no rate. */
 export function sumAmountsDue(
   items: readonly TimelineItem[],
   converter: Converter,

@@ -60,8 +60,10 @@ test('the order of arrival does not change the entity', () => {
       const changeSets = edits.map(({ timeMs, field, value }, index) =>
         createChangeSet(`device${index}`, timeMs, { [field]: value }),
       );
-      const mergeOne = (entity, changeSet) => mergeChangeSets(entity, [changeSet]).entity;
-      expect(changeSets.reduceRight(mergeOne, null)).toEqual(changeSets.reduce(mergeOne, null));
+      const mergeChangeSet = (entity, changeSet) => mergeChangeSets(entity, [changeSet]).entity;
+      expect(changeSets.reduceRight(mergeChangeSet, null)).toEqual(
+        changeSets.reduce(mergeChangeSet, null),
+      );
     }),
     { seed: 1 },
   );

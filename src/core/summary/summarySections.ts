@@ -26,16 +26,16 @@ export interface SectionDefinition {
   amountKind?: 'cover' | 'value' | 'payment';
 }
 
-const INSURANCE: readonly CategoryId[] = CATEGORY_IDS_BY_GROUP.insurance;
+const INSURANCE_CATEGORIES: readonly CategoryId[] = CATEGORY_IDS_BY_GROUP.insurance;
 /** Policies and accounts name their papers in their own sections. */
-const WITH_ORIGINALS: readonly CategoryId[] = [
+const CATEGORIES_WITH_ORIGINALS: readonly CategoryId[] = [
   ...CATEGORY_IDS_BY_GROUP.property,
   ...CATEGORY_IDS_BY_GROUP.documents,
 ];
-const ALWAYS_WITH_ORIGINALS: readonly CategoryId[] = ['legalDocument', 'safeDepositBox'];
+const CATEGORIES_ALWAYS_WITH_ORIGINALS: readonly CategoryId[] = ['legalDocument', 'safeDepositBox'];
 /** Missing one of these payments can end a policy, default a debt or forfeit a box. */
-const HARMFUL_TO_STOP: readonly CategoryId[] = [
-  ...INSURANCE,
+const CATEGORIES_UNSAFE_TO_STOP: readonly CategoryId[] = [
+  ...INSURANCE_CATEGORIES,
   'loan',
   'creditCard',
   'safeDepositBox',
@@ -72,8 +72,8 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
     advice: 'Courts and banks usually ask for the original, not a copy.',
     emptyText: 'No will or original documents are recorded.',
     includesRecord: ({ category, fields }) =>
-      ALWAYS_WITH_ORIGINALS.includes(category) ||
-      (WITH_ORIGINALS.includes(category) && fields.originalLocation !== undefined),
+      CATEGORIES_ALWAYS_WITH_ORIGINALS.includes(category) ||
+      (CATEGORIES_WITH_ORIGINALS.includes(category) && fields.originalLocation !== undefined),
     isUrgent: ({ category, fields }) => category === 'legalDocument' && fields.kind === 'Will',
     fieldKeys: ['originalLocation', 'executor', 'copyHolders', 'branch', 'boxNumber', 'contents'],
   },
@@ -90,7 +90,7 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
     title: 'Policies to claim',
     advice: 'Call each insurer early: a claim can have a time limit.',
     emptyText: 'No insurance policies are recorded.',
-    includesRecord: ({ category }) => INSURANCE.includes(category),
+    includesRecord: ({ category }) => INSURANCE_CATEGORIES.includes(category),
     isUrgent: ({ category }) => category === 'lifeInsurance',
     fieldKeys: ['policyNumber', 'insured', 'nominee', 'expiryDate', 'originalLocation'],
     amountKind: 'cover',
@@ -102,7 +102,7 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
     emptyText: 'No accounts, property or debts are recorded.',
     // A policy's cash value is not owned in addition to its cover.
     includesRecord: ({ category }) =>
-      getTemplate(category).valueLabel !== undefined && !INSURANCE.includes(category),
+      getTemplate(category).valueLabel !== undefined && !INSURANCE_CATEGORIES.includes(category),
     isUrgent: ({ isLiability }) => !isLiability,
     fieldKeys: [
       'accountNumber',
@@ -122,7 +122,7 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
       'Cancel what nobody needs. Keep paying taxes, fees and the home’s bills, and move them to another name.',
     emptyText: 'No bills or subscriptions are recorded.',
     includesRecord: (record) =>
-      isRecurringPayment(record) && !HARMFUL_TO_STOP.includes(record.category),
+      isRecurringPayment(record) && !CATEGORIES_UNSAFE_TO_STOP.includes(record.category),
     isUrgent: ({ category }) => category === 'subscription',
     fieldKeys: PAYMENT_FIELD_KEYS,
     amountKind: 'payment',
@@ -132,7 +132,7 @@ export const SECTION_DEFINITIONS: readonly SectionDefinition[] = [
     title: 'Payments to ask about first',
     advice: 'Stopping one of these can end a policy or put a debt in default.',
     includesRecord: (record) =>
-      isRecurringPayment(record) && HARMFUL_TO_STOP.includes(record.category),
+      isRecurringPayment(record) && CATEGORIES_UNSAFE_TO_STOP.includes(record.category),
     fieldKeys: PAYMENT_FIELD_KEYS,
     amountKind: 'payment',
   },

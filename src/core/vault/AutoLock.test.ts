@@ -11,12 +11,12 @@ function startAutoLock(delayMs) {
   autoLock.startWatching(() => delayMs, lock);
 
   // Only the wall clock moves, as on a sleeping phone whose timers are paused.
-  function spendInBackground(durationMs) {
+  function simulateBackground(durationMs) {
     appLifecycle.setAppState('background');
     clock.setTime(clock.getTimeMs() + durationMs);
     appLifecycle.setAppState('active');
   }
-  return { clock, appLifecycle, autoLock, lock, spendInBackground };
+  return { clock, appLifecycle, autoLock, lock, simulateBackground };
 }
 
 test.each([
@@ -27,8 +27,8 @@ test.each([
 ])(
   'with a delay of %d ms, %d ms in the background locks %d times',
   (delayMs, durationMs, count) => {
-    const { lock, spendInBackground } = startAutoLock(delayMs);
-    spendInBackground(durationMs);
+    const { lock, simulateBackground } = startAutoLock(delayMs);
+    simulateBackground(durationMs);
     expect(lock).toHaveBeenCalledTimes(count);
   },
 );
@@ -40,8 +40,8 @@ test('locks at once when the screen turns off', () => {
 });
 
 test('locks when the wall clock went backwards in the background', () => {
-  const { lock, spendInBackground } = startAutoLock(15 * MINUTE_MS);
-  spendInBackground(-MINUTE_MS);
+  const { lock, simulateBackground } = startAutoLock(15 * MINUTE_MS);
+  simulateBackground(-MINUTE_MS);
   expect(lock).toHaveBeenCalled();
 });
 
@@ -63,8 +63,8 @@ test.each([
   [20 * SECOND_MS, 0],
   [2 * MINUTE_MS, 1],
 ])('%d ms in a picker locks %d times with an immediate delay', async (durationMs, count) => {
-  const { autoLock, lock, spendInBackground } = startAutoLock(0);
-  await autoLock.runExempt(async () => spendInBackground(durationMs));
+  const { autoLock, lock, simulateBackground } = startAutoLock(0);
+  await autoLock.runExempt(async () => simulateBackground(durationMs));
   expect(lock).toHaveBeenCalledTimes(count);
 });
 

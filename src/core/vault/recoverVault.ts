@@ -11,7 +11,7 @@ import { readRecoverySlot } from '../storage/KeySlotTable';
 import { writeLocalValue } from '../storage/localData';
 import { resetFailedAttemptCount } from './keystoreItems';
 import { createPinSlot, readBoundPinSlot, writePinSlot } from './pinSlot';
-import { unlockWith } from './unlockVault';
+import { unlockWithKeys } from './unlockVault';
 import { loadVault, lockVault, type Vault, type VaultIdentity } from './vault';
 
 export interface RecoveryPins {
@@ -26,7 +26,7 @@ async function unlockWithCode(
   code: string,
 ): Promise<{ vault: Vault; ownerKey: Uint8Array }> {
   let keys!: RecoveryKeys;
-  const { vault } = await unlockWith<never>(services, async (database) => {
+  const { vault } = await unlockWithKeys<never>(services, async (database) => {
     keys = await openRecoverySlot(services.crypto, await readRecoverySlot(database), code);
     keys.backupKey.fill(0);
     return { masterKey: keys.masterKey, pinWrapKey: new Uint8Array(KEY_LENGTH) };

@@ -26,7 +26,7 @@ async function enterWrongPins(services, count) {
   return results;
 }
 
-const lockedStatus = (failedAttemptCount) => ({ state: 'locked', failedAttemptCount });
+const createLockedStatus = (failedAttemptCount) => ({ state: 'locked', failedAttemptCount });
 
 test('locking zeroes every key', async () => {
   const { vault, session } = await createTestVault();
@@ -50,7 +50,7 @@ test('the right PIN on the fifth attempt unlocks and resets the count', async ()
   const services = await createLockedVault();
   await enterWrongPins(services, 4);
   await lockVault((await unlockWithPin(services, TEST_PIN)).vault);
-  expect(await inspectVault(services)).toEqual(lockedStatus(0));
+  expect(await inspectVault(services)).toEqual(createLockedStatus(0));
 });
 
 test('a wipe leaves no keystore item, setting, notification or vault file', async () => {
@@ -80,7 +80,7 @@ test('killing the app during a guess still counts it', async () => {
   };
   await expect(unlockWithPin(services, WRONG_PIN)).rejects.toThrow('killed');
   await services.restartProcess();
-  expect(await inspectVault(services)).toEqual(lockedStatus(1));
+  expect(await inspectVault(services)).toEqual(createLockedStatus(1));
 });
 
 test('the PIN is not checked when the count cannot be written', async () => {
@@ -96,13 +96,13 @@ test('the PIN is not checked when the count cannot be written', async () => {
 test('an incomplete PIN does not count', async () => {
   const services = await createLockedVault();
   await expect(unlockWithPin(services, '123')).rejects.toMatchObject({ code: 'invalidPin' });
-  expect(await inspectVault(services)).toEqual(lockedStatus(0));
+  expect(await inspectVault(services)).toEqual(createLockedStatus(0));
 });
 
 test('simultaneous guesses each count', async () => {
   const services = await createLockedVault();
   await Promise.all([1, 2, 3].map(() => unlockWithPin(services, WRONG_PIN)));
-  expect(await inspectVault(services)).toEqual(lockedStatus(3));
+  expect(await inspectVault(services)).toEqual(createLockedStatus(3));
 });
 
 test('a prompt inside the unlocked vault shares the counter and wipes', async () => {
@@ -154,7 +154,7 @@ test('a new fingerprint invalidates biometrics without counting an attempt', asy
   const services = await createLockedVault({ usesBiometrics: true });
   services.keystore.changeBiometricEnrolment();
   expect(await unlockWithBiometrics(services, 'prompt')).toEqual({ status: 'invalidated' });
-  expect(await inspectVault(services)).toEqual(lockedStatus(0));
+  expect(await inspectVault(services)).toEqual(createLockedStatus(0));
 });
 
 test('a biometric key from before a PIN change no longer unlocks', async () => {
@@ -178,5 +178,5 @@ test.each([
     return deriveKey(...inputs);
   };
   await lockVault((await unlockWithPin(services, TEST_PIN)).vault);
-  expect(await inspectVault(services)).toEqual(lockedStatus(0));
+  expect(await inspectVault(services)).toEqual(createLockedStatus(0));
 });

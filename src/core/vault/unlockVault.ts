@@ -29,7 +29,7 @@ export type PinFailure = { status: 'wrongPin'; failedAttemptCount: number } | { 
 type Unlocked = { status: 'unlocked'; vault: Vault };
 
 /** Opens the live vault's database for `getKeys`, and closes it again unless that yields keys. */
-export async function unlockWith<Failure extends { status: string }>(
+export async function unlockWithKeys<Failure extends { status: string }>(
   services: Services,
   getKeys: (database: Database) => Promise<VaultKeys | Failure>,
 ): Promise<Unlocked | Failure> {
@@ -89,7 +89,7 @@ export async function unlockWithPin(
   services: Services,
   pin: string,
 ): Promise<Unlocked | PinFailure> {
-  const result = await unlockWith(services, (database) => checkPin(services, database, pin));
+  const result = await unlockWithKeys(services, (database) => checkPin(services, database, pin));
   if (result.status === 'wiped') await wipeVault(services, 'wipe');
   return result;
 }
@@ -116,7 +116,7 @@ export function unlockWithBiometrics(
   services: Services,
   prompt: string,
 ): Promise<Unlocked | { status: 'refused' | 'invalidated' }> {
-  return unlockWith<{ status: 'refused' | 'invalidated' }>(services, async (database) => {
+  return unlockWithKeys<{ status: 'refused' | 'invalidated' }>(services, async (database) => {
     const { slot, deviceSecret } = await requirePinSlot(services, database);
     deviceSecret.key.fill(0);
     const result = await callKeystore(() => services.keystore.getBiometricKey(prompt));

@@ -10,7 +10,7 @@ import { BACKUPS_DIRECTORY, STAGING_DIRECTORY, VAULTS_DIRECTORY } from './vaultD
 const MARKER_PATHS = {
   /** Five wrong PINs: backups stay, and onboarding says what happened. */
   wipe: 'data/wipePending',
-  /** The user gave up on a vault that does not open: backups stay. */
+  /** The user discarded a vault that does not open: backups stay. */
   discard: 'data/discardPending',
   /** "Erase everything": in-app backups go too. */
   erase: 'data/erasePending',
@@ -35,7 +35,7 @@ async function deleteVaultData(services: Services, kind: WipeKind): Promise<void
   await notifier.cancelAllNotifications();
   await settingsStore.clearItems();
   if (kind === 'wipe') await tryWriteMarker(fileSystem, WIPE_NOTICE_PATH);
-  // The count goes late, because it resumes the wipe when the marker could not be written.
+  // The count is deleted late, because it resumes the wipe when the marker could not be written.
   await deleteFailedAttemptCount(services);
   await fileSystem.remove(MARKER_PATHS[kind]);
 }

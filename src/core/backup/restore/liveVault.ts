@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 import type { SqlReader } from '../../storage/Database';
 import { readRecoverySlot } from '../../storage/KeySlotTable';
 import { readLocalValue } from '../../storage/localData';
-import { unlockWith } from '../../vault/unlockVault';
+import { unlockWithKeys } from '../../vault/unlockVault';
 import { lockVault, openVaultDatabase, type Vault, type VaultIdentity } from '../../vault/vault';
 import { findVaultDirectory } from '../../vault/vaultDirectories';
 import { readBackupState } from '../backupState';
@@ -64,7 +64,7 @@ export async function runOnLiveVault<Result>(
   operation: (vault: Vault) => Promise<Result>,
 ): Promise<Result> {
   if (unlockedVault) return operation(unlockedVault);
-  const { vault } = await unlockWith<never>(services, async () => ({
+  const { vault } = await unlockWithKeys<never>(services, async () => ({
     masterKey: masterKey.slice(),
     pinWrapKey: new Uint8Array(KEY_LENGTH),
   }));

@@ -55,7 +55,7 @@ export interface RestorePlan {
   liveVault: LiveVault;
   /** The backup belongs to the live vault, and that vault is readable. */
   isSameVault: boolean;
-  /** The live vault's key is at hand, so it can be backed up before it is replaced. */
+  /** The live vault's key is available, so it can be backed up before it is replaced. */
   keepsLiveVault: boolean;
   retainedState: RetainedState | null;
   /** The kit that replaced the entered code. If set, the restored vault gets a new kit. */
@@ -63,7 +63,7 @@ export interface RestorePlan {
   hasOwnerPin: boolean;
 }
 
-type LaterKnowledge = Pick<RestorePlan, 'retainedState' | 'replacingKitId'>;
+type NewerVaultState = Pick<RestorePlan, 'retainedState' | 'replacingKitId'>;
 
 /**
  * Restoring over the locked vault hands over its current keys, and with them its current data. A
@@ -82,12 +82,12 @@ function assertAccessToLiveVault(
   }
 }
 
-/** After a wipe, the newest in-app backup is what this device last knew about the vault. */
-async function readLaterKnowledge(
+/** After a wipe, the newest in-app backup holds the latest state of the vault on this device. */
+async function readNewerVaultState(
   services: Services,
   { header }: BackupArchive,
   access: VaultAccess,
-): Promise<LaterKnowledge> {
+): Promise<NewerVaultState> {
   const backups = await listLocalBackups(services, header.vaultId);
   const isEnteredKitListed = backups.some(
     (backup) => backup.header?.recoverySlot.kitId === access.enteredKitId,
@@ -157,7 +157,7 @@ async function readAccess(
   const backup = access && tryOpenBackup(services, archive, access);
   if (access && backup) return { access, backup };
   const { kitId } = recoverySlot;
-  throw new BackupError('recoveryCodeRequired', `no key of kit ${kitId} is at hand`, { kitId });
+  throw new BackupError('recoveryCodeRequired', `no key of kit ${kitId} is available`, { kitId });
 }
 
 /** Whether the unlocked vault holds the key of this backup, so that its PIN is enough. */
@@ -184,16 +184,16 @@ export async function prepareRestore(
   const { access, backup } = await readAccess(services, request, isSameVault ? liveVault : null);
 
   try {
-    let knowledge: LaterKnowledge;
+    let newerState: NewerVaultState;
     if (isSameVault) {
       assertAccessToLiveVault(services, liveVault, access, session !== null);
       const keys = { unlockedVault, masterKey: access.masterKey };
       const retainedState = await runOnLiveVault(services, keys, readRetainedStateFromVault);
-      knowledge = { retainedState, replacingKitId: null };
+      newerState = { retainedState, replacingKitId: null };
     } else {
-      knowledge = await readLaterKnowledge(services, archive, access);
+      newerState = await readNewerVaultState(services, archive, access);
     }
-    const { replacingKitId: kitId, retainedState } = knowledge;
+    const { replacingKitId: kitId, retainedState } = newerState;
     // A new kit cannot be confirmed in read-only mode.
     if (kitId && services.device.isCompromised()) {
       throw new BackupError('recoveryCodeReplaced', `the current kit is ${kitId}`, { kitId });
@@ -212,7 +212,7 @@ export async function prepareRestore(
       isSameVault,
       keepsLiveVault: liveVault.state === 'readable' && (isSameVault || session !== null),
       hasOwnerPin: hasProfilePin(allKeySlots, summary.profiles[0]?.id),
-      ...knowledge,
+      ...newerState,
     };
   } catch (error) {
     closeBackup(backup);

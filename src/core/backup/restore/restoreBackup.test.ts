@@ -62,7 +62,7 @@ describe('on a new phone', () => {
     expect(await readRecordFile(restored, recordId)).toBe(pdf.toString('hex'));
   });
 
-  test('the history comes along, under a new deviceId', async () => {
+  test('the history is restored, under a new deviceId', async () => {
     const { session, vault, recoveryCode, recordIds } = await createTestVault({ records: [{}] });
     await patchRecord(session, recordIds[0], { title: 'Renamed' });
     const bytes = await createBackupBytes(vault);

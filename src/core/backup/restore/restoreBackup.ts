@@ -70,7 +70,7 @@ async function finishRestoredVault(
   { access, retainedState, replacingKitId }: RestorePlan,
   pins: RecoveryPins | null,
 ): Promise<void> {
-  // Read-only mode permits a restore, and with it the writes that keep replaced keys dead.
+  // Read-only mode permits a restore, and with it the writes that keep replaced keys invalid.
   const vault = { ...stagedVault, log: { ...stagedVault.log, isReadOnly: false } };
   const { database, log, services } = vault;
   await database.runTransaction(async (transaction) => {

@@ -56,7 +56,7 @@ describe('a replaced code', () => {
     );
   });
 
-  test('stays dead after the PIN restores one of its backups', async () => {
+  test('stays invalid after the PIN restores one of its backups', async () => {
     const { session, oldBytes, oldCode, newKit } = await createVaultWithReplacedKit();
 
     const restored = await restoreWithPin(session, oldBytes);
@@ -66,7 +66,7 @@ describe('a replaced code', () => {
     expect(await listWorkingCodes(restored, [oldCode, newKit.code])).toEqual([newKit.code]);
   });
 
-  test('stays dead after the owner restores with it', async () => {
+  test('stays invalid after the owner restores with it', async () => {
     const { services, session, oldBytes, oldCode, newKit } = await createVaultWithReplacedKit();
 
     const restored = await restoreWithCode(services, oldBytes, oldCode, session);
@@ -74,7 +74,7 @@ describe('a replaced code', () => {
     expect(await listWorkingCodes(restored, [oldCode, newKit.code])).toEqual([newKit.code]);
   });
 
-  test('stays dead after a restore in read-only mode', async () => {
+  test('stays invalid after a restore in read-only mode', async () => {
     const { services, oldBytes, newKit } = await createVaultWithReplacedKit();
     services.device.isRooted = true;
 
@@ -165,7 +165,7 @@ test('revoked and closed shares stay so', async () => {
   expect(await readLocalSecret(database, log, 'closedShares')).toEqual(['b']);
 });
 
-test('the restored device does not list its former self as a paired device', async () => {
+test('the restored device does not list its previous deviceId as a paired device', async () => {
   const { first, second } = await createPairedVaults();
 
   const restored = await restoreWithPin(first.session, await createBackupBytes(first.vault));

@@ -64,8 +64,8 @@ function suggestTargets(table: CsvTable): ColumnTarget[] {
   const matches = table.headers.map(matchHeader);
   const targets = table.headers.map((header, index): ColumnTarget => {
     const match = matches[index];
-    const rivals = matches.filter((rival) => match && rival?.target === match.target);
-    const bestRank = Math.min(...rivals.map((rival) => rival?.rank ?? Infinity));
+    const competingMatches = matches.filter((other) => match && other?.target === match.target);
+    const bestRank = Math.min(...competingMatches.map((other) => other?.rank ?? Infinity));
     if (match?.rank === bestRank && matches.indexOf(match) === index) return match.target;
     const isSecret = isSecretColumn(header, match?.target ?? 'extra');
     return isSecret && listFieldsByName(header).length === 0 ? 'secret' : 'extra';

@@ -28,7 +28,10 @@ const VAULT_LOADERS: Record<Exclude<VaultPreset, 'none'>, VaultLoader> = {
 };
 
 /** Reinstalls the app, which keeps the external directory, and then creates the preset's vault. */
-export async function installVault(device: PreviewDevice, preset: VaultPreset): Promise<void> {
+export async function installVaultPreset(
+  device: PreviewDevice,
+  preset: VaultPreset,
+): Promise<void> {
   const { services, presetStore } = device;
   await services.fileSystem.remove('data');
   await services.fileSystem.clearTemporaryFiles();
