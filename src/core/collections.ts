@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Hermes lacks. */
+/** Like `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,
