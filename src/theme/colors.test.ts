@@ -5,19 +5,10 @@ import {
   NET_WORTH_COLORS,
   TONE_COLORS,
 } from './colors';
-
-// Relative luminance and contrast ratio as WCAG 2.2 defines them.
-function getLuminance(hexColor) {
-  const [red, green, blue] = hexColor.match(/\w\w/g).map((hexByte) => {
-    const channel = parseInt(hexByte, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
+import { getRgbContrastRatio } from './testing/contrast';
 
 function getContrastRatio(...hexColors) {
-  const luminances = hexColors.map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+  return getRgbContrastRatio(...hexColors.map((color) => [...Buffer.from(color.slice(1), 'hex')]));
 }
 
 const TEXT_COLORS = ['text', 'textBody', 'textMuted', 'brand', 'danger', 'warning', 'success'];

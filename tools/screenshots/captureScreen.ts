@@ -1,5 +1,8 @@
 import type { Page } from 'playwright-core';
 
+import { findProblems } from './audit/findProblems';
+import { readScreen } from './audit/readScreen';
+
 export type ColorScheme = 'light' | 'dark';
 
 const IDLE_FRAME_COUNT = 8;
@@ -36,15 +39,26 @@ function waitUntilIdle(page: Page): Promise<void> {
   );
 }
 
-/** Writes one picture for each colour scheme, as `${basePath}-${colorScheme}.png`. */
+/** Resolves to the accessibility and layout problems of the screen in `colorScheme`. */
+export async function auditScreen(page: Page, colorScheme: ColorScheme): Promise<string[]> {
+  await page.emulateMedia({ colorScheme });
+  await waitUntilIdle(page);
+  return findProblems(await readScreen(page));
+}
+
+/**
+ * Writes one picture for each colour scheme, as `${basePath}-${colorScheme}.png`, and resolves to
+ * the problems that the audit found.
+ */
 export async function captureScreen(
   page: Page,
   basePath: string,
   colorSchemes: readonly ColorScheme[],
-): Promise<void> {
+): Promise<string[]> {
+  const problems: string[] = [];
   for (const colorScheme of colorSchemes) {
-    await page.emulateMedia({ colorScheme });
-    await waitUntilIdle(page);
+    problems.push(...(await auditScreen(page, colorScheme)));
     await page.screenshot({ path: `${basePath}-${colorScheme}.png` });
   }
+  return [...new Set(problems)];
 }

@@ -34,6 +34,7 @@ function createScenarioContext(
   session: PreviewSession,
   { outputDirectory, colorSchemes }: ScreenshotOptions,
   capturedNames: Set<string>,
+  auditProblems: string[],
 ): ScenarioContext {
   return {
     openDevice: session.openDevice,
@@ -42,7 +43,9 @@ function createScenarioContext(
       if (!device) throw new Error(`capture("${name}") was called before openDevice`);
       if (capturedNames.has(name)) throw new Error(`name "${name}" was already captured`);
       capturedNames.add(name);
-      await captureScreen(device.page, path.join(outputDirectory, name), colorSchemes);
+      const basePath = path.join(outputDirectory, name);
+      const problems = await captureScreen(device.page, basePath, colorSchemes);
+      auditProblems.push(...problems.map((problem) => `${name}: ${problem}`));
     },
   };
 }
@@ -62,9 +65,11 @@ async function runScenarios(
       deviceScaleFactor: 2,
       conditions: { textScale: options.textScale, frozenTimeMs: START_TIME_MS },
     });
-    const context = createScenarioContext(session, options, capturedNames);
+    const auditProblems: string[] = [];
+    const context = createScenarioContext(session, options, capturedNames, auditProblems);
     try {
       await session.runTask(name, () => runScenario(context));
+      if (auditProblems.length > 0) throw new Error(auditProblems.join('\n'));
       console.log(`ok      ${name}`);
     } catch (error) {
       failedNames.push(name);
