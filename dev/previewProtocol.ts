@@ -12,6 +12,7 @@ export type DeviceId = (typeof DEVICE_IDS)[number];
 export const DEVICE_SIZES = {
   '320': { width: 320, height: 568 },
   '390': { width: 390, height: 844 },
+  'phone-landscape': { width: 844, height: 390 },
   tablet: { width: 820, height: 1180 },
   'tablet-landscape': { width: 1180, height: 820 },
 };

@@ -34,6 +34,11 @@ body {
   scrollbar-width: none;
 }
 
+/* The system draws its focus ring above a card, which here would clip it. */
+#root :focus-visible {
+  outline-offset: -2px;
+}
+
 #root :is(input, textarea) {
   outline: none;
 }

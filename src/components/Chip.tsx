@@ -80,6 +80,7 @@ export function ChipRow({ isWrapping, children }: ChipRowProps): ReactNode {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   target: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     paddingVertical: 5,
     justifyContent: 'center',

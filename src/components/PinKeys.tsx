@@ -9,6 +9,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type Action } from './Touchable';
 
+const MIN_FOUR_ROW_HEIGHT = 500;
+
 export interface BiometricKey extends Action {
   icon: LucideIcon;
 }
@@ -22,9 +24,13 @@ interface PinKeysProps {
 
 export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeysProps): ReactNode {
   const styles = useStyles();
-  const keySize = Math.round(clamp(useWindowDimensions().height * 0.09, 52, 76));
+  const { width, height } = useWindowDimensions();
+  const keySize = Math.round(clamp(height * 0.09, 52, 76));
+  // Four rows of keys do not fit a phone in landscape.
+  const isTwoRows = height < MIN_FOUR_ROW_HEIGHT && width > height;
+  const columnCount = isTwoRows ? 6 : 3;
   const keyShape = { width: keySize, height: keySize };
-  const columnGap = 26;
+  const columnGap = isTwoRows ? 16 : 26;
 
   function renderDigitKey(digit: string): ReactNode {
     return (
@@ -56,17 +62,16 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
     );
   }
 
+  const extraKey = biometricKey ? renderIconKey(biometricKey) : <View style={keyShape} />;
+  const deleteKey = renderIconKey({ icon: Delete, label: 'Delete last digit', onPress: onDelete });
+  const gridWidth = columnCount * (keySize + columnGap) - columnGap + 1;
+
   return (
-    <View
-      style={[
-        styles.grid,
-        { width: 3 * keySize + 2 * columnGap + 1, columnGap, rowGap: keySize / 6 },
-      ]}
-    >
-      {[...'123456789'].map(renderDigitKey)}
-      {biometricKey ? renderIconKey(biometricKey) : <View style={keyShape} />}
-      {renderDigitKey('0')}
-      {renderIconKey({ icon: Delete, label: 'Delete last digit', onPress: onDelete })}
+    <View style={[styles.grid, { width: gridWidth, columnGap, rowGap: keySize / 6 }]}>
+      {[...(isTwoRows ? '12345' : '123456789')].map(renderDigitKey)}
+      {isTwoRows ? deleteKey : extraKey}
+      {[...(isTwoRows ? '67890' : '0')].map(renderDigitKey)}
+      {isTwoRows ? extraKey : deleteKey}
     </View>
   );
 }

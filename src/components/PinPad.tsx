@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -56,14 +56,18 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
     if (digits.length === PIN_LENGTH) submitPin(digits).catch(showError);
   }
 
+  function focusInput(): void {
+    inputRef.current?.focus();
+  }
+
   function handleKey(text: string): void {
     haptics.playFeedback('selection');
-    inputRef.current?.focus();
+    focusInput();
     changePin(text);
   }
 
   return (
-    <View style={styles.pad}>
+    <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.pad}>
       <View style={styles.status}>
         <Animated.View
           accessible
@@ -100,7 +104,7 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
         onDigit={(digit) => handleKey(pin + digit)}
         onDelete={() => handleKey(pin.slice(0, -1))}
       />
-    </View>
+    </Pressable>
   );
 }
 

@@ -72,6 +72,10 @@ export function RecoveryCodeEntry({
     setIsSubmitting(false);
   }
 
+  function submitTypedCode(): Promise<void> {
+    return submitCode(groups.join(''));
+  }
+
   async function openScanner(): Promise<void> {
     const isGranted = await services.cameraPermission.requestPermission().catch(() => false);
     hasScannedRef.current = false;
@@ -126,6 +130,7 @@ export function RecoveryCodeEntry({
       title={title}
       message={message}
       onBack={onBack}
+      onSubmit={isComplete && !isSubmitting ? submitTypedCode : undefined}
       footer={
         <>
           {/* On a small screen, a message under the eighth group would be out of view. */}
@@ -141,7 +146,7 @@ export function RecoveryCodeEntry({
             label={submitLabel}
             isDisabled={!isComplete}
             isLoading={isSubmitting}
-            onPress={() => submitCode(groups.join(''))}
+            onPress={submitTypedCode}
           />
         </>
       }

@@ -88,6 +88,7 @@ export function ReminderOffsetsSheet({
           setText(typedText);
           setError(undefined);
         }}
+        onSubmitEditing={addTypedOffset}
         trailing={text !== '' && <InlineAction label="Add" onPress={addTypedOffset} />}
       />
       <Button label="Done" onPress={() => addTypedOffset() && onClose()} />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
@@ -72,7 +72,7 @@ export function TabBar<Key extends string>({
   if (isWide) {
     return (
       <View style={[styles.sidebar, { paddingTop: insets.top, paddingLeft: insets.left }]}>
-        <View style={styles.sidebarContent}>
+        <ScrollView contentContainerStyle={styles.sidebarContent}>
           <View aria-hidden style={styles.brand}>
             <Logo size={30} />
             <Text variant="heading">Kinfolio</Text>
@@ -84,7 +84,7 @@ export function TabBar<Key extends string>({
             <Icon icon={Search} size={22} color="textMuted" />
             <Text color="textMuted">Search</Text>
           </Touchable>
-        </View>
+        </ScrollView>
       </View>
     );
   }

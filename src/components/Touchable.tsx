@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,7 +8,8 @@ import {
 } from 'react-native';
 
 import { OPACITIES } from '../theme/metrics';
-import { useErrorToast } from './toast/useErrorToast';
+import { ActivityContext } from './componentContext';
+import { useExclusiveHandler } from './useExclusiveHandler';
 
 /**
  * If it returns a promise, the control ignores further presses until the promise settles, and
@@ -36,19 +37,12 @@ export function Touchable({
   role = 'button',
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const showError = useErrorToast();
-  const isPendingRef = useRef(false);
-
-  function handlePress(): void {
-    if (isPendingRef.current) return;
-    const result = onPress();
-    if (result instanceof Promise) {
-      isPendingRef.current = true;
-      void result.catch(showError).finally(() => {
-        isPendingRef.current = false;
-      });
-    }
-  }
+  const recordActivity = useContext(ActivityContext);
+  const handlePress = useExclusiveHandler(() => {
+    // A keyboard or a screen reader presses without a touch.
+    recordActivity();
+    return onPress();
+  });
 
   return (
     <Pressable

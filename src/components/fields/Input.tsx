@@ -1,10 +1,11 @@
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
 import { ActivityContext } from '../componentContext';
+import { useInputGroup } from './InputGroup';
 
 /** For codes and secrets, which the keyboard must neither correct nor suggest. */
 export const VERBATIM_INPUT_PROPS = {
@@ -14,25 +15,31 @@ export const VERBATIM_INPUT_PROPS = {
 } satisfies TextInputProps;
 
 interface InputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
   variant?: TextVariant;
 }
 
 /** A bare themed text input. Autofill is off, so the system never offers to store vault data. */
-export function Input({ variant = 'body', style, ...inputProps }: InputProps): ReactNode {
+export function Input({ ref, variant = 'body', style, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
   const recordActivity = useContext(ActivityContext);
   const { colors, colorScheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  const handleReturn = useInputGroup(inputRef);
+  const hasDefaultReturn = !inputProps.multiline && !inputProps.onSubmitEditing;
   // iOS misaligns the text of a single-line input that has a line height.
   const { lineHeight, ...font } = TEXT_STYLES[variant];
   return (
     <TextInput
+      ref={inputRef}
       autoComplete="off"
       importantForAutofill="no"
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.brand}
       onChange={recordActivity}
+      {...(hasDefaultReturn && { submitBehavior: 'submit', onSubmitEditing: handleReturn })}
       {...inputProps}
       style={[styles.input, font, { minHeight: lineHeight }, style]}
     />

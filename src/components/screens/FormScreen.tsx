@@ -12,6 +12,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Text } from '../Text';
 import type { PressHandler } from '../Touchable';
 import { useAndroidBack } from '../useAndroidBack';
+import { useExclusiveHandler } from '../useExclusiveHandler';
 import { PageTitle } from './PageTitle';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
 
@@ -45,6 +46,7 @@ export function FormScreen({
   const { isLargeText } = useLayout();
   const isInNavigator = useContext(NavigationContext) !== undefined;
   const [isConfirming, setIsConfirming] = useState(false);
+  const save = useExclusiveHandler(onSave);
 
   function requestClose(): void {
     if (isSaving) return;
@@ -72,7 +74,7 @@ export function FormScreen({
               isCompact
               isLoading={isSaving}
               isDisabled={isSaveDisabled}
-              onPress={onSave}
+              onPress={save}
             />
           )}
         </View>
@@ -83,7 +85,11 @@ export function FormScreen({
 
   return (
     <>
-      <ScreenFrame {...contentProps} topBar={topBar}>
+      <ScreenFrame
+        onSubmit={isSaving || isSaveDisabled ? undefined : save}
+        {...contentProps}
+        topBar={topBar}
+      >
         {isLargeText && <PageTitle title={title} />}
         {children}
       </ScreenFrame>

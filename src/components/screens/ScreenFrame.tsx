@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { InputGroup } from '../fields/InputGroup';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { useBottomInset } from './useBottomInset';
 
@@ -46,6 +47,8 @@ export interface ScreenContentProps {
   /** False gives `children` the remaining height, for a camera or a document view. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollController>;
+  /** Called for a hardware keyboard's Return in the last input. */
+  onSubmit?: () => unknown;
 }
 
 interface ScreenFrameProps extends ScreenContentProps {
@@ -64,6 +67,7 @@ export function ScreenFrame({
   footer,
   isScrollable = true,
   scrollRef,
+  onSubmit,
   maxWidth = SIZES.maxContentWidth,
   bottomClearance = 0,
 }: ScreenFrameProps): ReactNode {
@@ -134,7 +138,7 @@ export function ScreenFrame({
     >
       <ReadOnlyNotice style={[column, styles.notice]} />
       {topBar ? <View style={[column, styles.topBar]}>{topBar}</View> : null}
-      {renderBody()}
+      <InputGroup onSubmit={onSubmit}>{renderBody()}</InputGroup>
       {isFooterPinned && (
         <KeyboardStickyView
           enabled={isFooterAboveKeyboard}

@@ -16,9 +16,9 @@ function findControlProblems({ role, name, bounds }: ControlSnapshot): string[] 
   const height = Math.round(bounds.bottom - bounds.top);
   const problems: string[] = [];
   if (!role) problems.push(`control ${quoteText(name)} has no role`);
-  if (!name) problems.push(`${role} at y=${Math.round(bounds.top)} has no name`);
+  if (!name) problems.push(`control at y=${Math.round(bounds.top)} has no name`);
   if (Math.min(width, height) < MIN_TARGET_SIZE) {
-    problems.push(`${role} ${quoteText(name)} is ${width}×${height}, under ${MIN_TARGET_SIZE}`);
+    problems.push(`control ${quoteText(name)} is ${width}×${height}, under ${MIN_TARGET_SIZE}`);
   }
   return problems;
 }

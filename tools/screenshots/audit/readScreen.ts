@@ -52,7 +52,9 @@ export function readScreen(page: Page): Promise<ScreenSnapshot> {
         const scroller = ancestors.find(
           (_, index) => index > 0 && /auto|scroll/.test(styles[index]!.overflow),
         );
-        const isInHorizontalScroller = styles.slice(1).some(({ overflowX }) => overflowX === 'auto');
+        const isInHorizontalScroller = styles
+          .slice(1)
+          .some(({ overflowX }) => overflowX === 'auto');
         return { element, styles, scroller, isInHorizontalScroller };
       });
 
