@@ -55,7 +55,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         styles[variant],
-        isDisabled && styles.disabled,
+        isDisabled && !isLoading && styles.disabled,
         style,
       ]}
     >

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useImperativeHandle,
   useRef,
   useState,
@@ -19,6 +20,7 @@ import { SIZES, SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { InputGroup } from '../fields/InputGroup';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { BottomClearanceContext } from './TabBarClearance';
 import { useBottomInset } from './useBottomInset';
 
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 500;
@@ -55,8 +57,6 @@ interface ScreenFrameProps extends ScreenContentProps {
   /** Stays in place above the content. */
   topBar?: ReactNode;
   maxWidth?: number;
-  /** The height of what floats over the bottom of the screen. */
-  bottomClearance?: number;
 }
 
 /** The safe areas, width cap, scrolling and keyboard handling that all templates share. */
@@ -69,13 +69,12 @@ export function ScreenFrame({
   scrollRef,
   onSubmit,
   maxWidth = SIZES.maxContentWidth,
-  bottomClearance = 0,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { isLargeText } = useLayout();
-  const bottomInset = useBottomInset() + bottomClearance;
+  const bottomInset = useBottomInset() + useContext(BottomClearanceContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
-import { SIZES, SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { BottomFade } from './BottomFade';
 import { PageTitle } from './PageTitle';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
+import { TabBarClearance } from './TabBarClearance';
 
 interface TabScreenProps extends Pick<ScreenContentProps, 'children' | 'list'> {
   title?: string;
@@ -33,10 +33,9 @@ export function TabScreen({
   const { isWide } = useLayout();
   return (
     <View style={styles.fill}>
-      <ScreenFrame
+<TabBarClearance><ScreenFrame
         list={list}
         maxWidth={maxWidth}
-        bottomClearance={isWide ? 0 : SIZES.tabBar + SPACING.sm}
       >
         <View style={styles.header}>
           <View style={styles.fill}>
@@ -45,7 +44,7 @@ export function TabScreen({
           {actions}
         </View>
         {children}
-      </ScreenFrame>
+      </ScreenFrame></TabBarClearance>
       {!isWide && <BottomFade />}
     </View>
   );

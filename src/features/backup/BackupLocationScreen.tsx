@@ -47,7 +47,7 @@ const BENEFITS = [
     icon: Cloud,
     accent: 'blue',
     title: 'Any folder you choose',
-    subtitle: 'One in a cloud drive outlives the phone.',
+    subtitle: 'One in a cloud drive outlives the device.',
   },
   {
     icon: Lock,
@@ -151,8 +151,8 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
     <FlowScreen
       step={isOnboarding ? getOnboardingStep('backupLocation') : undefined}
       onBack={isOnboarding ? undefined : navigation.goBack}
-      title={location && !isOnboarding ? 'Backup location' : 'Keep a copy off this phone'}
-      message="The recovery code needs a backup to open. If this phone is lost, the backups on it are lost too."
+      title={location && !isOnboarding ? 'Backup location' : 'Keep a copy off this device'}
+      message="The recovery code needs a backup to open. If this device is lost, the backups on it are lost too."
       footer={footer}
     >
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
@@ -173,7 +173,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
             />
           )}
           <ToggleRow
-            title="This folder is off this phone"
+            title="This folder is off this device"
             subtitle="In the cloud, or on another device"
             isOn={location.isOffDevice}
             isDisabled={isBusy}
@@ -192,7 +192,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
         />
       )}
       {!location?.isOffDevice && (
-        <Banner tone="warning" message="A folder on this phone doesn’t survive losing the phone." />
+        <Banner tone="warning" message="A folder on this device doesn’t survive losing the device." />
       )}
       <ConfirmSheet
         isDestructive

@@ -50,7 +50,7 @@ export function BackupSections({ backups, vaultId, ...rowProps }: BackupSections
   const ownBackups = backups.filter((backup) => backup.vaultId === vaultId);
   const sections = [
     {
-      label: 'On this phone',
+      label: 'On this device',
       footer: `Kinfolio keeps the newest ${MAX_LOCAL_BACKUP_COUNT}. Deleting the app deletes them too.`,
       items: ownBackups.filter(({ kind }) => kind !== 'kept'),
     },
@@ -61,7 +61,7 @@ export function BackupSections({ backups, vaultId, ...rowProps }: BackupSections
     },
     {
       label: 'Other vaults',
-      footer: 'From another vault that was on this phone. Each opens with its own recovery code.',
+      footer: 'From another vault that was on this device. Each opens with its own recovery code.',
       items: backups.filter((backup) => backup.vaultId !== vaultId),
     },
   ];

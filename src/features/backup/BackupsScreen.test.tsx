@@ -70,10 +70,10 @@ test('choosing a location takes the PIN, and saves a checked copy', async () => 
   expect(services.externalStorage.files.size).toBe(1);
 });
 
-test('confirming that the location is off the phone removes the warning', async () => {
+test('confirming that the location is off the device removes the warning', async () => {
   await openBackups(({ vault }) => setBackupLocation(vault, DIRECTORY));
   await pressButton(/^Backup location/);
-  await screen.findByText(/doesn’t survive losing the phone/);
+  await screen.findByText(/doesn’t survive losing the device/);
 
   await act(async () => fireEvent.press(screen.getByRole('switch')));
 

@@ -43,10 +43,13 @@ export function KitConfirmStep({ kit, step, onBack, onConfirmed }: KitConfirmSte
     }
   }
 
+  const isComplete = typedGroups.every((group) => group.length >= RECOVERY_GROUP_LENGTH);
+
   return (
     <FlowScreen
       step={step}
       onBack={isConfirming ? undefined : onBack}
+      onSubmit={isComplete && !isConfirming ? confirm : undefined}
       title="Check your copy"
       message={`Type groups ${firstIndex + 1} and ${secondIndex + 1} from your kit. After this, Kinfolio can’t show the code again.`}
       footer={
@@ -54,7 +57,7 @@ export function KitConfirmStep({ kit, step, onBack, onConfirmed }: KitConfirmSte
           <Button
             label="Confirm"
             isLoading={isConfirming}
-            isDisabled={typedGroups.some((group) => group.length < RECOVERY_GROUP_LENGTH)}
+            isDisabled={!isComplete}
             onPress={confirm}
           />
           <Button

@@ -40,7 +40,7 @@ export function KitSetupScreen(): ReactNode {
       kit={query.data}
       step={STEP}
       title="Your Emergency Kit"
-      message="This code opens your backups if you lose this phone, or if your family has to step in."
+      message="This code opens your backups if you lose this device, or if your family has to step in."
       onFinish={session.vault.isReadOnly ? openTabs : openBackupLocation}
     />
   );

@@ -56,7 +56,7 @@ function DeleteOldBackupsRow({ oldBackupCount }: OldKitStatus): ReactNode {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={`Delete ${backupsText}?`}
-        message="They are deleted for good from this phone and the backup folder, once a backup for the new kit has been checked. Delete any copies that you sent elsewhere yourself."
+        message="They are deleted for good from this device and the backup folder, once a backup for the new kit has been checked. Delete any copies that you sent elsewhere yourself."
         confirmLabel="Delete"
         isDestructive
         isLoading={isDeleting}

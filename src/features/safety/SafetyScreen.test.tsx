@@ -31,7 +31,7 @@ test('Home names the next missing step and opens it', async () => {
   await renderUnlockedApp({ records: [{}] });
 
   await screen.findByText(/^2 of 4 safety steps done/);
-  await pressButton(/^Keep a copy off this phone/);
+  await pressButton(/^Keep a copy off this device/);
 
   expect(await screen.findByRole('button', { name: 'Choose a folder' })).toBeOnTheScreen();
 });
@@ -86,14 +86,14 @@ test('a year after a test, Home asks for another', async () => {
   expect(await screen.findByText('Test your recovery code')).toBeOnTheScreen();
 });
 
-test('a recent sync counts as a copy off this phone', async () => {
+test('a recent sync counts as a copy off this device', async () => {
   const { first, second } = await createPairedVaults({ records: [{}] });
   await syncVaults(first.vault, second.vault);
   await launchAndUnlockApp(first.services);
 
   await openTab('Safety');
 
-  expect(await screen.findByLabelText(/^Done, Copy off this phone, On /)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Done, Copy off this device, On /)).toBeOnTheScreen();
 });
 
 test('a member sees the checks but not the owner’s kit controls', async () => {

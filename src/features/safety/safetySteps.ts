@@ -15,7 +15,7 @@ export interface SafetyStep {
 const PASSED_TITLES: Record<SafetyCheckId, string> = {
   kit: 'Emergency Kit saved',
   backup: 'Backed up',
-  offDevice: 'Copy off this phone',
+  offDevice: 'Copy off this device',
   recoveryTest: 'Recovery tested',
 };
 
@@ -25,10 +25,10 @@ const PROBLEM_TEXTS: Record<SafetyProblem, [title: string, note: string]> = {
   backupMissing: ['Make a backup', 'There isn’t one yet'],
   backupFailed: ['Make a backup', 'The last one failed'],
   backupOutdated: ['Make a backup', 'The last one is out of date'],
-  locationMissing: ['Keep a copy off this phone', 'Losing the phone would lose everything'],
-  locationOnDevice: ['Keep a copy off this phone', 'The backup folder is on this phone'],
+  locationMissing: ['Keep a copy off this device', 'Losing the device would lose everything'],
+  locationOnDevice: ['Keep a copy off this device', 'The backup folder is on this device'],
   locationFailed: ['Fix the backup folder', 'Copies aren’t reaching it'],
-  copyOutdated: ['Update the copy off this phone', 'The folder has no recent backup for this kit'],
+  copyOutdated: ['Update the copy off this device', 'The folder has no recent backup for this kit'],
   testMissing: ['Test your recovery code', 'Check that the kit opens a backup'],
   testOfOldKit: ['Test your recovery code', 'The new kit hasn’t been tested'],
   testExpired: ['Test your recovery code', 'The last test was over a year ago'],

@@ -76,7 +76,7 @@ export const scenarios: Scenarios = {
     await fillRecoveryCode(device, (await device.controls.getState()).recoveryCode ?? '');
     await device.pressButton('Continue');
     await device.pressButton('Restore this backup');
-    await device.waitForText('Replace the vault on this phone?');
+    await device.waitForText('Replace the vault on this device?');
     await capture('restore-confirm');
     await device.pressButton('Cancel');
     await device.pressButton('Back');

@@ -8,10 +8,10 @@ import {
 import type { Scenarios } from '../scenario';
 
 async function chooseOffDeviceDirectory(device: DeviceDriver): Promise<void> {
-  await device.pressText('Keep a copy off this phone');
+  await device.pressText('Keep a copy off this device');
   await device.pressButton('Choose a folder');
   await device.enterPin(TEST_PIN);
-  await device.pressText('This folder is off this phone');
+  await device.pressText('This folder is off this device');
   await device.getByText(/doesn’t survive/).waitFor({ state: 'hidden' });
   await device.pressButton('Back');
 }

@@ -64,7 +64,7 @@ export function ChooseBackupStep({
     >
       <AsyncContent
         query={query}
-        errorTitle="The backups on this phone couldn’t be listed"
+        errorTitle="The backups on this device couldn’t be listed"
         empty={<RestoreRequirements />}
       >
         {(backups) => (

@@ -174,7 +174,7 @@ test('replacing a vault that is not unlocked asks first, and names what would be
 
   await pressButton('Restore this backup');
 
-  await screen.findByText('Replace the vault on this phone?');
+  await screen.findByText('Replace the vault on this device?');
   expect(screen.getByText(/lack 2 changes, which will be lost/)).toBeOnTheScreen();
 });
 

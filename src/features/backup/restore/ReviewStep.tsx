@@ -89,7 +89,7 @@ export function ReviewStep({
             isDestructive={replacement.losesData}
             isOpen={isConfirming}
             onClose={() => setIsConfirming(false)}
-            title="Replace the vault on this phone?"
+            title="Replace the vault on this device?"
             message={replacement.consequence}
             confirmLabel="Replace the vault"
             onConfirm={onConfirm}

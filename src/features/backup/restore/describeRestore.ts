@@ -17,7 +17,7 @@ export function describeReplacement(plan: RestorePlan): ReplacementDescription |
     if (liveVault.state === 'absent') return null;
     return {
       title: 'A vault that can’t be read',
-      consequence: 'It is deleted. Its backups stay on this phone.',
+      consequence: 'It is deleted. Its backups stay on this device.',
       losesData: true,
     };
   }
@@ -30,7 +30,7 @@ export function describeReplacement(plan: RestorePlan): ReplacementDescription |
     return { title, consequence: 'It is kept as a backup, so you can go back.', losesData: false };
   }
   if (liveVault.unsavedChangeCount === 0) {
-    const consequence = `Its backups stay on this phone, and open with kit ${liveVault.recoverySlot.kitId}.`;
+    const consequence = `Its backups stay on this device, and open with kit ${liveVault.recoverySlot.kitId}.`;
     return { title, consequence, losesData: false };
   }
   const changes = formatCount(liveVault.unsavedChangeCount, 'change');

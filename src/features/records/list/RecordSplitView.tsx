@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SplitView } from '../../../components/screens/SplitView';
@@ -18,6 +19,14 @@ export function useOpenRecord(): RecordPane {
   const navigation = useAppNavigation();
   const { isWide } = useLayout();
   const [openRecordId, setOpenRecordId] = useState<string | null>(null);
+  const isFocused = useIsFocused();
+
+  // A rotation that removes the detail pane moves its record to a pushed screen.
+  useEffect(() => {
+    if (isWide || !isFocused || openRecordId === null) return;
+    navigation.navigate('RecordDetail', { recordId: openRecordId });
+    return () => setOpenRecordId(null);
+  }, [isFocused, isWide, navigation, openRecordId]);
 
   function openRecord(recordId: string): void {
     Keyboard.dismiss();

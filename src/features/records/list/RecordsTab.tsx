@@ -9,13 +9,13 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
+import { TabBarClearance } from '../../../components/screens/TabBarClearance';
 import { TabScreen } from '../../../components/screens/TabScreen';
 import type { CategoryId } from '../../../core/records/categories';
 import type { RecordSummary } from '../../../core/records/record';
 import { formatCount } from '../../../core/text/formatCount';
 import { useAppNavigation } from '../../../state/navigation';
 import { usePermission, useSummaries } from '../../../state/vaultHooks';
-import { useLayout } from '../../../theme/useLayout';
 import { useTrashCounts } from '../recordHooks';
 import { CategoryGrid } from './CategoryGrid';
 import { RecordListView } from './RecordListScreen';
@@ -105,7 +105,6 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
 export function RecordsTab(): ReactNode {
   const navigation = useAppNavigation();
   const { width } = useWindowDimensions();
-  const { isWide } = useLayout();
   const [inlineCategory, setInlineCategory] = useState<CategoryId | null>(null);
 
   function openCategory(category: CategoryId): void {
@@ -113,8 +112,12 @@ export function RecordsTab(): ReactNode {
     else navigation.navigate('RecordList', { category });
   }
 
-  if (inlineCategory && isWide) {
-    return <RecordListView category={inlineCategory} onBack={() => setInlineCategory(null)} />;
+  if (inlineCategory) {
+    return (
+      <TabBarClearance>
+        <RecordListView category={inlineCategory} onBack={() => setInlineCategory(null)} />
+      </TabBarClearance>
+    );
   }
   return <CategoryOverview onSelect={openCategory} />;
 }
