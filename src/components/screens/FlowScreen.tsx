@@ -1,17 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { SIZES } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { IconButton } from '../IconButton';
+import { StatusIcon } from '../IconTile';
 import { StepIndicator, type StepIndicatorProps } from '../StepIndicator';
 import { Text } from '../Text';
 import { useAndroidBack } from '../useAndroidBack';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
 
 const MIN_TALL_HEIGHT = 760;
+const STATUS_ICON_SIZE = 72;
 
 interface FlowScreenProps extends ScreenContentProps {
   onBack?: () => void;
@@ -20,6 +24,8 @@ interface FlowScreenProps extends ScreenContentProps {
   actions?: ReactNode;
   /** Above the title, such as the logo. */
   picture?: ReactNode;
+  /** For an outcome or a wait: a status icon as the picture, with the heading centred. */
+  status?: { icon: LucideIcon; tone: Tone };
   title: string;
   /** The page title size, for a screen that opens a flow. */
   isTitleLarge?: boolean;
@@ -33,11 +39,12 @@ export function FlowScreen({
   onBack,
   step,
   actions,
-  picture,
+  status,
+  picture = status && <StatusIcon {...status} size={STATUS_ICON_SIZE} />,
   title,
   isTitleLarge,
   message,
-  isCentered,
+  isCentered = status !== undefined,
   children,
   ...contentProps
 }: FlowScreenProps): ReactNode {

@@ -33,18 +33,17 @@ export function TabScreen({
   const { isWide } = useLayout();
   return (
     <View style={styles.fill}>
-<TabBarClearance><ScreenFrame
-        list={list}
-        maxWidth={maxWidth}
-      >
-        <View style={styles.header}>
-          <View style={styles.fill}>
-            {title ? <PageTitle title={title} subtitle={subtitle} /> : header}
+      <TabBarClearance>
+        <ScreenFrame list={list} maxWidth={maxWidth}>
+          <View style={styles.header}>
+            <View style={styles.fill}>
+              {title ? <PageTitle title={title} subtitle={subtitle} /> : header}
+            </View>
+            {actions}
           </View>
-          {actions}
-        </View>
-        {children}
-      </ScreenFrame></TabBarClearance>
+          {children}
+        </ScreenFrame>
+      </TabBarClearance>
       {!isWide && <BottomFade />}
     </View>
   );

@@ -192,7 +192,10 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
         />
       )}
       {!location?.isOffDevice && (
-        <Banner tone="warning" message="A folder on this device doesn’t survive losing the device." />
+        <Banner
+          tone="warning"
+          message="A folder on this device doesn’t survive losing the device."
+        />
       )}
       <ConfirmSheet
         isDestructive

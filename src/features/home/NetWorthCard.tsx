@@ -68,6 +68,13 @@ export function NetWorthCard({ netWorth }: { netWorth: NetWorth }): ReactNode {
           color={NET_WORTH_COLORS.text}
         />
       </Touchable>
+      <Touchable
+        aria-label="Hide amounts"
+        onPress={() => dispatch(setNetWorthRevealed(false))}
+        style={styles.hideButton}
+      >
+        <EyeOff size={20} color={NET_WORTH_COLORS.text} />
+      </Touchable>
       <Text variant="secondary" style={surfaceTextStyles.label}>
         {renderCaption()}
       </Text>
@@ -95,13 +102,6 @@ export function NetWorthCard({ netWorth }: { netWorth: NetWorth }): ReactNode {
           </Touchable>
         ))}
       </View>
-      <Touchable
-        aria-label="Hide amounts"
-        onPress={() => dispatch(setNetWorthRevealed(false))}
-        style={styles.hideButton}
-      >
-        <EyeOff size={20} color={NET_WORTH_COLORS.text} />
-      </Touchable>
     </NetWorthSurface>
   );
 }

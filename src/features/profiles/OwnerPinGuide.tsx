@@ -2,7 +2,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { useOpenProfile } from '../../state/vaultHooks';
 import { NewProfilePinFlow } from './NewProfilePinFlow';
@@ -25,9 +24,8 @@ export function OwnerPinGuide({ goal, onBack, onDone }: OwnerPinGuideProps): Rea
   }
   return (
     <FlowScreen
-      isCentered
       onBack={onBack}
-      picture={<StatusIcon icon={ShieldCheck} tone="brand" size={72} />}
+      status={{ icon: ShieldCheck, tone: 'brand' }}
       title="Your own PIN comes first"
       message={`Your profile can open and change every other one. Before you ${goal}, protect it with a PIN of your own.`}
       footer={

@@ -3,7 +3,6 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { getOwnerProfile, type Profile } from '../../core/profiles/profile';
 import type { Vault } from '../../core/vault/vault';
@@ -48,15 +47,8 @@ export function PinResetHelp({ profile, isBlocked, onBack }: PinResetHelpProps):
 
   return (
     <FlowScreen
-      isCentered
       onBack={onBack}
-      picture={
-        <StatusIcon
-          icon={isBlocked ? LockKeyhole : KeyRound}
-          tone={isBlocked ? 'warning' : 'brand'}
-          size={72}
-        />
-      }
+      status={{ icon: isBlocked ? LockKeyhole : KeyRound, tone: isBlocked ? 'warning' : 'brand' }}
       title={isBlocked ? `${profile.name}’s profile is blocked` : 'Forgot this PIN?'}
       message={`${cause}\n\n${describeRemedy(vault, profile)}`}
       footer={

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useLocale } from '../../components/componentContext';
-import { StatusIcon } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { Section } from '../../components/Section';
@@ -28,13 +27,10 @@ export function RecoveryTestResultScreen({ result }: { result: RecoveryTestResul
 
   return (
     <FlowScreen
-      picture={
-        <StatusIcon
-          icon={isComplete ? ShieldCheck : ShieldAlert}
-          tone={isComplete ? 'success' : 'warning'}
-          size={64}
-        />
-      }
+      status={{
+        icon: isComplete ? ShieldCheck : ShieldAlert,
+        tone: isComplete ? 'success' : 'warning',
+      }}
       title={isComplete ? 'Your kit works' : 'Your kit works, but something is missing'}
       message={`Kit ${kitId} opened the backup from ${formatDateTime(backupCreatedAt, locale)}, without your PIN.`}
       footer={<Button label="Done" onPress={navigation.goBack} />}

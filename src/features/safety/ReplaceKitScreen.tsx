@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
-import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import {
@@ -23,7 +22,7 @@ function KitReplaced({ kitId }: { kitId: string }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <FlowScreen
-      picture={<StatusIcon icon={ShieldCheck} tone="success" size={64} />}
+      status={{ icon: ShieldCheck, tone: 'success' }}
       title={`Kit ${kitId} is your kit now`}
       message="From now on, only the new code opens this vault and its new backups."
       footer={

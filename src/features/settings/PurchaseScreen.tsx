@@ -7,7 +7,7 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile, StatusIcon } from '../../components/IconTile';
+import { IconTile } from '../../components/IconTile';
 import { Logo } from '../../components/Logo';
 import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
@@ -73,7 +73,7 @@ export function PurchaseScreen(): ReactNode {
     return (
       <FlowScreen
         onBack={navigation.goBack}
-        picture={<StatusIcon icon={BadgeCheck} tone="success" size={56} />}
+        status={{ icon: BadgeCheck, tone: 'success' }}
         title="Kinfolio is unlocked"
         message="Thank you. It’s yours to keep, with nothing to renew."
         footer={<Button label="Done" onPress={navigation.goBack} />}

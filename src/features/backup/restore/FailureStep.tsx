@@ -6,7 +6,6 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useLocale } from '../../../components/componentContext';
 import { describeError } from '../../../components/describeError';
-import { StatusIcon } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
 import { Section } from '../../../components/Section';
@@ -50,8 +49,7 @@ export function FailureStep({
 
   return (
     <FlowScreen
-      isCentered
-      picture={<StatusIcon icon={TriangleAlert} tone="warning" size={88} />}
+      status={{ icon: TriangleAlert, tone: 'warning' }}
       title={onRetry ? 'The restore didn’t finish' : 'This can’t be restored'}
       message={`${describeError(error, BACKUP_MESSAGES)} Nothing has been changed.`}
       onBack={onBack}

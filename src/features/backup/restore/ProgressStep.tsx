@@ -3,7 +3,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 
 import { Card } from '../../../components/Card';
-import { StatusIcon } from '../../../components/IconTile';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
 import { ProgressRow } from '../../../components/ProgressRow';
 
@@ -30,12 +29,7 @@ export function ProgressStep({ task, fraction }: ProgressStepProps): ReactNode {
   // An edit made behind this screen would go to the vault that is being replaced.
   usePreventRemove(task === 'restoring', () => undefined);
   return (
-    <FlowScreen
-      isCentered
-      picture={<StatusIcon icon={ArchiveRestore} tone="brand" size={88} />}
-      title={title}
-      message={message}
-    >
+    <FlowScreen status={{ icon: ArchiveRestore, tone: 'brand' }} title={title} message={message}>
       <Card>
         <ProgressRow label={label} fraction={fraction} />
       </Card>

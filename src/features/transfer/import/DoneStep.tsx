@@ -3,7 +3,6 @@ import { useMemo, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { CategoryIcon } from '../../../components/CategoryIcon';
-import { StatusIcon } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
 import { Section } from '../../../components/Section';
@@ -31,7 +30,7 @@ export function DoneStep({ flow, step }: { flow: ImportFlow; step: StepOf<'done'
 
   return (
     <FlowScreen
-      picture={<StatusIcon icon={Check} tone="success" size={64} />}
+      status={{ icon: Check, tone: 'success' }}
       title={`${formatCount(recordIds.length, 'record')} added`}
       footer={
         <StepFooter flow={flow}>
