@@ -14,7 +14,7 @@ import { openProfile } from '../../src/core/profiles/openProfile';
 import { getOwnerProfile } from '../../src/core/profiles/profile';
 import { createRecord } from '../../src/core/records/recordStore';
 import { createRecordValues } from '../../src/core/records/templates';
-import { unlockWith } from '../../src/core/vault/unlockVault';
+import { unlockWithKeys } from '../../src/core/vault/unlockVault';
 
 const [directory, masterKeyHex, runName] = process.argv.slice(2) as [string, string, string];
 
@@ -34,7 +34,7 @@ async function saveAndBackUpForever(): Promise<never> {
   // The key is passed in, because PBKDF2 would dominate the run time of 100 processes.
   const masterKey = new Uint8Array(Buffer.from(masterKeyHex, 'hex'));
   const keys = { masterKey, pinWrapKey: new Uint8Array(32) };
-  const { vault } = await unlockWith<never>(services, async () => keys);
+  const { vault } = await unlockWithKeys<never>(services, async () => keys);
   const opened = await openProfile(vault, getOwnerProfile(vault).id);
   if (opened.status !== 'opened') throw new Error(`openProfile returned ${opened.status}`);
   const template = createRecordValues('bankAccount', { country: 'US', currency: 'USD' });
