@@ -8,6 +8,11 @@ export class FakeAppLifecycle implements AppLifecycle {
   private appState: AppState = 'active';
   private readonly appStateListeners = new ListenerSet<AppState>();
   private readonly screenOffListeners = new ListenerSet();
+  private readonly keepAwakeRequests = new Set<symbol>();
+
+  get isScreenKeptAwake(): boolean {
+    return this.keepAwakeRequests.size > 0;
+  }
 
   getAppState(): AppState {
     return this.appState;
@@ -27,6 +32,12 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   async hideSplashScreen(): Promise<void> {
     this.isSplashScreenVisible = false;
+  }
+
+  keepScreenAwake(): Unsubscribe {
+    const request = Symbol();
+    this.keepAwakeRequests.add(request);
+    return () => void this.keepAwakeRequests.delete(request);
   }
 
   setAppState(state: AppState): void {

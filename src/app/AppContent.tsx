@@ -52,6 +52,7 @@ export function AppContent({ views }: { views: NativeViews }): ReactNode {
           {/* The key also discards open sheets and toasts, which can name a record. */}
           <ComponentProvider
             key={navigatorKey}
+            appLifecycle={services.appLifecycle}
             haptics={services.haptics}
             views={views}
             locale={services.device.getInfo().locale}

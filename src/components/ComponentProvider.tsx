@@ -16,13 +16,17 @@ interface ComponentProviderProps extends ComponentEnvironment {
  * toasts render here, so their content reads only the contexts that are provided above this one.
  */
 export function ComponentProvider({
+  appLifecycle,
   haptics,
   views,
   locale,
   children,
 }: ComponentProviderProps): ReactNode {
   const styles = useStyles();
-  const environment = useMemo(() => ({ haptics, views, locale }), [haptics, views, locale]);
+  const environment = useMemo(
+    () => ({ appLifecycle, haptics, views, locale }),
+    [appLifecycle, haptics, views, locale],
+  );
 
   return (
     <ComponentContext value={environment}>

@@ -6,7 +6,7 @@ import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { DURATIONS_MS } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
-import { ActivityContext } from './componentContext';
+import { ActivityContext, useKeepAwake } from './componentContext';
 
 interface ProgressBarProps {
   /** From 0 to 1; other values are clamped. */
@@ -15,6 +15,7 @@ interface ProgressBarProps {
   color?: ColorName;
 }
 
+/** A meter of a stored value. Running work uses `TaskProgressBar`. */
 export function ProgressBar({
   fraction,
   accessibilityLabel,
@@ -42,6 +43,12 @@ export function ProgressBar({
       <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillWidth]} />
     </View>
   );
+}
+
+/** The bar of work that is running. It defers the screen timeout and the idle lock, which abort it. */
+export function TaskProgressBar(props: ProgressBarProps): ReactNode {
+  useKeepAwake();
+  return <ProgressBar {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ProgressBar } from './ProgressBar';
+import { TaskProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { createStyles } from '../theme/createStyles';
 
@@ -18,7 +18,7 @@ export function ProgressRow({ label, fraction }: { label: string; fraction: numb
           {Math.round(fraction * 100)}%
         </Text>
       </View>
-      <ProgressBar fraction={fraction} accessibilityLabel={label} />
+      <TaskProgressBar fraction={fraction} accessibilityLabel={label} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import QrCodeSvg from 'react-native-qrcode-svg';
 import { FIXED_COLORS } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { SIZES } from '../theme/metrics';
+import { useKeepAwake } from './componentContext';
 import { computeQrCodeLayout } from './qrCodeLayout';
 
 const MAX_CORNER_RADIUS = 24;
@@ -25,6 +26,7 @@ export function QrCode({
   size = 316,
   errorCorrectionLevel = 'M',
 }: QrCodeProps): ReactNode {
+  useKeepAwake();
   const styles = useStyles();
   const { width, scale } = useWindowDimensions();
   // A fixed mask skips the search for the best one, which does not affect the size.

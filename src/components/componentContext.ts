@@ -1,9 +1,11 @@
-import { createContext, useContext, type Context } from 'react';
+import { createContext, useContext, useEffect, type Context } from 'react';
 
+import type { AppLifecycle } from '../core/services/appLifecycle';
 import type { Haptics } from '../core/services/haptics';
 import type { NativeViews } from './nativeViews';
 
 export interface ComponentEnvironment {
+  appLifecycle: Pick<AppLifecycle, 'keepScreenAwake'>;
   haptics: Haptics;
   views: NativeViews;
   /** A BCP 47 tag, for amounts and dates. */
@@ -29,6 +31,12 @@ export function useNativeViews(): NativeViews {
 
 export function useLocale(): string {
   return useProvidedContext(ComponentContext).locale;
+}
+
+/** Keeps the screen on while the caller is mounted, because the vault locks when it turns off. */
+export function useKeepAwake(): void {
+  const { appLifecycle } = useProvidedContext(ComponentContext);
+  useEffect(() => appLifecycle.keepScreenAwake(), [appLifecycle]);
 }
 
 /** Restarts the idle timeout, for activity that is not a touch: typing, and work in progress. */

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState as NativeAppState, Platform, type AppStateStatus } from 'react-native';
@@ -16,6 +17,7 @@ function toAppState(status: AppStateStatus): AppState {
 export function createAppLifecycle(): AppLifecycle {
   void SplashScreen.preventAutoHideAsync();
   let privacyCallCount = 0;
+  let keepAwakeCallCount = 0;
 
   return {
     getAppState: () => toAppState(NativeAppState.currentState),
@@ -41,5 +43,12 @@ export function createAppLifecycle(): AppLifecycle {
       await preventScreenCaptureAsync();
     },
     hideSplashScreen: () => SplashScreen.hideAsync(),
+    keepScreenAwake() {
+      // The library restores the timeout when its last tag is deactivated. Both calls reject while
+      // Android has no activity, and so no window to keep awake.
+      const tag = `call-${++keepAwakeCallCount}`;
+      activateKeepAwakeAsync(tag).catch(() => undefined);
+      return () => void deactivateKeepAwake(tag).catch(() => undefined);
+    },
   };
 }

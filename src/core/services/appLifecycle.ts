@@ -9,4 +9,6 @@ export interface AppLifecycle {
   /** Blocks screen capture and covers the app switcher. Call after each activation. */
   enableScreenPrivacy(): Promise<void>;
   hideSplashScreen(): Promise<void>;
+  /** Suspends the screen timeout until every function that it returned has been called. */
+  keepScreenAwake(): Unsubscribe;
 }

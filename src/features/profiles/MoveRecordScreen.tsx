@@ -9,7 +9,7 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { describeError } from '../../components/describeError';
 import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
+import { TaskProgressBar } from '../../components/ProgressBar';
 import { RELATIONSHIP_LABELS } from '../../components/relationshipLabels';
 import { Row } from '../../components/Row';
 import { FormScreen } from '../../components/screens/FormScreen';
@@ -138,7 +138,7 @@ export function MoveRecordScreen({ route }: ScreenProps<'MoveRecord'>): ReactNod
               />
             )}
             {progress !== null && record.attachments.length > 1 && (
-              <ProgressBar fraction={progress} accessibilityLabel="Moving files" />
+              <TaskProgressBar fraction={progress} accessibilityLabel="Moving files" />
             )}
             <DestinationSection
               record={record}

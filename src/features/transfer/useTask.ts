@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 
 import { yieldToEventLoop, type ProgressListener } from '../../core/yieldToEventLoop';
-import type { Progress } from './TaskProgress';
+
+interface Progress {
+  label: string;
+  fraction: number;
+}
 
 /** Starts the next stage of a task, and returns the listener for that stage's progress. */
 export type StageStarter = (label: string) => Promise<ProgressListener>;

@@ -11,7 +11,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { TaskProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet, type Option } from '../../../components/sheets/OptionSheet';
@@ -90,7 +90,7 @@ export function AttachBar({ attachments, files, onScan, onOpenCamera }: AttachBa
               subtitle="Encrypting…"
               maxLineCount={1}
             >
-              <ProgressBar fraction={progress.fraction} accessibilityLabel="Encrypting" />
+              <TaskProgressBar fraction={progress.fraction} accessibilityLabel="Encrypting" />
             </Row>
           )}
         </Card>

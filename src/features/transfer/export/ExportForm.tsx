@@ -5,9 +5,11 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { describeError } from '../../../components/describeError';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/IconTile';
+import { ProgressRow } from '../../../components/ProgressRow';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
 import { Section } from '../../../components/Section';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
@@ -23,7 +25,6 @@ import { useAppNavigation } from '../../../state/navigation';
 import { useSummaries } from '../../../state/vaultHooks';
 import { renderFullReport } from '../report/renderFullReport';
 import { REPORT_PARTS, type ReportPart } from '../report/reportParts';
-import { TaskProgress } from '../TaskProgress';
 import { useTask, type StageStarter } from '../useTask';
 import { FORMAT_TEXTS, type ExportFormat } from './formatTexts';
 import { ReportPartsSection } from './ReportPartsSection';
@@ -92,7 +93,9 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
   }
 
   const footer = progress ? (
-    <TaskProgress {...progress} />
+    <Card>
+      <ProgressRow {...progress} />
+    </Card>
   ) : (
     <>
       {error ? <Banner tone="danger" message={describeError(error)} /> : null}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
 import { describeError } from '../../../components/describeError';
+import { ProgressRow } from '../../../components/ProgressRow';
 import { hasErrorCode } from '../../../core/errors';
 import { IMPORT_ERROR_MESSAGES } from '../../../core/import/messages';
 import { useAppNavigation } from '../../../state/navigation';
-import { TaskProgress } from '../TaskProgress';
 import type { ImportFlow } from './useImportFlow';
 
 function ErrorBanner({ error }: { error: unknown }): ReactNode {
@@ -30,7 +31,12 @@ export function StepFooter({
   flow: ImportFlow;
   children: ReactNode;
 }): ReactNode {
-  if (flow.progress) return <TaskProgress {...flow.progress} />;
+  if (flow.progress)
+    return (
+      <Card>
+        <ProgressRow {...flow.progress} />
+      </Card>
+    );
   return (
     <>
       {flow.error ? <ErrorBanner error={flow.error} /> : null}
