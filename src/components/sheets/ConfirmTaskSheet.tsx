@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import { describeError } from '../describeError';
+import { describeError, type MessagesByCode } from '../describeError';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface ConfirmTaskSheetProps extends Omit<
@@ -8,11 +8,13 @@ interface ConfirmTaskSheetProps extends Omit<
   'onConfirm' | 'isLoading' | 'error'
 > {
   runTask: () => Promise<void>;
+  messagesByCode?: MessagesByCode;
 }
 
 /** A confirmation that closes when its task succeeds, and stays open with the error otherwise. */
 export function ConfirmTaskSheet({
   runTask,
+  messagesByCode,
   onClose,
   ...sheetProps
 }: ConfirmTaskSheetProps): ReactNode {
@@ -29,7 +31,7 @@ export function ConfirmTaskSheet({
       await runTask();
       closeSheet();
     } catch (error) {
-      setStatus({ error: describeError(error) });
+      setStatus({ error: describeError(error, messagesByCode) });
     }
   }
 

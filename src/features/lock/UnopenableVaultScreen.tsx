@@ -4,10 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { describeError } from '../../components/describeError';
 import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import { wipeVault } from '../../core/vault/wipeVault';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
@@ -42,16 +41,11 @@ export function UnopenableVaultScreen({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
-  const [eraseError, setEraseError] = useState<string>();
   const { icon, title, message } = CONTENT_BY_CAUSE[cause];
 
   async function eraseVault(): Promise<void> {
-    try {
-      await wipeVault(services, 'discard');
-      await dispatch(lockApp());
-    } catch (error) {
-      setEraseError(describeError(error));
-    }
+    await wipeVault(services, 'discard');
+    await dispatch(lockApp());
   }
 
   return (
@@ -84,15 +78,14 @@ export function UnopenableVaultScreen({
         </>
       }
     >
-      <ConfirmSheet
+      <ConfirmTaskSheet
         isDestructive
         isOpen={isConfirmingErase}
         onClose={() => setIsConfirmingErase(false)}
         title="Erase this vault?"
         message="Every record and file in it is deleted from this device for good. Backups are kept, and only the recovery code opens them."
         confirmLabel="Erase the vault"
-        error={eraseError}
-        onConfirm={eraseVault}
+        runTask={eraseVault}
       />
     </FlowScreen>
   );

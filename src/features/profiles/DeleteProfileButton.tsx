@@ -3,9 +3,8 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { describeError } from '../../components/describeError';
 import { Row } from '../../components/Row';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import { useToast } from '../../components/toast/useToast';
 import { countProfileContents, deleteProfile } from '../../core/profiles/manageProfiles';
 import type { Profile } from '../../core/profiles/profile';
@@ -20,37 +19,27 @@ export function DeleteProfileButton({ profile: { id, name } }: { profile: Profil
   const navigation = useAppNavigation();
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
   const loadCounts = useCallback((owner: Session) => countProfileContents(owner, id), [id]);
   const counts = useVaultQuery(loadCounts, ['record']);
 
   async function confirmDeletion(): Promise<void> {
-    setIsDeleting(true);
-    try {
-      await deleteProfile(session, id);
-      showToast({ message: `${name}’s profile was deleted` });
-      navigation.goBack();
-    } catch (error) {
-      setErrorMessage(describeError(error));
-      setIsDeleting(false);
-    }
+    await deleteProfile(session, id);
+    showToast({ message: `${name}’s profile was deleted` });
+    navigation.goBack();
   }
 
   return (
     <>
       <Button label="Delete profile" variant="dangerText" onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
+      <ConfirmTaskSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={`Delete ${name}’s profile?`}
         message="This deletes the following for good, here and on every paired device. Backups made before now still hold copies."
         confirmLabel="Delete for good"
         isDestructive
-        isLoading={isDeleting}
         isConfirmDisabled={!counts.data}
-        error={errorMessage}
-        onConfirm={confirmDeletion}
+        runTask={confirmDeletion}
       >
         <AsyncContent query={counts}>
           {({ recordCount, trashedCount, fileCount }) => (
@@ -66,7 +55,7 @@ export function DeleteProfileButton({ profile: { id, name } }: { profile: Profil
             </Card>
           )}
         </AsyncContent>
-      </ConfirmSheet>
+      </ConfirmTaskSheet>
     </>
   );
 }

@@ -1,11 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { describeError } from '../../components/describeError';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import { useToast } from '../../components/toast/useToast';
 import { deleteOldKitBackups } from '../../core/backup/oldKitBackups';
 import { readOldKitStatus, type OldKitStatus } from '../../core/kit/oldKitStatus';
@@ -16,6 +15,10 @@ import { useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
 import { StepRow } from './StepRow';
 
+const DELETION_MESSAGES = {
+  locationUnavailable: 'The backup folder can’t be reached. Reconnect it and try again.',
+};
+
 function loadStatus({ vault }: Session): Promise<OldKitStatus | null> {
   return readOldKitStatus(vault);
 }
@@ -24,23 +27,11 @@ function DeleteOldBackupsRow({ oldBackupCount }: OldKitStatus): ReactNode {
   const session = useSession();
   const { showToast } = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [error, setError] = useState<string>();
   const backupsText = formatCount(oldBackupCount, 'old backup');
 
   async function deleteBackups(): Promise<void> {
-    setIsDeleting(true);
-    setError(undefined);
-    try {
-      await deleteOldKitBackups(session);
-      setIsOpen(false);
-      showToast({ message: 'Old backups deleted' });
-    } catch (cause) {
-      const locationUnavailable = 'The backup folder can’t be reached. Reconnect it and try again.';
-      setError(describeError(cause, { locationUnavailable }));
-    } finally {
-      setIsDeleting(false);
-    }
+    await deleteOldKitBackups(session);
+    showToast({ message: 'Old backups deleted' });
   }
 
   return (
@@ -52,16 +43,15 @@ function DeleteOldBackupsRow({ oldBackupCount }: OldKitStatus): ReactNode {
         leading={<Icon icon={Trash} size={22} color="danger" />}
         onPress={() => setIsOpen(true)}
       />
-      <ConfirmSheet
+      <ConfirmTaskSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={`Delete ${backupsText}?`}
         message="They are deleted for good from this device and the backup folder, once a backup for the new kit has been checked. Delete any copies that you sent elsewhere yourself."
         confirmLabel="Delete"
         isDestructive
-        isLoading={isDeleting}
-        error={error}
-        onConfirm={deleteBackups}
+        messagesByCode={DELETION_MESSAGES}
+        runTask={deleteBackups}
       />
     </>
   );

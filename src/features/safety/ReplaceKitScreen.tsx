@@ -2,9 +2,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { describeError } from '../../components/describeError';
 import { FlowScreen } from '../../components/screens/FlowScreen';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import {
   cancelKitReplacement,
   getCurrentKitId,
@@ -42,18 +41,12 @@ export function ReplaceKitScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [stage, setStage] = useState<Stage>({ name: 'intro' });
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
-  const [cancelError, setCancelError] = useState<string>();
   const currentKitId = getCurrentKitId(session.vault);
   const openCancelSheet = (): void => setIsCancelSheetOpen(true);
 
   async function cancelReplacement(): Promise<void> {
-    try {
-      await cancelKitReplacement(session);
-      setIsCancelSheetOpen(false);
-      navigation.goBack();
-    } catch (cause) {
-      setCancelError(describeError(cause));
-    }
+    await cancelKitReplacement(session);
+    navigation.goBack();
   }
 
   if (stage.name === 'replaced') return <KitReplaced kitId={currentKitId} />;
@@ -73,7 +66,7 @@ export function ReplaceKitScreen(): ReactNode {
           onFinish={() => setStage({ name: 'replaced' })}
         />
       )}
-      <ConfirmSheet
+      <ConfirmTaskSheet
         isOpen={isCancelSheetOpen}
         onClose={() => setIsCancelSheetOpen(false)}
         title="Discard the new code?"
@@ -81,8 +74,7 @@ export function ReplaceKitScreen(): ReactNode {
         confirmLabel="Discard the new code"
         cancelLabel="Keep going"
         isDestructive
-        error={cancelError}
-        onConfirm={cancelReplacement}
+        runTask={cancelReplacement}
       />
     </>
   );
