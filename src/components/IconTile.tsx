@@ -20,9 +20,12 @@ interface IconTileProps {
 
 /** A white icon on a coloured square. It identifies a thing; `StatusIcon` shows a state. */
 export function IconTile({ icon: Glyph, accent = 'gray', size = 36 }: IconTileProps): ReactNode {
-  const shape = { width: size, height: size, borderRadius: size * 0.28 };
+  const sizeStyle = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <View aria-hidden style={[styles.centered, shape, { backgroundColor: ACCENT_COLORS[accent] }]}>
+    <View
+      aria-hidden
+      style={[styles.centered, sizeStyle, { backgroundColor: ACCENT_COLORS[accent] }]}
+    >
       <Glyph size={Math.round(size * 0.55)} color={FIXED_COLORS.onAccent} />
     </View>
   );
@@ -37,9 +40,9 @@ interface StatusIconProps {
 export function StatusIcon({ icon, tone, size = 48 }: StatusIconProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, tint } = TONE_COLORS[tone];
-  const shape = { width: size, height: size, borderRadius: size / 2 };
+  const sizeStyle = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <View style={[styles.centered, shape, { backgroundColor: colors[tint] }]}>
+    <View style={[styles.centered, sizeStyle, { backgroundColor: colors[tint] }]}>
       <Icon icon={icon} size={size / 2} color={foreground} />
     </View>
   );

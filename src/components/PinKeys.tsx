@@ -29,7 +29,7 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
   // Four rows of keys do not fit a phone in landscape.
   const isTwoRows = height < MIN_FOUR_ROW_HEIGHT && width > height;
   const columnCount = isTwoRows ? 6 : 3;
-  const keyShape = { width: keySize, height: keySize };
+  const keySizeStyle = { width: keySize, height: keySize };
   const columnGap = isTwoRows ? 16 : 26;
 
   function renderDigitKey(digit: string): ReactNode {
@@ -38,7 +38,7 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
         key={digit}
         disabled={isDisabled}
         onPress={() => onDigit(digit)}
-        style={[styles.key, styles.digitKey, keyShape]}
+        style={[styles.key, styles.digitKey, keySizeStyle]}
         pressedStyle={styles.pressed}
       >
         <Text allowFontScaling={false} style={{ fontSize: keySize * 0.4, lineHeight: keySize / 2 }}>
@@ -54,7 +54,7 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
         aria-label={label}
         disabled={isDisabled}
         onPress={onPress}
-        style={[styles.key, keyShape]}
+        style={[styles.key, keySizeStyle]}
         pressedStyle={styles.pressed}
       >
         <Icon icon={icon} size={26} />
@@ -62,7 +62,7 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
     );
   }
 
-  const extraKey = biometricKey ? renderIconKey(biometricKey) : <View style={keyShape} />;
+  const extraKey = biometricKey ? renderIconKey(biometricKey) : <View style={keySizeStyle} />;
   const deleteKey = renderIconKey({ icon: Delete, label: 'Delete last digit', onPress: onDelete });
   const gridWidth = columnCount * (keySize + columnGap) - columnGap + 1;
 

@@ -45,7 +45,7 @@ export function QrCode({
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      style={[styles.ground, { padding, borderRadius: Math.min(padding, MAX_CORNER_RADIUS) }]}
+      style={[styles.background, { padding, borderRadius: Math.min(padding, MAX_CORNER_RADIUS) }]}
     >
       <QrCodeSvg
         value={text}
@@ -59,5 +59,5 @@ export function QrCode({
 }
 
 const useStyles = createStyles(() => ({
-  ground: { alignSelf: 'center', backgroundColor: FIXED_COLORS.qrBackground },
+  background: { alignSelf: 'center', backgroundColor: FIXED_COLORS.qrBackground },
 }));

@@ -8,7 +8,7 @@ import { DURATIONS_MS } from '../theme/metrics';
 import { useHaptics } from './componentContext';
 import { Row, type RowProps } from './Row';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 interface ToggleRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading' | 'isDisabled'> {
   isOn: boolean;
@@ -21,7 +21,7 @@ export function ToggleRow({ isOn, onChange, ...rowProps }: ToggleRowProps): Reac
   const haptics = useHaptics();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.stateChange }) },
+      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: DURATIONS_MS.stateChange }) },
     ],
   }));
 

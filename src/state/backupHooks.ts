@@ -28,11 +28,11 @@ function getBackupNotice(status: BackupStatus): BackupNotice | null {
   const { failures, location, uncopiedChangeCount } = status;
   const changes = formatCount(uncopiedChangeCount, 'change');
   if (failures.backup) {
-    const reassurance = status.lastBackup ? ' Your earlier backups are safe.' : '';
+    const messageSuffix = status.lastBackup ? ' Your earlier backups are safe.' : '';
     return {
       tone: 'danger',
       title: 'The last backup failed.',
-      message: FAILURE_CAUSES[failures.backup] + reassurance,
+      message: FAILURE_CAUSES[failures.backup] + messageSuffix,
       action: { label: 'Review', route: { name: 'Backups' } },
     };
   }

@@ -1,5 +1,6 @@
 import { TEST_PIN } from '../../dev/testPin';
 import { createTestVault } from '../../tests/support/createTestVault';
+import { MINUTE_MS } from '../core/durations';
 import { getProfileLog } from '../core/profiles/session';
 import { readLocalValue, writeLocalValue } from '../core/storage/localData';
 import { DEFAULT_DEVICE_SETTINGS, writeDeviceSettings } from '../core/vault/deviceSettings';
@@ -12,8 +13,6 @@ import { setPendingRoute } from './sessionSlice';
 import { leaveProfile, lockApp } from './sessionThunks';
 import { createStore } from './store';
 import { unlockApp } from './unlockThunks';
-
-const MINUTE_MS = 60_000;
 
 const isZeroed = (key) => key.every((byte) => byte === 0);
 

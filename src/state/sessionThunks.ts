@@ -84,10 +84,10 @@ export function stopApp(): AppThunk<Promise<void>> {
     runtime.stopWatchingVault = null;
     await screensClosed;
     if (!vault) return;
-    const locking = lockVault(vault).catch(() => undefined);
-    await waitUntilSettled(services.clock, [locking], QUEUED_WRITE_TIMEOUT_MS);
+    const pendingLock = lockVault(vault).catch(() => undefined);
+    await waitUntilSettled(services.clock, [pendingLock], QUEUED_WRITE_TIMEOUT_MS);
     zeroVaultKeys(vault);
-    await locking;
+    await pendingLock;
   };
 }
 
@@ -95,9 +95,9 @@ export function stopApp(): AppThunk<Promise<void>> {
 export function lockApp({ promptsBiometrics = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, runtime) => {
     dispatch(setBiometricPromptDue(promptsBiometrics));
-    const stopping = dispatch(stopApp());
+    const pendingStop = dispatch(stopApp());
     const lockNumber = runtime.lockCount;
-    await stopping;
+    await pendingStop;
     await dispatch(loadStatus(lockNumber));
   };
 }

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { MINUTE_MS } from '../core/durations';
 import { toCalendarDate } from '../core/schedule/calendarDate';
 import type { CalendarDate } from '../core/schedule/types';
 import { useServices } from './hooks';
-
-const MINUTE_MS = 60_000;
 
 function useClockValue<Value>(convert: (timeMs: number) => Value, intervalMs: number): Value {
   const { clock, appLifecycle } = useServices();

@@ -28,8 +28,8 @@ export function plotValues(values: readonly number[], { width, height, inset }: 
 function getTangent(points: readonly Point[], index: number): number {
   const [previous, current, next] = [points[index - 1], points[index], points[index + 1]];
   if (!previous || !current || !next) return 0;
-  const [before, after] = [current.y - previous.y, next.y - current.y];
-  return before * after > 0 ? (2 * before * after) / (before + after) : 0;
+  const [leftRise, rightRise] = [current.y - previous.y, next.y - current.y];
+  return leftRise * rightRise > 0 ? (2 * leftRise * rightRise) / (leftRise + rightRise) : 0;
 }
 
 /** An SVG path through evenly spaced points that never overshoots them. */

@@ -62,13 +62,13 @@ export function DateField({
   const order = getDateOrder(locale);
   const date = isCalendarDate(value) ? value : null;
   const isTyping = typedText !== null && readDate(typedText, order).value === value;
-  const restingText = date ? formatNumericDate(date, locale) : value;
+  const formattedText = date ? formatNumericDate(date, locale) : value;
 
   return (
     <View>
       <TextField
         {...fieldProps}
-        value={isTyping ? typedText : restingText}
+        value={isTyping ? typedText : formattedText}
         placeholder={PLACEHOLDERS[order]}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}

@@ -33,10 +33,10 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactNode {
   const styles = useStyles();
-  const restingLabelColor: ColorName = isFocused ? 'brand' : 'textMuted';
+  const validLabelColor: ColorName = isFocused ? 'brand' : 'textMuted';
   const content = (
     <>
-      <Text variant="label" color={error ? 'danger' : restingLabelColor}>
+      <Text variant="label" color={error ? 'danger' : validLabelColor}>
         {label}
       </Text>
       {children}

@@ -49,11 +49,13 @@ export function RecoveryCodeInput({
   function changeGroup(groupIndex: number, text: string): void {
     const previousText = getGroup(groupIndex);
     const isPaste = text.length > previousText.length + 1;
-    const pieces = splitRecoveryCode(text);
-    const isWholeCode = pieces.length >= RECOVERY_GROUP_COUNT;
+    const parsedGroups = splitRecoveryCode(text);
+    const isWholeCode = parsedGroups.length >= RECOVERY_GROUP_COUNT;
     // A paste lands beside the group's previous text, which is not part of the pasted code.
-    const hasLeftover = pieces.length > RECOVERY_GROUP_COUNT;
-    const enteredGroups = hasLeftover ? splitRecoveryCode(text.replace(previousText, '')) : pieces;
+    const hasLeftover = parsedGroups.length > RECOVERY_GROUP_COUNT;
+    const enteredGroups = hasLeftover
+      ? splitRecoveryCode(text.replace(previousText, ''))
+      : parsedGroups;
     const startIndex = isWholeCode ? 0 : groupIndex;
     const endIndex = startIndex + (isPaste ? Math.max(enteredGroups.length, 1) : 1);
 

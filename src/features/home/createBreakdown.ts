@@ -27,16 +27,16 @@ export interface Breakdown extends Pick<HealthMetric, 'text' | 'rating'> {
   sections: BreakdownSection[];
 }
 
-const OWNED = { label: 'You own', source: [{ kind: 'owned' }] } satisfies BreakdownSection;
-const OWED = { label: 'You owe', source: [{ kind: 'owed' }] } satisfies BreakdownSection;
+const ASSETS_SECTION = { label: 'You own', source: [{ kind: 'owned' }] } satisfies BreakdownSection;
+const DEBTS_SECTION = { label: 'You owe', source: [{ kind: 'owed' }] } satisfies BreakdownSection;
 
 /** What the screen behind a figure on Home says, and which records it lists. */
 export function createBreakdown(figure: Figure, netWorth: NetWorth, locale: string): Breakdown {
   const { currency, owned, owed, allocation } = netWorth;
   const formatAmount = (amount: Big): string => formatMoney(amount, currency, locale);
   const ownedAndOwed = [
-    { label: OWNED.label, amount: owned },
-    { label: OWED.label, amount: owed },
+    { label: ASSETS_SECTION.label, amount: owned },
+    { label: DEBTS_SECTION.label, amount: owed },
   ];
 
   switch (figure.kind) {
@@ -46,23 +46,23 @@ export function createBreakdown(figure: Figure, netWorth: NetWorth, locale: stri
         text: formatAmount(netWorth.total),
         terms: ownedAndOwed,
         explanation: `What you own minus what you owe, with other currencies converted to ${currency}. Bills and insurance cover don’t count.`,
-        sections: [OWNED, OWED],
+        sections: [ASSETS_SECTION, DEBTS_SECTION],
       };
     case 'owned':
       return {
-        title: OWNED.label,
+        title: ASSETS_SECTION.label,
         text: formatAmount(owned),
         terms: [],
         explanation: `The value of every record that isn’t a debt, added up in ${currency}. An overdrawn account lowers it.`,
-        sections: [{ ...OWNED, label: 'Assets' }],
+        sections: [{ ...ASSETS_SECTION, label: 'Assets' }],
       };
     case 'owed':
       return {
-        title: OWED.label,
+        title: DEBTS_SECTION.label,
         text: formatAmount(owed),
         terms: [],
         explanation: `The balance of every loan, card and other debt, added up in ${currency}.`,
-        sections: [{ ...OWED, label: 'Debts' }],
+        sections: [{ ...DEBTS_SECTION, label: 'Debts' }],
       };
     case 'debtRatio':
       return {
@@ -71,7 +71,7 @@ export function createBreakdown(figure: Figure, netWorth: NetWorth, locale: stri
         terms: [...ownedAndOwed].reverse(),
         explanation:
           'What you owe divided by what you own. Below 40% is Healthy, below 70% is Watch, and 70% or more is High.',
-        sections: [OWED, OWNED],
+        sections: [DEBTS_SECTION, ASSETS_SECTION],
       };
     case 'liquidity':
       return {
@@ -112,7 +112,7 @@ export function createBreakdown(figure: Figure, netWorth: NetWorth, locale: stri
         text: formatAmount(sumAmounts(totals.map(({ amount }) => amount))),
         terms: [],
         explanation: `What you own minus what you owe, in ${currency}, for the records that name ${figure.country ? 'this' : 'no'} country. The countries add up to your net worth.`,
-        sections: [OWNED, OWED].map(({ label, source }) => ({
+        sections: [ASSETS_SECTION, DEBTS_SECTION].map(({ label, source }) => ({
           label,
           source: [...source, figure],
         })),

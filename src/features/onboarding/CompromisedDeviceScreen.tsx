@@ -13,7 +13,7 @@ import { useServices } from '../../state/hooks';
 
 export function CompromisedDeviceScreen({ onContinue }: { onContinue: () => void }): ReactNode {
   const { device } = useServices();
-  const [mustQuitByHand, setMustQuitByHand] = useState(false);
+  const [requiresManualQuit, setRequiresManualQuit] = useState(false);
 
   return (
     <FlowScreen
@@ -22,7 +22,7 @@ export function CompromisedDeviceScreen({ onContinue }: { onContinue: () => void
       message="It looks rooted or jailbroken, so other apps could read what Kinfolio shows."
       footer={
         <>
-          <Button label="Quit" onPress={() => setMustQuitByHand(!device.quitApp())} />
+          <Button label="Quit" onPress={() => setRequiresManualQuit(!device.quitApp())} />
           <Button label="Continue read-only" variant="text" onPress={onContinue} />
         </>
       }
@@ -41,7 +41,7 @@ export function CompromisedDeviceScreen({ onContinue }: { onContinue: () => void
           subtitle="No new vault, no edits and no sync."
         />
       </Card>
-      {mustQuitByHand && (
+      {requiresManualQuit && (
         <Banner tone="brand" message="Go to your Home Screen to leave. Nothing has been stored." />
       )}
     </FlowScreen>

@@ -101,7 +101,7 @@ export function MoveRecordScreen({ route }: ScreenProps<'MoveRecord'>): ReactNod
   const [errorMessage, setErrorMessage] = useState<string>();
   const canMove = query.data?.missingCount === 0 && !session.vault.isReadOnly;
 
-  async function moveTo({ id, name }: Profile): Promise<void> {
+  async function moveToProfile({ id, name }: Profile): Promise<void> {
     setProgress(0);
     setErrorMessage(undefined);
     try {
@@ -124,7 +124,7 @@ export function MoveRecordScreen({ route }: ScreenProps<'MoveRecord'>): ReactNod
       isSaveDisabled={!destination || !canMove}
       error={errorMessage}
       onClose={navigation.goBack}
-      onSave={() => destination && moveTo(destination)}
+      onSave={() => destination && moveToProfile(destination)}
     >
       <AsyncContent query={query}>
         {({ record, missingCount }) => (

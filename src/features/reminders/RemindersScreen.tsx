@@ -30,8 +30,8 @@ function useAmountDueCaption(items: readonly TimelineItem[], today: CalendarDate
   const locale = useLocale();
   return useMemo(() => {
     const endDate = addDays(today, UPCOMING_DAY_COUNT);
-    const nearItems = items.filter(({ date }) => date >= today && date <= endDate);
-    const due = converter && sumAmountsDue(nearItems, converter);
+    const upcomingItems = items.filter(({ date }) => date >= today && date <= endDate);
+    const due = converter && sumAmountsDue(upcomingItems, converter);
     if (!due || due.total.eq(0)) return 'Payments, renewals and expiries';
     const amount = formatMoney(due.total, converter.currency, locale);
     const caption = `${amount} due in the next ${UPCOMING_DAY_COUNT} days`;

@@ -25,7 +25,7 @@ export function KitCodeStep({ kit, onSaved, ...flowProps }: KitCodeStepProps): R
   const vault = useVault();
   const [hasPrintFailed, setHasPrintFailed] = useState(false);
 
-  async function print(): Promise<void> {
+  async function submitPrintJob(): Promise<void> {
     setHasPrintFailed(false);
     try {
       if (await printKit(vault, kit)) onSaved();
@@ -39,7 +39,7 @@ export function KitCodeStep({ kit, onSaved, ...flowProps }: KitCodeStepProps): R
       {...flowProps}
       footer={
         <>
-          <Button label="Print the kit" icon={Printer} onPress={print} />
+          <Button label="Print the kit" icon={Printer} onPress={submitPrintJob} />
           <Button label="I’ve written it down" variant="text" onPress={onSaved} />
         </>
       }

@@ -31,7 +31,7 @@ export function KitConfirmStep({ kit, step, onBack, onConfirmed }: KitConfirmSte
   const [firstIndex, secondIndex] = kit.checkGroupIndexes;
   const typedGroups: [string, string] = [groups[firstIndex] ?? '', groups[secondIndex] ?? ''];
 
-  async function confirm(): Promise<void> {
+  async function submitGroups(): Promise<void> {
     setIsConfirming(true);
     try {
       await confirmKit(session, typedGroups);
@@ -49,7 +49,7 @@ export function KitConfirmStep({ kit, step, onBack, onConfirmed }: KitConfirmSte
     <FlowScreen
       step={step}
       onBack={isConfirming ? undefined : onBack}
-      onSubmit={isComplete && !isConfirming ? confirm : undefined}
+      onSubmit={isComplete && !isConfirming ? submitGroups : undefined}
       title="Check your copy"
       message={`Type groups ${firstIndex + 1} and ${secondIndex + 1} from your kit. After this, Kinfolio can’t show the code again.`}
       footer={
@@ -58,7 +58,7 @@ export function KitConfirmStep({ kit, step, onBack, onConfirmed }: KitConfirmSte
             label="Confirm"
             isLoading={isConfirming}
             isDisabled={!isComplete}
-            onPress={confirm}
+            onPress={submitGroups}
           />
           <Button
             label="Show the code again"

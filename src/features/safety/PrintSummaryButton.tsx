@@ -24,7 +24,7 @@ export function PrintSummaryButton({ summary, revealAmounts }: PrintSummaryButto
     setIsOpen(await revealAmounts());
   }
 
-  async function print(): Promise<void> {
+  async function printSummary(): Promise<void> {
     try {
       await printFamilySummary(session, summary);
       setIsOpen(false);
@@ -43,7 +43,7 @@ export function PrintSummaryButton({ summary, revealAmounts }: PrintSummaryButto
         message="Anyone who sees the pages can read the names and amounts. They hold no passwords, PINs or full account numbers."
         confirmLabel="Print"
         error={error}
-        onConfirm={print}
+        onConfirm={printSummary}
       />
     </>
   );

@@ -28,12 +28,12 @@ function SafetyAnswer({ facts, steps }: SafetyStatus): ReactNode {
       />
     );
   }
-  const lacksOnlyTest = missingSteps.every(({ check }) => check.id === 'recoveryTest');
+  const isOnlyTestMissing = missingSteps.every(({ check }) => check.id === 'recoveryTest');
   return (
     <StatusHeader
       icon={ShieldAlert}
       tone="warning"
-      title={lacksOnlyTest ? 'Probably, but it’s untested' : 'Not yet'}
+      title={isOnlyTestMissing ? 'Probably, but it’s untested' : 'Not yet'}
       message={`${describeProgress(steps)}.`}
     />
   );

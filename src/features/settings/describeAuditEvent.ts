@@ -12,34 +12,38 @@ interface SubjectNames {
   kit: string;
 }
 
-const WORDINGS: Record<AuditEventType, [AuditTopic, (subject: SubjectNames) => string]> = {
-  vaultCreated: ['vault', () => 'Vault created'],
-  vaultRecovered: ['vault', () => 'Vault opened with the recovery code'],
-  vaultRestored: ['backup', () => 'Vault restored from a backup'],
-  pinChanged: ['vault', () => 'Vault PIN changed'],
-  kitConfirmed: ['vault', ({ kit }) => `${kit} confirmed`],
-  kitReplaced: ['vault', ({ kit }) => `${kit} replaced the old one`],
-  recoveryTested: ['backup', () => 'Recovery code tested on a backup'],
-  backupCreated: ['backup', () => 'Backup made'],
-  backupShared: ['backup', () => 'Backup copied out of the app'],
-  profileCreated: ['profile', ({ profile }) => `${profile} added`],
-  profilePinChanged: ['profile', ({ profile }) => `${profile} PIN changed`],
-  profilePinRemoved: ['profile', ({ profile }) => `${profile} PIN removed`],
-  profilePermissionsChanged: ['profile', ({ profile }) => `${profile} permissions changed`],
-  profileDeleted: ['profile', ({ profile }) => `${profile} deleted`],
-  devicePaired: ['device', ({ device }) => `${device} paired`],
-  deviceRemoved: ['device', ({ device }) => `${device} removed`],
-  shareCreated: ['share', () => 'Records shared'],
-  shareRevoked: ['share', () => 'Share revoked'],
-  shareReceived: ['share', () => 'Shared records received'],
-  recordsImported: ['file', () => 'Records imported'],
-  csvExported: ['file', () => 'CSV file exported'],
-  reportExported: ['file', () => 'Report exported'],
-  attachmentExported: ['file', () => 'Attached file exported'],
-};
+const EVENT_DESCRIPTIONS: Record<AuditEventType, [AuditTopic, (subject: SubjectNames) => string]> =
+  {
+    vaultCreated: ['vault', () => 'Vault created'],
+    vaultRecovered: ['vault', () => 'Vault opened with the recovery code'],
+    vaultRestored: ['backup', () => 'Vault restored from a backup'],
+    pinChanged: ['vault', () => 'Vault PIN changed'],
+    kitConfirmed: ['vault', ({ kit }) => `${kit} confirmed`],
+    kitReplaced: ['vault', ({ kit }) => `${kit} replaced the old one`],
+    recoveryTested: ['backup', () => 'Recovery code tested on a backup'],
+    backupCreated: ['backup', () => 'Backup made'],
+    backupShared: ['backup', () => 'Backup copied out of the app'],
+    profileCreated: ['profile', ({ profile }) => `${profile} added`],
+    profilePinChanged: ['profile', ({ profile }) => `${profile} PIN changed`],
+    profilePinRemoved: ['profile', ({ profile }) => `${profile} PIN removed`],
+    profilePermissionsChanged: ['profile', ({ profile }) => `${profile} permissions changed`],
+    profileDeleted: ['profile', ({ profile }) => `${profile} deleted`],
+    devicePaired: ['device', ({ device }) => `${device} paired`],
+    deviceRemoved: ['device', ({ device }) => `${device} removed`],
+    shareCreated: ['share', () => 'Records shared'],
+    shareRevoked: ['share', () => 'Share revoked'],
+    shareReceived: ['share', () => 'Shared records received'],
+    recordsImported: ['file', () => 'Records imported'],
+    csvExported: ['file', () => 'CSV file exported'],
+    reportExported: ['file', () => 'Report exported'],
+    attachmentExported: ['file', () => 'Attached file exported'],
+  };
 
 /** For a type that a paired device on a newer version wrote. */
-const UNKNOWN_WORDING: (typeof WORDINGS)[AuditEventType] = ['vault', () => 'Other activity'];
+const UNKNOWN_EVENT_DESCRIPTION: (typeof EVENT_DESCRIPTIONS)[AuditEventType] = [
+  'vault',
+  () => 'Other activity',
+];
 
 function findVisibleName(session: Session, profileId: string | undefined): string | undefined {
   const isVisible = profileId && (session.isOwner || profileId === session.profileId);
@@ -52,7 +56,7 @@ export function describeAuditEvent(
   { type, subjectId, profileId, deviceId }: AuditEvent,
 ): { topic: AuditTopic; title: string; origin: string } {
   const { vault } = session;
-  const [topic, getTitle] = WORDINGS[type] ?? UNKNOWN_WORDING;
+  const [topic, getTitle] = EVENT_DESCRIPTIONS[type] ?? UNKNOWN_EVENT_DESCRIPTION;
   const profileName = findVisibleName(session, subjectId);
   const title = getTitle({
     profile: profileName ? `${profileName}’s profile` : 'A profile',

@@ -15,7 +15,7 @@ export interface Task {
   progress: Progress | null;
   error: unknown;
   /** Does nothing while another call is running. A failure goes to `error`. */
-  runTask: (work: (startStage: StageStarter) => Promise<void>) => Promise<void>;
+  runTask: (operation: (startStage: StageStarter) => Promise<void>) => Promise<void>;
   clearError: () => void;
 }
 
@@ -31,11 +31,11 @@ export function useTask(): Task {
       setProgress({ label, fraction: completedCount / totalCount });
   };
 
-  const runTask: Task['runTask'] = async (work) => {
+  const runTask: Task['runTask'] = async (operation) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setError(null);
-    await work(startStage).catch(setError);
+    await operation(startStage).catch(setError);
     setProgress(null);
     isRunningRef.current = false;
   };

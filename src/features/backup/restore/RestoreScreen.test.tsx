@@ -108,9 +108,9 @@ test('another kit’s QR code names both kits', async () => {
 
 test('a mistyped code names its group and cannot be submitted', async () => {
   await chooseFile(source.bytes);
-  const mistyped = `${source.recoveryCode.slice(0, 10)}U${source.recoveryCode.slice(11)}`;
+  const invalidCode = `${source.recoveryCode.slice(0, 10)}U${source.recoveryCode.slice(11)}`;
 
-  fireEvent.changeText(await screen.findByLabelText('Group 1'), mistyped);
+  fireEvent.changeText(await screen.findByLabelText('Group 1'), invalidCode);
 
   expect(screen.getByText(/Group 3 has a typo/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();

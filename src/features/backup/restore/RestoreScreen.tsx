@@ -38,8 +38,8 @@ function RestoreFlow({ session, backupPath, revision }: RestoreFlowProps): React
   const query = useQuery(loadBackups, revision);
   const flow = useRestoreFlow(session);
   const { step, setStep, fraction } = flow;
-  const holdsKeys = 'plan' in step || (step.name === 'failed' && step.review !== undefined);
-  useLockOnScreenOff(session === null && holdsKeys);
+  const hasKeysInState = 'plan' in step || (step.name === 'failed' && step.review !== undefined);
+  useLockOnScreenOff(session === null && hasKeysInState);
 
   const chosenBackup = query.data?.find(({ path }) => path === backupPath);
   const hasChosenBackup = chosenBackup !== undefined;

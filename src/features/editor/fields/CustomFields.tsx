@@ -31,12 +31,12 @@ export function CustomFields({ form }: { form: RecordForm }): ReactNode {
   }
 
   function submitField(field: CustomField): void {
-    const named = { ...field, label: field.label.trim() };
-    if (named.label === '') return setError('Give this field a name.');
+    const trimmedField = { ...field, label: field.label.trim() };
+    if (trimmedField.label === '') return setError('Give this field a name.');
     form.changeValues({
       customFields: isNew
-        ? [...customFields, named]
-        : customFields.map((other) => (other.id === field.id ? named : other)),
+        ? [...customFields, trimmedField]
+        : customFields.map((other) => (other.id === field.id ? trimmedField : other)),
     });
     closeSheet();
   }

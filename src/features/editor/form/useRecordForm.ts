@@ -35,7 +35,7 @@ export interface RecordForm {
 export function useRecordForm(initialValues: RecordValues, isNew: boolean): RecordForm {
   const locale = useLocale();
   const [values, setValues] = useState(initialValues);
-  const [typing, setTyping] = useState<{ name: string; text: string } | null>(null);
+  const [pendingInput, setPendingInput] = useState<{ name: string; text: string } | null>(null);
   const [editedNames, setEditedNames] = useState<ReadonlySet<string>>(new Set());
   const [isExpanded, setIsExpanded] = useState(false);
   const [hasValidated, setHasValidated] = useState(false);
@@ -60,25 +60,25 @@ export function useRecordForm(initialValues: RecordValues, isNew: boolean): Reco
     expand: () => setIsExpanded(true),
 
     getText(input) {
-      if (typing?.name === input.name) return typing.text;
+      if (pendingInput?.name === input.name) return pendingInput.text;
       const value = getInputValue(values, input);
       if (errors.has(input.name)) return value;
       return formatFieldValue(input, value, { locale, currency: values.currency, form: 'edit' });
     },
     setText(input, text) {
-      setTyping({ name: input.name, text });
+      setPendingInput({ name: input.name, text });
       setEditedNames((names) => new Set(names).add(input.name));
       setValues((current) => applyText(current, input, text, locale));
     },
-    isTyping: (input) => typing?.name === input.name,
-    finishTyping: () => setTyping(null),
+    isTyping: (input) => pendingInput?.name === input.name,
+    finishTyping: () => setPendingInput(null),
 
     getError(input) {
-      const isShown = typing?.name !== input.name && (hasValidated || isInUse(input));
+      const isShown = pendingInput?.name !== input.name && (hasValidated || isInUse(input));
       return isShown ? errors.get(input.name) : undefined;
     },
     validate() {
-      setTyping(null);
+      setPendingInput(null);
       setHasValidated(true);
       return errors;
     },

@@ -4,7 +4,7 @@ import { pressButton } from '../../../../tests/support/appActions';
 import { renderUnlockedApp } from '../../../../tests/support/renderApp';
 import { LOGIN } from '../testing/recordActions';
 
-async function searchFor(query: string) {
+async function searchRecords(query: string) {
   await renderUnlockedApp({
     records: [
       { ...LOGIN, customFields: [{ id: 'a', label: 'Safe word', value: 'plum', isSecret: true }] },
@@ -20,7 +20,7 @@ test.each([
   ['a title without its accents', 'credit agri'],
   ['the last 4 digits', '4987'],
 ])('search finds a record by %s', async (_description, query) => {
-  await searchFor(query);
+  await searchRecords(query);
 
   expect(await screen.findByText('Crédit Agricole')).toBeOnTheScreen();
   expect(screen.getByText('1 match')).toBeOnTheScreen();
@@ -31,7 +31,7 @@ test.each([
   ['a secret custom field', 'plum'],
   ['the hidden digits of an account number', '55501'],
 ])('search never matches %s', async (_description, query) => {
-  await searchFor(query);
+  await searchRecords(query);
 
   expect(await screen.findByText('No records match')).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ export function PurgeSheet({ records, onClose, onPurged }: PurgeSheetProps): Rea
       ? 'The record, its history and its files'
       : 'The records, their history and their files';
 
-  async function purge(): Promise<void> {
+  async function purgeSelection(): Promise<void> {
     await purgeRecords(
       session,
       records.map(({ id }) => id),
@@ -44,7 +44,7 @@ export function PurgeSheet({ records, onClose, onPurged }: PurgeSheetProps): Rea
       message={`${profileNote}${subject} are erased here and on paired devices. This can’t be undone. Backups that you already made keep their copies.`}
       confirmLabel="Delete for good"
       isDestructive
-      runTask={purge}
+      runTask={purgeSelection}
     />
   );
 }
