@@ -2,8 +2,9 @@ import { composeIBAN } from 'ibantools';
 
 import type { CategoryId } from '../../src/core/records/categories';
 import { parseCardNumber, parseRoutingNumber } from '../../src/core/records/validation/bankNumbers';
-import { tryParse } from '../../src/core/scan/findings';
+import { groupByFour } from '../../src/core/records/validation/formatFieldValue';
 import { formatLongDate } from '../../src/core/schedule/formatDate';
+import { appendCheckDigit } from './appendCheckDigit';
 import type { SeededRandom } from './SeededRandom';
 
 /** An invented document and the stored values that it shows. */
@@ -36,14 +37,6 @@ function createDate(random: SeededRandom, firstYear: number, lastYear: number): 
   const parts = [random.getInteger(1, 12), random.getInteger(1, 28)];
   const monthAndDay = parts.map((part) => String(part).padStart(2, '0')).join('-');
   return `${random.getInteger(firstYear, lastYear)}-${monthAndDay}`;
-}
-
-function appendCheckDigit(digits: string, parseNumber: (text: string) => string): string {
-  return [...DIGITS].flatMap((digit) => tryParse(() => parseNumber(digits + digit)) ?? [])[0]!;
-}
-
-function groupByFour(text: string): string {
-  return text.match(/.{1,4}/g)!.join(' ');
 }
 
 /** Prints label and value pairs on one line each, in table rows, or one above the other. */

@@ -4,8 +4,10 @@ import { CATEGORY_IDS } from '../../src/core/records/categories';
 import type { RecordValues } from '../../src/core/records/record';
 import { createRecordValues, getTemplate, isFieldOffered } from '../../src/core/records/templates';
 import type { FieldDefinition, FieldType } from '../../src/core/records/templates/types';
+import { parseCardNumber, parseRoutingNumber } from '../../src/core/records/validation/bankNumbers';
 import { addDays, getDayOfMonth } from '../../src/core/schedule/calendarDate';
 import type { CalendarDate } from '../../src/core/schedule/types';
+import { appendCheckDigit } from './appendCheckDigit';
 import { SeededRandom } from './SeededRandom';
 
 const DIGITS = '0123456789';
@@ -35,18 +37,6 @@ function generateAmount(random: SeededRandom, maxUnits: number): string {
   return String(random.getInteger(1, maxUnits * 100) / 100);
 }
 
-/** Appends the digit that makes the sum of `weighDigit` over all digits a multiple of 10. */
-function appendCheckDigit(
-  digits: string,
-  weighDigit: (digit: number, index: number) => number,
-): string {
-  const sum = [...digits].reduce(
-    (total, digit, index) => total + weighDigit(Number(digit), index),
-    0,
-  );
-  return `${digits}${(10 - (sum % 10)) % 10}`;
-}
-
 type FieldGenerator = (random: SeededRandom, today: CalendarDate, field: FieldDefinition) => string;
 
 const FIELD_GENERATORS: Record<FieldType, FieldGenerator> = {
@@ -70,14 +60,8 @@ const FIELD_GENERATORS: Record<FieldType, FieldGenerator> = {
   sortCode: (random) => random.getString(6, DIGITS),
   bsb: (random) => random.getString(6, DIGITS),
   routingNumber: (random) =>
-    appendCheckDigit(
-      `12${random.getString(6, DIGITS)}`,
-      (digit, index) => digit * [3, 7, 1][index % 3]!,
-    ),
-  cardNumber: (random) =>
-    appendCheckDigit(`4${random.getString(14, DIGITS)}`, (digit, index) =>
-      index % 2 === 0 ? digit * 2 - (digit > 4 ? 9 : 0) : digit,
-    ),
+    appendCheckDigit(`12${random.getString(6, DIGITS)}`, parseRoutingNumber),
+  cardNumber: (random) => appendCheckDigit(`4${random.getString(14, DIGITS)}`, parseCardNumber),
 };
 
 function generateRecord(random: SeededRandom, today: CalendarDate, index: number): RecordValues {

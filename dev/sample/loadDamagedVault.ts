@@ -1,13 +1,13 @@
-import { getAttachmentPath, storeAttachment } from '../../src/core/attachments/attachmentStore';
+import { getAttachmentPath } from '../../src/core/attachments/attachmentStore';
 import type { Attachment } from '../../src/core/records/record';
 import { createRecord } from '../../src/core/records/recordStore';
 import { createRecordValues } from '../../src/core/records/templates';
 import type { Services } from '../../src/core/services';
 import { writeFileBytes } from '../../src/core/storage/files';
 import { lockVault } from '../../src/core/vault/vault';
-import { writeTemporaryFile } from '../fakes/fileContents';
 import { createConfirmedVault } from './createConfirmedVault';
 import { createPdfFile } from './sampleFiles';
+import { storeFileContents } from './storeFileContents';
 
 /**
  * A locked vault with a damaged row, a damaged row whose history is damaged too, and a record with
@@ -17,8 +17,8 @@ export async function loadDamagedVault(services: Services): Promise<{ recoveryCo
   const { session, recoveryCode } = await createConfirmedVault(services);
   const { vault } = session;
   const { fileSystem } = services;
-  const storePdf = async (title: string): Promise<Attachment> =>
-    storeAttachment(session, await writeTemporaryFile(fileSystem, createPdfFile(title, [])));
+  const storePdf = (title: string): Promise<Attachment> =>
+    storeFileContents(session, createPdfFile(title, []));
   const createAccount = (title: string, attachments: Attachment[] = []): Promise<string> =>
     createRecord(session, { ...createRecordValues('bankAccount'), title, attachments });
 

@@ -1,4 +1,4 @@
-import { storeAttachment } from '../../src/core/attachments/attachmentStore';
+import { MINUTE_MS } from '../../src/core/durations';
 import { refreshRates } from '../../src/core/money/rateStore';
 import { writeSnapshots } from '../../src/core/money/snapshots';
 import { createProfile } from '../../src/core/profiles/manageProfiles';
@@ -14,7 +14,6 @@ import { ACCENT_COLORS } from '../../src/theme/colors';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeEntitlements } from '../fakes/FakeEntitlements';
 import { FakeRateSource } from '../fakes/FakeRateSource';
-import { writeTemporaryFile } from '../fakes/fileContents';
 import { createConfirmedVault } from './createConfirmedVault';
 import { BILL_RECORDS } from './records/bills';
 import { DEBT_RECORDS } from './records/debts';
@@ -27,6 +26,7 @@ import { ANYA_RECORDS, GRANDPA_RECORDS, RAVI_RECORDS } from './records/relatives
 import { HISTORY_DAY_COUNT, planSampleHistory, type SampleHistory } from './sampleHistory';
 import type { SampleRecord } from './sampleRecord';
 import { SeededRandom } from './SeededRandom';
+import { storeFileContents } from './storeFileContents';
 
 const EDIT_HOUR = 19;
 
@@ -56,12 +56,9 @@ interface StoredSample extends SampleHistory {
 }
 
 async function storeSampleFiles(session: Session, sample: SampleRecord): Promise<Attachment[]> {
-  const { fileSystem } = session.vault.services;
   const attachments: Attachment[] = [];
   for (const contents of sample.createFiles?.() ?? []) {
-    const file = await writeTemporaryFile(fileSystem, contents);
-    attachments.push(await storeAttachment(session, file));
-    await fileSystem.remove(file.path);
+    attachments.push(await storeFileContents(session, contents));
   }
   return attachments;
 }
@@ -128,7 +125,7 @@ export async function loadSampleFamily(
   const samples = await createSampleRecords(session, session.profileId, OWNER_RECORDS, today);
   for (const { records, ...profile } of includesRelatives ? RELATIVES : []) {
     // Profiles are listed in order of creation.
-    clock.advanceTime(60_000);
+    clock.advanceTime(MINUTE_MS);
     const profileId = await createProfile(session, profile);
     samples.push(...(await createSampleRecords(session, profileId, records, today)));
   }

@@ -7,9 +7,9 @@ import { createWorker, OEM } from 'tesseract.js';
 import { DOCUMENT_GENERATORS, listChecksummedKeys } from '../../dev/sample/generateDocuments';
 import { SeededRandom } from '../../dev/sample/SeededRandom';
 import { extractScanFields } from '../../src/core/scan/extractScanFields';
-import { PROJECT_DIRECTORY } from '../../tools/browser/devServer';
 import { launchChromium } from '../../tools/browser/launchChromium';
 import { renderDocumentImage } from '../../tools/browser/renderDocumentImage';
+import { PROJECT_DIRECTORY } from '../../tools/projectDirectory';
 
 const SEED = Number(process.env.SCAN_SEED ?? 1);
 const ROUND_COUNT = Number(process.env.SCAN_ROUND_COUNT ?? 2);

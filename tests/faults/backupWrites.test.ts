@@ -11,6 +11,7 @@ import { inspectVault } from '../../src/core/vault/vaultStatus';
 import {
   addRecord,
   addRecordWithFile,
+  BACKUP_DIRECTORY,
   createBackupBytes,
   listTitles,
   NEW_PINS,
@@ -23,7 +24,6 @@ import { createTestServices } from '../support/createTestServices';
 import { cloneTestVault, createTestVault, reopenTestVault } from '../support/createTestVault';
 import { failEachWrite } from '../support/failEachWrite';
 
-const DIRECTORY = { token: 'documents', name: 'Documents' };
 const OLD_TITLES = ['Deed'];
 const NEW_TITLES = ['Deed', 'Deed', 'New'];
 
@@ -35,7 +35,7 @@ beforeAll(async () => {
   source.recordId = (await addRecordWithFile(session, Uint8Array.of(7))).recordId;
   source.bytes = await createBackupBytes(vault);
   await services.fileSystem.remove(`data/backups/${vault.vaultId}/1-manual.tar`);
-  await setBackupLocation(vault, DIRECTORY);
+  await setBackupLocation(vault, BACKUP_DIRECTORY);
   await addRecordWithFile(session, Uint8Array.of(8));
   await addRecord(session, 'New');
   source.newKit = await beginKitReplacement(session);

@@ -1,8 +1,4 @@
-import { writeTemporaryFile } from '../../dev/fakes/fileContents';
-import {
-  decryptToTemporaryFile,
-  storeAttachment,
-} from '../../src/core/attachments/attachmentStore';
+import { decryptToTemporaryFile } from '../../src/core/attachments/attachmentStore';
 import { readBackupArchive, type BackupArchive } from '../../src/core/backup/archive';
 import { createLocalBackup } from '../../src/core/backup/createLocalBackup';
 import { exportBackup } from '../../src/core/backup/exportBackup';
@@ -10,6 +6,7 @@ import { readLocalBackup } from '../../src/core/backup/localBackups';
 import { openBackupWithCode, type OpenedBackup } from '../../src/core/backup/openBackup';
 import { prepareRestore } from '../../src/core/backup/restore/prepareRestore';
 import { restoreBackup } from '../../src/core/backup/restore/restoreBackup';
+import { runDueBackups } from '../../src/core/backup/runBackups';
 import { createMemorySource } from '../../src/core/crypto/chunkedEncryption';
 import { splitRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import type { Session } from '../../src/core/profiles/session';
@@ -25,8 +22,10 @@ import {
 } from '../../src/core/vault/emergencyKit';
 import { lockVault, type Vault } from '../../src/core/vault/vault';
 import { wipeVault } from '../../src/core/vault/wipeVault';
+import { storeTestAttachment } from './createFamilyVault';
 import { createTestRecordValues } from './createTestVault';
 
+export const BACKUP_DIRECTORY = { token: 'documents', name: 'Documents' };
 export const NEW_PINS = { pin: '918273', ownerPin: '564738' };
 
 /** Takes a manual backup and returns it as a complete tar file. */
@@ -34,6 +33,10 @@ export async function createBackupBytes(vault: Vault): Promise<Uint8Array> {
   const archive = await readLocalBackup(vault.services, await createLocalBackup(vault, 'manual'));
   await exportBackup(vault, archive, 'cache/backup.tar');
   return readFileBytes(vault.services.fileSystem, 'cache/backup.tar');
+}
+
+export function runAllDueBackups(vault: Vault): Promise<void> {
+  return runDueBackups(vault, { includesOutsideCopy: true });
 }
 
 export function readBackupBytes(crypto: CryptoProvider, bytes: Uint8Array): Promise<BackupArchive> {
@@ -89,9 +92,7 @@ export async function addRecordWithFile(
   session: Session,
   bytes: Uint8Array,
 ): Promise<{ recordId: string; attachmentId: string }> {
-  const contents = { name: 'deed.pdf', mimeType: 'application/pdf', bytes };
-  const file = await writeTemporaryFile(session.vault.services.fileSystem, contents);
-  const attachment = await storeAttachment(session, file);
+  const attachment = await storeTestAttachment(session, bytes);
   const values = createTestRecordValues({ title: 'Deed', attachments: [attachment] });
   return { recordId: await createRecord(session, values), attachmentId: attachment.id };
 }

@@ -1,5 +1,4 @@
-import { writeTemporaryFile } from '../../dev/fakes/fileContents';
-import { storeAttachment } from '../../src/core/attachments/attachmentStore';
+import { storeFileContents } from '../../dev/sample/storeFileContents';
 import { createProfile, setProfilePin } from '../../src/core/profiles/manageProfiles';
 import { openProfile } from '../../src/core/profiles/openProfile';
 import type { ProfileValues } from '../../src/core/profiles/profile';
@@ -27,10 +26,8 @@ export async function openTestProfile(vault: Vault, profileId: string, pin?: str
   return result.session;
 }
 
-export async function storeTestAttachment(session: Session) {
-  const contents = { name: 'deed.pdf', mimeType: 'application/pdf', bytes: FILE_BYTES };
-  const file = await writeTemporaryFile(session.vault.services.fileSystem, contents);
-  return storeAttachment(session, file);
+export function storeTestAttachment(session: Session, bytes: Uint8Array = FILE_BYTES) {
+  return storeFileContents(session, { name: 'deed.pdf', mimeType: 'application/pdf', bytes });
 }
 
 async function addMonthlyLoan(session: Session, profileId: string, overrides: TestRecord) {

@@ -1,8 +1,8 @@
 import { joinDevice } from '../../dev/sample/pairDevices';
-import { openProfile } from '../../src/core/profiles/openProfile';
 import { getOwnerProfile } from '../../src/core/profiles/profile';
 import type { Session } from '../../src/core/profiles/session';
 import type { Vault } from '../../src/core/vault/vault';
+import { openTestProfile } from './createFamilyVault';
 import { createTestServices, type TestServices } from './createTestServices';
 import { createTestVault, type TestVaultOptions } from './createTestVault';
 
@@ -30,9 +30,7 @@ export async function createJoinedDevice(
   const services = createTestServices({ network, timeMs: clock.getTimeMs() });
   services.entitlements.setUnlocked(true);
   const vault = await joinDevice(ownerDevice.session, services, deviceName);
-  const opened = await openProfile(vault, profileId, profilePin);
-  if (opened.status !== 'opened') throw new Error(`openProfile returned ${opened.status}`);
-  return { services, vault, session: opened.session };
+  return { services, vault, session: await openTestProfile(vault, profileId, profilePin) };
 }
 
 /** Two paired devices with the owner's profile open. They sync only through `syncVaults`. */

@@ -10,8 +10,8 @@ import {
   type DeviceSize,
   type VaultPreset,
 } from '../../dev/previewProtocol';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 import { DeviceDriver } from './DeviceDriver';
-import { PROJECT_DIRECTORY } from './devServer';
 import {
   BROWSER_LOCALE,
   buildStorageState,

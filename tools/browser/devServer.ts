@@ -1,10 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 200;

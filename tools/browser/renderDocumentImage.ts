@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 
 import type { SampleDocument } from '../../dev/sample/generateDocuments';
 import { html, SafeHtml } from '../../src/core/text/escapeHtml';
-import { PROJECT_DIRECTORY } from './devServer';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 export interface Distortion {
   rotationDegrees: number;

@@ -5,8 +5,8 @@ import path from 'node:path';
 import type { Browser, BrowserContext } from 'playwright-core';
 
 import { buildDeviceUrl, type DeviceId, type VaultPreset } from '../../dev/previewProtocol';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 import { DeviceDriver } from './DeviceDriver';
-import { PROJECT_DIRECTORY } from './devServer';
 
 /** Monday 11 January 2027, 09:41 in `BROWSER_LOCALE`'s time zone. */
 export const START_TIME_MS = Date.parse('2027-01-11T09:41:00-05:00');

@@ -2,8 +2,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { LicenceGroup } from '../../src/features/settings/licences';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'assets/licences.json');
 
 const FONT_LICENCE_PATHS = {

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PROJECT_DIRECTORY, runCommand } from './runCommand';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { runCommand } from './runCommand';
 
 const DEVELOPMENT_SOURCE =
   /^(dev|tests|bench|tools)\/|^src\/adapters\/(node|portable)\/|\/testing\//;

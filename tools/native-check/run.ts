@@ -4,10 +4,11 @@ import { cpSync, mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 import { checkAndroidProject } from './checkAndroidProject';
 import { checkBundles } from './checkBundles';
 import { checkIosProject } from './checkIosProject';
-import { PROJECT_DIRECTORY, runCommand } from './runCommand';
+import { runCommand } from './runCommand';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',

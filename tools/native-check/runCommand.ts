@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
-export const PROJECT_DIRECTORY = resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 const OFFLINE_ENVIRONMENT = {
   CI: '1',

@@ -1,16 +1,13 @@
-import { writeTemporaryFile } from '../../../dev/fakes/fileContents';
-import { createPdfFile } from '../../../dev/sample/sampleFiles';
+import { storeTestAttachment } from '../../../tests/support/createFamilyVault';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { listAuditEvents } from '../audit/auditLog';
 import { EXPORTED_FILE_LIFETIME_MS } from '../export/sharePlaintextFile';
 import { yieldToEventLoop } from '../yieldToEventLoop';
-import { storeAttachment } from './attachmentStore';
 import { exportAttachment } from './exportAttachment';
 
 async function createAttachment() {
   const { services, session } = await createTestVault();
-  const file = await writeTemporaryFile(services.fileSystem, createPdfFile('Will', []));
-  const attachment = await storeAttachment(session, file);
+  const attachment = await storeTestAttachment(session);
   const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
   const hasPlaintext = () => services.fileSystem.exists(shareFile.mock.calls[0]![0]);
   return { services, session, attachment, hasPlaintext };

@@ -1,4 +1,4 @@
-import { addRecord, replaceKit } from '../../../tests/support/backups';
+import { addRecord, BACKUP_DIRECTORY, replaceKit } from '../../../tests/support/backups';
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
 import { setBackupLocation } from './backupLocation';
@@ -35,7 +35,7 @@ test('backs up shortly after an edit, not at once', async () => {
 
 test('copies outside a minute after the last edit', async () => {
   const { services, session, vault } = await createWatchedVault();
-  await setBackupLocation(vault, { token: 'documents', name: 'Documents' });
+  await setBackupLocation(vault, BACKUP_DIRECTORY);
   async function readUncopiedCountAfter(durationMs) {
     services.clock.advanceTime(durationMs);
     await readLatestBackup(vault);
@@ -61,7 +61,7 @@ test('flushing backs up a pending edit', async () => {
 
 test('flushing copies outside an edit that is already in an in-app backup', async () => {
   const { services, session, vault, scheduler } = await createWatchedVault();
-  await setBackupLocation(vault, { token: 'documents', name: 'Documents' });
+  await setBackupLocation(vault, BACKUP_DIRECTORY);
   await addRecord(session, 'New');
   services.clock.advanceTime(LOCAL_BACKUP_DELAY_MS);
 

@@ -1,8 +1,10 @@
 import {
   addRecord,
   addRecordWithFile,
+  BACKUP_DIRECTORY,
   readRecordFile,
   restoreWithCode,
+  runAllDueBackups,
 } from '../../../tests/support/backups';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
@@ -10,29 +12,23 @@ import { recordAuditEvent } from '../audit/auditLog';
 import { DAY_MS } from '../durations';
 import { clearBackupLocation, setBackupLocation, setLocationOffDevice } from './backupLocation';
 import { readBackupStatus } from './backupStatus';
-import { createManualBackup, runDueBackups } from './runBackups';
-
-const DIRECTORY = { token: 'documents', name: 'Documents' };
+import { createManualBackup } from './runBackups';
 
 async function createVaultWithLocation() {
   const context = await createTestVault({ records: [{}] });
-  await setBackupLocation(context.vault, DIRECTORY);
+  await setBackupLocation(context.vault, BACKUP_DIRECTORY);
   return context;
 }
 
-function runDue(vault) {
-  return runDueBackups(vault, { includesOutsideCopy: true });
-}
-
 async function listDates({ externalStorage }) {
-  const names = await externalStorage.listFileNames(DIRECTORY);
+  const names = await externalStorage.listFileNames(BACKUP_DIRECTORY);
   return names.map((name) => /\d{4}-\d\d-\d\d(?=-\d{6}-)/.exec(name)?.[0] ?? name);
 }
 
 test('the outside copy restores a record’s file on a new phone', async () => {
   const { services, session, vault, recoveryCode } = await createTestVault();
   const { recordId } = await addRecordWithFile(session, Buffer.from('%PDF'));
-  await setBackupLocation(vault, DIRECTORY);
+  await setBackupLocation(vault, BACKUP_DIRECTORY);
   const [bytes] = services.externalStorage.files.values();
 
   const restored = await restoreWithCode(createTestServices(), bytes, recoveryCode);
@@ -44,7 +40,7 @@ test('a later copy replaces the same day’s', async () => {
   const { services, session, vault } = await createVaultWithLocation();
   await addRecord(session, 'New');
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect(await listDates(services)).toEqual(['2027-03-15']);
   expect((await readBackupStatus(vault)).uncopiedChangeCount).toBe(0);
@@ -56,7 +52,7 @@ test('the newest 3 stay, and so does a file that this device did not write', asy
 
   for (let index = 0; index < 4; index++) {
     services.clock.advanceTime(DAY_MS + 1);
-    await runDue(vault);
+    await runAllDueBackups(vault);
   }
 
   expect(await listDates(services)).toEqual([
@@ -95,7 +91,7 @@ test('lost access is noticed without an edit, and still reported after a restart
   const { services, vault } = await createVaultWithLocation();
   services.externalStorage.hasAccess = false;
 
-  await expect(runDue(vault)).rejects.toMatchObject({ code: 'locationUnavailable' });
+  await expect(runAllDueBackups(vault)).rejects.toMatchObject({ code: 'locationUnavailable' });
 
   const { failures } = await readBackupStatus((await reopenTestVault(services)).vault);
   expect(failures.location).toBe('locationUnavailable');
@@ -105,7 +101,7 @@ test('a copy that was deleted from the directory is written again', async () => 
   const { services, vault } = await createVaultWithLocation();
   services.externalStorage.files.clear();
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect(await listDates(services)).toEqual(['2027-03-15']);
 });

@@ -1,15 +1,13 @@
-import { replaceKit } from '../../../tests/support/backups';
+import { BACKUP_DIRECTORY, replaceKit } from '../../../tests/support/backups';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { DAY_MS } from '../durations';
 import { setBackupLocation } from './backupLocation';
 import { listLocalBackups } from './localBackups';
 import { deleteOldKitBackups, listOldKitBackups } from './oldKitBackups';
 
-const DIRECTORY = { token: 'documents', name: 'Documents' };
-
 async function createVaultWithReplacedKit() {
   const context = await createTestVault({ records: [{}] });
-  await setBackupLocation(context.vault, DIRECTORY);
+  await setBackupLocation(context.vault, BACKUP_DIRECTORY);
   context.services.clock.advanceTime(DAY_MS);
   return { ...context, newKit: await replaceKit(context.session) };
 }
@@ -22,7 +20,7 @@ test('deleting leaves only backups of the new kit, in the app and outside it', a
   expect(await listLocalBackups(services, vault.vaultId)).toMatchObject([
     { header: { recoverySlot: { kitId: newKit.kitId } } },
   ]);
-  expect(await services.externalStorage.listFileNames(DIRECTORY)).toEqual([
+  expect(await services.externalStorage.listFileNames(BACKUP_DIRECTORY)).toEqual([
     expect.stringContaining(`Kinfolio-${newKit.kitId}-`),
   ]);
 });

@@ -8,9 +8,11 @@ import {
   openBackupBytes,
   restoreWithCode,
 } from '../../../tests/support/backups';
+import { MEMBER_VALUES } from '../../../tests/support/createFamilyVault';
 import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
+import { executeSql } from '../../../tests/support/executeSql';
 import { readRates, refreshRates, setManualRate } from '../money/rateStore';
 import { createProfile, deleteProfile, setProfilePin } from '../profiles/manageProfiles';
 import { openProfile } from '../profiles/openProfile';
@@ -19,15 +21,9 @@ import { patchRecord, purgeRecords, trashRecords } from '../records/recordStore'
 import { decryptBackupAttachment } from './openBackup';
 import { readBackupContents } from './readBackupContents';
 
-const PARTNER = { name: 'Ravi', color: '#0F8B8D', relationship: 'partner' };
-
 async function readContents(vault, recoveryCode) {
   const bytes = await createBackupBytes(vault);
   return readBackupContents(await openBackupBytes(vault.services.crypto, bytes, recoveryCode));
-}
-
-function executeSql(vault, sql) {
-  return vault.database.runTransaction((transaction) => transaction.executeScript(sql));
 }
 
 test('yields the records that the vault holds', async () => {
@@ -55,7 +51,7 @@ test('yields the settings and both kinds of rates', async () => {
 test('yields the records of a profile that has a PIN', async () => {
   const { session, vault, recoveryCode } = await createTestVault();
   await setProfilePin(session, session.profileId, '111111');
-  const partnerId = await createProfile(session, PARTNER, '222222');
+  const partnerId = await createProfile(session, MEMBER_VALUES, '222222');
   await addRecord((await openProfile(vault, partnerId, '222222')).session, 'Pension');
 
   const { profiles, records } = await readContents(vault, recoveryCode);
@@ -78,7 +74,7 @@ test('marks a record in Trash and leaves out one that was deleted for good', asy
 
 test('leaves out a deleted profile', async () => {
   const { session, vault, recoveryCode } = await createTestVault();
-  await deleteProfile(session, await createProfile(session, PARTNER));
+  await deleteProfile(session, await createProfile(session, MEMBER_VALUES));
 
   expect((await readContents(vault, recoveryCode)).profiles).toMatchObject([{ name: 'Maya' }]);
 });
@@ -128,7 +124,7 @@ describe('with change sets of a locked profile that are not applied yet', () => 
     const owner = await createTestVault({ records: [{ title: 'Before' }] });
     ({ recoveryCode } = owner);
     await setProfilePin(owner.session, owner.session.profileId, '111111');
-    const profileId = await createProfile(owner.session, PARTNER);
+    const profileId = await createProfile(owner.session, MEMBER_VALUES);
     partnerDevice = await createJoinedDevice(owner, { profileId });
     await patchRecord(owner.session, owner.recordIds[0], { title: 'Edited' });
     await addRecord(owner.session, 'Added');

@@ -6,6 +6,7 @@ import {
   addRecordWithFile,
   readRecordFile,
   restoreWithCode,
+  runAllDueBackups,
 } from '../../../tests/support/backups';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
@@ -15,11 +16,7 @@ import { DAY_MS, HOUR_MS } from '../durations';
 import { purgeRecords } from '../records/recordStore';
 import { readBackupStatus } from './backupStatus';
 import { getPoolDirectory, listLocalBackups } from './localBackups';
-import { createManualBackup, runDueBackups, shareBackup } from './runBackups';
-
-function runDue(vault) {
-  return runDueBackups(vault, { includesOutsideCopy: true });
-}
+import { createManualBackup, shareBackup } from './runBackups';
 
 async function listBackups({ services, vaultId }) {
   const backups = await listLocalBackups(services, vaultId);
@@ -35,14 +32,14 @@ function flipFirstByte(services, path) {
 
 async function createBackedUpVault() {
   const context = await createTestVault({ records: [{}] });
-  await runDue(context.vault);
+  await runAllDueBackups(context.vault);
   return context;
 }
 
 test('a vault that has never held a record is not backed up', async () => {
   const { vault } = await createTestVault();
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect(await listBackups(vault)).toEqual([]);
 });
@@ -55,7 +52,7 @@ test.each([
   const { services, vault } = await createBackedUpVault();
   services.clock.setTime(services.clock.getTimeMs() + elapsedMs);
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect(await listBackups(vault)).toEqual(expectedBackups);
 });
@@ -65,7 +62,7 @@ test('an edit rewrites the same day’s automatic backup and leaves a manual one
   await createManualBackup(vault);
   await addRecord(session, 'New');
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect(await listBackups(vault)).toEqual(['3 automatic', '2 manual']);
 });
@@ -74,7 +71,7 @@ test('an audit event causes no backup', async () => {
   const { vault } = await createBackedUpVault();
   await recordAuditEvent(vault, 'csvExported');
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect(await listBackups(vault)).toEqual(['1 automatic']);
 });
@@ -96,7 +93,7 @@ test('a full disk keeps the old backups and their date, and is reported', async 
   services.clock.advanceTime(2 * DAY_MS);
   services.faults.failWrite(1, 'diskFull');
 
-  await expect(runDue(vault)).rejects.toMatchObject({ code: 'diskFull' });
+  await expect(runAllDueBackups(vault)).rejects.toMatchObject({ code: 'diskFull' });
 
   expect(await readBackupStatus(vault)).toMatchObject({
     lastBackup,
@@ -111,7 +108,7 @@ test('the next attempt that succeeds clears a failure', async () => {
   await expect(createManualBackup(vault)).rejects.toThrow();
   services.faults.clearFault();
 
-  await runDue(vault);
+  await runAllDueBackups(vault);
 
   expect((await readBackupStatus(vault)).failures.backup).toBeNull();
 });
@@ -165,10 +162,10 @@ describe('attachments', () => {
     const { services, vault, attachmentId } = await createVaultWithFile();
     const path = getAttachmentPath(vault, attachmentId);
     await services.fileSystem.move(path, 'cache/undelivered');
-    await runDue(vault);
+    await runAllDueBackups(vault);
     await services.fileSystem.move('cache/undelivered', path);
 
-    await runDue(vault);
+    await runAllDueBackups(vault);
 
     const [{ header }] = await listLocalBackups(services, vault.vaultId);
     expect(header.attachmentIds).toEqual([attachmentId]);
@@ -176,7 +173,7 @@ describe('attachments', () => {
 
   test('a shared file that is corrupt is repaired before a copy leaves the app', async () => {
     const { services, vault, recoveryCode, recordId, attachmentId } = await createVaultWithFile();
-    await runDue(vault);
+    await runAllDueBackups(vault);
     flipFirstByte(services, `${getPoolDirectory(vault.vaultId)}/${attachmentId}`);
 
     await shareBackup(vault);

@@ -1,3 +1,4 @@
+import { MEMBER_VALUES } from '../../../tests/support/createFamilyVault';
 import {
   createTestRecordValues,
   createTestVault,
@@ -73,11 +74,7 @@ test('a profile without values gets no snapshot', async () => {
 
 test('the owner’s session covers the other profiles', async () => {
   const { session } = await createTestVault();
-  const profileId = await createProfile(session, {
-    name: 'Ravi',
-    color: '#128BA5',
-    relationship: 'partner',
-  });
+  const profileId = await createProfile(session, MEMBER_VALUES);
   await writeRecords(session, (writer) =>
     writer.createRecords([createTestRecordValues({ value: '7' })], { profileId }),
   );

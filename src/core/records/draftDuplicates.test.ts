@@ -1,12 +1,8 @@
-import { writeTemporaryFile } from '../../../dev/fakes/fileContents';
 import { createPdfFile } from '../../../dev/sample/sampleFiles';
+import { storeFileContents } from '../../../dev/sample/storeFileContents';
 import { storeTestAttachment } from '../../../tests/support/createFamilyVault';
 import { createTestVault, type TestRecord } from '../../../tests/support/createTestVault';
-import {
-  decryptToTemporaryFile,
-  getAttachmentPath,
-  storeAttachment,
-} from '../attachments/attachmentStore';
+import { decryptToTemporaryFile, getAttachmentPath } from '../attachments/attachmentStore';
 import { readFileBytes } from '../storage/files';
 import { findIntroducedDuplicate, mergeIntoRecord } from './draftDuplicates';
 import { getRecord } from './readRecords';
@@ -84,10 +80,7 @@ describe('mergeIntoRecord', () => {
   test('keeps a merged file after the edited record is deleted for good', async () => {
     const { session, services, targetId, edit } = await createEdit({ title: 'Other' }, {});
     const pdf = createPdfFile('Statement', []);
-    const saved = await storeAttachment(
-      session,
-      await writeTemporaryFile(services.fileSystem, pdf),
-    );
+    const saved = await storeFileContents(session, pdf);
     await patchRecord(session, edit.recordId, { attachments: [saved] });
 
     await mergeIntoRecord(session, targetId, edit);

@@ -1,18 +1,16 @@
-import { writeTemporaryFile } from '../../../dev/fakes/fileContents';
-import { createPdfFile } from '../../../dev/sample/sampleFiles';
+import { storeTestAttachment } from '../../../tests/support/createFamilyVault';
 import {
   createTestRecordValues,
   createTestVault,
   reopenTestVault,
 } from '../../../tests/support/createTestVault';
-import { hasAttachmentFile, storeAttachment } from '../attachments/attachmentStore';
+import { hasAttachmentFile } from '../attachments/attachmentStore';
 import type { Session } from '../profiles/session';
 import { diffDraft } from './draftChanges';
 import { deleteDraft, listDrafts, writeDraft, type Draft } from './draftStore';
 
 async function storeDraftWithFile(session: Session, id: string) {
-  const file = await writeTemporaryFile(session.vault.services.fileSystem, createPdfFile(id, []));
-  const attachment = await storeAttachment(session, file);
+  const attachment = await storeTestAttachment(session);
   const base = createTestRecordValues();
   const changes = diffDraft(base, { ...base, attachments: [attachment] })!;
   const draft: Draft = {

@@ -1,12 +1,14 @@
+import { listTitles } from '../../../tests/support/backups';
 import {
   createTestRecordValues,
   createTestVault,
   reopenTestVault,
 } from '../../../tests/support/createTestVault';
+import { executeSql } from '../../../tests/support/executeSql';
 import { getProfileLog } from '../profiles/session';
 import { readHistory } from '../storage/readEntities';
 import { lockVault } from '../vault/vault';
-import { getRecord, listSummaries } from './readRecords';
+import { getRecord } from './readRecords';
 import {
   createRecord,
   patchRecord,
@@ -17,15 +19,6 @@ import {
   updateRecord,
   writeRecords,
 } from './recordStore';
-
-function executeSql(vault, sql) {
-  return vault.database.runTransaction((transaction) => transaction.executeScript(sql));
-}
-
-const listTitles = (session) =>
-  listSummaries(session, 'profile')
-    .map(({ title }) => title)
-    .sort();
 
 test('a saved record reads back whole after a restart', async () => {
   const { services, session } = await createTestVault();

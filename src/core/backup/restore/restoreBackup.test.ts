@@ -4,6 +4,7 @@ import { createConfirmedVault } from '../../../../dev/sample/createConfirmedVaul
 import {
   addRecord,
   addRecordWithFile,
+  BACKUP_DIRECTORY,
   createBackupBytes,
   listTitles,
   NEW_PINS,
@@ -13,6 +14,7 @@ import {
   restoreWithPin,
   wipeTestVault,
 } from '../../../../tests/support/backups';
+import { MEMBER_VALUES } from '../../../../tests/support/createFamilyVault';
 import { createTestServices } from '../../../../tests/support/createTestServices';
 import { createTestVault, reopenTestVault } from '../../../../tests/support/createTestVault';
 import { createProfile, deleteProfile, setProfilePin } from '../../profiles/manageProfiles';
@@ -30,8 +32,6 @@ import { listAllLocalBackups, listLocalBackups, readLocalBackup } from '../local
 import { createManualBackup, runDueBackups } from '../runBackups';
 import { prepareRestore } from './prepareRestore';
 import { restoreBackup } from './restoreBackup';
-
-const PARTNER = { name: 'Ravi', color: '#0F8B8D', relationship: 'partner' };
 
 /** A vault with the records "Old" and "New", and a backup from before "New". */
 async function createEditedVault() {
@@ -91,7 +91,7 @@ describe('on a new phone', () => {
   test('the code opens profiles that have PINs, and replaces only the owner’s', async () => {
     const { session, vault, recoveryCode } = await createTestVault();
     await setProfilePin(session, session.profileId, '111111');
-    const partnerId = await createProfile(session, PARTNER, '222222');
+    const partnerId = await createProfile(session, MEMBER_VALUES, '222222');
     await addRecord((await openProfile(vault, partnerId, '222222')).session, 'Pension');
     const services = createTestServices();
 
@@ -158,7 +158,7 @@ describe('over the unlocked vault', () => {
 
   test('a profile that was deleted after the backup comes back', async () => {
     const { session, vault } = await createTestVault();
-    const partnerId = await createProfile(session, PARTNER);
+    const partnerId = await createProfile(session, MEMBER_VALUES);
     const bytes = await createBackupBytes(vault);
     await deleteProfile(session, partnerId);
 
@@ -169,7 +169,7 @@ describe('over the unlocked vault', () => {
 
   test('the location stays, and its newer copy is not replaced', async () => {
     const { services, session, vault, bytes } = await createEditedVault();
-    await setBackupLocation(vault, { token: 'documents', name: 'Documents' });
+    await setBackupLocation(vault, BACKUP_DIRECTORY);
 
     const restored = await restoreWithPin(session, bytes);
     await runDueBackups(restored.vault, { includesOutsideCopy: true });
@@ -180,7 +180,7 @@ describe('over the unlocked vault', () => {
 
   test('a member is refused', async () => {
     const { session, vault, bytes } = await createEditedVault();
-    const member = (await openProfile(vault, await createProfile(session, PARTNER))).session;
+    const member = (await openProfile(vault, await createProfile(session, MEMBER_VALUES))).session;
 
     await expect(restoreWithPin(member, bytes)).rejects.toMatchObject({ code: 'permissionDenied' });
   });

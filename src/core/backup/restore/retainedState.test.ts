@@ -8,6 +8,7 @@ import {
   restoreWithPin,
   wipeTestVault,
 } from '../../../../tests/support/backups';
+import { MEMBER_VALUES } from '../../../../tests/support/createFamilyVault';
 import { createPairedVaults } from '../../../../tests/support/createPairedVaults';
 import { createTestVault, reopenTestVault } from '../../../../tests/support/createTestVault';
 import { createProfile, setProfilePin } from '../../profiles/manageProfiles';
@@ -139,8 +140,7 @@ describe.each([
 test('a profile PIN that was replaced after the backup does not come back', async () => {
   const { session, vault } = await createTestVault();
   await setProfilePin(session, session.profileId, '111111');
-  const partner = { name: 'Ravi', color: '#0F8B8D', relationship: 'partner' };
-  const partnerId = await createProfile(session, partner, '222222');
+  const partnerId = await createProfile(session, MEMBER_VALUES, '222222');
   const bytes = await createBackupBytes(vault);
   await setProfilePin(session, partnerId, '333333');
 

@@ -13,7 +13,7 @@ export interface FieldFormatOptions {
   form?: 'display' | 'edit';
 }
 
-function groupByFour(value: string): string {
+export function groupByFour(value: string): string {
   return value.replace(/(\w{4})(?=\w)/g, '$1 ');
 }
 
@@ -24,11 +24,7 @@ function groupCardNumber(value: string): string {
 }
 
 /** An amount for a text input: grouped, padded to the currency's minor units and never rounded. */
-function formatAmountForEditing(
-  amount: string,
-  currency: string | null,
-  locale: string,
-): string {
+function formatAmountForEditing(amount: string, currency: string | null, locale: string): string {
   const fractionLength = amount.split('.')[1]?.length ?? 0;
   if (fractionLength === 0 || currency === null) return formatDecimal(amount, locale);
   return formatDecimal(amount, locale, Math.max(fractionLength, getMinorUnits(currency)));
