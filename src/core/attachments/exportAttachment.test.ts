@@ -38,7 +38,7 @@ test('a failing share sheet leaves no plaintext', async () => {
   const { services, session, attachment, hasPlaintext } = await createAttachment();
   services.shareSheet.isAvailable = false;
 
-  await expect(exportAttachment(session, attachment)).rejects.toThrow();
+  await expect(exportAttachment(session, attachment)).rejects.toThrow('Sharing is unavailable');
 
   expect(await hasPlaintext()).toBe(false);
 });

@@ -110,7 +110,9 @@ test('a new directory that fails leaves the current location', async () => {
   const { services, vault } = await createVaultWithLocation();
   services.externalStorage.isTruncatingFiles = true;
 
-  await expect(setBackupLocation(vault, { token: 'card', name: 'Card' })).rejects.toThrow();
+  await expect(setBackupLocation(vault, { token: 'card', name: 'Card' })).rejects.toMatchObject({
+    code: 'verificationFailed',
+  });
 
   expect(await readBackupStatus(vault)).toMatchObject({
     location: { name: 'Documents' },

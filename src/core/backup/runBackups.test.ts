@@ -105,7 +105,7 @@ test('a full disk keeps the old backups and their date, and is reported', async 
 test('the next attempt that succeeds clears a failure', async () => {
   const { services, vault } = await createBackedUpVault();
   services.faults.failWrite(1, 'diskFull');
-  await expect(createManualBackup(vault)).rejects.toThrow();
+  await expect(createManualBackup(vault)).rejects.toMatchObject({ code: 'diskFull' });
   services.faults.clearFault();
 
   await runAllDueBackups(vault);

@@ -104,7 +104,7 @@ test('deletes the file at once when sharing fails', async () => {
   const { session, services } = await createTestVault({ records: [{}] });
   const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
   services.shareSheet.isAvailable = false;
-  await expect(exportCsv(session, OPTIONS)).rejects.toThrow();
+  await expect(exportCsv(session, OPTIONS)).rejects.toThrow('Sharing is unavailable');
   expect(await services.fileSystem.exists(shareFile.mock.calls[0]![0])).toBe(false);
 });
 
