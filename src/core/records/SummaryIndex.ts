@@ -24,6 +24,7 @@ function getPageIndex(recordId: string): number {
 export class SummaryIndex implements EntityIndex {
   private readonly pages: Page[] = Array.from({ length: PAGE_COUNT }, () => []);
   private readonly uncommittedPages = new WeakMap<Transaction, Map<number, Page>>();
+  private readonly stagedEdits = new WeakMap<Transaction, PageEdits>();
   private lists: { active: Page; trashed: Page } | null = null;
 
   constructor(private readonly profile: Cipher & { id: string }) {}
@@ -76,15 +77,19 @@ export class SummaryIndex implements EntityIndex {
     return this.pages[getPageIndex(recordId)]?.find(({ id }) => id === recordId);
   }
 
-  async updateEntities(transaction: Transaction, updates: readonly EntityUpdate[]): Promise<void> {
-    const edits: PageEdits = new Map();
-    await processInBatches(updates, (batch) => {
-      for (const { id, collection, entity } of batch) {
-        if (collection !== 'record') continue;
-        addEdit(edits, id, entity && summarizeEntity(this.profile, id, entity));
-      }
-    });
-    await this.writePages(transaction, edits);
+  stageUpdates(transaction: Transaction, updates: readonly EntityUpdate[]): void {
+    const edits: PageEdits = this.stagedEdits.get(transaction) ?? new Map();
+    this.stagedEdits.set(transaction, edits);
+    for (const { id, collection, entity } of updates) {
+      if (collection !== 'record') continue;
+      addEdit(edits, id, entity && summarizeEntity(this.profile, id, entity));
+    }
+  }
+
+  async writeStagedUpdates(transaction: Transaction): Promise<void> {
+    const edits = this.stagedEdits.get(transaction);
+    this.stagedEdits.delete(transaction);
+    if (edits) await this.writePages(transaction, edits);
   }
 
   private getLists(): { active: Page; trashed: Page } {

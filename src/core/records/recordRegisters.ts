@@ -1,6 +1,6 @@
 import { getDaysInMonth, splitCalendarDate } from '../schedule/calendarDate';
 import { skipPaidOccurrences } from '../schedule/getNextDueDate';
-import { areValuesEqual, getFieldValues, type Entity, type FieldValues } from '../storage/entity';
+import { areValuesEqual, type Entity, type FieldValues } from '../storage/entity';
 import type { Attachment, CustomField, Payment, RecordValues, VaultRecord } from './record';
 
 // A record is stored as one register per scalar property, and one for each template field
@@ -45,7 +45,8 @@ export function parseRegisterName(name: string): RegisterName {
 
 function encodeRegisters(record: RecordValues & Partial<VaultRecord>): FieldValues {
   const registers: FieldValues = {};
-  for (const [name, defaultValue] of Object.entries(SCALAR_DEFAULTS)) {
+  for (const name in SCALAR_DEFAULTS) {
+    const defaultValue = SCALAR_DEFAULTS[name as ScalarRegisterName];
     const value = record[name as ScalarRegisterName] ?? defaultValue;
     if (!areValuesEqual(value, defaultValue)) registers[name] = value;
   }
@@ -115,7 +116,9 @@ export function decodeRecord(id: string, profileId: string, entity: Entity): Vau
   const attachments: [string, Positioned<Attachment>][] = [];
   const payments: Payment[] = [];
 
-  for (const [name, value] of Object.entries(getFieldValues(entity))) {
+  for (const name in entity.registers) {
+    const value = entity.registers[name]?.[0];
+    if (value === null) continue;
     const { kind, key } = parseRegisterName(name);
     if (kind === 'scalar') scalars[key] = value;
     else if (kind === 'field') fields[key] = value as string;
@@ -125,8 +128,7 @@ export function decodeRecord(id: string, profileId: string, entity: Entity): Vau
     else payments.push({ ...(value as Payment), dueDate: key });
   }
 
-  const record: VaultRecord = {
-    ...(scalars as Pick<VaultRecord, ScalarRegisterName>),
+  const record: VaultRecord = Object.assign(scalars as Pick<VaultRecord, ScalarRegisterName>, {
     id,
     profileId,
     updatedAt: entity.updatedAt,
@@ -135,7 +137,7 @@ export function decodeRecord(id: string, profileId: string, entity: Entity): Vau
     customFields: sortByPosition(customFields),
     attachments: sortByPosition(attachments),
     payments: payments.sort((left, right) => (left.dueDate < right.dueDate ? 1 : -1)),
-  };
+  });
   record.anchorDay = reconcileAnchorDay(record);
   const { dueDate, recurrence, anchorDay } = record;
   if (dueDate && payments.length > 0) {

@@ -209,6 +209,6 @@ export function repairRecord(session: Session, recordId: string): Promise<void> 
     }
     const updates = [{ id: recordId, collection: 'record' as const, entity }];
     await storeEntityRows(transaction, log, updates);
-    await publishUpdates(transaction, log, updates, 'device');
+    await publishUpdates(transaction, log, ['record'], 'device');
   });
 }

@@ -41,9 +41,9 @@ export function summarizeRecord(
   };
 
   for (const definition of template.fields) {
-    const { key, type, isSecret, isAccountNumber, timelineKind } = definition;
-    const value = record.fields[key];
+    const value = record.fields[definition.key];
     if (!value) continue;
+    const { key, type, isSecret, isAccountNumber, timelineKind } = definition;
     if (isAccountNumber) {
       const number = value.replace(/[\s-]/g, '').toUpperCase();
       numberHashes.push(deriveIdentifier(profile, `number/${number}`).slice(0, NUMBER_HASH_LENGTH));

@@ -27,7 +27,7 @@ export class EntityCache implements EntityIndex {
     return this.collections.get(collection) as ReadonlyMap<string, Values>;
   }
 
-  async updateEntities(transaction: Transaction, updates: readonly EntityUpdate[]): Promise<void> {
+  stageUpdates(transaction: Transaction, updates: readonly EntityUpdate[]): void {
     transaction.runAfterCommit(() => updates.forEach((update) => this.applyUpdate(update)));
   }
 

@@ -2,7 +2,7 @@ import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
 import { selectChangeSets } from './changeSetTable';
 import { storeConflicts, type Conflict } from './conflicts';
 import type { Transaction } from './Database';
-import { mergeChangeSets, type MergeResult } from './entity';
+import { mergeChangeSets, type Collection, type MergeResult } from './entity';
 import type { EntityLog, EntityUpdate } from './entityLog';
 import { readEntities } from './readEntities';
 import { decryptChangeSets, type ChangeSetRow } from './rowEncryption';
@@ -49,7 +49,8 @@ export async function applyPendingChangeSets(
     [log.id],
   );
   if (pendingRows.length === 0) return;
-  const updates: EntityUpdate[] = [];
+  const updatedCollections = new Set<Collection>();
+  const purgedIds = new Set<string>();
   const conflicts: Conflict[] = [];
 
   async function applyBatch(batch: [string, ChangeSetRow[]][]): Promise<void> {
@@ -79,7 +80,10 @@ export async function applyPendingChangeSets(
       }
     }
     await storeEntityRows(transaction, log, batchUpdates);
-    updates.push(...batchUpdates);
+    for (const { id, collection, entity } of batchUpdates) {
+      updatedCollections.add(collection);
+      if (!entity) purgedIds.add(id);
+    }
   }
 
   await processInBatches([...groupByEntityId(pendingRows)], applyBatch, onProgress);
@@ -88,9 +92,8 @@ export async function applyPendingChangeSets(
      WHERE log_id = ? AND is_pending = 1`,
     [[log.id]],
   );
-  const purgedIds = new Set(updates.flatMap(({ id, entity }) => (entity ? [] : [id])));
   if (conflicts.length > 0 || purgedIds.size > 0) {
     await storeConflicts(transaction, log, conflicts, ({ recordId }) => purgedIds.has(recordId));
   }
-  await publishUpdates(transaction, log, updates, 'sync');
+  await publishUpdates(transaction, log, updatedCollections, 'sync');
 }

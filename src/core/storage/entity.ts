@@ -20,13 +20,16 @@ export type Collection = (typeof COLLECTIONS)[number];
 /** JSON values by field name. Null clears a field. */
 export type FieldValues = Record<string, unknown>;
 
+type Register = [value: unknown, version: Version];
+type FieldChange = [oldValue: unknown, newValue: unknown, oldVersion: Version | null];
+
 /** Everything that syncs. Each field is a last-writer-wins register. */
 export interface Entity {
   /** The highest version applied. */
   version: Version;
   /** The wall-clock time of that change. */
   updatedAt: number;
-  registers: Record<string, [value: unknown, version: Version]>;
+  registers: Record<string, Register>;
 }
 
 /** The decrypted body of one write to one entity. */
@@ -35,7 +38,7 @@ export interface ChangeSet {
   /** The entity's version as the writer saw it. */
   baseVersion: Version | null;
   changedAt: number;
-  changes: Record<string, [oldValue: unknown, newValue: unknown, oldVersion: Version | null]>;
+  changes: Record<string, FieldChange>;
 }
 
 /** Two devices wrote different values to a field without seeing each other's. */
@@ -52,7 +55,8 @@ export interface MergeResult {
 }
 
 export function areValuesEqual(left: unknown, right: unknown): boolean {
-  return left === right || JSON.stringify(left) === JSON.stringify(right);
+  if (!left || !right || typeof left !== 'object') return left === right;
+  return JSON.stringify(left) === JSON.stringify(right);
 }
 
 /** Returns the fields that are not cleared. */
@@ -71,7 +75,11 @@ export function mergeChangeSets(
   changeSets: readonly ChangeSet[],
 ): MergeResult {
   const registers = { ...baseEntity?.registers };
-  const entity = { version: '', updatedAt: 0, ...baseEntity, registers };
+  const entity = {
+    version: baseEntity?.version ?? '',
+    updatedAt: baseEntity?.updatedAt ?? 0,
+    registers,
+  };
   const conflicts = new Map<string, FieldConflict>();
   let isConcurrent = false;
 
@@ -79,13 +87,19 @@ export function mergeChangeSets(
     compareVersions,
   )) {
     isConcurrent ||= (baseVersion ?? '') !== entity.version;
-    for (const [field, [, value, oldVersion]] of Object.entries(changes)) {
-      const incoming: Entity['registers'][string] = [value, version];
+    // `for…in` and indexing allocate no iterator for each field, which matters without a JIT.
+    for (const field in changes) {
+      const change = changes[field] as FieldChange;
+      const incoming: Register = [change[1], version];
       const current = registers[field];
-      const [kept, discarded] =
-        current && current[1] > version ? [current, incoming] : [incoming, current];
+      if (!current) {
+        registers[field] = incoming;
+        continue;
+      }
+      const [, , oldVersion] = change;
+      const [kept, discarded] = current[1] > version ? [current, incoming] : [incoming, current];
       registers[field] = kept;
-      if (!discarded || current?.[1] === oldVersion) continue;
+      if (current[1] === oldVersion) continue;
       if (areValuesEqual(kept[0], discarded[0])) conflicts.delete(field);
       else conflicts.set(field, { field, discardedValue: discarded[0] });
     }

@@ -13,7 +13,10 @@ export interface EntityUpdate {
 
 /** Data derived from a log's entities and kept current in the transaction that changes them. */
 export interface EntityIndex {
-  updateEntities(transaction: Transaction, updates: readonly EntityUpdate[]): Promise<void>;
+  /** Called for each batch, so that a large write never holds every decrypted entity. */
+  stageUpdates(transaction: Transaction, updates: readonly EntityUpdate[]): void;
+  /** Called after the last batch, for an index that is stored. */
+  writeStagedUpdates?(transaction: Transaction): Promise<void>;
 }
 
 /** The entities and change sets under one key: the vault's, or one profile's. */

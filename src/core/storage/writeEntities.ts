@@ -42,6 +42,7 @@ export async function rebuildEntity(
   return history.length > 0 ? mergeChangeSets(null, history).entity : null;
 }
 
+/** Follow the last call with `publishUpdates`. */
 export async function storeEntityRows(
   transaction: Transaction,
   log: EntityLog,
@@ -56,17 +57,18 @@ export async function storeEntityRows(
         : [],
     ),
   );
+  log.index.stageUpdates(transaction, updates);
 }
 
-/** Updates the log's index, and announces the change after the commit. */
+/** Stores the log's index, and announces the change after the commit. */
 export async function publishUpdates(
   transaction: Transaction,
   log: EntityLog,
-  updates: readonly EntityUpdate[],
+  collections: Iterable<Collection>,
   source: VaultChange['source'],
 ): Promise<void> {
-  await log.index.updateEntities(transaction, updates);
-  for (const collection of new Set(updates.map((update) => update.collection))) {
+  await log.index.writeStagedUpdates?.(transaction);
+  for (const collection of collections) {
     transaction.runAfterCommit(() => log.changeFeed.emitChange({ source, collection }));
   }
 }
@@ -77,9 +79,11 @@ function createChangeSet(
   values: FieldValues,
 ): ChangeSet | null {
   const changes: ChangeSet['changes'] = {};
-  for (const [field, value = null] of Object.entries(values)) {
-    const [oldValue = null, oldVersion = null] = entity?.registers[field] ?? [];
-    if (!areValuesEqual(oldValue, value)) changes[field] = [oldValue, value, oldVersion];
+  for (const field in values) {
+    const value = values[field] ?? null;
+    const register = entity?.registers[field];
+    const oldValue = register?.[0] ?? null;
+    if (!areValuesEqual(oldValue, value)) changes[field] = [oldValue, value, register?.[1] ?? null];
   }
   if (Object.keys(changes).length === 0) return null;
   const changedAt = log.clock.getTimeMs();
@@ -99,8 +103,8 @@ export async function writeEntities(
   // Read-only mode still permits backups and exports, which must stay auditable.
   if (collection !== 'audit') assertWritable(log);
   const { id: logId, deviceId } = log;
-  const updates: EntityUpdate[] = [];
-  let sequence = await readLastSequence(transaction, logId, deviceId);
+  const initialSequence = await readLastSequence(transaction, logId, deviceId);
+  let sequence = initialSequence;
 
   async function writeBatch(batch: EntityWrite[]): Promise<void> {
     const entities = await readEntities(
@@ -124,11 +128,10 @@ export async function writeEntities(
     }
     await insertChangeSets(transaction, rows, { isPending: false });
     await storeEntityRows(transaction, log, batchUpdates);
-    updates.push(...batchUpdates);
   }
 
   await processInBatches(writes, writeBatch, onProgress);
-  await publishUpdates(transaction, log, updates, 'edit');
+  if (sequence > initialSequence) await publishUpdates(transaction, log, [collection], 'edit');
 }
 
 /** Permanently deletes entities: appends a tombstone for each and empties its change sets. */
@@ -152,5 +155,6 @@ export async function purgeEntities(
   await insertChangeSets(transaction, tombstones, { isPending: false });
   await eraseTombstonedEntities(transaction, ids);
   const updates = ids.map((id) => ({ id, collection, entity: null }));
-  await publishUpdates(transaction, log, updates, 'edit');
+  log.index.stageUpdates(transaction, updates);
+  if (ids.length > 0) await publishUpdates(transaction, log, [collection], 'edit');
 }

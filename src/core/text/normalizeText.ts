@@ -40,5 +40,6 @@ function foldNonAscii(text: string): string {
 /** Folds case, accents and white space, for search and comparison. */
 export function normalizeText(text: string): string {
   const foldedText = NON_ASCII_PATTERN.test(text) ? foldNonAscii(text) : text.toLowerCase();
-  return foldedText.replace(/\s+/g, ' ').trim();
+  // Single spaces do not match, so most text is not copied.
+  return foldedText.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
