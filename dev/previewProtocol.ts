@@ -86,6 +86,8 @@ export interface LaunchOptions {
   hasSystemBars: boolean;
   /** Replaces the app's data before the app starts. */
   vault?: VaultPreset;
+  /** The size of the `large` preset. */
+  recordCount?: number;
   conditions?: Partial<DeviceConditions>;
   timeMs?: number;
 }

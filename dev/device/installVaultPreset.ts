@@ -12,7 +12,7 @@ import type { PreviewDevice } from './createPreviewDevice';
 
 const LARGE_VAULT_RECORD_COUNT = 5000;
 
-type VaultLoader = (services: Services) => Promise<{ recoveryCode: string }>;
+type VaultLoader = (services: Services, recordCount: number) => Promise<{ recoveryCode: string }>;
 
 const VAULT_LOADERS: Record<Exclude<VaultPreset, 'none'>, VaultLoader> = {
   async empty(services) {
@@ -24,13 +24,14 @@ const VAULT_LOADERS: Record<Exclude<VaultPreset, 'none'>, VaultLoader> = {
   family: (services) => loadSampleFamily(services, { includesRelatives: true }),
   extremeTotals: loadExtremeTotals,
   damaged: loadDamagedVault,
-  large: (services) => loadLargeVault(services, LARGE_VAULT_RECORD_COUNT),
+  large: loadLargeVault,
 };
 
 /** Reinstalls the app, which keeps the external directory, and then creates the preset's vault. */
 export async function installVaultPreset(
   device: PreviewDevice,
   preset: VaultPreset,
+  recordCount = LARGE_VAULT_RECORD_COUNT,
 ): Promise<void> {
   const { services, presetStore } = device;
   await services.fileSystem.remove('data');
@@ -49,6 +50,9 @@ export async function installVaultPreset(
 
   // A preset commits hundreds of times, and storing the whole database each time is quadratic.
   const databaseDriver = new SqlJsDatabaseDriver(services.fileSystem, 'close');
-  const { recoveryCode } = await VAULT_LOADERS[preset]({ ...services, databaseDriver });
+  const { recoveryCode } = await VAULT_LOADERS[preset](
+    { ...services, databaseDriver },
+    recordCount,
+  );
   presetStore.set('recoveryCode', recoveryCode);
 }

@@ -20,14 +20,14 @@ function showSystemBars(clock: Clock): void {
 
 /** Prepares the device that the page's URL describes. */
 export async function launchDevice(): Promise<PreviewDevice> {
-  const { deviceId, hasSystemBars, vault, conditions, timeMs } = parseLaunchOptions(
+  const { deviceId, hasSystemBars, vault, recordCount, conditions, timeMs } = parseLaunchOptions(
     location.search,
   );
   const device = await createPreviewDevice(deviceId);
   installTextScaling();
   applyConditions(device, { ...device.conditions.getValue(), ...conditions });
   if (timeMs !== undefined) device.services.clock.setTime(timeMs);
-  if (vault) await installVaultPreset(device, vault);
+  if (vault) await installVaultPreset(device, vault, recordCount);
   if (hasSystemBars) showSystemBars(device.services.clock);
 
   // A reload must keep the data and conditions, so the URL loses the options that replace them.

@@ -16,7 +16,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -25,6 +25,7 @@ export function launchChromium(): Promise<Browser> {
       '--no-proxy-server',
       '--disable-gpu',
       '--font-render-hinting=none',
+      ...extraArguments,
     ],
   });
 }
