@@ -16,7 +16,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
+export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -25,7 +25,6 @@ export function launchChromium(extraArguments: string[] = []): Promise<Browser> 
       '--no-proxy-server',
       '--disable-gpu',
       '--font-render-hinting=none',
-      ...extraArguments,
     ],
   });
 }
