@@ -78,7 +78,7 @@ export class SummaryIndex implements EntityIndex {
   }
 
   stageUpdates(transaction: Transaction, updates: readonly EntityUpdate[]): void {
-    const edits: PageEdits = this.stagedEdits.get(transaction) ?? new Map();
+    const edits = this.stagedEdits.get(transaction) ?? (new Map() as PageEdits);
     this.stagedEdits.set(transaction, edits);
     for (const { id, collection, entity } of updates) {
       if (collection !== 'record') continue;

@@ -1,7 +1,7 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 
 import type { Converter } from '../money/converter';
-import { sumAmounts } from '../money/DecimalSum';
+import { DecimalSum, sumAmounts } from '../money/DecimalSum';
 import type { TimelineItem } from './timeline';
 
 /** `isComplete` is false when an amount was left out because its currency has no rate. */
@@ -9,15 +9,15 @@ export function sumAmountsDue(
   items: readonly TimelineItem[],
   converter: Converter,
 ): { total: Big; isComplete: boolean } {
-  const subtotals = new Map<string, Big>();
+  const sums = new Map<string, DecimalSum>();
   for (const { amount, summary } of items) {
     const { currency } = summary;
-    if (amount && currency)
-      subtotals.set(currency, (subtotals.get(currency) ?? Big(0)).plus(amount));
+    if (!amount || !currency) continue;
+    const sum = sums.get(currency) ?? new DecimalSum();
+    sum.addAmount(amount);
+    sums.set(currency, sum);
   }
-  const converted = [...subtotals].map(([currency, subtotal]) =>
-    converter.convert(subtotal, currency),
-  );
+  const converted = [...sums].map(([currency, sum]) => converter.convert(sum.getTotal(), currency));
   return {
     total: sumAmounts(converted.filter((amount) => amount !== null)),
     isComplete: !converted.includes(null),
