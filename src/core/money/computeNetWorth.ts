@@ -59,7 +59,7 @@ function sortByAmount<Item extends { amount: Big }>(items: Item[]): Item[] {
 function addPercents(totals: Omit<AllocationShare, 'percent'>[]): AllocationShare[] {
   const sum = sumAmounts(totals.map(({ amount }) => amount));
   const shares = totals.map((total) => {
-    const exactPercent = total.amount.times(100).div(sum).toNumber();
+    const exactPercent = (total.amount.toNumber() * 100) / sum.toNumber();
     return { total, percent: Math.floor(exactPercent), remainder: exactPercent % 1 };
   });
   const shortfall = shares.reduce((rest, { percent }) => rest - percent, 100);
