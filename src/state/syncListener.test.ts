@@ -14,7 +14,7 @@ import { patchRecord, writeRecords } from '../core/records/recordStore';
 import { SyncEngine } from '../core/sync/SyncEngine';
 import { createMemberProfile, waitUntil } from '../core/sync/testing/syncTestSupport';
 import { createRuntime } from './runtime';
-import { enterSession, enterVault, leaveProfile, stopApp } from './sessionThunks';
+import { leaveProfile, showVault, stopApp } from './sessionThunks';
 import { createStore } from './store';
 
 const cleanupTasks: (() => Promise<void>)[] = [];
@@ -25,6 +25,10 @@ function createAppStore({ services }: TestDevice) {
   const store = createStore(createRuntime(services));
   cleanupTasks.push(() => store.dispatch(stopApp()));
   return store;
+}
+
+function showProfile({ vault, session: { profileId } }: TestDevice) {
+  return showVault(vault, { state: 'open', profileId, isKitSetupPending: false });
 }
 
 function startPeer({ vault }: TestDevice) {
@@ -44,7 +48,7 @@ test('delivers the owner’s PIN reset to a device whose profile is blocked', as
   await setProfilePin(owner.session, profileId, '564738');
   const store = createAppStore(member);
 
-  await store.dispatch(enterVault(member.vault));
+  store.dispatch(showVault(member.vault, { state: 'selectingProfile' }));
   startPeer(owner);
   await waitUntil(() => store.getState().sync.nearbyDeviceIds.length === 1);
 
@@ -61,7 +65,7 @@ test.each([
     writer.createRecords(Array.from({ length: recordCount }, () => createTestRecordValues())),
   );
   const store = createAppStore(first);
-  await store.dispatch(enterSession(first.session));
+  store.dispatch(showProfile(first));
 
   await new Promise((resolve) => {
     const unsubscribe = store.subscribe(() => {
@@ -78,16 +82,15 @@ test.each([
 
 test('shows an edit that was merged while the profile was opening', async () => {
   const { first, second, recordIds } = await createPairedVaults({ records: [{}] });
-  await createMemberProfile(first.session);
   await patchRecord(second.session, recordIds[0], { title: 'Edited' });
   const store = createAppStore(first);
-  await store.dispatch(enterVault(first.vault));
+  store.dispatch(showVault(first.vault, { state: 'selectingProfile' }));
   // A session that is opening has loaded its log and is not yet the vault's.
   first.vault.session = null;
   await syncVaults(first.vault, second.vault);
   first.vault.session = first.session;
 
-  await store.dispatch(enterSession(first.session));
+  store.dispatch(showProfile(first));
   await first.vault.database.readSnapshot(() => Promise.resolve());
 
   expect(listTitles(first.session)).toEqual(['Edited']);

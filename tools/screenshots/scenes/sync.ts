@@ -56,7 +56,7 @@ export const scenarios: Scenarios = {
     await joining.scanQrCodeOf(owner);
     await owner.waitForText('Do the numbers match?');
     // More than the sample vault's first push, and less than all of them.
-    await owner.controls.stallNetworkAfter(250_000);
+    await owner.controls.stallNetworkAfter(150_000);
     await owner.pressButton('They match');
     await joining.waitForText(/^Receiving changes/);
     await capture('sync-join-progress', joining);
