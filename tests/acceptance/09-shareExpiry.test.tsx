@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '../../src/core/durations';
 import { listStoredCopies } from '../../src/core/sharing/testing/shareTestSupport';
 import {
   chooseShareFile,
@@ -32,7 +33,7 @@ test('acceptance 9: a one-hour share imported on a second device is gone 2 hours
   expect(screen.getByText('1 hour left')).toBeOnTheScreen();
 
   await services.restartProcess();
-  services.clock.advanceTime(2 * 60 * 60_000);
+  services.clock.advanceTime(2 * HOUR_MS);
   await launchAndUnlockApp(services);
   await openSharesScreen();
 

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 
 import { TEST_PIN } from '../../dev/testPin';
+import { MINUTE_MS } from '../../src/core/durations';
 import type { DeviceDriver } from '../../tools/browser/DeviceDriver';
 import { testInPreview } from './testInPreview';
-
-const MINUTE_MS = 60_000;
 
 function waitForFocus(device: DeviceDriver, label: string): Promise<void> {
   return device.getField(label).and(device.page.locator(':focus')).waitFor();

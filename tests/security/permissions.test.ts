@@ -7,6 +7,7 @@ import { readLocalBackup } from '../../src/core/backup/localBackups';
 import { deleteOldKitBackups } from '../../src/core/backup/oldKitBackups';
 import { prepareRestore } from '../../src/core/backup/restore/prepareRestore';
 import { createManualBackup } from '../../src/core/backup/runBackups';
+import { HOUR_MS } from '../../src/core/durations';
 import { exportCsv } from '../../src/core/export/exportCsv';
 import { exportReport } from '../../src/core/export/exportReport';
 import { importRecords } from '../../src/core/import/importRecords';
@@ -72,7 +73,7 @@ const SHARE_OPERATIONS = {
       includesSecrets: false,
       includesAttachments: false,
       recipientLabel: 'Anya',
-      durationMs: 3_600_000,
+      durationMs: HOUR_MS,
       method: 'file',
     }),
 };

@@ -33,7 +33,7 @@ const MONTH_YEAR_PATTERN = new RegExp(
 const START_LABEL_PATTERN = /from|since|issued/i;
 const END_LABEL_PATTERN = /thru|exp|until|end|upto/i;
 const NAME_PATTERN = /^[A-ZÀ-Þ][A-ZÀ-Þ.'-]*( [A-ZÀ-Þ][A-ZÀ-Þ.'-]*){1,4}$/;
-const CARD_WORD_PATTERN =
+const NON_NAME_WORD_PATTERN =
   /\b(VISA|MASTER ?CARD|EXPRESS|DISCOVER|RUPAY|DINERS|BANK|CREDIT|DEBIT|CARD|VALID|THRU|FROM|EXPIRES|MEMBER|SINCE|MONTH|YEAR|PLATINUM|TITANIUM|CLASSIC|WORLD|TRAVEL\w*|MILES|POINTS|SAPPHIRE|RESERVE|UNLIMITED|PREMIER|PREMIUM|CORPORATE|PREPAID|CONTACTLESS|INTERNATIONAL|SIGNATURE|INFINITE|ELITE|REWARDS?|PREFERRED|BUSINESS|CASH ?BACK|CAPITAL|FARGO|ONLY|TRANSFERABLE|AUTHORI[SZ]ED|SERVICE|CODE|NAME)\b/;
 
 function readCardNumber(text: string): Reading {
@@ -104,7 +104,7 @@ function findExpiry(lines: string[]): Finding[] {
 function findHolders(lines: string[]): Finding[] {
   return lines.flatMap((line, lineIndex) => {
     const isName =
-      NAME_PATTERN.test(line) && /[A-Z]{3}/.test(line) && !CARD_WORD_PATTERN.test(line);
+      NAME_PATTERN.test(line) && /[A-Z]{3}/.test(line) && !NON_NAME_WORD_PATTERN.test(line);
     const reading = createReading([line], line);
     return isName ? [{ key: 'holder', reading, lineIndexes: [lineIndex] }] : [];
   });

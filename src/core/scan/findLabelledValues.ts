@@ -30,14 +30,14 @@ function pairInOrder(
   let pendingLabels: Label[] = [];
   let hasRunEnded = false;
 
-  function abandonLabels(): void {
+  function flushPendingLabels(): void {
     unpairedSegments.push(...pendingLabels);
     pendingLabels = [];
   }
 
   for (const segment of segments) {
     if (isLabel(segment)) {
-      if (hasRunEnded || segment.text !== '') abandonLabels();
+      if (hasRunEnded || segment.text !== '') flushPendingLabels();
       hasRunEnded = false;
       if (segment.text === '') pendingLabels.push(segment);
       const value = readValue(segment, segment);
@@ -54,11 +54,11 @@ function pairInOrder(
       text = trimSeparator(text.slice(value.length));
     }
     if (text === segment.text) {
-      abandonLabels();
+      flushPendingLabels();
       unpairedSegments.push(segment);
     }
   }
-  abandonLabels();
+  flushPendingLabels();
   return { values, unpairedSegments };
 }
 

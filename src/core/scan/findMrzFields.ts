@@ -73,7 +73,7 @@ function readCheckedFields(
   const passCount = [number, birthDate, expiryDate].filter(
     ({ status }) => status === 'accepted' || status === 'ambiguous',
   ).length;
-  const isDoubtful =
+  const isUnreliable =
     passCount === 1 ||
     (passCount === 3 && number.status === 'accepted' && failsCompositeCheck(parts, result));
 
@@ -82,7 +82,7 @@ function readCheckedFields(
     birthDate,
     expiryDate,
   });
-  return readings.map(([key, reading]) => [key, isDoubtful ? markUnverified(reading) : reading]);
+  return readings.map(([key, reading]) => [key, isUnreliable ? markUnverified(reading) : reading]);
 }
 
 function getDocumentKind(documentCode: string): string | undefined {
@@ -111,8 +111,8 @@ function readUncheckedFields(
   };
   return Object.entries(values).flatMap(([key, value]) => {
     if (!value) return [];
-    const isDoubtful = key === 'holder' && hasMisreadFiller(value, printedNames);
-    return [[key, { status: isDoubtful ? 'unverified' : 'accepted', value }]];
+    const isUnreliable = key === 'holder' && hasMisreadFiller(value, printedNames);
+    return [[key, { status: isUnreliable ? 'unverified' : 'accepted', value }]];
   });
 }
 

@@ -66,11 +66,11 @@ function isConfirmed(parts: MrzParts, value: string, printedWords: string[]): bo
   if (printedWords.includes(value) && !/[OI]\d/.test(value.slice(1))) return true;
   // An inserted character makes a number look like one that continues in the optional data.
   const isContinued = parts.documentNumberCheckDigit === '<';
-  const hasDoubtfulContinuation =
+  const hasUnreliableContinuation =
     isContinued &&
     (value.length <= DOCUMENT_NUMBER_LENGTH ||
       hasFailed(parseZone(parts, value), 'compositeCheckDigit'));
-  return isZoneLegible(parts) && !hasDoubtfulContinuation;
+  return isZoneLegible(parts) && !hasUnreliableContinuation;
 }
 
 /** `printedWords` are the words on the page, outside the zone, that could be the number. */

@@ -39,13 +39,13 @@ export function readIdentifier(text: string): { reading: Reading; length: number
   const value = start + findContinuation(start, remainder);
   if (countDigits(value) < MIN_DIGIT_COUNT || MASK_PATTERN.test(value)) return null;
   if (DATE_PATTERN.exec(value)?.[0] === value) return null;
-  const isDoubtful =
+  const isUnreliable =
     value !== start ||
     mayIncludeNextWord(start, remainder) ||
     LOOK_ALIKE_PATTERN.test(value) ||
     YEAR_RANGE_PATTERN.test(value);
   return {
-    reading: { status: isDoubtful ? 'unverified' : 'accepted', value },
+    reading: { status: isUnreliable ? 'unverified' : 'accepted', value },
     length: value.length,
   };
 }

@@ -13,7 +13,11 @@ function hasShapeReader(type: FieldType): type is ValueType {
   return type in VALUE_READERS && type !== 'text';
 }
 
-function findByShape(line: string, type: FieldType, defaultCurrency?: string): LineReading | null {
+function readValueByShape(
+  line: string,
+  type: FieldType,
+  defaultCurrency?: string,
+): LineReading | null {
   if (type === 'iban') return findIbans([line])[0] ?? null;
   if (type === 'cardNumber') return findCardNumbers([line])[0] ?? null;
   if (!hasShapeReader(type)) return null;
@@ -35,5 +39,5 @@ export function readLineAsField(
   // An identifier has no fixed shape, so taking part of the line could truncate it.
   if (type === 'identifier' || type === 'digits')
     return text.replace(/^([A-Za-z][a-z.]+ )+(?=\S*\d)/, '');
-  return findByShape(text, type, defaultCurrency) ?? text;
+  return readValueByShape(text, type, defaultCurrency) ?? text;
 }

@@ -42,7 +42,7 @@ const SPLIT_NUMERAL_PATTERN = /^[.,]? [.,]? ?\d/;
 /** These can reverse an amount's meaning, and a record's amounts have no sign. */
 const SIGN_WORD_PATTERN = /^ ?(CR|DR|OD|(in )?(credit|debit)|overdrawn)\b/i;
 const OPENING_HOURS_PATTERN = / \d{1,2}(\/7|:\d\d| ?(hours|hrs|days|[ap]\.?m)\b).*/i;
-const CURRENCY_MINOR_UNITS_LIKE_A_GROUP = 3;
+const DIGIT_GROUP_LENGTH = 3;
 
 function createReader(pattern: RegExp, parseText: (text: string) => string): ValueReader {
   return (text) => {
@@ -90,7 +90,7 @@ const readAmount: ValueReader = (text, defaultCurrency) => {
   // On a printed page, a lone separator before 3 digits groups them, except in dinars and rials.
   const hasGroupingPoint =
     numeral.includes('.') &&
-    getMinorUnits(currency ?? defaultCurrency ?? '') !== CURRENCY_MINOR_UNITS_LIKE_A_GROUP;
+    getMinorUnits(currency ?? defaultCurrency ?? '') !== DIGIT_GROUP_LENGTH;
   const value = tryParse(() => parseAmount(numeral, hasGroupingPoint ? 'de-DE' : 'en-US'));
   if (value === null) return { reading: { status: 'invalid', text: numeral }, length, currency };
   const mayBeNegative = SIGN_WORD_PATTERN.test(remainder);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../durations';
 import type { SqlReader, Transaction } from '../storage/Database';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import { readEntities } from '../storage/readEntities';
@@ -6,7 +7,7 @@ import type { Vault } from '../vault/vault';
 export const CLOSED_SHARES_SECRET = 'closedShares';
 
 /** How far the recipient's clock may be behind the sender's. */
-const CLOCK_SKEW_MS = 10 * 60_000;
+const CLOCK_SKEW_MS = 10 * MINUTE_MS;
 /** Smaller clock movements are not recorded, which limits writes and ignores network corrections. */
 const CLOCK_RESOLUTION_MS = 60_000;
 

@@ -2,12 +2,13 @@ import { createFamilyVault } from '../../../tests/support/createFamilyVault';
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
 import { decryptToTemporaryFile, getAttachmentPath } from '../attachments/attachmentStore';
 import { CHUNK_SIZE } from '../crypto/chunkedEncryption';
+import { DAY_MS, HOUR_MS } from '../durations';
 import { decodeBase64, encodeBase64 } from '../encoding';
 import { getProfileLog } from '../profiles/session';
 import { readFileBytes } from '../storage/files';
 import { attachFile } from '../sync/testing/syncTestSupport';
 import { sendShareFile } from './createShare';
-import { DAY_MS, HOUR_MS, MAX_RECORD_COUNT } from './limits';
+import { MAX_RECORD_COUNT } from './limits';
 import { planShare } from './planShare';
 import { parseShareQrText } from './qrText';
 import { getReceivedFilePath } from './receivedShares';
@@ -19,7 +20,7 @@ import {
   importTestShare,
 } from './testing/shareTestSupport';
 
-const EVERYTHING = { includesSecrets: true, includesAttachments: true };
+const FULL_SELECTION = { includesSecrets: true, includesAttachments: true };
 
 describe('a package', () => {
   test('delivers the records and the sender’s name to an unpaired vault', async () => {
@@ -91,7 +92,7 @@ describe('a package', () => {
 
   test('has the planned size, and the same bytes as a file and as QR text', async () => {
     const { session, recordIds } = await createTestVault({ records: [BANK_ACCOUNT] });
-    const plan = await planShare(session, { recordIds, ...EVERYTHING });
+    const plan = await planShare(session, { recordIds, ...FULL_SELECTION });
 
     const { bytes, qrText } = await createTestShare(session, recordIds, { method: 'qr' });
 
@@ -105,7 +106,7 @@ describe('a package', () => {
     const { id } = await attachFile(session, recordIds[0], new Uint8Array(10));
     await services.fileSystem.remove(getAttachmentPath(vault, id));
 
-    const plan = await planShare(session, { recordIds, ...EVERYTHING });
+    const plan = await planShare(session, { recordIds, ...FULL_SELECTION });
 
     expect(plan).toMatchObject({ attachments: [], missingAttachmentCount: 1 });
   });

@@ -3,13 +3,14 @@ import fc from 'fast-check';
 import { cloneTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
 import { failEachWrite } from '../../../tests/support/failEachWrite';
 import { createMemorySource, getEncryptedSize } from '../crypto/chunkedEncryption';
+import { DAY_MS, HOUR_MS } from '../durations';
 import { concatBytes, encodeJson } from '../encoding';
 import { DomainError } from '../errors';
 import { attachFile, dumpVault } from '../sync/testing/syncTestSupport';
 import { compressBytes, decompressBytes } from './compression';
 import { encodeHeader, HEADER_SIZE, readHeader } from './header';
 import { inspectPackage } from './importShare';
-import { DAY_MS, HOUR_MS, MAX_MANIFEST_BYTES, MAX_PACKAGE_BYTES } from './limits';
+import { MAX_MANIFEST_BYTES, MAX_PACKAGE_BYTES } from './limits';
 import { formatPasscode } from './passcode';
 import { parseShareQrText } from './qrText';
 import { deleteEndedShares, listReceivedShares } from './receivedShares';
@@ -44,7 +45,7 @@ describe('refuses, and changes nothing:', () => {
     expect(await listStoredCopies(context.recipient.vault)).toEqual([]);
   });
 
-  function importWith(overrides) {
+  function importWithOverrides(overrides) {
     return importTestShare(context.recipient.session, { ...context.created, ...overrides });
   }
 
@@ -54,7 +55,9 @@ describe('refuses, and changes nothing:', () => {
     const { bytes } = context.created;
     const header = await readHeader(crypto, createMemorySource(bytes));
     const changed = encodeHeader(crypto, { ...header, ...getChanges(header) });
-    return importWith({ bytes: concatBytes([changed.bytes, bytes.subarray(HEADER_SIZE)]) });
+    return importWithOverrides({
+      bytes: concatBytes([changed.bytes, bytes.subarray(HEADER_SIZE)]),
+    });
   }
 
   /** Encrypts any bytes as the manifest of an authentic package. */
@@ -70,14 +73,14 @@ describe('refuses, and changes nothing:', () => {
       { passcode: context.created.passcode, createdAt, expiresAt: createdAt + HOUR_MS },
       (part) => void parts.push(part),
     );
-    return importWith({ bytes: concatBytes(parts) });
+    return importWithOverrides({ bytes: concatBytes(parts) });
   }
 
   test.each([
     ['AAAA BBBB CCCC', 'wrongPasscode'],
     ['AAAA', 'wrongPasscodeLength'],
   ])('the passcode %s', async (passcode, code) => {
-    await expect(importWith({ passcode })).rejects.toMatchObject({ code });
+    await expect(importWithOverrides({ passcode })).rejects.toMatchObject({ code });
   });
 
   test('a changed expiresAt', async () => {
@@ -99,7 +102,7 @@ describe('refuses, and changes nothing:', () => {
   test('a newer format version', async () => {
     const bytes = Uint8Array.from(context.created.bytes);
     bytes[4] = 2;
-    await expect(importWith({ bytes })).rejects.toMatchObject({ code: 'newerFormat' });
+    await expect(importWithOverrides({ bytes })).rejects.toMatchObject({ code: 'newerFormat' });
   });
 
   test('a package above the size limit', async () => {
@@ -116,7 +119,7 @@ describe('refuses, and changes nothing:', () => {
       fc.asyncProperty(...mutation, async (index, mask) => {
         const bytes = Uint8Array.from(context.created.bytes);
         bytes[index] ^= mask;
-        await expect(importWith({ bytes })).rejects.toMatchObject(DAMAGED);
+        await expect(importWithOverrides({ bytes })).rejects.toMatchObject(DAMAGED);
       }),
       PROPERTY_OPTIONS,
     );
@@ -126,7 +129,9 @@ describe('refuses, and changes nothing:', () => {
     const { bytes } = context.created;
     return fc.assert(
       fc.asyncProperty(fc.integer({ min: 4, max: bytes.length - 1 }), (length) =>
-        expect(importWith({ bytes: bytes.subarray(0, length) })).rejects.toMatchObject(DAMAGED),
+        expect(importWithOverrides({ bytes: bytes.subarray(0, length) })).rejects.toMatchObject(
+          DAMAGED,
+        ),
       ),
       PROPERTY_OPTIONS,
     );
@@ -136,7 +141,7 @@ describe('refuses, and changes nothing:', () => {
     fc.assert(
       fc.asyncProperty(fc.nat(5), fc.uint8Array({ size: 'medium' }), async (length, random) => {
         const bytes = concatBytes([context.created.bytes.subarray(0, length), random]);
-        await expect(importWith({ bytes })).rejects.toBeInstanceOf(DomainError);
+        await expect(importWithOverrides({ bytes })).rejects.toBeInstanceOf(DomainError);
       }),
       PROPERTY_OPTIONS,
     ));

@@ -1,5 +1,4 @@
-export const HOUR_MS = 60 * 60_000;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from '../durations';
 
 export const MIN_DURATION_MS = 1 * HOUR_MS;
 export const MAX_DURATION_MS = 30 * DAY_MS;

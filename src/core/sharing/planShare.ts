@@ -39,7 +39,7 @@ function assertRecordCount(recordCount: number): void {
 }
 
 /** Merged edits can leave a record that the recipient would refuse, and only the sender can fix. */
-function assertImportable(sharedRecord: SharedRecord, { id, title }: VaultRecord): void {
+function assertValidSharedRecord(sharedRecord: SharedRecord, { id, title }: VaultRecord): void {
   try {
     assertValidRecord(fromSharedRecord(sharedRecord));
   } catch (error) {
@@ -75,7 +75,7 @@ export async function planShare(
       const selected = includesAttachments ? record.attachments : [];
       const delivered = await listDeliveredAttachments(session, selected);
       const sharedRecord = toSharedRecord({ ...record, attachments: delivered }, includesSecrets);
-      assertImportable(sharedRecord, record);
+      assertValidSharedRecord(sharedRecord, record);
       records.push({ id, title: record.title });
       sharedRecords.push(sharedRecord);
       attachments.push(...delivered);

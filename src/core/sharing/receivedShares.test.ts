@@ -7,10 +7,10 @@ import {
 import { createFamilyVault } from '../../../tests/support/createFamilyVault';
 import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { reopenTestVault } from '../../../tests/support/createTestVault';
+import { DAY_MS, HOUR_MS } from '../durations';
 import { endSession } from '../profiles/session';
 import { listSummaries, readAllRecords } from '../records/readRecords';
 import { attachFile } from '../sync/testing/syncTestSupport';
-import { DAY_MS, HOUR_MS } from './limits';
 import { deleteEndedShares, listReceivedShares, removeReceivedShare } from './receivedShares';
 import {
   createSenderAndRecipient,
@@ -133,7 +133,7 @@ describe('expiry', () => {
 });
 
 describe('setting the clock back', () => {
-  test('does not revive a copy that expired', async () => {
+  test('does not reopen a copy that expired', async () => {
     const context = await createReceivedCopy();
 
     await expireAndSetClockBack(context);
@@ -142,7 +142,7 @@ describe('setting the clock back', () => {
     await expect(importTestShare(context.session, context.created)).rejects.toMatchObject(EXPIRED);
   });
 
-  test('does not revive a package that was refused', async () => {
+  test('does not reopen a package that was refused', async () => {
     const { session, clock, created } = await createPackageForRecipient();
     clock.advanceTime(HOUR_MS);
     await expect(importTestShare(session, created)).rejects.toMatchObject(EXPIRED);
@@ -177,7 +177,7 @@ describe('setting the clock back', () => {
     const { sender, session, vault, clock } = context;
     await expireAndSetClockBack(context);
     await deleteEndedShares(vault);
-    for (const each of [clock, sender.services.clock]) each.advanceTime(HOUR_MS / 2);
+    for (const deviceClock of [clock, sender.services.clock]) deviceClock.advanceTime(HOUR_MS / 2);
 
     await importTestShare(session, await createTestShare(sender.session, sender.recordIds));
 

@@ -1,7 +1,8 @@
 import { describeError, type MessagesByCode } from '../../components/describeError';
+import { DAY_MS, HOUR_MS } from '../../core/durations';
 import { getDaysBetween, toCalendarDate } from '../../core/schedule/calendarDate';
 import { formatShortDate, formatTime } from '../../core/schedule/formatDate';
-import { DAY_MS, HOUR_MS, MAX_RECORD_COUNT } from '../../core/sharing/limits';
+import { MAX_RECORD_COUNT } from '../../core/sharing/limits';
 import { PASSCODE_LENGTH } from '../../core/sharing/passcode';
 import type { SentShare } from '../../core/sharing/sentShares';
 import type { ShareErrorCode } from '../../core/sharing/ShareError';

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../tests/support/appActions';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
-import { HOUR_MS } from '../../core/sharing/limits';
+import { HOUR_MS } from '../../core/durations';
 import { revokeShare } from '../../core/sharing/sentShares';
 import {
   createSenderAndRecipient,

@@ -1,12 +1,12 @@
 import { createTestVault, type TestRecord } from '../../../../tests/support/createTestVault';
 import { createMemorySource } from '../../crypto/chunkedEncryption';
+import { HOUR_MS } from '../../durations';
 import type { Session } from '../../profiles/session';
 import { readFileBytes } from '../../storage/files';
 import { waitUntil } from '../../sync/testing/syncTestSupport';
 import type { Vault } from '../../vault/vault';
 import { createShare, type CreatedShare, type ShareRequest } from '../createShare';
 import { importShare, inspectPackage } from '../importShare';
-import { HOUR_MS } from '../limits';
 import type { ReceivedShare } from '../receivedShares';
 
 export const BANK_ACCOUNT: TestRecord = {

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { FormScreen } from '../../../components/screens/FormScreen';
+import { DAY_MS } from '../../../core/durations';
 import type { CreatedShare } from '../../../core/sharing/createShare';
-import { DAY_MS } from '../../../core/sharing/limits';
 import { useVault } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { usePermission } from '../../../state/vaultHooks';

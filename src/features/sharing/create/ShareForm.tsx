@@ -11,13 +11,14 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { getPreviewType } from '../../../components/record/AttachmentPreview';
 import { FormScreen } from '../../../components/screens/FormScreen';
 import { ToggleRow } from '../../../components/ToggleRow';
+import { DAY_MS, HOUR_MS } from '../../../core/durations';
 import type { Session } from '../../../core/profiles/session';
 import {
   createShare,
   type CreatedShare,
   type ShareRequest,
 } from '../../../core/sharing/createShare';
-import { DAY_MS, HOUR_MS, MAX_LABEL_LENGTH } from '../../../core/sharing/limits';
+import { MAX_LABEL_LENGTH } from '../../../core/sharing/limits';
 import { planShare, type SharePlan } from '../../../core/sharing/planShare';
 import type { ShareMethod } from '../../../core/sharing/sentShares';
 import { formatCount } from '../../../core/text/formatCount';
