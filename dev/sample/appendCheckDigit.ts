@@ -1,4 +1,4 @@
-import { tryParse } from '../../src/core/scan/findings';
+import { tryParse } from '../../src/core/errors';
 
 /** Appends the one digit that makes `parseNumber` accept the number. */
 export function appendCheckDigit(digits: string, parseNumber: (text: string) => string): string {

@@ -20,6 +20,16 @@ export class ValidationError<Code extends string = string> extends DomainError<C
   override readonly name = 'ValidationError';
 }
 
+/** Returns null where `parse` throws a `ValidationError`. */
+export function tryParse<Value>(parse: () => Value): Value | null {
+  try {
+    return parse();
+  } catch (error) {
+    if (error instanceof ValidationError) return null;
+    throw error;
+  }
+}
+
 export function createFileTooLargeError(size: number, maxBytes: number): ValidationError {
   const message = `size must be at most ${maxBytes}, received ${size}`;
   return new ValidationError('fileTooLarge', message, { maxBytes });

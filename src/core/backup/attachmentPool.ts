@@ -1,12 +1,12 @@
 import { getAttachmentDirectory } from '../attachments/attachmentCleanup';
 import { createProgressCounter, sumSizes } from '../progress';
 import type { AttachmentRow } from '../storage/attachmentTable';
-import { removeQuietly, writeFileWith } from '../storage/files';
+import { readFileSizes, removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 import { hashSource, openFileSource } from './byteSources';
-import { getPoolDirectory, readFileSizes } from './localBackups';
+import { getPoolDirectory } from './localBackups';
 
 interface PoolContents {
   pooledIds: Set<string>;

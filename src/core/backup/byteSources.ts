@@ -1,6 +1,5 @@
 import type { ByteSink, ByteSource } from '../crypto/chunkedEncryption';
 import { encodeHex } from '../encoding';
-import { VaultError } from '../errors';
 import type { CryptoProvider } from '../services/cryptoProvider';
 import type { FileSystem } from '../services/fileSystem';
 import { readFileWith } from '../storage/files';
@@ -65,14 +64,4 @@ export async function hashSource(
     return sink?.(bytes);
   });
   return encodeHex(hasher.digest());
-}
-
-/** Fails before a long copy instead of at its end. */
-export async function assertAvailableBytes(
-  fileSystem: FileSystem,
-  requiredBytes: number,
-): Promise<void> {
-  const availableBytes = await fileSystem.getAvailableBytes();
-  if (availableBytes >= requiredBytes) return;
-  throw new VaultError('diskFull', `${requiredBytes} bytes required, ${availableBytes} available`);
 }

@@ -2,13 +2,12 @@ import { format } from 'date-fns/format';
 
 import { encodeHex } from '../encoding';
 import { createProgressCounter, sumSizes } from '../progress';
-import { writeFileWith } from '../storage/files';
+import { assertAvailableBytes, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import type { ProgressListener } from '../yieldToEventLoop';
 import { getAttachmentEntryName, type BackupArchive } from './archive';
 import { BackupError } from './BackupError';
 import { findBackupKey, readBackupKeys } from './backupKeys';
-import { assertAvailableBytes } from './byteSources';
 import type { BackupHeader } from './header';
 import {
   closeBackup,

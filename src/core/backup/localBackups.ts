@@ -1,7 +1,7 @@
 import { sumSizes } from '../progress';
 import type { Services } from '../services';
-import type { FileSystem } from '../services/fileSystem';
 import { createDeviceMutex } from '../storage/createDeviceMutex';
+import { readFileSizes } from '../storage/files';
 import { BACKUPS_DIRECTORY } from '../vault/vaultDirectories';
 import { getAttachmentEntryName, readBackupArchive, type BackupArchive } from './archive';
 import { BackupError } from './BackupError';
@@ -47,13 +47,6 @@ export function getLocalBackupPath({
   kind,
 }: Pick<LocalBackup, 'vaultId' | 'sequence' | 'kind'>): string {
   return `${getBackupDirectory(vaultId)}/${sequence}-${kind}.tar`;
-}
-
-export async function readFileSizes(
-  fileSystem: FileSystem,
-  directory: string,
-): Promise<Map<string, number>> {
-  return new Map((await fileSystem.listDirectory(directory)).map(({ name, size }) => [name, size]));
 }
 
 export async function readArchiveFile(

@@ -1,6 +1,7 @@
+import { tryParse } from '../errors';
 import { parseCardNumber } from '../records/validation/bankNumbers';
 import { parseMonthYear } from '../schedule/parseDate';
-import { createReading, tryParse, type Finding, type Reading } from './findings';
+import { createReading, type Finding, type Reading } from './findings';
 import { convertToDigits, countDigits, DIGIT_LIKE } from './lookAlikes';
 
 /** The first match applies. The fixed lengths catch a lost digit, which Luhn passes 1 time in 10. */

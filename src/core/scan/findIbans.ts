@@ -1,7 +1,8 @@
 import { countrySpecs } from 'ibantools';
 
+import { tryParse } from '../errors';
 import { parseIban } from '../records/validation/bankNumbers';
-import { createReading, tryParse, type Finding, type Reading } from './findings';
+import { createReading, type Finding, type Reading } from './findings';
 import {
   convertToDigits,
   convertToLetters,

@@ -1,5 +1,3 @@
-import { ValidationError } from '../errors';
-
 /** The outcome of interpreting recognised text as one field's value. */
 export type Reading =
   /** `value` is in stored form, and passed every check that its type has. */
@@ -21,16 +19,6 @@ export interface Finding {
 }
 
 const MAX_CANDIDATE_COUNT = 4;
-
-/** Returns null where `parse` throws a `ValidationError`. */
-export function tryParse<Value>(parse: () => Value): Value | null {
-  try {
-    return parse();
-  } catch (error) {
-    if (error instanceof ValidationError) return null;
-    throw error;
-  }
-}
 
 /** Accepts a value only if it is the sole distinct one. `text` is reported when there is none. */
 export function createReading(values: readonly (string | null)[], text: string): Reading {

@@ -1,3 +1,4 @@
+import { tryParse } from '../errors';
 import { findCurrency } from '../import/spreadsheet/cellValues';
 import { getMinorUnits } from '../money/currencies';
 import { parseAmount } from '../money/parseAmount';
@@ -15,7 +16,7 @@ import { findMonthByName } from '../schedule/monthNames';
 import { parseDate } from '../schedule/parseDate';
 import { normalizeText } from '../text/normalizeText';
 import { DATE_PATTERN } from './datePattern';
-import { createReading, tryParse, type Reading } from './findings';
+import { createReading, type Reading } from './findings';
 import { convertToDigits, convertToLetters, countDigits, DIGIT_LIKE as D } from './lookAlikes';
 import { readIdentifier } from './readIdentifier';
 import { readProperName } from './readProperName';

@@ -1,8 +1,12 @@
 import { format } from 'date-fns/format';
 
-import { assertAvailableBytes } from '../backup/byteSources';
 import { assertPermission, type Session } from '../profiles/session';
-import { readFileBytes, removeQuietly, writeFileWith } from '../storage/files';
+import {
+  assertAvailableBytes,
+  readFileBytes,
+  removeQuietly,
+  writeFileWith,
+} from '../storage/files';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { ProgressListener } from '../yieldToEventLoop';
 import { MAX_DURATION_MS, MAX_QR_PACKAGE_BYTES, MIN_DURATION_MS } from './limits';

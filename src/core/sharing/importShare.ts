@@ -1,6 +1,6 @@
 import { decryptAttachment } from '../attachments/attachmentEncryption';
 import { writeAuditEvent } from '../audit/auditLog';
-import { assertAvailableBytes, hashSource, sliceSource } from '../backup/byteSources';
+import { hashSource, sliceSource } from '../backup/byteSources';
 import {
   decryptChunks,
   getEncryptedSize,
@@ -17,7 +17,7 @@ import { createProgressCounter } from '../progress';
 import type { Attachment, RecordValues } from '../records/record';
 import type { Services } from '../services';
 import type { SqlReader } from '../storage/Database';
-import { readFileWith, removeQuietly, writeFileWith } from '../storage/files';
+import { assertAvailableBytes, readFileWith, removeQuietly, writeFileWith } from '../storage/files';
 import type { ProgressListener } from '../yieldToEventLoop';
 import { evaluateShares, isFromFuture, saveEvaluation } from './closedShares';
 import {

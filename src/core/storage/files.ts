@@ -1,4 +1,5 @@
 import type { ByteSink } from '../crypto/chunkedEncryption';
+import { VaultError } from '../errors';
 import type { FileReader, FileSystem } from '../services/fileSystem';
 
 export async function readFileWith<Result>(
@@ -48,4 +49,21 @@ export function writeFileBytes(
 /** For cleanup that a later launch repeats, and whose failure must not mask the real outcome. */
 export function removeQuietly(fileSystem: FileSystem, path: string): Promise<void> {
   return fileSystem.remove(path).catch(() => undefined);
+}
+
+/** Fails before a long copy instead of at its end. */
+export async function assertAvailableBytes(
+  fileSystem: FileSystem,
+  requiredBytes: number,
+): Promise<void> {
+  const availableBytes = await fileSystem.getAvailableBytes();
+  if (availableBytes >= requiredBytes) return;
+  throw new VaultError('diskFull', `${requiredBytes} bytes required, ${availableBytes} available`);
+}
+
+export async function readFileSizes(
+  fileSystem: FileSystem,
+  directory: string,
+): Promise<Map<string, number>> {
+  return new Map((await fileSystem.listDirectory(directory)).map(({ name, size }) => [name, size]));
 }

@@ -1,5 +1,4 @@
 import type { Cipher } from '../crypto/encryption';
-import { VaultError } from '../errors';
 import { processInBatches } from '../yieldToEventLoop';
 import { selectChangeSets } from './changeSetTable';
 import type { SqlReader } from './Database';
@@ -45,13 +44,6 @@ export async function readCollection(
     [collection, log.id],
   );
   return decryptRows(log, rows);
-}
-
-/** Returns null for an unknown id, and throws `unreadableRow` for a damaged row. */
-export function getReadableEntity(entities: EntityMap, id: string): Entity | null {
-  const entity = entities.get(id);
-  if (entity === null) throw new VaultError('unreadableRow', `entity ${id} is damaged`, { id });
-  return entity ?? null;
 }
 
 /** Returns the entity's readable change sets, oldest first. */

@@ -18,7 +18,7 @@ export function createVersion(
   return `${timestamp.toString(RADIX).padStart(TIMESTAMP_LENGTH, '0')}${deviceId}`;
 }
 
-export function getVersionTimestamp(version: Version): number {
+function getVersionTimestamp(version: Version): number {
   return parseInt(version.slice(0, TIMESTAMP_LENGTH), RADIX);
 }
 

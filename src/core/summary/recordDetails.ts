@@ -22,7 +22,7 @@ export function describeWithoutSecret({
 }
 
 /** Null when there is only one profile, where naming it on every record adds nothing. */
-export function findProfileName(
+export function findProfileLabel(
   profiles: readonly NamedProfile[],
   profileId: string,
 ): string | null {

@@ -14,7 +14,7 @@ import { getTemplate } from '../records/templates';
 import { html, type SafeHtml } from '../text/escapeHtml';
 import { formatCount } from '../text/formatCount';
 import { processInBatches } from '../yieldToEventLoop';
-import { describeWithoutSecret, findProfileName } from './recordDetails';
+import { describeWithoutSecret, findProfileLabel } from './recordDetails';
 import { renderEntry, renderSection, type ReportDetail } from './renderReport';
 import type { SummaryOptions } from './summaryEntry';
 
@@ -48,7 +48,7 @@ function renderRecord(record: VaultRecord, options: RecordsOptions): SafeHtml {
   const { locale, profiles, renderAttachment = ({ name }: Attachment) => name } = options;
   const subtitleParts = [
     record.deletedAt !== null && 'In Trash',
-    findProfileName(profiles, record.profileId),
+    findProfileLabel(profiles, record.profileId),
     country && getCountryName(country),
   ];
   const valueLabel = getTemplate(category).valueLabel ?? 'Value';

@@ -7,7 +7,7 @@ import { getFieldDefinition, getTemplate } from '../records/templates';
 import { RECURRENCE_LABELS } from '../schedule/formatDate';
 import {
   describeWithoutSecret,
-  findProfileName,
+  findProfileLabel,
   type Detail,
   type NamedProfile,
 } from './recordDetails';
@@ -70,7 +70,7 @@ export function createSummaryEntry(
   const description = describeField(subtitleFieldKey)?.text.replace(/\s*\n\s*/g, ', ');
   const subtitleParts = [
     description && description !== title ? description : singularName,
-    findProfileName(profiles, record.profileId),
+    findProfileLabel(profiles, record.profileId),
   ];
   // A digital account's phone is the holder's own recovery number, not someone to call.
   const phone =

@@ -3,7 +3,7 @@ import { listTemplateFields } from '../../../src/core/records/listRecordFields';
 import type { VaultRecord } from '../../../src/core/records/record';
 import { sortByTitle } from '../../../src/core/records/search';
 import { getTemplate } from '../../../src/core/records/templates';
-import { describeWithoutSecret, findProfileName } from '../../../src/core/summary/recordDetails';
+import { describeWithoutSecret, findProfileLabel } from '../../../src/core/summary/recordDetails';
 import type { SummaryOptions } from '../../../src/core/summary/summaryEntry';
 import { normalizeText } from '../../../src/core/text/normalizeText';
 
@@ -12,7 +12,7 @@ function createSearchText(record: VaultRecord, { profiles, locale }: SummaryOpti
   const terms = [
     record.title,
     pluralName,
-    findProfileName(profiles, record.profileId),
+    findProfileLabel(profiles, record.profileId),
     ...record.tags,
     ...listTemplateFields(record, locale).map((field) => describeWithoutSecret(field)?.text),
     ...record.customFields.map(({ label, value, isSecret }) =>

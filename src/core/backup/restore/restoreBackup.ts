@@ -6,6 +6,7 @@ import { scaleProgress, sumSizes } from '../../progress';
 import type { Services } from '../../services';
 import { applyPendingChangeSets } from '../../storage/applyPendingChangeSets';
 import type { Transaction } from '../../storage/Database';
+import { assertAvailableBytes } from '../../storage/files';
 import { writeLocalSecret } from '../../storage/localData';
 import { generateKit, getCurrentKitId, writePendingKit } from '../../vault/emergencyKit';
 import { installVault } from '../../vault/installVault';
@@ -15,7 +16,6 @@ import { getVaultSettings, writeVaultSettings } from '../../vault/vaultSettings'
 import type { ProgressListener } from '../../yieldToEventLoop';
 import { BACKUP_KEYS_SECRET, readBackupKeys } from '../backupKeys';
 import { updateBackupState } from '../backupState';
-import { assertAvailableBytes } from '../byteSources';
 import { createLocalBackup } from '../createLocalBackup';
 import { getLocalBackupPath, listLocalBackups, runBackupExclusive } from '../localBackups';
 import { closeBackup } from '../openBackup';
