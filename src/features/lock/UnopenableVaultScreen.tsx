@@ -4,7 +4,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import { wipeVault } from '../../core/vault/wipeVault';
@@ -17,7 +16,7 @@ const CONTENT_BY_CAUSE = {
     icon: LifeBuoy,
     title: 'This vault needs its recovery code',
     message:
-      'Your records are still here, but this device no longer has the key that goes with your PIN. That can happen after a phone is restored or reset.',
+      'Your records are still here, but this device no longer has the key that goes with your PIN. That can happen after a device is restored or reset.',
   },
   newerFormat: {
     icon: CircleArrowUp,
@@ -50,8 +49,7 @@ export function UnopenableVaultScreen({
 
   return (
     <FlowScreen
-      isCentered
-      picture={<StatusIcon icon={icon} tone={cause === 'failed' ? 'warning' : 'brand'} size={88} />}
+      status={{ icon, tone: cause === 'failed' ? 'warning' : 'brand' }}
       title={title}
       message={message}
       footer={

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile, StatusIcon } from '../../components/IconTile';
+import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { useServices } from '../../state/hooks';
@@ -17,7 +17,7 @@ export function CompromisedDeviceScreen({ onContinue }: { onContinue: () => void
 
   return (
     <FlowScreen
-      picture={<StatusIcon icon={ShieldAlert} tone="warning" size={64} />}
+      status={{ icon: ShieldAlert, tone: 'warning' }}
       title="This device isn’t safe for a vault"
       message="It looks rooted or jailbroken, so other apps could read what Kinfolio shows."
       footer={

@@ -54,7 +54,7 @@ export function WelcomeScreen(): ReactNode {
       isTitleLarge
       picture={<Logo size={76} />}
       title="Everything your family would need to find"
-      message="Accounts, policies, documents and passwords, locked on your phone."
+      message="Accounts, policies, documents and passwords, locked on your device."
       footer={choices.map(({ label, route }, index) => (
         <Button
           key={route}

@@ -85,7 +85,7 @@ export function ShareResult({ createdShare, onClose }: ShareResultProps): ReactN
         <>
           <ShareQrCode text={qrText} isHidden={isPasscodeRevealed} />
           <Text color="textBody" isCentered style={styles.instruction}>
-            Scan this in Kinfolio on the other phone, then tell them the passcode.
+            Scan this in Kinfolio on the other device, then tell them the passcode.
           </Text>
         </>
       ) : (

@@ -92,7 +92,7 @@ export function ReceiveShareScreen(): ReactNode {
       message={
         isScanning
           ? undefined
-          : 'Scan the QR code on the sender’s phone, or choose the file they sent. You’ll also need their passcode.'
+          : 'Scan the QR code on the sender’s device, or choose the file they sent. You’ll also need their passcode.'
       }
       footer={
         <>
