@@ -20,7 +20,7 @@ async function auditMainScreens(device: DeviceDriver): Promise<string[]> {
   await auditScreenWithText('Enter your PIN');
   await device.unlockVault();
   await revealNetWorth(device);
-  await auditScreenWithText('Net worth');
+  await auditScreenWithText(/^Net worth · /);
   await device.pressButton('Settings');
   await auditScreenWithText('Settings');
   await device.pressButton('Back');

@@ -56,7 +56,7 @@ export function PinResetHelp({ profile, isBlocked, onBack }: PinResetHelpProps):
           {isOwner && <Button label="Use recovery code" onPress={() => dispatch(openRecovery())} />}
           <Button
             label={isBlocked ? 'Choose another profile' : 'Try again'}
-            variant="outlined"
+            variant={isOwner ? 'text' : 'filled'}
             onPress={onBack}
           />
         </>

@@ -5,7 +5,6 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { StatusIcon } from '../../../components/IconTile';
 import { QrScanner } from '../../../components/QrScanner';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
 import { openFileSource } from '../../../core/backup/byteSources';
@@ -87,7 +86,7 @@ export function ReceiveShareScreen(): ReactNode {
   return (
     <FlowScreen
       onBack={isScanning ? () => showSourceStep({ isScanning: false }) : navigation.goBack}
-      picture={!isScanning && <StatusIcon icon={Inbox} tone="brand" size={60} />}
+      status={isScanning ? undefined : { icon: Inbox, tone: 'brand' }}
       title={isScanning ? 'Scan the share' : 'Receive a share'}
       message={
         isScanning
