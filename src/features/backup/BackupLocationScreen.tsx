@@ -101,7 +101,10 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
   }
 
   async function authorizeChange(): Promise<boolean> {
-    return isOnboarding || dispatch(authenticateUser('change the backup location'));
+    return (
+      isOnboarding ||
+      dispatch(authenticateUser('change the backup location', { requiresPin: true }))
+    );
   }
 
   async function chooseDirectory(): Promise<void> {
@@ -110,6 +113,12 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
     if (!directory) return;
     await runWithProgress((onProgress) => setBackupLocation(vault, directory, onProgress));
     setHasChosenDirectory(true);
+  }
+
+  async function setOffDevice(isOffDevice: boolean): Promise<void> {
+    // Choosing the directory already took the PIN during this visit.
+    if (hasChosenDirectory || (await authorizeChange()))
+      await setLocationOffDevice(vault, isOffDevice);
   }
 
   async function stopCopying(): Promise<void> {
@@ -177,7 +186,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
             subtitle="In the cloud, or on another device"
             isOn={location.isOffDevice}
             isDisabled={isBusy}
-            onChange={(isOn) => runAction(() => setLocationOffDevice(vault, isOn))}
+            onChange={(isOn) => runAction(() => setOffDevice(isOn))}
           />
         </Section>
       ) : (

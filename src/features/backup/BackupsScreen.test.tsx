@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../tests/support/appActions';
+import { enterPin, openTab, pressButton, pressSwitch } from '../../../tests/support/appActions';
 import { createBackupBytes, restoreWithPin } from '../../../tests/support/backups';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
@@ -70,14 +70,32 @@ test('choosing a location takes the PIN, and saves a checked copy', async () => 
   expect(services.externalStorage.files.size).toBe(1);
 });
 
-test('confirming that the location is off the device removes the warning', async () => {
+test('confirming that the location is off the device takes the PIN, and removes the warning', async () => {
   await openBackups(({ vault }) => setBackupLocation(vault, DIRECTORY));
   await pressButton(/^Backup location/);
   await screen.findByText(/doesn’t survive losing the device/);
 
-  await act(async () => fireEvent.press(screen.getByRole('switch')));
+  await pressSwitch(/^This folder is off this device/);
+  await enterPin();
 
   await waitFor(() => expect(screen.queryByText(/doesn’t survive losing/)).not.toBeOnTheScreen());
+});
+
+test('biometrics do not replace the PIN for a change of location', async () => {
+  const { services } = await openBackups();
+  await pressButton('Back');
+  await openTab('Home');
+  await pressButton('Settings');
+  await pressSwitch(/^Use face/i);
+  await enterPin();
+  await screen.findByRole('switch', { name: /^Use face/i, checked: true });
+  await pressButton('Back');
+
+  await pressButton(/^Keep a copy off this device/);
+  await pressButton('Choose a folder');
+
+  expect(await screen.findByText(/PIN to change the backup location/)).toBeOnTheScreen();
+  expect(services.externalStorage.files.size).toBe(0);
 });
 
 test('a backup kept from a restore is deleted after a confirmation and the PIN', async () => {
