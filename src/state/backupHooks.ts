@@ -1,7 +1,7 @@
 import type { BackupFailure } from '../core/backup/backupState';
 import type { BackupStatus } from '../core/backup/backupStatus';
 import { formatCount } from '../core/text/formatCount';
-import { useAppSelector } from './hooks';
+import { useAppSelector, useSession } from './hooks';
 import { useAppNavigation, type RouteTarget } from './navigation';
 
 interface BackupNotice {
@@ -24,8 +24,14 @@ const FAILURE_CAUSES: Record<BackupFailure, string> = {
   unknown: 'The file couldn’t be written.',
 };
 
-function getBackupNotice(status: BackupStatus): BackupNotice | null {
-  const { failures, location, uncopiedChangeCount } = status;
+/** The count covers every profile, so a member, who sees only their own, gets 0. */
+export function getVisibleUncopiedChangeCount(status: BackupStatus, isOwner: boolean): number {
+  return isOwner ? status.uncopiedChangeCount : 0;
+}
+
+function getBackupNotice(status: BackupStatus, isOwner: boolean): BackupNotice | null {
+  const { failures, location } = status;
+  const uncopiedChangeCount = getVisibleUncopiedChangeCount(status, isOwner);
   const changes = formatCount(uncopiedChangeCount, 'change');
   if (failures.backup) {
     const messageSuffix = status.lastBackup ? ' Your earlier backups are safe.' : '';
@@ -69,7 +75,8 @@ export function useBackupStatus(): BackupStatus | null {
 export function useBackupBanner(): BackupBannerProps | null {
   const navigation = useAppNavigation();
   const status = useBackupStatus();
-  const notice = status && getBackupNotice(status);
+  const { isOwner } = useSession();
+  const notice = status && getBackupNotice(status, isOwner);
   if (!notice) return null;
   const { action } = notice;
   return {

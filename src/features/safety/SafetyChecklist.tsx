@@ -7,6 +7,7 @@ import { useLocale } from '../../components/componentContext';
 import { StatusHeader } from '../../components/StatusHeader';
 import { toCalendarDate } from '../../core/schedule/calendarDate';
 import { formatShortDate, formatTimeAgo } from '../../core/schedule/formatDate';
+import { useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useNow, useToday } from '../../state/useNow';
 import { describeProgress, describeUncopiedChanges, type SafetyStep } from './safetySteps';
@@ -43,6 +44,7 @@ export function SafetyChecklist({ facts, steps }: SafetyStatus): ReactNode {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const nowMs = useNow();
+  const { isOwner } = useSession();
 
   function formatPassedAt({ check }: SafetyStep): string | undefined {
     if (check.problem !== null) return undefined;
@@ -53,7 +55,7 @@ export function SafetyChecklist({ facts, steps }: SafetyStatus): ReactNode {
 
   function renderStep(step: SafetyStep): ReactNode {
     const { check, title, note, route } = step;
-    const notes = [note, check.id === 'offDevice' && describeUncopiedChanges(facts)];
+    const notes = [note, check.id === 'offDevice' && describeUncopiedChanges(facts, isOwner)];
     return (
       <StepRow
         key={check.id}

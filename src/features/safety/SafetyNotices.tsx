@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { acknowledgeKit, readKitChange, type KitChange } from '../../core/kit/kitAcknowledgement';
 import type { Session } from '../../core/profiles/session';
 import { useBackupBanner } from '../../state/backupHooks';
-import { useVault } from '../../state/hooks';
+import { useSession, useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
 import { describeProgress, describeUncopiedChanges } from './safetySteps';
@@ -53,13 +53,14 @@ function PendingKitNotice({ facts: { kitId, pendingKitId } }: SafetyStatus): Rea
 /** One notice: a backup failure, or else the next step, or else what the outside copy lacks. */
 function NextStepNotice({ status }: { status: SafetyStatus | undefined }): ReactNode {
   const navigation = useAppNavigation();
+  const { isOwner } = useSession();
   const banner = useBackupBanner();
   const step = status?.steps.find(
     ({ check: { problem }, route }) => problem && problem !== 'vaultEmpty' && route,
   );
   if (banner?.tone === 'danger' || !status || !step?.route) return banner && <Banner {...banner} />;
   const { title, route } = step;
-  const lines = [describeProgress(status.steps), describeUncopiedChanges(status.facts)];
+  const lines = [describeProgress(status.steps), describeUncopiedChanges(status.facts, isOwner)];
   return (
     <Card>
       <Row

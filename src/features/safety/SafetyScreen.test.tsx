@@ -105,6 +105,19 @@ test('a member sees the checks but not the owner’s kit controls', async () => 
   expect(screen.queryByRole('button', { name: /recovery code/ })).toBeNull();
 });
 
+test('a member is not told how many records the family has', async () => {
+  await openAsMember([{}, {}]);
+
+  await screen.findByText(/^2 of 4 safety steps done/);
+  expect(screen.queryByText(/3 records/)).toBeNull();
+  await openTab('Safety');
+  await screen.findByText('Ask the vault’s owner');
+  expect(screen.queryByText(/3 records/)).toBeNull();
+  await pressButton(/^Backup and export/);
+  await screen.findAllByRole('button', { name: /^Backup location/ });
+  expect(screen.queryByText(/3 records/)).toBeNull();
+});
+
 test('the lock button locks the vault', async () => {
   await renderUnlockedApp();
   await openTab('Safety');

@@ -1,6 +1,7 @@
 import type { SafetyCheck, SafetyCheckId, SafetyProblem } from '../../core/safety/safetyChecks';
 import type { SafetyFacts } from '../../core/safety/safetyFacts';
 import { formatCount } from '../../core/text/formatCount';
+import { getVisibleUncopiedChangeCount } from '../../state/backupHooks';
 import type { RouteTarget } from '../../state/navigation';
 
 /** A check in the user's words. */
@@ -64,9 +65,10 @@ export function describeCheck(
   return { check, route, title: PASSED_TITLES[check.id], note };
 }
 
-/** Null when a checked copy holds every change. */
-export function describeUncopiedChanges({ backup }: SafetyFacts): string | null {
-  const { location, uncopiedChangeCount } = backup;
+/** Null when a checked copy holds every change, and for a member. */
+export function describeUncopiedChanges({ backup }: SafetyFacts, isOwner: boolean): string | null {
+  const { location } = backup;
+  const uncopiedChangeCount = getVisibleUncopiedChangeCount(backup, isOwner);
   if (uncopiedChangeCount === 0) return null;
   return location
     ? `The copy in ${location.name} lacks ${formatCount(uncopiedChangeCount, 'change')}`
