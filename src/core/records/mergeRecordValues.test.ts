@@ -33,6 +33,11 @@ test('lists what is added and what is replaced', () => {
   ]);
 });
 
+test('labels a replaced title as the editor does', () => {
+  const { changes } = mergeLoans({}, { title: 'Home loan' });
+  expect(changes).toEqual([{ label: 'Title', type: 'replaced' }]);
+});
+
 test('joins tags and attachments', () => {
   const { values } = mergeLoans(
     { tags: ['Home'], attachments: [{ id: 'a' }] },

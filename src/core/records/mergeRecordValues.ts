@@ -150,7 +150,7 @@ function applyValues(existing: RecordValues, incoming: RecordValues): RecordValu
 function listLabelledValues(values: RecordValues): LabelledValue[] {
   const { category, isLiability, isLiquid, isInvestment } = values;
   return omitEmptyValues([
-    { key: 'title', label: 'Name', value: values.title },
+    { key: 'title', label: 'Title', value: values.title },
     ...listAmounts({ ...values, fields: {} }),
     ...Object.entries(values.fields).map(([key, value]) => ({
       key: `fields.${key}`,
