@@ -70,10 +70,13 @@ export async function isMarkerOutdated(vault: Vault, marker: ChangeMarker): Prom
   return false;
 }
 
-/** Of every profile, those in Trash included. */
+/** Of every profile, including those in Trash and those that sync delivered to a locked profile. */
 export async function countStoredRecords(reader: SqlReader): Promise<number> {
   const [row] = await reader.selectRows<{ recordCount: number }>(
-    "SELECT COUNT(*) AS recordCount FROM entities WHERE collection = 'record'",
+    `SELECT (SELECT COUNT(*) FROM entities WHERE collection = 'record')
+       + (SELECT COUNT(DISTINCT entity_id) FROM change_sets
+          WHERE is_pending = 1 AND collection = 'record'
+            AND entity_id NOT IN (SELECT id FROM entities)) AS recordCount`,
   );
   return row?.recordCount ?? 0;
 }

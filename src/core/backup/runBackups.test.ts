@@ -8,11 +8,13 @@ import {
   restoreWithCode,
   runAllDueBackups,
 } from '../../../tests/support/backups';
+import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { getAttachmentPath } from '../attachments/attachmentStore';
 import { recordAuditEvent } from '../audit/auditLog';
 import { DAY_MS, HOUR_MS } from '../durations';
+import { createProfile, setProfilePin } from '../profiles/manageProfiles';
 import { purgeRecords } from '../records/recordStore';
 import { readBackupStatus } from './backupStatus';
 import { getPoolDirectory, listLocalBackups } from './localBackups';
@@ -42,6 +44,22 @@ test('a vault that has never held a record is not backed up', async () => {
   await runAllDueBackups(vault);
 
   expect(await listBackups(vault)).toEqual([]);
+});
+
+test('a device that holds only a locked profile’s records is backed up', async () => {
+  const owner = await createTestVault({ records: [{}, {}] });
+  await setProfilePin(owner.session, owner.session.profileId, '246802');
+  const profileId = await createProfile(owner.session, {
+    name: 'Ravi',
+    color: '#128BA5',
+    relationship: 'partner',
+  });
+  const { vault } = await createJoinedDevice(owner, { profileId });
+  await syncVaults(owner.vault, vault);
+
+  await runDue(vault);
+
+  expect(await readBackupStatus(vault)).toMatchObject({ storedRecordCount: 2, backupCount: 1 });
 });
 
 test.each([
