@@ -91,12 +91,14 @@ test('only the current user can read the output', () => {
   expect(sharedBits).toEqual(Array(7).fill(0));
 });
 
-test('it accepts unpacked files and the text of the QR code', () => {
+test('it accepts unpacked files', () => {
   unpackBackup();
-  const input = `KINFOLIO-KIT:${backup.kitId}:${backup.code}`;
+  const { stdout } = runCommand({ paths: ['unpacked', 'output'] });
+  expect(stdout).toContain('Wrote 1 record and 2 attachments');
+});
 
-  const { stdout } = runCommand({ input, paths: ['unpacked', 'output'] });
-
+test('it accepts the text of the QR code', () => {
+  const { stdout } = runCommand({ input: `KINFOLIO-KIT:${backup.kitId}:${backup.code}` });
   expect(stdout).toContain('Wrote 1 record and 2 attachments');
 });
 

@@ -38,10 +38,13 @@ test('writes a small rate without an exponent', () => {
   expect(parseBody({ base: 'EUR', rates: { XAU: 4.2e-7 } })).toEqual({ XAU: '0.00000042' });
 });
 
-test('accepts lower-case codes and skips tokens that are not currencies', () => {
-  expect(parseBody({ base: 'eur', rates: { usd: 1.1, usdt: 1.1, '1inch': 0 } })).toEqual({
-    USD: '1.1',
-  });
+test('accepts lower-case codes', () => {
+  expect(parseBody({ base: 'eur', rates: { usd: 1.1 } })).toEqual({ USD: '1.1' });
+});
+
+test('skips tokens that are not currencies', () => {
+  const rates = { USD: 1.1, usdt: 1.1, '1inch': 0 };
+  expect(parseBody({ base: 'EUR', rates })).toEqual({ USD: '1.1' });
 });
 
 test('converts a table in another base', () => {
