@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { TaskProgressBar } from '../../../components/ProgressBar';
 import { getPreviewType } from '../../../components/record/AttachmentPreview';
 import { FormScreen } from '../../../components/screens/FormScreen';
 import { ToggleRow } from '../../../components/ToggleRow';
@@ -108,7 +108,10 @@ export function ShareForm({
       footer={
         <>
           {isFileOnly && progress && (
-            <ProgressBar fraction={progress.fraction} accessibilityLabel="Encrypting the file" />
+            <TaskProgressBar
+              fraction={progress.fraction}
+              accessibilityLabel="Encrypting the file"
+            />
           )}
           {isFileOnly ? (
             <Note

@@ -13,7 +13,6 @@ import { Icon } from '../../../components/Icon';
 import { QrCode } from '../../../components/QrCode';
 import { FormScreen } from '../../../components/screens/FormScreen';
 import { Text } from '../../../components/Text';
-import { useErrorToast } from '../../../components/toast/useErrorToast';
 import { sendShareFile, type CreatedShare } from '../../../core/sharing/createShare';
 import { formatCount } from '../../../core/text/formatCount';
 import { useSession } from '../../../state/hooks';
@@ -61,7 +60,6 @@ export function ShareResult({ createdShare, onClose }: ShareResultProps): ReactN
   const locale = useLocale();
   const nowMs = useNow();
   const session = useSession();
-  const showError = useErrorToast();
   const [isPasscodeRevealed, setIsPasscodeRevealed] = useState(false);
   const { share, qrText } = createdShare;
 
@@ -75,7 +73,7 @@ export function ShareResult({ createdShare, onClose }: ShareResultProps): ReactN
             label={qrText ? 'Send as a file instead' : 'Send the file'}
             icon={FileLock}
             variant={qrText ? 'tonal' : 'filled'}
-            onPress={() => sendShareFile(session, createdShare).catch(showError)}
+            onPress={() => sendShareFile(session, createdShare)}
           />
           <Note isCentered text={FILE_NOTE} />
         </>

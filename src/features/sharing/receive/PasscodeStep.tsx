@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { useLocale } from '../../../components/componentContext';
 import { TextField } from '../../../components/fields/TextField';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { TaskProgressBar } from '../../../components/ProgressBar';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
 import { hasErrorCode } from '../../../core/errors';
 import { importShare, type SharePackage } from '../../../core/sharing/importShare';
@@ -84,7 +84,7 @@ export function PasscodeStep({
         hint={`Access ends: ${formatDayAndTime(sharePackage.header.expiresAt, nowMs, locale)}`}
       />
       {fraction ? (
-        <ProgressBar fraction={fraction} accessibilityLabel="Checking the files" />
+        <TaskProgressBar fraction={fraction} accessibilityLabel="Checking the files" />
       ) : null}
     </FlowScreen>
   );
