@@ -1,20 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../tests/support/appActions';
-import { openNewRecord, saveRecord, typeInField } from '../../tests/support/editorActions';
+import {
+  choosePin,
+  enterPin,
+  openTab,
+  pressButton,
+  typeInField,
+} from '../../tests/support/appActions';
+import { openNewRecord, saveRecord } from '../../tests/support/editorActions';
 import { enterRecoveryCode, readDisplayedCode } from '../../tests/support/kitActions';
 import { launchAndUnlockApp, renderApp } from '../../tests/support/renderApp';
 import { revealNetWorth } from '../../tests/support/revealNetWorth';
 
-async function choosePin() {
-  await enterPin();
-  await screen.findByText('Enter it once more');
-  await enterPin();
-}
-
 async function createVaultAndPrintKit() {
   await pressButton('Create my vault');
-  await choosePin();
+  await choosePin('Choose a 6-digit PIN');
   await pressButton('Not now');
   await typeInField('Your first name', 'Maya');
   await pressButton('Continue');
@@ -64,7 +64,7 @@ test('a new vault survives a wipe through its kit and a backup', async () => {
   await enterRecoveryCode(code);
   await pressButton('Continue');
   await pressButton('Restore this backup');
-  await choosePin();
+  await choosePin('Choose a new PIN');
 
   expect(await screen.findByText('Berlin account')).toBeOnTheScreen();
   expect(screen.getByText('Car loan')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { readPendingKit } from '../../src/core/vault/emergencyKit';
-import { enterPin, pressButton } from '../support/appActions';
+import { choosePin, pressButton, typeInField } from '../support/appActions';
 import { reopenTestVault } from '../support/createTestVault';
 import { confirmDisplayedKit } from '../support/kitActions';
 import { launchAndUnlockApp, renderApp } from '../support/renderApp';
@@ -9,12 +9,9 @@ import { launchAndUnlockApp, renderApp } from '../support/renderApp';
 test('acceptance 1: onboarding shows the recovery code once and ends on the empty prompt', async () => {
   const { services } = await renderApp();
   await pressButton('Create my vault');
-  await enterPin();
-  await screen.findByText('Enter it once more');
-  await enterPin();
+  await choosePin('Choose a 6-digit PIN');
   await pressButton('Not now');
-  fireEvent.changeText(await screen.findByLabelText('Your first name'), 'Maya');
-  await screen.findByDisplayValue('Maya');
+  await typeInField('Your first name', 'Maya');
   await pressButton('Continue');
 
   const code = await confirmDisplayedKit();

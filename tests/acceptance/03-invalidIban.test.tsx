@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/appActions';
-import { openNewRecord, readStoredRecords, typeInField } from '../support/editorActions';
+import { pressButton, typeInField } from '../support/appActions';
+import { openNewRecord, readStoredRecords } from '../support/editorActions';
 import { renderUnlockedApp } from '../support/renderApp';
 
 test('acceptance 3: the IBAN "GB00TEST" shows a validation error that blocks the save', async () => {

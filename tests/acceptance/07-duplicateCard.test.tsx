@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/appActions';
-import { openNewRecord, typeInField } from '../support/editorActions';
+import { pressButton, typeInField } from '../support/appActions';
+import { openNewRecord } from '../support/editorActions';
 import { renderUnlockedApp } from '../support/renderApp';
 
 test('acceptance 7: a second card with the number ending 4242 opens the duplicate dialog', async () => {

@@ -1,11 +1,9 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
 import { openSyncScreen } from '../../src/features/sync/testing/syncScreenActions';
-import { enterPin, openTab, pressButton } from '../support/appActions';
+import { enterPin, openTab, pressButton, type Queries, typeInField } from '../support/appActions';
 import { createPairedVaults } from '../support/createPairedVaults';
 import { renderApps } from '../support/renderApp';
-
-type Queries = Awaited<ReturnType<typeof renderApps>>[number]['screen'];
 
 async function openRecord(queries: Queries, title: string) {
   await openTab('Records', queries);
@@ -16,7 +14,7 @@ async function openRecord(queries: Queries, title: string) {
 async function editField(queries: Queries, label: string, text: string) {
   await openRecord(queries, 'Checking');
   await pressButton('Edit', queries);
-  fireEvent.changeText(await queries.findByLabelText(label), text);
+  await typeInField(label, text, queries);
   await pressButton('Save', queries);
   await queries.findByText('History');
   await pressButton('Back', queries);

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '../support/appActions';
+import { openTab, pressButton, typeInField } from '../support/appActions';
 import { createTestVault } from '../support/createTestVault';
 import { launchAndUnlockApp } from '../support/renderApp';
 
@@ -11,8 +11,8 @@ test('acceptance 11: with notifications denied, the timeline shows a due date an
 
   await openTab('Reminders');
   await pressButton('Add a bill');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Water');
-  fireEvent.changeText(screen.getByLabelText(/^(next )?due date$/i), '03/20/2027');
+  await typeInField('Title', 'Water');
+  await typeInField(/^(next )?due date$/i, '03/20/2027');
   await pressButton('Save');
   await screen.findByText('Mark paid');
   await pressButton('Back');

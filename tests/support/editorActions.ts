@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readAllRecords } from '../../src/core/records/readRecords';
-import { pressButton } from './appActions';
+import { pressButton, typeInField } from './appActions';
 import type { TestServices } from './createTestServices';
 import { reopenTestVault } from './createTestVault';
 
@@ -19,11 +19,6 @@ export async function openRecordEditor(title: string): Promise<void> {
   await pressButton(new RegExp(`^${title}`));
   await pressButton('Edit');
   await screen.findByLabelText('Title');
-}
-
-export async function typeInField(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }
 
 /** Types `text` and leaves the field. */

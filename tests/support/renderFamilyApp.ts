@@ -21,10 +21,3 @@ export async function renderFamilyApp(options: FamilyAppOptions = {}) {
   await screen.findByRole('tab', { name: 'Home' });
   return family;
 }
-
-/** Enters a new PIN twice, starting at the step titled `title`. */
-export async function choosePin(title: string, pin: string): Promise<void> {
-  await screen.findByText(title);
-  await enterPin(pin);
-  await enterPin(pin);
-}

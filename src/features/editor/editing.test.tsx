@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../tests/support/appActions';
+import { pressButton, typeInField } from '../../../tests/support/appActions';
 import type { TestServices } from '../../../tests/support/createTestServices';
 import {
   fillField,
   openNewRecord,
   readStoredRecords,
   saveRecord,
-  typeInField,
 } from '../../../tests/support/editorActions';
 import { renderUnlockedApp } from '../../../tests/support/renderApp';
 

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../tests/support/appActions';
-import {
-  openNewRecord,
-  readStoredRecords,
-  saveRecord,
-  typeInField,
-} from '../../../tests/support/editorActions';
+import { pressButton, typeInField } from '../../../tests/support/appActions';
+import { openNewRecord, readStoredRecords, saveRecord } from '../../../tests/support/editorActions';
 import { renderUnlockedApp } from '../../../tests/support/renderApp';
 import { CATEGORY_IDS } from '../../core/records/categories';
 import { getTemplate, isFieldOffered } from '../../core/records/templates';

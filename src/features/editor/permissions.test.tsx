@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../tests/support/appActions';
+import { enterPin, openTab, pressButton, typeInField } from '../../../tests/support/appActions';
 import { MEMBER_VALUES, OWNER_PIN } from '../../../tests/support/createFamilyVault';
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
-import { openNewRecord, typeInField } from '../../../tests/support/editorActions';
+import { openNewRecord } from '../../../tests/support/editorActions';
 import { renderApp } from '../../../tests/support/renderApp';
 import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 import { createProfile, setProfilePin, updateProfile } from '../../core/profiles/manageProfiles';

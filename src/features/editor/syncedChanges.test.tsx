@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../tests/support/appActions';
+import { pressButton, typeInField } from '../../../tests/support/appActions';
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import {
@@ -8,7 +8,6 @@ import {
   openRecordEditor,
   readStoredRecords,
   saveRecord,
-  typeInField,
 } from '../../../tests/support/editorActions';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { patchRecord, writeRecords } from '../../core/records/recordStore';

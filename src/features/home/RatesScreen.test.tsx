@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../tests/support/appActions';
+import { pressButton, typeInField } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp, renderUnlockedApp } from '../../../tests/support/renderApp';
 import { revealNetWorth } from '../../../tests/support/revealNetWorth';
@@ -17,7 +17,7 @@ async function openMissingRate() {
 }
 
 async function saveRate(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await typeInField(label, text);
   await pressButton('Save');
 }
 

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../tests/support/appActions';
+import { pressButton, typeInField } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { revealNetWorth } from '../../../tests/support/revealNetWorth';
@@ -20,7 +20,7 @@ async function openAccount() {
 
 async function saveBalance(text: string) {
   await pressButton('Update balance');
-  fireEvent.changeText(await screen.findByLabelText('Balance in EUR'), text);
+  await typeInField('Balance in EUR', text);
   await pressButton('Save');
 }
 

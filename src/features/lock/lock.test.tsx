@@ -1,6 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, enterPin, pressButton, setAppState } from '../../../tests/support/appActions';
+import {
+  advanceTime,
+  enterPin,
+  pressButton,
+  setAppState,
+  typeInField,
+} from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp, renderApp, renderUnlockedApp } from '../../../tests/support/renderApp';
 import { DEFAULT_DEVICE_SETTINGS, writeDeviceSettings } from '../../core/vault/deviceSettings';
@@ -101,7 +107,7 @@ test('an accepted recovery code is forgotten when the screen turns off', async (
   const { services, recoveryCode } = await createDeviceWithoutKeystore();
   await renderApp(services);
   await pressButton('Use recovery code');
-  fireEvent.changeText(await screen.findByLabelText('Group 1'), recoveryCode);
+  await typeInField('Group 1', recoveryCode);
   await pressButton('Continue');
   await pressButton('1');
   await act(async () => services.appLifecycle.turnScreenOff());
@@ -112,7 +118,7 @@ test('a database without its keystore opens with the recovery code and a new PIN
   const { services, recoveryCode } = await createDeviceWithoutKeystore();
   await renderApp(services);
   await pressButton('Use recovery code');
-  fireEvent.changeText(await screen.findByLabelText('Group 1'), recoveryCode);
+  await typeInField('Group 1', recoveryCode);
   await pressButton('Continue');
   await enterPin('918273');
   await enterPin('918273');

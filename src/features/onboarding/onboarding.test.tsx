@@ -1,20 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, pressButton } from '../../../tests/support/appActions';
+import { choosePin, enterPin, pressButton, typeInField } from '../../../tests/support/appActions';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { reopenTestVault } from '../../../tests/support/createTestVault';
 import { renderApp } from '../../../tests/support/renderApp';
 import { getOwnerProfile } from '../../core/profiles/profile';
 import { getVaultSettings } from '../../core/vault/vaultSettings';
 
-async function choosePin() {
+async function startVaultCreation() {
   await pressButton('Create my vault');
-  await enterPin();
-  await enterPin();
+  await choosePin('Choose a 6-digit PIN');
 }
 
 async function submitOwner(name) {
-  fireEvent.changeText(await screen.findByLabelText('Your first name'), name);
+  await typeInField('Your first name', name);
   await pressButton('Continue');
 }
 
@@ -28,7 +27,7 @@ test('creates the owner with the currency of the device', async () => {
   const services = createTestServices();
   services.device.info.currency = 'INR';
   await renderApp(services);
-  await choosePin();
+  await startVaultCreation();
   await pressButton('Not now');
   await submitOwner(' Asha ');
   await screen.findByText('Your Emergency Kit');
@@ -49,7 +48,7 @@ test('two different PINs start the step again', async () => {
 
 test('opting into biometrics stores the key', async () => {
   const { services } = await renderApp();
-  await choosePin();
+  await startVaultCreation();
   await pressButton(/^Use face/i);
   await submitOwner('Asha');
   await waitFor(() => expect(services.keystore.items.get('biometricKey')).toBeDefined());
@@ -59,13 +58,13 @@ test('a device without biometrics skips that step', async () => {
   const services = createTestServices();
   services.biometrics.biometricType = null;
   await renderApp(services);
-  await choosePin();
+  await startVaultCreation();
   expect(await screen.findByText('Whose vault is this?')).toBeOnTheScreen();
 });
 
 test('a profile needs a name', async () => {
   await renderApp();
-  await choosePin();
+  await startVaultCreation();
   await pressButton('Not now');
   await submitOwner('  ');
   expect(screen.getByText('Enter a name for your profile.')).toBeOnTheScreen();
@@ -73,7 +72,7 @@ test('a profile needs a name', async () => {
 
 test('a full disk is reported and the name is kept', async () => {
   const { services } = await renderApp();
-  await choosePin();
+  await startVaultCreation();
   await pressButton('Not now');
   services.faults.failWrite(2, 'diskFull');
   await submitOwner('Asha');

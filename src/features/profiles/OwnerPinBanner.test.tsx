@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, pressButton } from '../../../tests/support/appActions';
+import { choosePin, enterPin, pressButton } from '../../../tests/support/appActions';
 import { createFamilyVault, OWNER_PIN } from '../../../tests/support/createFamilyVault';
 import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { renderApp } from '../../../tests/support/renderApp';
-import { choosePin, renderFamilyApp } from '../../../tests/support/renderFamilyApp';
+import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 import { setProfilePin, updateProfile } from '../../core/profiles/manageProfiles';
 
 const NOTICE = /Your profile has no PIN/;

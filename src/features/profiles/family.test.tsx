@@ -1,15 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
+  choosePin,
   enterPin,
   openTab,
   pressButton,
   pressRadio,
   pressSwitch,
+  typeInField,
 } from '../../../tests/support/appActions';
 import { MEMBER_PIN, OWNER_PIN, WRONG_PIN } from '../../../tests/support/createFamilyVault';
 import { renderUnlockedApp } from '../../../tests/support/renderApp';
-import { choosePin, renderFamilyApp } from '../../../tests/support/renderFamilyApp';
+import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 
 const NEW_PIN = '918273';
 
@@ -32,7 +34,7 @@ async function openOwnDetailAsMember(options) {
 }
 
 async function enterName(name) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await typeInField('Name', name);
 }
 
 describe('the owner', () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../tests/support/appActions';
+import { enterPin, openTab, pressButton, typeInField } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp, renderApp, renderUnlockedApp } from '../../../tests/support/renderApp';
 import { scheduleReminders } from '../../core/schedule/scheduleReminders';
@@ -62,7 +62,7 @@ test('an overdue item that does not recur can have its date cleared', async () =
 test('an overdue item that does not recur can have its date changed', async () => {
   await openReminders({ ...LATE_BILL, recurrence: 'none' });
   await pressButton('Change, Water');
-  fireEvent.changeText(await screen.findByLabelText('New date'), '3/18/2027');
+  await typeInField('New date', '3/18/2027');
   await pressButton('Save date');
   expect(await screen.findByText('Payment · in 3 days')).toBeOnTheScreen();
 });

@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressRadio, pressSwitch } from '../../../tests/support/appActions';
+import {
+  pressButton,
+  pressRadio,
+  pressSwitch,
+  typeInField,
+} from '../../../tests/support/appActions';
 import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 import { readDeviceSettings } from '../../core/vault/deviceSettings';
 
@@ -14,14 +19,14 @@ async function openSettings(options) {
 
 async function saveRateSource(text) {
   await pressButton(/^Rate source/);
-  fireEvent.changeText(await screen.findByLabelText('Web address'), text);
+  await typeInField('Web address', text);
   await pressButton('Save');
 }
 
 test('the preferred currency changes', async () => {
   await openSettings();
   await pressButton(/^Preferred currency/);
-  fireEvent.changeText(await screen.findByLabelText('Search currencies'), 'EUR');
+  await typeInField('Search currencies', 'EUR');
   await pressRadio('Euro');
   expect(await screen.findByRole('button', { name: 'EUR' })).toBeOnTheScreen();
 });

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, pressButton, pressRadio, pressSwitch } from '../../../tests/support/appActions';
+import {
+  choosePin,
+  enterPin,
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from '../../../tests/support/appActions';
 import { renderApp, renderUnlockedApp } from '../../../tests/support/renderApp';
-import { choosePin, renderFamilyApp } from '../../../tests/support/renderFamilyApp';
+import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
 import { readDeviceSettings } from '../../core/vault/deviceSettings';
 import { BACKUPS_DIRECTORY } from '../../core/vault/vaultDirectories';
 

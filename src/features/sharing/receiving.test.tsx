@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '../../../tests/support/appActions';
+import { advanceTime, pressButton, scanQrCode } from '../../../tests/support/appActions';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { HOUR_MS } from '../../core/durations';
 import { revokeShare } from '../../core/sharing/sentShares';
@@ -24,18 +24,17 @@ async function launchSharesScreen(services) {
   return app;
 }
 
-async function scanQrCode(camera, text) {
+async function scanShare(camera, text) {
   await pressButton('Receive a share');
   await pressButton('Scan a QR code');
-  await waitFor(() => expect(camera.qrCodeListeners.size).toBe(1));
-  await act(async () => camera.showQrCode(text));
+  await scanQrCode(camera, text);
 }
 
 test('a scanned record is read-only, with its secrets masked', async () => {
   const { services, created } = await createPackage();
   const { camera } = await launchSharesScreen(services);
 
-  await scanQrCode(camera, created.qrText);
+  await scanShare(camera, created.qrText);
   await enterPasscode(created.passcode);
   await pressButton(/^Joint checking/);
 
@@ -94,7 +93,7 @@ test('a file that is neither a photo nor a PDF says why it does not open', async
 describe('has its own message for', () => {
   test('a QR code of another kind', async () => {
     const { camera } = await launchSharesScreen((await createPackage()).services);
-    await scanQrCode(camera, 'https://example.com');
+    await scanShare(camera, 'https://example.com');
     expect(await screen.findByText(/^That QR code isn’t a Kinfolio share/)).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterPin, pressButton, pressSwitch } from '../../../tests/support/appActions';
+import { enterPin, pressButton, pressSwitch, typeInField } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { renderFamilyApp } from '../../../tests/support/renderFamilyApp';
@@ -17,7 +17,7 @@ async function renderShareForm(file?: { name: string; mimeType: string }) {
 
 test('asks who the share is for', async () => {
   await renderShareForm();
-  fireEvent.changeText(screen.getByLabelText('Who is it for?'), ' ');
+  await typeInField('Who is it for?', ' ');
 
   await pressButton('Show QR code');
 

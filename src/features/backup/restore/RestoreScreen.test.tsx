@@ -1,6 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../../tests/support/appActions';
+import {
+  choosePin,
+  enterPin,
+  openTab,
+  pressButton,
+  scanQrCode,
+  typeInField,
+} from '../../../../tests/support/appActions';
 import {
   addRecord,
   createBackupBytes,
@@ -33,21 +40,17 @@ async function chooseFile(bytes, services = createTestServices()) {
 }
 
 async function submitCode(code) {
-  fireEvent.changeText(await screen.findByLabelText('Group 1'), code);
+  await typeInField('Group 1', code);
   await pressButton('Continue');
 }
 
-async function scanQrCode(camera, text) {
+async function scanKit(camera, text) {
   await pressButton('Scan the kit instead');
-  await screen.findByTestId('camera-view');
-  await act(async () => camera.showQrCode(text));
+  await scanQrCode(camera, text);
 }
 
-async function chooseNewPin() {
-  await screen.findByText('Choose a new PIN');
-  await enterPin(NEW_PINS.pin);
-  await screen.findByText('Enter it once more');
-  await enterPin(NEW_PINS.pin);
+function chooseNewPin() {
+  return choosePin('Choose a new PIN', NEW_PINS.pin);
 }
 
 function replaceText(bytes, text, replacement) {
@@ -81,7 +84,7 @@ test('the summary shows its amounts after a restore, without asking for the new 
 test('scanning the kit opens the backup', async () => {
   const { camera } = await chooseFile(source.bytes);
 
-  await scanQrCode(camera, formatKitQrCode({ kitId: source.kitId, code: source.recoveryCode }));
+  await scanKit(camera, formatKitQrCode({ kitId: source.kitId, code: source.recoveryCode }));
 
   expect(await screen.findByText('What it holds')).toBeOnTheScreen();
 });
@@ -100,7 +103,7 @@ test('another kit’s QR code names both kits', async () => {
   const { services, camera } = await chooseFile(source.bytes);
   const code = generateRecoveryCode(services.crypto);
 
-  await scanQrCode(camera, formatKitQrCode({ kitId: 'UUUU', code }));
+  await scanKit(camera, formatKitQrCode({ kitId: 'UUUU', code }));
 
   const expectedMessage = `That is kit UUUU. You need the Emergency Kit marked ${source.kitId}.`;
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -110,7 +113,7 @@ test('a mistyped code names its group and cannot be submitted', async () => {
   await chooseFile(source.bytes);
   const invalidCode = `${source.recoveryCode.slice(0, 10)}U${source.recoveryCode.slice(11)}`;
 
-  fireEvent.changeText(await screen.findByLabelText('Group 1'), invalidCode);
+  await typeInField('Group 1', invalidCode);
 
   expect(screen.getByText(/Group 3 has a typo/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();

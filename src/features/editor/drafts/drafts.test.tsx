@@ -6,6 +6,7 @@ import {
   enterPin,
   pressButton,
   setAppState,
+  typeInField,
 } from '../../../../tests/support/appActions';
 import type { TestServices } from '../../../../tests/support/createTestServices';
 import { createTestVault, reopenTestVault } from '../../../../tests/support/createTestVault';
@@ -14,7 +15,6 @@ import {
   openRecordEditor,
   readStoredRecords,
   saveRecord,
-  typeInField,
 } from '../../../../tests/support/editorActions';
 import {
   launchAndUnlockApp,

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../../tests/support/appActions';
+import { enterPin, openTab, pressButton, typeInField } from '../../../../tests/support/appActions';
 import { createFamilyVault } from '../../../../tests/support/createFamilyVault';
-import { typeInField } from '../../../../tests/support/editorActions';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { renderFamilyApp } from '../../../../tests/support/renderFamilyApp';
 import { trashRecords } from '../../../core/records/recordStore';

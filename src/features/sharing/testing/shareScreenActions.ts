@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { openTab, pressButton } from '../../../../tests/support/appActions';
+import {
+  openTab,
+  pressButton,
+  pressCheckbox,
+  typeInField,
+} from '../../../../tests/support/appActions';
 import type { TestServices } from '../../../../tests/support/createTestServices';
 
 export async function openSharesScreen(): Promise<void> {
@@ -11,9 +14,9 @@ export async function openSharesScreen(): Promise<void> {
 /** Starts on Shared records and ends on the filled form. */
 export async function fillShareForm(title: string): Promise<void> {
   await pressButton('Share records');
-  fireEvent.press(await screen.findByRole('checkbox', { name: new RegExp(`^${title}`) }));
+  await pressCheckbox(new RegExp(`^${title}`));
   await pressButton('Next');
-  fireEvent.changeText(await screen.findByLabelText('Who is it for?'), 'Priya');
+  await typeInField('Who is it for?', 'Priya');
 }
 
 /** Starts on Shared records. */
@@ -24,6 +27,6 @@ export async function chooseShareFile(services: TestServices, bytes: Uint8Array)
 }
 
 export async function enterPasscode(passcode: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Passcode'), passcode);
+  await typeInField('Passcode', passcode);
   await pressButton('Open share');
 }

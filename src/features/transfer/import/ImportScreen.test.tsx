@@ -1,6 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '../../../../tests/support/appActions';
+import {
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '../../../../tests/support/appActions';
 import type { TestVaultOptions } from '../../../../tests/support/createTestVault';
 import { renderUnlockedApp } from '../../../../tests/support/renderApp';
 import { encodeUtf8 } from '../../../core/encoding';
@@ -19,11 +24,6 @@ async function openFile(text: string, options?: TestVaultOptions, canDeleteOrigi
   await pressButton(/^Import/);
   await pressButton('Choose a CSV file');
   return services;
-}
-
-async function pressChoice(role: 'radio' | 'checkbox', name: RegExp) {
-  const choice = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(choice));
 }
 
 test('a password manager’s file is added after the review, and the original is mentioned', async () => {
@@ -54,7 +54,7 @@ test('a duplicate is skipped until it is ticked', async () => {
   await openFile(LOGINS, { records: [{ category: 'digitalAccount', title: 'Mail' }] });
   await screen.findByRole('button', { name: 'Add 1 record' });
   await pressButton('1 duplicate');
-  await pressChoice('checkbox', /Mail/);
+  await pressCheckbox(/Mail/);
   expect(await screen.findByRole('button', { name: 'Add 2 records' })).toBeOnTheScreen();
 });
 
@@ -69,7 +69,7 @@ test('an ambiguous date must be answered before the review', async () => {
   await openFile('Name,Due date\nRent,03/04/2027');
   await pressButton('Review records');
   await screen.findByText(/could have the day or the month first/);
-  await pressChoice('radio', /Day first/);
+  await pressRadio(/Day first/);
   await pressButton('Review records');
   expect(await screen.findByText('Due April 3, 2027')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('an ambiguous date must be answered before the review', async () => {
 test('a column with an unknown heading can be mapped', async () => {
   await openFile('Name,Kitty\nSavings,250');
   await pressButton('Column Kitty: Extra field');
-  await pressChoice('radio', /Balance or value/);
+  await pressRadio(/Balance or value/);
   await pressButton('Review records');
   expect(await screen.findByText('$250.00')).toBeOnTheScreen();
 });
@@ -85,7 +85,7 @@ test('a column with an unknown heading can be mapped', async () => {
 test('an unknown type can be given a category', async () => {
   await openFile('Name,Type,Balance\nOurs,Rainy day,250');
   await pressButton(/Rainy day”/);
-  await pressChoice('radio', /^Investment/);
+  await pressRadio(/^Investment/);
   await pressButton('Review records');
   await pressButton('Add 1 record');
   await screen.findByText('1 record added');
