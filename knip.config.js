@@ -5,6 +5,7 @@ module.exports = {
     'dev/panel/index.tsx',
     'tests/e2e/*.e2e.ts',
     'tests/conformance/*.conformance.ts',
+    'tests/fuzz/fuzzParser.ts',
     'tests/support/jest/*',
     'tools/screenshots/scenes/*.ts',
   ],
