@@ -28,9 +28,9 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
   const keySize = Math.round(clamp(height * 0.09, 52, 76));
   // Four rows of keys do not fit a phone in landscape.
   const isTwoRows = height < MIN_FOUR_ROW_HEIGHT && width > height;
-  const columnCount = isTwoRows ? 6 : 3;
+  const columnCount = isTwoRows ? 7 : 3;
   const keySizeStyle = { width: keySize, height: keySize };
-  const columnGap = isTwoRows ? 16 : 26;
+  const columnGap = isTwoRows ? 12 : 26;
 
   function renderDigitKey(digit: string): ReactNode {
     return (
@@ -62,16 +62,29 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
     );
   }
 
-  const extraKey = biometricKey ? renderIconKey(biometricKey) : <View style={keySizeStyle} />;
+  const spacer = <View style={keySizeStyle} />;
+  const extraKey = biometricKey ? renderIconKey(biometricKey) : spacer;
   const deleteKey = renderIconKey({ icon: Delete, label: 'Delete last digit', onPress: onDelete });
   const gridWidth = columnCount * (keySize + columnGap) - columnGap + 1;
 
   return (
     <View style={[styles.grid, { width: gridWidth, columnGap, rowGap: keySize / 6 }]}>
-      {[...(isTwoRows ? '12345' : '123456789')].map(renderDigitKey)}
-      {isTwoRows ? deleteKey : extraKey}
-      {[...(isTwoRows ? '67890' : '0')].map(renderDigitKey)}
-      {isTwoRows ? extraKey : deleteKey}
+      {isTwoRows ? (
+        <>
+          {spacer}
+          {[...'12345'].map(renderDigitKey)}
+          {deleteKey}
+          {extraKey}
+          {[...'67890'].map(renderDigitKey)}
+        </>
+      ) : (
+        <>
+          {[...'123456789'].map(renderDigitKey)}
+          {extraKey}
+          {renderDigitKey('0')}
+          {deleteKey}
+        </>
+      )}
     </View>
   );
 }

@@ -6,12 +6,12 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { SIZES } from '../../theme/metrics';
-import { useLayout } from '../../theme/useLayout';
 import { IconButton } from '../IconButton';
 import { StatusIcon } from '../IconTile';
 import { StepIndicator, type StepIndicatorProps } from '../StepIndicator';
 import { Text } from '../Text';
 import { useAndroidBack } from '../useAndroidBack';
+import { useTitleVariant } from '../useTitleVariant';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
 
 const MIN_TALL_HEIGHT = 760;
@@ -49,8 +49,7 @@ export function FlowScreen({
   ...contentProps
 }: FlowScreenProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useLayout();
-  const titleVariant = isTitleLarge ? 'pageTitle' : 'flowTitle';
+  const titleVariant = useTitleVariant(isTitleLarge ? 'pageTitle' : 'flowTitle');
   const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   useAndroidBack(onBack);
 
@@ -74,7 +73,7 @@ export function FlowScreen({
         ]}
       >
         {picture ? <View style={isTall && styles.picture}>{picture}</View> : null}
-        <Text role="heading" variant={isLargeText ? 'title' : titleVariant} isCentered={isCentered}>
+        <Text role="heading" variant={titleVariant} isCentered={isCentered}>
           {title}
         </Text>
         {message ? (

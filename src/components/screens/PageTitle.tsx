@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
-import { useLayout } from '../../theme/useLayout';
 import { Text } from '../Text';
+import { useTitleVariant } from '../useTitleVariant';
 
 export function PageTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   const styles = useStyles();
-  // At 200%, the page title size would break words on a narrow phone.
-  const { isLargeText } = useLayout();
+  const variant = useTitleVariant('pageTitle');
   return (
     <View style={styles.block}>
-      <Text role="heading" variant={isLargeText ? 'title' : 'pageTitle'}>
+      <Text role="heading" variant={variant}>
         {title}
       </Text>
       {subtitle ? (

@@ -6,6 +6,7 @@ import { useLayout } from '../../theme/useLayout';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
 import { ReadOnlyNoticeProvider } from './ReadOnlyNotice';
+import { SharedEdge } from './SharedEdge';
 
 interface SplitViewProps {
   list: ReactNode;
@@ -20,19 +21,23 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactN
   const { isWide } = useLayout();
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.listPane : styles.fill}>{list}</View>
+      <View style={isWide ? styles.listPane : styles.fill}>
+        <SharedEdge edge={isWide ? 'right' : null}>{list}</SharedEdge>
+      </View>
       {isWide && (
         <View style={styles.fill}>
           {/* The list pane already shows the notice. */}
           <ReadOnlyNoticeProvider isReadOnly={false}>
-            {detail || (
-              <View style={styles.placeholder}>
-                <Logo />
-                <Text color="textMuted" isCentered>
-                  {placeholder}
-                </Text>
-              </View>
-            )}
+            <SharedEdge edge="left">
+              {detail || (
+                <View style={styles.placeholder}>
+                  <Logo />
+                  <Text color="textMuted" isCentered>
+                    {placeholder}
+                  </Text>
+                </View>
+              )}
+            </SharedEdge>
           </ReadOnlyNoticeProvider>
         </View>
       )}

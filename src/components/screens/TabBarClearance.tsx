@@ -2,12 +2,18 @@ import { createContext, type ReactNode } from 'react';
 
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { SharedEdge } from './SharedEdge';
 
 /** The height of what floats over the bottom of the screen. */
 export const BottomClearanceContext = createContext(0);
 
-/** Keeps the content of the templates inside it clear of the floating tab bar. */
+/** Fits the templates inside it above the floating tab bar, or beside the sidebar. */
 export function TabBarClearance({ children }: { children: ReactNode }): ReactNode {
-  const clearance = useLayout().isWide ? 0 : SIZES.tabBar + SPACING.sm;
-  return <BottomClearanceContext value={clearance}>{children}</BottomClearanceContext>;
+  const { isWide } = useLayout();
+  const clearance = isWide ? 0 : SIZES.tabBar + SPACING.sm;
+  return (
+    <BottomClearanceContext value={clearance}>
+      <SharedEdge edge={isWide ? 'left' : null}>{children}</SharedEdge>
+    </BottomClearanceContext>
+  );
 }

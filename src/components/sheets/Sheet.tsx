@@ -14,6 +14,7 @@ import { DURATIONS_MS, SIZES, SPACING } from '../../theme/metrics';
 import { useModalAccessibility } from '../OverlayHost';
 import { Text } from '../Text';
 import { useAndroidBack } from '../useAndroidBack';
+import { useTitleVariant } from '../useTitleVariant';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.entrance };
 /** Only a vertical drag moves the sheet, which leaves horizontal ones to a slider inside it. */
@@ -93,6 +94,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const titleVariant = useTitleVariant('title');
   const sheetRef = useRef<BottomSheet>(null);
   const scrimOpacity = useSharedValue(0);
   const scrimFade = useAnimatedStyle(() => ({ opacity: scrimOpacity.get() }));
@@ -106,7 +108,7 @@ function SheetPanel({
   const paddingBottom = Math.max(SPACING.lg, keyboardHeight ? 0 : insets.bottom - SPACING.sm);
   const heading = (
     <View style={styles.heading}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={titleVariant}>
         {title}
       </Text>
       {message ? <Text color="textBody">{message}</Text> : null}

@@ -12,7 +12,10 @@ export interface ControlSnapshot {
   name: string;
   /** For an input, the bounds of the pressable frame around it. */
   bounds: Bounds;
-  /** Controls with the same value scroll together, or are fixed together. */
+  /**
+   * Identifies the nearest scroll view or absolutely positioned layer. Order is compared only within
+   * one, since a virtualised list recycles its rows out of tree order.
+   */
   containerIndex: number;
   isInHorizontalScroller: boolean;
 }
@@ -49,25 +52,27 @@ export function readScreen(page: Page): Promise<ScreenSnapshot> {
           ancestors.push(node);
         }
         const styles = ancestors.map((ancestor) => getComputedStyle(ancestor));
-        const scroller = ancestors.find(
-          (_, index) => index > 0 && /auto|scroll/.test(styles[index]!.overflow),
+        const container = ancestors.find(
+          (_, index) =>
+            index > 0 &&
+            (/auto|scroll/.test(styles[index]!.overflow) || styles[index]!.position === 'absolute'),
         );
         const isInHorizontalScroller = styles
           .slice(1)
           .some(({ overflowX }) => overflowX === 'auto');
-        return { element, styles, scroller, isInHorizontalScroller };
+        return { element, styles, container, isInHorizontalScroller };
       });
 
     const controls = nodes
       .filter(({ element }) => element.matches('[tabindex="0"], button, input, textarea'))
-      .map(({ element, scroller, isInHorizontalScroller }) => {
+      .map(({ element, container, isInHorizontalScroller }) => {
         const isInput = element.matches('input, textarea');
         const target = (isInput && element.closest('[tabindex="-1"]')) || element;
         return {
           role: isInput ? 'textbox' : element.role,
           name: (element.ariaLabel ?? (isInput ? '' : element.innerText)).trim(),
           bounds: target.getBoundingClientRect().toJSON() as Bounds,
-          containerIndex: scroller ? elements.indexOf(scroller) : -1,
+          containerIndex: container ? elements.indexOf(container) : -1,
           isInHorizontalScroller,
         };
       });
