@@ -10,7 +10,7 @@ import { formatShortDate, formatTimeAgo } from '../../core/schedule/formatDate';
 import { useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useNow, useToday } from '../../state/useNow';
-import { describeProgress, describeUncopiedChanges, type SafetyStep } from './safetySteps';
+import { describeStepCount, describeUncopiedChanges, type SafetyStep } from './safetySteps';
 import { StepRow } from './StepRow';
 import type { SafetyStatus } from './useSafetySteps';
 
@@ -35,7 +35,7 @@ function SafetyAnswer({ facts, steps }: SafetyStatus): ReactNode {
       icon={ShieldAlert}
       tone="warning"
       title={isOnlyTestMissing ? 'Probably, but it’s untested' : 'Not yet'}
-      message={`${describeProgress(steps)}.`}
+      message={`${describeStepCount(steps)}.`}
     />
   );
 }

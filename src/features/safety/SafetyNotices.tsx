@@ -11,7 +11,7 @@ import { useBackupBanner } from '../../state/backupHooks';
 import { useSession, useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
-import { describeProgress, describeUncopiedChanges } from './safetySteps';
+import { describeStepCount, describeUncopiedChanges } from './safetySteps';
 import { useSafetySteps, type SafetyStatus } from './useSafetySteps';
 
 function loadKitChange({ vault }: Session): Promise<KitChange | null> {
@@ -60,7 +60,7 @@ function NextStepNotice({ status }: { status: SafetyStatus | undefined }): React
   );
   if (banner?.tone === 'danger' || !status || !step?.route) return banner && <Banner {...banner} />;
   const { title, route } = step;
-  const lines = [describeProgress(status.steps), describeUncopiedChanges(status.facts, isOwner)];
+  const lines = [describeStepCount(status.steps), describeUncopiedChanges(status.facts, isOwner)];
   return (
     <Card>
       <Row

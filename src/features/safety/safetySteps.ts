@@ -75,7 +75,7 @@ export function describeUncopiedChanges({ backup }: SafetyFacts, isOwner: boolea
     : `${formatCount(uncopiedChangeCount, 'record isn’t', 'records aren’t')} in a backup folder`;
 }
 
-export function describeProgress(steps: readonly SafetyStep[]): string {
+export function describeStepCount(steps: readonly SafetyStep[]): string {
   const passedCount = steps.filter(({ check }) => check.problem === null).length;
   return `${passedCount} of ${steps.length} safety steps done`;
 }

@@ -17,7 +17,7 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet, type Option } from '../../../components/sheets/OptionSheet';
 import type { Attachment } from '../../../core/records/record';
 import { createStyles } from '../../../theme/createStyles';
-import { AttachmentRow } from './AttachmentRow';
+import { RemovableAttachmentRow } from './RemovableAttachmentRow';
 import { describeOriginal } from './originalFiles';
 import type { Attachments } from './useAttachments';
 
@@ -76,7 +76,7 @@ export function AttachBar({ attachments, files, onScan, onOpenCamera }: AttachBa
       {(files.length > 0 || progress) && (
         <Card>
           {files.map((file) => (
-            <AttachmentRow
+            <RemovableAttachmentRow
               key={file.id}
               attachment={file}
               note={getNote(file)}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Section } from '../../../components/Section';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { Attachment } from '../../../core/records/record';
-import { AttachmentRow } from './AttachmentRow';
+import { RemovableAttachmentRow } from './RemovableAttachmentRow';
 
 interface SavedAttachmentsProps {
   files: Attachment[];
@@ -17,7 +17,11 @@ export function SavedAttachments({ files, onRemove }: SavedAttachmentsProps): Re
       {files.length > 0 && (
         <Section label="Files">
           {files.map((file) => (
-            <AttachmentRow key={file.id} attachment={file} onRemove={() => setFileToRemove(file)} />
+            <RemovableAttachmentRow
+              key={file.id}
+              attachment={file}
+              onRemove={() => setFileToRemove(file)}
+            />
           ))}
         </Section>
       )}

@@ -10,13 +10,17 @@ import { Text } from '../../../components/Text';
 import type { Attachment } from '../../../core/records/record';
 import { formatFileSize } from '../../../core/text/formatFileSize';
 
-interface AttachmentRowProps {
+interface RemovableAttachmentRowProps {
   attachment: Attachment;
   note?: string;
   onRemove: () => void;
 }
 
-export function AttachmentRow({ attachment, note, onRemove }: AttachmentRowProps): ReactNode {
+export function RemovableAttachmentRow({
+  attachment,
+  note,
+  onRemove,
+}: RemovableAttachmentRowProps): ReactNode {
   const { name, size, mimeType } = attachment;
   return (
     <Row
