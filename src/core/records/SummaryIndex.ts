@@ -2,11 +2,13 @@ import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
 import type { Transaction } from '../storage/Database';
 import type { EntityIndex, EntityUpdate } from '../storage/entityLog';
 import { readEntities } from '../storage/readEntities';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches, yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
 import type { RecordSummary } from './record';
 import { summarizeEntity } from './summarizeRecord';
 
 const PAGE_COUNT = 128;
+/** This much decrypts and parses within a frame without a JIT. */
+const MAX_BYTES_BEFORE_YIELD = 1024 * 1024;
 
 type Page = readonly RecordSummary[];
 
@@ -36,7 +38,13 @@ export class SummaryIndex implements EntityIndex {
       [this.profile.id],
     );
     const damagedIndexes = new Set<number>();
+    let bytesSinceYield = 0;
     for (const { pageIndex, body } of rows) {
+      if (bytesSinceYield >= MAX_BYTES_BEFORE_YIELD) {
+        await yieldToEventLoop();
+        bytesSinceYield = 0;
+      }
+      bytesSinceYield += body.length;
       const page = tryDecryptJson<Page>(this.profile, `summaries/${pageIndex}`, body);
       if (page) this.pages[pageIndex] = page;
       else damagedIndexes.add(pageIndex);
