@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { packTar, unpackTar } from 'modern-tar';
 
-import { hashHeader } from '../../src/core/backup/archive';
 import { decryptBackupAttachment } from '../../src/core/backup/openBackup';
 import { readBackupContents } from '../../src/core/backup/readBackupContents';
 import { prepareRestore } from '../../src/core/backup/restore/prepareRestore';
+import { computeSha256 } from '../../src/core/crypto/computeSha256';
 import { generateRecoveryCode } from '../../src/core/crypto/recoveryCode';
 import { inspectVault } from '../../src/core/vault/vaultStatus';
 import {
@@ -38,7 +38,7 @@ function packWithHeader(changeHeader) {
   const header = JSON.parse(entries['header.json'].toString());
   const headerBytes = Buffer.from(JSON.stringify(changeHeader(header)));
   const body = Buffer.from(entries['vault.bin']);
-  body.set(hashHeader(services.crypto, headerBytes));
+  body.set(computeSha256(services.crypto, headerBytes));
   return pack({ ...entries, 'header.json': headerBytes, 'vault.bin': body });
 }
 
