@@ -1,6 +1,7 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { Value } from '@sinclair/typebox/value';
 
+import { DEVICE_ID_PATTERN, UUID_PATTERN } from '../crypto/identifiers';
 import { RecoverySlotSchema } from '../crypto/keySlots';
 import { decodeUtf8, tryParseJson } from '../encoding';
 import { BackupError } from './BackupError';
@@ -11,7 +12,7 @@ export const FORMAT_VERSION = 1;
 const MAX_TIME_MS = 253_402_300_799_999;
 
 /** Ids become path segments, so nothing but a UUID may pass. */
-const UuidSchema = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' });
+const UuidSchema = Type.String({ pattern: `^${UUID_PATTERN}$` });
 
 const VersionSchema = Type.Object({
   format: Type.Literal(FORMAT_NAME),
@@ -21,7 +22,7 @@ const VersionSchema = Type.Object({
 const HeaderSchema = Type.Object({
   ...VersionSchema.properties,
   vaultId: UuidSchema,
-  deviceId: Type.String({ pattern: '^[0-9a-f]{16}$' }),
+  deviceId: Type.String({ pattern: `^${DEVICE_ID_PATTERN}$` }),
   createdAt: Type.Number({ minimum: 0, maximum: MAX_TIME_MS }),
   recoverySlot: RecoverySlotSchema,
   attachmentIds: Type.Array(UuidSchema),

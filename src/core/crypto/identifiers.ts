@@ -3,6 +3,10 @@ import { v4 as createUuid } from 'uuid';
 import { encodeHex } from '../encoding';
 import type { CryptoProvider } from '../services/cryptoProvider';
 
+/** Regular expression sources, without anchors, for validating ids from a file or a peer. */
+export const UUID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+export const DEVICE_ID_PATTERN = '[0-9a-f]{16}';
+
 export function createId(crypto: CryptoProvider): string {
   return createUuid({ random: crypto.getRandomBytes(16) });
 }

@@ -7,6 +7,7 @@ import { ValidationError, VaultError } from '../errors';
 import { listSavedAttachments } from '../storage/attachmentTable';
 import type { Transaction } from '../storage/Database';
 import { assertWritable, writeEntities } from '../storage/writeEntities';
+import { parseName } from '../text/parseName';
 import type { Vault } from '../vault/vault';
 import { assertProfileWithinFreeLimit } from './freeLimits';
 import {
@@ -34,13 +35,11 @@ export const DEFAULT_PROFILE_OPTIONS = {
 } as const;
 
 export function parseProfileName(text: string): string {
-  const name = text.trim();
-  if (name === '') throw new ValidationError('profileNameMissing', 'name must not be empty');
-  if (name.length > MAX_PROFILE_NAME_LENGTH) {
-    const message = `name.length must be at most ${MAX_PROFILE_NAME_LENGTH}, received ${name.length}`;
-    throw new ValidationError('profileNameTooLong', message, { limit: MAX_PROFILE_NAME_LENGTH });
-  }
-  return name;
+  return parseName(text, {
+    maxLength: MAX_PROFILE_NAME_LENGTH,
+    missingCode: 'profileNameMissing',
+    tooLongCode: 'profileNameTooLong',
+  });
 }
 
 // The picker and the activity log tell profiles apart by name.

@@ -1,6 +1,7 @@
 import { toPairingDevice } from '../../../dev/sample/pairDevices';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
+import { DAY_MS } from '../durations';
 import { formatPairingCode, parsePairingCode } from './pairingCode';
 import { connectWithPairingCode, PAIRING_TIMEOUT_MS } from './pairingLink';
 import { PairingOffer } from './PairingOffer';
@@ -49,7 +50,7 @@ test('refuses an expired code whose timer was paused', async () => {
 
 test('accepts a valid code from a device whose clock is a year ahead', async () => {
   const { services, scanCode } = await showCode();
-  services.clock.advanceTime(365 * 86_400_000);
+  services.clock.advanceTime(365 * DAY_MS);
   expect((await scanCode()).peer.deviceName).toBe('Maya’s phone');
 });
 

@@ -1,10 +1,11 @@
 import { writeAuditEvent } from '../audit/auditLog';
 import { decodeBase64, encodeBase64 } from '../encoding';
-import { ValidationError, VaultError } from '../errors';
+import { VaultError } from '../errors';
 import { assertOwner, type Session } from '../profiles/session';
 import type { Transaction } from '../storage/Database';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import { writeEntities } from '../storage/writeEntities';
+import { parseName } from '../text/parseName';
 import type { Vault } from '../vault/vault';
 import { MAX_DEVICE_NAME_LENGTH } from './messages';
 
@@ -73,13 +74,11 @@ export function writePairedDevice(
 }
 
 export function parseDeviceName(text: string): string {
-  const name = text.trim();
-  if (name === '') throw new ValidationError('deviceNameMissing', 'name must not be empty');
-  if (name.length > MAX_DEVICE_NAME_LENGTH) {
-    const message = `name.length must be at most ${MAX_DEVICE_NAME_LENGTH}, received ${name.length}`;
-    throw new ValidationError('deviceNameTooLong', message, { limit: MAX_DEVICE_NAME_LENGTH });
-  }
-  return name;
+  return parseName(text, {
+    maxLength: MAX_DEVICE_NAME_LENGTH,
+    missingCode: 'deviceNameMissing',
+    tooLongCode: 'deviceNameTooLong',
+  });
 }
 
 function assertDeviceExists(vault: Vault, deviceId: string): void {

@@ -3,8 +3,10 @@ import { Value } from '@sinclair/typebox/value';
 
 import { MAX_ATTACHMENT_BYTES } from '../attachments/attachmentStore';
 import { getEncryptedSize } from '../crypto/chunkedEncryption';
+import { DEVICE_ID_PATTERN, UUID_PATTERN } from '../crypto/identifiers';
 import { KdfParametersSchema } from '../crypto/keyDerivation';
 import { RecoverySlotSchema } from '../crypto/keySlots';
+import { tryParseJson } from '../encoding';
 import { COLLECTIONS, VAULT_LOG_ID } from '../storage/entity';
 import type { KeySlotRow } from '../storage/KeySlotTable';
 import { SyncError } from './syncError';
@@ -12,17 +14,16 @@ import { SyncError } from './syncError';
 export const PROTOCOL_VERSION = 1;
 export const MAX_DEVICE_NAME_LENGTH = 60;
 
-const UUID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 const CLOSED = { additionalProperties: false };
 
 /** Attachment ids become file names, so nothing but a UUID may pass. */
 const Uuid = Type.String({ pattern: `^${UUID_PATTERN}$` });
-const DeviceId = Type.String({ pattern: '^[0-9a-f]{16}$' });
+const DeviceId = Type.String({ pattern: `^${DEVICE_ID_PATTERN}$` });
 const LogId = Type.String({ pattern: `^(${VAULT_LOG_ID}|${UUID_PATTERN})$` });
 const Sha256Hex = Type.String({ pattern: '^[0-9a-f]{64}$' });
 const Count = Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER });
 const KeySlotId = Type.String({ pattern: `^(recovery|(member|owner)/${UUID_PATTERN})$` });
-const Version = Type.String({ pattern: '^[0-9a-z]{9}[0-9a-f]{16}$' });
+const Version = Type.String({ pattern: `^[0-9a-z]{9}${DEVICE_ID_PATTERN}$` });
 const WrappedKey = Type.String({ pattern: '^[A-Za-z0-9+/]{80}$' });
 
 const ChangeSetHeader = Type.Object({
@@ -114,20 +115,12 @@ const EnvelopeSchema = Type.Object({
   protocolVersion: Type.Optional(Type.Integer()),
 });
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new SyncError('invalidMessage', `text of length ${text.length} is not JSON`);
-  }
-}
-
 /** Throws `newerVersion` before any other check, because a later version may change any field. */
 export function parseMessage<Type extends MessageType>(
   text: string,
   expectedTypes: readonly Type[],
 ): Message<Type> {
-  const message = parseJson(text);
+  const message = tryParseJson(text);
   if (!Value.Check(EnvelopeSchema, message)) {
     throw new SyncError('invalidMessage', 'message must be an object with a type');
   }
@@ -148,7 +141,7 @@ export function assertSupportedVersion(protocolVersion: number): void {
 export function assertValidKeySlot({ id, body }: KeySlotRow): void {
   const [kind = ''] = id.split('/');
   const schema = KEY_SLOT_SCHEMAS[kind];
-  if (!schema || !Value.Check(schema, parseJson(body))) {
+  if (!schema || !Value.Check(schema, tryParseJson(body))) {
     throw new SyncError('invalidMessage', `body of key slot ${id} does not match its schema`);
   }
 }

@@ -1,4 +1,5 @@
 import { deriveIdentifier, KEY_LENGTH } from '../crypto/encryption';
+import { MINUTE_MS } from '../durations';
 import { encodeHex } from '../encoding';
 import { hasErrorCode } from '../errors';
 import type { Session } from '../profiles/session';
@@ -13,7 +14,7 @@ import { parsePairingCode, type PairingCode } from './pairingCode';
 import type { SecureChannel } from './SecureChannel';
 import { SyncError } from './syncError';
 
-export const PAIRING_TIMEOUT_MS = 5 * 60_000;
+export const PAIRING_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface PairingDevice {
   services: Services;

@@ -1,10 +1,11 @@
+import { DAY_MS } from '../durations';
 import type { PeerAddress } from '../services/transport';
 import type { SqlReader } from '../storage/Database';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import type { Vault } from '../vault/vault';
 import { listPeerDevices } from './devices';
 
-const MAX_CLOCK_OFFSET_MS = 24 * 60 * 60_000;
+const MAX_CLOCK_OFFSET_MS = DAY_MS;
 
 /** The outcome of one successful sync. It stays on this device. */
 export interface SyncResult {

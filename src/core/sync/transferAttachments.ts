@@ -5,8 +5,9 @@ import {
 import { getAttachmentPath, hasAttachmentFile } from '../attachments/attachmentStore';
 import { createId } from '../crypto/identifiers';
 import { encodeHex } from '../encoding';
+import { createProgressCounter, sumSizes } from '../progress';
 import { listSavedAttachments, type AttachmentRow } from '../storage/attachmentTable';
-import { readFileWith, removeQuietly, writeFileWith } from '../storage/files';
+import { readFileSizes, readFileWith, removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import { readStateDigest } from './replicaState';
 import type { SecureChannel } from './SecureChannel';
@@ -22,23 +23,16 @@ export interface PeerState {
   missingFileIds: string[];
 }
 
-async function readFileSizes(vault: Vault): Promise<Map<string, number>> {
-  const entries = await vault.services.fileSystem.listDirectory(getAttachmentDirectory(vault));
-  return new Map(entries.map(({ name, size }) => [name, size]));
-}
-
 /** Returns a function that adds transferred bytes and reports the sum. */
 function trackBytes(
   stage: 'sendingFiles' | 'receivingFiles',
   rows: readonly AttachmentRow[],
   onProgress?: SyncProgressListener,
 ): (byteCount: number) => void {
-  const totalCount = rows.reduce((sum, { size }) => sum + size, 0);
-  let completedCount = 0;
-  return (byteCount) => {
-    completedCount += byteCount;
-    onProgress?.({ stage, completedCount, totalCount });
-  };
+  return createProgressCounter(
+    (completedCount, totalCount) => onProgress?.({ stage, completedCount, totalCount }),
+    sumSizes(rows),
+  );
 }
 
 /** Answers the peer's request with each file that is here and complete. */
@@ -49,7 +43,7 @@ export async function sendAttachments(
 ): Promise<PeerState> {
   const { ids, stateDigest } = await channel.readMessage('attachmentRequest');
   const missingFileIds = new Set(ids);
-  const fileSizes = await readFileSizes(vault);
+  const fileSizes = await readFileSizes(vault.services.fileSystem, getAttachmentDirectory(vault));
   const rows = (await listSavedAttachments(vault.database)).filter(
     ({ id, size }) => missingFileIds.has(id) && fileSizes.get(id) === size,
   );
@@ -115,7 +109,7 @@ export async function receiveAttachments(
   channel: SecureChannel,
   onProgress?: SyncProgressListener,
 ): Promise<number> {
-  const fileSizes = await readFileSizes(vault);
+  const fileSizes = await readFileSizes(vault.services.fileSystem, getAttachmentDirectory(vault));
   const rows = (await listSavedAttachments(vault.database)).filter(({ id }) => !fileSizes.has(id));
   const requestedRows = new Map(rows.map((row) => [row.id, row]));
   const stateDigest = await readStateDigest(vault);
