@@ -1,6 +1,6 @@
 import type { Vault } from '../vault/vault';
 import type { PeerConnection } from './peerConnection';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 import type { SyncProgressListener } from './syncProgress';
 import { syncWithPeer, type SyncOutcome } from './syncWithPeer';
 

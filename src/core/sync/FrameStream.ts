@@ -1,7 +1,7 @@
 import type { Clock } from '../services/clock';
 import type { Unsubscribe } from '../services/subscription';
 import type { Connection } from '../services/transport';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 export const MAX_FRAME_LENGTH = 65_535;
 export const IDLE_TIMEOUT_MS = 30_000;

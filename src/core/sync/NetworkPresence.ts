@@ -3,7 +3,7 @@ import type { Services } from '../services';
 import type { Unsubscribe } from '../services/subscription';
 import type { Connection, ConnectionListener, PeerAddress } from '../services/transport';
 import { DEFAULT_SYNC_PORT, formatPeerAddress, isLocalHost } from './peerAddress';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 interface PresenceHandlers {
   onConnection: (connection: Connection) => void;

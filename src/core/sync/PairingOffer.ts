@@ -16,7 +16,7 @@ import {
   type PairingLink,
 } from './pairingLink';
 import { diagnoseNetwork, isLocalHost } from './peerAddress';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 /** A one-time pairing code and the listener that accepts it. */
 export class PairingOffer {
@@ -116,7 +116,7 @@ export class PairingOffer {
         staticPrivateKey: endpoint.staticPrivateKey,
         preSharedKey: this.preSharedKey,
         isKeyKnown: () => this.isCodeValid(),
-        greetPeer: async (channel) => {
+        exchangeFirstMessages: async (channel) => {
           const introduction = await channel.readMessage('introduction');
           if (!this.isCodeValid()) throw new SyncError('codeRefused', 'the code is spent');
           this.state = 'spent';

@@ -66,8 +66,11 @@ export class PeerTracker {
     );
     return [...addressesByKey].map(([key, address]) => {
       const likelyId = results.find((item) => formatPeerAddress(item.address) === key)?.deviceId;
-      const rankDevice = ({ id }: PairedDevice): number => Number(id !== likelyId);
-      return { address, devices: [...devices].sort((a, b) => rankDevice(a) - rankDevice(b)) };
+      const getRank = ({ id }: PairedDevice): number => Number(id !== likelyId);
+      return {
+        address,
+        devices: [...devices].sort((left, right) => getRank(left) - getRank(right)),
+      };
     });
   }
 

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../services/subscription';
 import { IDLE_TIMEOUT_MS, MAX_FRAME_LENGTH, type FrameStream } from './FrameStream';
 import { parseMessage, type Message, type MessageType } from './messages';
 import { TAG_LENGTH, type NoiseResult } from './noise';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 export const MAX_MESSAGE_LENGTH = 8 * 1024 * 1024;
 const MAX_PLAINTEXT_LENGTH = MAX_FRAME_LENGTH - TAG_LENGTH;

@@ -9,7 +9,7 @@ import { writePairedDevice, writeSyncKey } from './devices';
 import type { PairingLink } from './pairingLink';
 import { DEFAULT_SYNC_PORT } from './peerAddress';
 import { exchangeHello } from './peerConnection';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 import type { SyncProgressListener } from './syncProgress';
 import { syncWithPeer } from './syncWithPeer';
 import { pullChanges, sendChanges } from './transferChanges';

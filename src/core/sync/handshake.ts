@@ -6,7 +6,7 @@ import type { Connection, PeerAddress } from '../services/transport';
 import { FrameStream } from './FrameStream';
 import { NoiseHandshake, type NoiseOptions } from './noise';
 import { SecureChannel } from './SecureChannel';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
 const CONNECT_TIMEOUT_MS = 3_000;
@@ -26,7 +26,7 @@ export interface HandshakeOptions<Result> extends Pick<
    * Exchanges the first messages, inside the handshake timeout. A responder has authenticated the
    * peer only once it has read one.
    */
-  greetPeer: (channel: SecureChannel) => Promise<Result>;
+  exchangeFirstMessages: (channel: SecureChannel) => Promise<Result>;
 }
 
 export async function connectToAddress(
@@ -60,7 +60,7 @@ async function exchangeKeys(
   }
 }
 
-/** Resolves to the result of `greetPeer`. Any failure closes the connection. */
+/** Resolves to the result of `exchangeFirstMessages`. Any failure closes the connection. */
 export async function runHandshake<Result>(
   { crypto, clock }: Pick<Services, 'crypto' | 'clock'>,
   connection: Connection,
@@ -79,7 +79,7 @@ export async function runHandshake<Result>(
     await exchangeKeys(stream, noise, options);
     const isInitiator = options.responderPublicKey !== undefined;
     channel = new SecureChannel(stream, noise.splitCiphers(), isInitiator, clock);
-    return await options.greetPeer(channel);
+    return await options.exchangeFirstMessages(channel);
   } catch (error) {
     (channel ?? stream).close();
     throw error;

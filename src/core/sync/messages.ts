@@ -9,7 +9,7 @@ import { RecoverySlotSchema } from '../crypto/keySlots';
 import { tryParseJson } from '../encoding';
 import { COLLECTIONS, VAULT_LOG_ID } from '../storage/entity';
 import type { KeySlotRow } from '../storage/KeySlotTable';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 export const PROTOCOL_VERSION = 1;
 export const MAX_DEVICE_NAME_LENGTH = 60;

@@ -12,7 +12,7 @@ import { connectToAddress, runHandshake } from './handshake';
 import { PROTOCOL_VERSION, type Message } from './messages';
 import { parsePairingCode, type PairingCode } from './pairingCode';
 import type { SecureChannel } from './SecureChannel';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 export const PAIRING_TIMEOUT_MS = 5 * MINUTE_MS;
 
@@ -91,7 +91,7 @@ function findPairingError(
   return new SyncError('ownerRequired', 'neither device has the owner profile open');
 }
 
-/** Both sides reach the same verdict from the two introductions. */
+/** Both sides reach the same result from the two introductions. */
 export function createPairingLink(
   endpoint: PairingEndpoint,
   channel: SecureChannel,
@@ -138,7 +138,7 @@ export async function connectWithPairingCode(
       staticPrivateKey: endpoint.staticPrivateKey,
       responderPublicKey: code.publicKey,
       preSharedKey: code.preSharedKey,
-      async greetPeer(channel) {
+      async exchangeFirstMessages(channel) {
         await sendIntroduction(endpoint, channel);
         return createPairingLink(endpoint, channel, await channel.readMessage('introduction'));
       },

@@ -14,7 +14,7 @@ import { findDevice, removeDevice } from './devices';
 import { HANDSHAKE_TIMEOUT_MS, runHandshake } from './handshake';
 import type { Message } from './messages';
 import { acceptPeerConnection, openPeerConnection } from './peerConnection';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 import { syncWithPeer } from './syncWithPeer';
 import {
   connectDevices,
@@ -179,7 +179,7 @@ test('tells both sides when one has a newer protocol version', async () => {
   const newerSide = runHandshake(second.services, client, {
     staticPrivateKey: (await createSyncEndpoint(second.vault)).staticPrivateKey,
     responderPublicKey: decodeBase64(findDevice(second.vault, first.vault.deviceId)!.publicKey),
-    async greetPeer(channel) {
+    async exchangeFirstMessages(channel) {
       await channel.sendMessage({ type: 'hello', protocolVersion: 2 } as unknown as Message);
       await channel.readMessage('hello');
     },

@@ -7,7 +7,7 @@ import { runHandshake } from './handshake';
 import { PROTOCOL_VERSION } from './messages';
 import { readStateDigest } from './replicaState';
 import type { SecureChannel } from './SecureChannel';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 
 /** This device's side of a sync. */
 export interface SyncEndpoint {
@@ -75,7 +75,7 @@ export function openPeerConnection(
   return runHandshake(endpoint.vault.services, connection, {
     staticPrivateKey: endpoint.staticPrivateKey,
     responderPublicKey: decodeBase64(device.publicKey),
-    greetPeer: (channel) => exchangeHello(endpoint, channel),
+    exchangeFirstMessages: (channel) => exchangeHello(endpoint, channel),
   });
 }
 
@@ -86,6 +86,6 @@ export function acceptPeerConnection(
   return runHandshake(endpoint.vault.services, connection, {
     staticPrivateKey: endpoint.staticPrivateKey,
     isKeyKnown: (publicKey) => findDeviceByKey(endpoint.vault, publicKey) !== undefined,
-    greetPeer: (channel) => exchangeHello(endpoint, channel),
+    exchangeFirstMessages: (channel) => exchangeHello(endpoint, channel),
   });
 }

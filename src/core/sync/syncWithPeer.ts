@@ -13,7 +13,7 @@ export interface SyncOutcome {
 }
 
 /** The initiator receives first. Only one side writes at a time, so neither buffer can fill up. */
-async function runInTurn<Received, Sent>(
+async function receiveAndSend<Received, Sent>(
   { isInitiator }: SecureChannel,
   receive: () => Promise<Received>,
   send: () => Promise<Sent>,
@@ -27,7 +27,7 @@ async function exchangeChanges(
   channel: SecureChannel,
   onProgress?: SyncProgressListener,
 ): Promise<Pick<SyncResult, 'receivedCount' | 'sentCount'>> {
-  const { received, sent } = await runInTurn(
+  const { received, sent } = await receiveAndSend(
     channel,
     () => receiveChanges(vault, channel, onProgress),
     () => sendChanges(vault, channel, onProgress),
@@ -50,7 +50,7 @@ export async function syncWithPeer(
     const counts = hasSameChanges
       ? { receivedCount: 0, sentCount: 0 }
       : await exchangeChanges(vault, channel, onProgress);
-    const { received: missingFileCount, sent: peerState } = await runInTurn(
+    const { received: missingFileCount, sent: peerState } = await receiveAndSend(
       channel,
       () => receiveAttachments(vault, channel, onProgress),
       () => sendAttachments(vault, channel, onProgress),

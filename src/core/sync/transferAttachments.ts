@@ -11,7 +11,7 @@ import { readFileSizes, readFileWith, removeQuietly, writeFileWith } from '../st
 import type { Vault } from '../vault/vault';
 import { readStateDigest } from './replicaState';
 import type { SecureChannel } from './SecureChannel';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 import type { SyncProgressListener } from './syncProgress';
 
 const CHUNK_LENGTH = 512 * 1024;
@@ -24,7 +24,7 @@ export interface PeerState {
 }
 
 /** Returns a function that adds transferred bytes and reports the sum. */
-function trackBytes(
+function createByteCounter(
   stage: 'sendingFiles' | 'receivingFiles',
   rows: readonly AttachmentRow[],
   onProgress?: SyncProgressListener,
@@ -47,7 +47,7 @@ export async function sendAttachments(
   const rows = (await listSavedAttachments(vault.database)).filter(
     ({ id, size }) => missingFileIds.has(id) && fileSizes.get(id) === size,
   );
-  const addBytes = trackBytes('sendingFiles', rows, onProgress);
+  const addBytes = createByteCounter('sendingFiles', rows, onProgress);
 
   for (const { id, size } of rows) {
     await readFileWith(vault.services.fileSystem, getAttachmentPath(vault, id), async (reader) => {
@@ -118,7 +118,7 @@ export async function receiveAttachments(
     ids: [...requestedRows.keys()],
     stateDigest,
   });
-  const addBytes = trackBytes('receivingFiles', rows, onProgress);
+  const addBytes = createByteCounter('receivingFiles', rows, onProgress);
   let receivedCount = 0;
 
   for (;;) {

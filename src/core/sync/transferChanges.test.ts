@@ -80,7 +80,7 @@ test('applies nothing after a dropped connection, and everything on a retry', as
   expect(listSummaries(first.session, 'profile')).toHaveLength(600);
 });
 
-test('applies all or nothing when the process dies at any write', async () => {
+test('applies all or nothing when the process crashes at any write', async () => {
   await failEachWrite({
     mode: 'crash',
     async setUp() {

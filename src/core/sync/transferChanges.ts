@@ -7,7 +7,7 @@ import type { Vault } from '../vault/vault';
 import { assertValidKeySlot, type Message } from './messages';
 import { readReplicaState, type ReplicaState } from './replicaState';
 import type { ReceivedMessage, SecureChannel } from './SecureChannel';
-import { SyncError } from './syncError';
+import { SyncError } from './SyncError';
 import type { SyncProgressListener } from './syncProgress';
 
 const PAGE_ROW_COUNT = 250;
