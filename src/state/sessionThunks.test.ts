@@ -1,5 +1,6 @@
 import { TEST_PIN } from '../../dev/testPin';
 import { createTestVault } from '../../tests/support/createTestVault';
+import { waitUntil } from '../../tests/support/waitUntil';
 import { MINUTE_MS } from '../core/durations';
 import { getProfileLog } from '../core/profiles/session';
 import { readLocalValue, writeLocalValue } from '../core/storage/localData';
@@ -43,10 +44,6 @@ async function startUnlockedApp() {
   const app = await startApp();
   await app.submitPin();
   return app;
-}
-
-async function waitUntil(isMet) {
-  while (!isMet()) await yieldToEventLoop();
 }
 
 describe('unlocking', () => {

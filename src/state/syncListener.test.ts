@@ -7,12 +7,13 @@ import {
   type TestDevice,
 } from '../../tests/support/createPairedVaults';
 import { createTestRecordValues, createTestVault } from '../../tests/support/createTestVault';
+import { waitUntil } from '../../tests/support/waitUntil';
 import { setProfilePin } from '../core/profiles/manageProfiles';
 import { MAX_PROFILE_PIN_ATTEMPTS, openProfile } from '../core/profiles/openProfile';
 import { endSession } from '../core/profiles/session';
 import { patchRecord, writeRecords } from '../core/records/recordStore';
 import { SyncEngine } from '../core/sync/SyncEngine';
-import { createMemberProfile, waitUntil } from '../core/sync/testing/syncTestSupport';
+import { createMemberProfile } from '../core/sync/testing/syncTestSupport';
 import { createRuntime } from './runtime';
 import { leaveProfile, showVault, stopApp } from './sessionThunks';
 import { createStore } from './store';

@@ -1,11 +1,11 @@
 import { toPairingDevice } from '../../../dev/sample/pairDevices';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
+import { waitUntil } from '../../../tests/support/waitUntil';
 import { DAY_MS } from '../durations';
 import { formatPairingCode, parsePairingCode } from './pairingCode';
 import { connectWithPairingCode, PAIRING_TIMEOUT_MS } from './pairingLink';
 import { PairingOffer } from './PairingOffer';
-import { waitUntil } from './testing/syncTestSupport';
 
 async function showCode() {
   const owner = await createTestVault();

@@ -1,9 +1,9 @@
 import { createTestVault, type TestRecord } from '../../../../tests/support/createTestVault';
+import { waitUntil } from '../../../../tests/support/waitUntil';
 import { createMemorySource } from '../../crypto/chunkedEncryption';
 import { HOUR_MS } from '../../durations';
 import type { Session } from '../../profiles/session';
 import { readFileBytes } from '../../storage/files';
-import { waitUntil } from '../../sync/testing/syncTestSupport';
 import type { Vault } from '../../vault/vault';
 import { createShare, type CreatedShare, type ShareRequest } from '../createShare';
 import { importShare, inspectPackage } from '../importShare';

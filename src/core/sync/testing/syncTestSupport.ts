@@ -1,12 +1,12 @@
-import { writeTemporaryFile } from '../../../../dev/fakes/fileContents';
 import { createSyncEndpoint } from '../../../../dev/sample/pairDevices';
+import { storeFileContents } from '../../../../dev/sample/storeFileContents';
 import { restoreWithCode } from '../../../../tests/support/backups';
+import { MEMBER_VALUES } from '../../../../tests/support/createFamilyVault';
 import { createPairedVaults, type TestDevice } from '../../../../tests/support/createPairedVaults';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../tests/support/createTestServices';
-import { storeAttachment } from '../../attachments/attachmentStore';
 import { createProfile } from '../../profiles/manageProfiles';
 import type { Session } from '../../profiles/session';
 import { getRecord } from '../../records/readRecords';
@@ -75,16 +75,14 @@ export async function attachFile(
   bytes: Uint8Array,
   { name, mimeType } = { name: 'policy.pdf', mimeType: 'application/pdf' },
 ): Promise<Attachment> {
-  const contents = { name, mimeType, bytes };
-  const file = await writeTemporaryFile(session.vault.services.fileSystem, contents);
-  const attachment = await storeAttachment(session, file);
+  const attachment = await storeFileContents(session, { name, mimeType, bytes });
   const { attachments } = await getRecord(session, recordId);
   await patchRecord(session, recordId, { attachments: [...attachments, attachment] });
   return attachment;
 }
 
 export function createMemberProfile(ownerSession: Session): Promise<string> {
-  return createProfile(ownerSession, { name: 'Ravi', color: '#128BA5', relationship: 'partner' });
+  return createProfile(ownerSession, MEMBER_VALUES);
 }
 
 /** Restores a backup with its recovery code on a new device on the network of `services`. */
@@ -97,9 +95,4 @@ export async function restoreOnNewDevice(
   services.entitlements.setUnlocked(true);
   const session = await restoreWithCode(services, backupBytes, code);
   return { services, session, vault: session.vault };
-}
-
-/** Lets pending work run until `isDone` holds. The test's own timeout bounds it. */
-export async function waitUntil(isDone: () => boolean | Promise<boolean>): Promise<void> {
-  while (!(await isDone())) await new Promise((resolve) => setTimeout(resolve, 5));
 }
