@@ -1,4 +1,5 @@
 import { deleteRemovedAttachmentFiles } from '../attachments/attachmentCleanup';
+import { groupBy } from '../collections';
 import { createId } from '../crypto/identifiers';
 import { VaultError } from '../errors';
 import {
@@ -66,14 +67,7 @@ export function createWrite(id: string, entity: Entity | null, values: FieldValu
 }
 
 function groupByLog(session: Session, recordIds: readonly string[]): Map<ProfileLog, string[]> {
-  const groups = new Map<ProfileLog, string[]>();
-  for (const recordId of new Set(recordIds)) {
-    const log = getRecordLog(session, recordId);
-    const group = groups.get(log);
-    if (group) group.push(recordId);
-    else groups.set(log, [recordId]);
-  }
-  return groups;
+  return groupBy(new Set(recordIds), (recordId) => getRecordLog(session, recordId));
 }
 
 /** Runs `write` in one transaction, which requires `canEdit`. */

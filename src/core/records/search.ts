@@ -1,3 +1,4 @@
+import { sortByKey } from '../collections';
 import { memoizeByKey } from '../text/memoizeByKey';
 import { normalizeText } from '../text/normalizeText';
 import type { CategoryId } from './categories';
@@ -89,15 +90,7 @@ export function getSortKey(summary: Titled): string {
 
 /** Ignores case and accents, and puts "Flat 2" before "Flat 10". */
 export function sortByTitle<Item extends Titled>(summaries: readonly Item[]): Item[] {
-  const summariesByKey = new Map<string, Item[]>();
-  for (const summary of summaries) {
-    const key = getSortKey(summary);
-    const group = summariesByKey.get(key);
-    if (group) group.push(summary);
-    else summariesByKey.set(key, [summary]);
-  }
-  // The default string order runs natively; a comparator would be interpreted n log n times.
-  return [...summariesByKey.keys()].sort().flatMap((key) => summariesByKey.get(key) ?? []);
+  return sortByKey(summaries, getSortKey);
 }
 
 /** The tags in use outside Trash, most used first. Spellings that differ only in case are one tag. */

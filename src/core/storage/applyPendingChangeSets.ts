@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
 import { selectChangeSets } from './changeSetTable';
 import { storeConflicts, type Conflict } from './conflicts';
@@ -7,16 +8,6 @@ import type { EntityLog, EntityUpdate } from './entityLog';
 import { readEntities } from './readEntities';
 import { decryptChangeSets, type ChangeSetRow } from './rowEncryption';
 import { publishUpdates, rebuildEntity, storeEntityRows } from './writeEntities';
-
-export function groupByEntityId(rows: readonly ChangeSetRow[]): Map<string, ChangeSetRow[]> {
-  const groups = new Map<string, ChangeSetRow[]>();
-  for (const row of rows) {
-    const group = groups.get(row.entityId);
-    if (group) group.push(row);
-    else groups.set(row.entityId, [row]);
-  }
-  return groups;
-}
 
 function listRecordConflicts(
   recordId: string,
@@ -86,7 +77,8 @@ export async function applyPendingChangeSets(
     }
   }
 
-  await processInBatches([...groupByEntityId(pendingRows)], applyBatch, onProgress);
+  const rowsByEntityId = groupBy(pendingRows, ({ entityId }) => entityId);
+  await processInBatches([...rowsByEntityId], applyBatch, onProgress);
   await transaction.executeStatement(
     `UPDATE change_sets INDEXED BY pending_change_sets SET is_pending = 0
      WHERE log_id = ? AND is_pending = 1`,
