@@ -24,8 +24,6 @@ export function ProgressBar({
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Number.isNaN(fraction) ? 0 : clamp(fraction, 0, 1) * 100;
-  const recordActivity = useContext(ActivityContext);
-  useEffect(() => recordActivity(), [recordActivity, percent]);
   const fillWidth = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: DURATIONS_MS.stateChange }),
   }));
@@ -48,6 +46,8 @@ export function ProgressBar({
 /** The bar of work that is running. It defers the screen timeout and the idle lock, which abort it. */
 export function TaskProgressBar(props: ProgressBarProps): ReactNode {
   useKeepAwake();
+  const recordActivity = useContext(ActivityContext);
+  useEffect(() => recordActivity(), [recordActivity, props.fraction]);
   return <ProgressBar {...props} />;
 }
 
