@@ -58,8 +58,8 @@ export function createReviewItems(findings: Finding[], context: ReviewContext): 
       ? item
       : { ...item, isSelected: false },
   );
-  const needsUser = (item: ReviewItem): boolean => !item.isSelected || item.text === '';
-  return [...items.filter(needsUser), ...items.filter((item) => !needsUser(item))];
+  const requiresInput = (item: ReviewItem): boolean => !item.isSelected || item.text === '';
+  return [...items.filter(requiresInput), ...items.filter((item) => !requiresInput(item))];
 }
 
 /** Replaces the item of the same field, or adds `item` at the end. */

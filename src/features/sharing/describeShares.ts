@@ -1,5 +1,5 @@
 import { describeError, type MessagesByCode } from '../../components/describeError';
-import { DAY_MS, HOUR_MS } from '../../core/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/durations';
 import { getDaysBetween, toCalendarDate } from '../../core/schedule/calendarDate';
 import { formatShortDate, formatTime } from '../../core/schedule/formatDate';
 import { MAX_RECORD_COUNT } from '../../core/sharing/limits';
@@ -7,8 +7,6 @@ import { PASSCODE_LENGTH } from '../../core/sharing/passcode';
 import type { SentShare } from '../../core/sharing/sentShares';
 import type { ShareErrorCode } from '../../core/sharing/ShareError';
 import { formatCount } from '../../core/text/formatCount';
-
-const MINUTE_MS = 60_000;
 
 export const FILE_NOTE = 'A file you have sent can’t be recalled.';
 export const REVOCATION_NOTE =

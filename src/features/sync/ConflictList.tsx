@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
-import { describeError } from '../../components/describeError';
 import { Row } from '../../components/Row';
 import { CardList } from '../../components/screens/CardList';
 import { useToast } from '../../components/toast/useToast';
@@ -20,12 +19,8 @@ export function ConflictList(): ReactNode {
   const conflicts = query.data ?? [];
 
   async function dismissAllConflicts(): Promise<void> {
-    try {
-      await dismissConflicts(session, conflicts);
-      showToast({ message: 'Kept. The other values are in each record’s History.' });
-    } catch (error) {
-      showToast({ message: describeError(error), tone: 'danger' });
-    }
+    await dismissConflicts(session, conflicts);
+    showToast({ message: 'Kept. The other values are in each record’s History.' });
   }
 
   return (

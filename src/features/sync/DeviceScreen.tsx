@@ -7,14 +7,13 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useLocale } from '../../components/componentContext';
-import { describeError } from '../../components/describeError';
 import { EmptyState } from '../../components/EmptyState';
 import { ValueField } from '../../components/fields/ValueField';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { Section } from '../../components/Section';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import { useToast } from '../../components/toast/useToast';
 import { toCalendarDate } from '../../core/schedule/calendarDate';
 import { formatLongDate } from '../../core/schedule/formatDate';
@@ -76,20 +75,15 @@ function DeviceDetail({ device }: { device: PairedDevice }): ReactNode {
   const { showToast } = useToast();
   const query = useSyncOverview();
   const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | 'address' | null>(null);
-  const [removalError, setRemovalError] = useState<string>();
   const isOwnDevice = device.id === session.vault.deviceId;
   const canManage = session.isOwner && !session.vault.isReadOnly;
   const canSync = !isOwnDevice && !session.vault.isReadOnly && query.data?.isPaired === true;
   const pairedText = `paired ${formatLongDate(toCalendarDate(device.pairedAt), locale)}`;
 
   async function confirmRemoval(): Promise<void> {
-    try {
-      await removeDevice(session, device.id);
-      navigation.goBack();
-      showToast({ message: `Removed ${device.name}` });
-    } catch (error) {
-      setRemovalError(describeError(error));
-    }
+    await removeDevice(session, device.id);
+    navigation.goBack();
+    showToast({ message: `Removed ${device.name}` });
   }
 
   return (
@@ -153,14 +147,13 @@ function DeviceDetail({ device }: { device: PairedDevice }): ReactNode {
         onSubmit={(name) => renameDevice(session, device.id, name)}
         onClose={() => setOpenSheet(null)}
       />
-      <ConfirmSheet
+      <ConfirmTaskSheet
         isDestructive
         isOpen={openSheet === 'remove'}
         title={`Remove ${device.name}?`}
         message="It stops syncing with this device now, and with the others after their next sync. It keeps what it already has, behind its own PIN."
         confirmLabel="Remove"
-        error={removalError}
-        onConfirm={confirmRemoval}
+        runTask={confirmRemoval}
         onClose={() => setOpenSheet(null)}
       />
     </DetailScreen>

@@ -8,6 +8,7 @@ import { QrCode } from '../../components/QrCode';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
+import { SECOND_MS } from '../../core/durations';
 import type { PairingDevice } from '../../core/sync/pairingLink';
 import { PairingOffer } from '../../core/sync/PairingOffer';
 import { useCopyText } from '../../state/useCopyText';
@@ -15,7 +16,6 @@ import { useNow } from '../../state/useNow';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { CodeStepProps } from './codeStep';
 
-const SECOND_MS = 1_000;
 const MAX_CODE_SIZE = 316;
 /** Keeps the whole code above the buttons on a short screen. */
 const CODE_HEIGHT_FRACTION = 0.38;

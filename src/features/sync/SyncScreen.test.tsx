@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, pressButton } from '../../../tests/support/appActions';
+import { enterPin, pressButton, typeInField } from '../../../tests/support/appActions';
 import { createPairedVaults, syncVaults } from '../../../tests/support/createPairedVaults';
 import { reopenTestVault, type TestRecord } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
@@ -57,7 +57,7 @@ test('syncs at a typed address', async () => {
   await pressButton('Sync now');
 
   await pressButton('Type an address instead');
-  fireEvent.changeText(await screen.findByLabelText('Address'), '192.168.1.99');
+  await typeInField('Address', '192.168.1.99');
   await pressButton('Sync');
 
   expect(await screen.findByText('Nearby')).toBeOnTheScreen();
@@ -110,7 +110,7 @@ test('renames a device', async () => {
   await renderPairedApp();
   await pressButton(/^Ravi’s phone/);
   await pressButton('Rename');
-  fireEvent.changeText(await screen.findByLabelText('Device name'), 'Kitchen tablet');
+  await typeInField('Device name', 'Kitchen tablet');
   await pressButton('Save');
   await pressButton('Back');
   expect(await screen.findByText('Synced with Kitchen tablet')).toBeOnTheScreen();

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, enterPin, pressButton } from '../../../tests/support/appActions';
+import {
+  advanceTime,
+  enterPin,
+  pressButton,
+  choosePin,
+  scanQrCode,
+} from '../../../tests/support/appActions';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { renderApp, renderApps, renderUnlockedApp } from '../../../tests/support/renderApp';
@@ -75,7 +81,7 @@ test('an owner without a camera pastes the new device’s code', async () => {
 test('keeps scanning after a QR code of another kind', async () => {
   const { camera } = await renderApp();
   await startJoining();
-  await act(async () => camera.showQrCode('https://example.com'));
+  await scanQrCode(camera, 'https://example.com');
   expect(screen.getByText('That isn’t a Kinfolio pairing code.')).toBeOnTheScreen();
   expect(screen.getByTestId('camera-view')).toBeOnTheScreen();
 });
@@ -83,7 +89,7 @@ test('keeps scanning after a QR code of another kind', async () => {
 test('asks for an update when the code is from a newer version', async () => {
   const { camera } = await renderApp();
   await startJoining();
-  await act(async () => camera.showQrCode('KINFOLIO:PAIR:2:MFRGG:'));
+  await scanQrCode(camera, 'KINFOLIO:PAIR:2:MFRGG:');
   expect(screen.getByText('Update Kinfolio on this device')).toBeOnTheScreen();
 });
 
@@ -127,10 +133,7 @@ test('offers to give the owner’s profile a PIN before pairing', async () => {
 
   await pressButton('Set my PIN');
   await enterPin();
-  await screen.findByText('Choose a profile PIN');
-  await enterPin('135792');
-  await screen.findByText('Enter it once more');
-  await enterPin('135792');
+  await choosePin('Choose a profile PIN', '135792');
 
   await screen.findByText('Pair a device');
   expect(screen.queryByText(/^Profiles without a PIN/)).toBeNull();

@@ -15,7 +15,7 @@ interface FailureText {
   message: string;
 }
 
-const INTERRUPTED: FailureText = {
+const INTERRUPTION_TEXT: FailureText = {
   title: 'The connection dropped',
   message: 'Nothing was lost. Keep Kinfolio open on both devices and try again.',
 };
@@ -34,10 +34,10 @@ const FAILURE_TEXTS: Record<string, FailureText> = {
     title: 'Local network access is off',
     message: 'Kinfolio needs it to reach your other devices. Turn on Local Network in Settings.',
   },
-  connectionLost: INTERRUPTED,
+  connectionLost: INTERRUPTION_TEXT,
   timeout: {
     title: 'The other device stopped answering',
-    message: INTERRUPTED.message,
+    message: INTERRUPTION_TEXT.message,
   },
   invalidMessage: {
     title: 'The data arrived damaged',

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../../tests/support/appActions';
-
-type Queries = Pick<typeof screen, 'findByRole' | 'findByText'>;
+import {
+  choosePin,
+  enterPin,
+  openTab,
+  pressButton,
+  type Queries,
+} from '../../../../tests/support/appActions';
 
 export async function openSyncScreen(queries: Queries = screen): Promise<void> {
   await openTab('Safety', queries);
@@ -26,8 +30,6 @@ export async function startPairing(
 export async function startJoining(queries: Queries = screen): Promise<void> {
   await pressButton('Join my family’s vault', queries);
   await pressButton('Continue', queries);
-  await enterPin('246813', queries);
-  await queries.findByText('Enter it once more');
-  await enterPin('246813', queries);
+  await choosePin('Choose a 6-digit PIN', '246813', queries);
   await queries.findByText('Scan the pairing code');
 }
