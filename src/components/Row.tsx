@@ -82,16 +82,29 @@ export function Row(props: RowProps): ReactNode {
 function RowContent(props: RowProps): ReactNode {
   const { subtitle, trailingText, trailingSubtext, maxLineCount } = props;
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isTextCramped } = useLayout();
   const { width } = useWindowDimensions();
   const numberOfLines = isLargeText ? undefined : maxLineCount;
   const amountWidth = estimateAmountWidth(trailingText ?? '', TEXT_STYLES.bodyStrong.fontSize);
   const isStacked = isLargeText || amountWidth > width * MAX_AMOUNT_WIDTH_RATIO;
+  const hasPictureLine = isTextCramped && Boolean(props.leading);
+  const accessories = (
+    <>
+      {props.trailing}
+      {props.hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+    </>
+  );
 
   return (
     <>
-      {props.leading}
+      {!hasPictureLine && props.leading}
       <View style={styles.body}>
+        {hasPictureLine && (
+          <View style={styles.columns}>
+            <View style={styles.picture}>{props.leading}</View>
+            {accessories}
+          </View>
+        )}
         <View style={isStacked ? undefined : styles.columns}>
           <View style={isStacked ? undefined : styles.titles}>
             <Text
@@ -120,8 +133,7 @@ function RowContent(props: RowProps): ReactNode {
         </View>
         {props.children}
       </View>
-      {props.trailing}
-      {props.hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+      {!hasPictureLine && accessories}
     </>
   );
 }
@@ -139,6 +151,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   },
   body: { flex: 1, gap: 6 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  picture: { flex: 1, alignItems: 'flex-start' },
   titles: { flex: 1 },
   values: { maxWidth: '60%', alignItems: 'flex-end' },
   controls: {

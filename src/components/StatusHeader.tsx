@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
+import { useLayout } from '../theme/useLayout';
 import { StatusIcon } from './IconTile';
 import { Text } from './Text';
 
@@ -17,10 +18,11 @@ interface StatusHeaderProps {
 /** The first row of a `Card` that summarises a state. */
 export function StatusHeader({ icon, tone, title, message }: StatusHeaderProps): ReactNode {
   const styles = useStyles();
+  const { isTextCramped } = useLayout();
   return (
-    <View accessible aria-live="polite" style={styles.header}>
+    <View accessible aria-live="polite" style={[styles.header, !isTextCramped && styles.columns]}>
       <StatusIcon icon={icon} tone={tone} />
-      <View style={styles.text}>
+      <View style={[styles.text, !isTextCramped && styles.textColumn]}>
         <Text variant="button">{title}</Text>
         {message ? (
           <Text variant="secondary" color="textMuted">
@@ -33,11 +35,8 @@ export function StatusHeader({ icon, tone, title, message }: StatusHeaderProps):
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: sizes.cardPadding,
-  },
-  text: { flex: 1, gap: 2 },
+  header: { gap: spacing.md, padding: sizes.cardPadding },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  textColumn: { flex: 1 },
 }));

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { StatusIcon } from '../../components/IconTile';
 import { NewPinFlow } from '../../components/NewPinFlow';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { setProfilePin } from '../../core/profiles/manageProfiles';
@@ -17,7 +16,6 @@ import { useAppDispatch, useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useOpenProfile, useProfiles } from '../../state/vaultHooks';
 import { PairingFacts } from './PairingFacts';
-import { PICTURE_SIZE } from './PairingFailure';
 import { PairingFlow, type PairingMode } from './PairingFlow';
 
 type Step =
@@ -90,8 +88,7 @@ export function PairDeviceScreen(): ReactNode {
   if (step.name === 'done') {
     return (
       <FlowScreen
-        isCentered
-        picture={<StatusIcon icon={Check} tone="success" size={PICTURE_SIZE} />}
+        status={{ icon: Check, tone: 'success' }}
         title={`Paired with ${step.peerName}`}
         message={
           step.isSyncComplete

@@ -5,12 +5,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { StatusIcon } from '../../components/IconTile';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { useServices } from '../../state/hooks';
 import { describeFailure } from './syncText';
-
-export const PICTURE_SIZE = 72;
 
 const ICONS_BY_CODE: Record<string, LucideIcon> = {
   unreachable: WifiOff,
@@ -36,15 +33,8 @@ export function PairingFailure({
   const needsSettings = code === 'localNetworkDenied';
   return (
     <FlowScreen
-      isCentered
       {...describeFailure(code, 'Pairing didn’t finish')}
-      picture={
-        <StatusIcon
-          icon={ICONS_BY_CODE[code] ?? TriangleAlert}
-          tone="warning"
-          size={PICTURE_SIZE}
-        />
-      }
+      status={{ icon: ICONS_BY_CODE[code] ?? TriangleAlert, tone: 'warning' }}
       onBack={onBack}
       footer={
         <>

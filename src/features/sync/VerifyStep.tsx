@@ -10,7 +10,6 @@ import type { SyncProgress, SyncProgressListener } from '../../core/sync/syncPro
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DeviceIcon } from './DeviceIcon';
-import { PICTURE_SIZE } from './PairingFailure';
 import { SyncProgressBar } from './SyncProgressBar';
 import { describeProgress } from './syncText';
 
@@ -69,7 +68,7 @@ export function VerifyStep({
     };
   }, [link, needsConfirmation]);
 
-  const picture = <DeviceIcon name={peerName} size={PICTURE_SIZE} />;
+  const picture = <DeviceIcon name={peerName} size={72} />;
   const cancelButton = <Button label="Cancel" variant="text" onPress={onCancel} />;
 
   if (progress) {
