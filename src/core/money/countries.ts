@@ -6,13 +6,15 @@ export interface Country {
   /** ISO 3166-1 alpha-2. */
   code: string;
   name: string;
+  /** Other names, such as "UK" and "Holland". */
+  aliases: readonly string[];
   currency: string | null;
 }
 
 /** Sorted by name. */
 export const COUNTRIES: readonly Country[] = Object.entries(countries)
-  .map(([code, { name, currency }]) => ({
-    country: { code, name, currency: currency[0] ?? null },
+  .map(([code, { name, alias = [], currency }]) => ({
+    country: { code, name, aliases: alias, currency: currency[0] ?? null },
     sortKey: normalizeText(name),
   }))
   .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))

@@ -64,8 +64,10 @@ const CURRENCIES_BY_SYMBOL = new Map(
 const CURRENCIES_BY_NAME = new Map(CURRENCIES.map(({ code, name }) => [foldName(name), code]));
 
 const COUNTRIES_BY_NAME = new Map([
-  ...COUNTRIES.map(({ code, name }) => [foldName(name), code] as const),
-  ...Object.entries({ uk: 'GB', england: 'GB', usa: 'US', uae: 'AE', deutschland: 'DE' }),
+  ...COUNTRIES.flatMap(({ code, name, aliases }) =>
+    [name, ...aliases].map((text) => [foldName(text), code] as const),
+  ),
+  ...Object.entries({ england: 'GB', deutschland: 'DE' }),
 ]);
 
 const RECURRENCE_PATTERNS: Record<Recurrence, RegExp> = {

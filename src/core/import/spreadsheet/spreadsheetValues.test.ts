@@ -108,3 +108,14 @@ test('a heading that names a field of the category fills it, with leading zeros'
   const { fields } = parseRecord('Name,Bank,Account #,Sort code', 'Ours,Acme,00123456,01-02-03');
   expect(fields).toEqual({ institution: 'Acme', accountNumber: '00123456', sortCode: '010203' });
 });
+
+test.each([
+  ['UK', 'GB'],
+  ['Britain', 'GB'],
+  ['U.S.A.', 'US'],
+  ['UAE', 'AE'],
+  ['Holland', 'NL'],
+  ['Czech Republic', 'CZ'],
+])('the country %j is %s', (text, expectedCode) => {
+  expect(parseRecord('Name,Country,Balance', `Savings,${text},1`).country).toBe(expectedCode);
+});
