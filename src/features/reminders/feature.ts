@@ -1,10 +1,10 @@
 import type { Feature } from '../../state/feature';
 import { HomeTimeline } from './HomeTimeline';
-import { NextPaymentCard } from './NextPaymentCard';
 import { PaymentsScreen } from './PaymentsScreen';
 import { ReminderEffects } from './ReminderEffects';
 import { RemindersScreen } from './RemindersScreen';
 import { ReminderTimesScreen } from './ReminderTimesScreen';
+import { ScheduleCards } from './ScheduleCards';
 
 declare module '../../state/navigation' {
   interface RouteParams {
@@ -16,5 +16,5 @@ declare module '../../state/navigation' {
 export const remindersFeature: Feature = {
   tabs: { Reminders: RemindersScreen },
   screens: { ReminderTimes: ReminderTimesScreen, Payments: PaymentsScreen },
-  slots: { SessionEffects: ReminderEffects, HomeTimeline, RecordCards: NextPaymentCard },
+  slots: { SessionEffects: ReminderEffects, HomeTimeline, RecordCards: ScheduleCards },
 };
