@@ -7,12 +7,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { PIN_LENGTH } from '../core/crypto/keySlots';
 import { createStyles } from '../theme/createStyles';
 import { useHaptics } from './componentContext';
 import { PinKeys, type BiometricKey } from './PinKeys';
 import { useErrorToast } from './toast/useErrorToast';
 
-const PIN_LENGTH = 6;
 const SHAKE_OFFSETS = [-12, 10, -8, 5, 0];
 const SHAKE_STEP_MS = 56;
 

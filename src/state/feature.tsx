@@ -26,7 +26,7 @@ export interface SlotProps {
   };
 }
 
-export type Screens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+type Screens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
 /** What a feature directory exports to the app, which is the only code that knows them all. */
 export interface Feature {
