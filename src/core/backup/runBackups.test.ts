@@ -57,7 +57,7 @@ test('a device that holds only a locked profile’s records is backed up', async
   const { vault } = await createJoinedDevice(owner, { profileId });
   await syncVaults(owner.vault, vault);
 
-  await (vault);
+  await runAllDueBackups(vault);
 
   expect(await readBackupStatus(vault)).toMatchObject({ storedRecordCount: 2, backupCount: 1 });
 });
