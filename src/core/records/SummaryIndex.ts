@@ -7,6 +7,8 @@ import type { RecordSummary } from './record';
 import { summarizeEntity } from './summarizeRecord';
 
 const PAGE_COUNT = 128;
+/** A larger batch of decrypted records outlives minor collections, which raises peak memory. */
+const REBUILD_BATCH_SIZE = 50;
 /** This much decrypts and parses within a frame without a JIT. */
 const MAX_BYTES_BEFORE_YIELD = 1024 * 1024;
 
@@ -68,6 +70,7 @@ export class SummaryIndex implements EntityIndex {
           addEdit(edits, id, summarizeEntity(this.profile, id, entity));
       },
       onProgress,
+      REBUILD_BATCH_SIZE,
     );
     await this.writePages(transaction, edits);
   }
