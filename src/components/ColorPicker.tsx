@@ -44,7 +44,13 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
 }
 
 const useStyles = createStyles(({ sizes }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // The targets reach into the card's padding, so that all six fit a line at 320 points.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -sizes.cardPadding,
+  },
   target: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

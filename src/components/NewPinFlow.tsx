@@ -54,7 +54,7 @@ export function NewPinFlow({
       isCentered
       step={step}
       title={firstPin === null ? title : 'Enter it once more'}
-      message={firstPin === null ? message : 'Type the same 6 digits,\nto be sure of them.'}
+      message={firstPin === null ? message : 'Type the same 6 digits, to be sure of them.'}
       onBack={firstPin === null ? onBack : () => setFirstPin(null)}
     >
       <PinPad onComplete={submitPin}>

@@ -9,6 +9,7 @@ import { createStyles } from '../../theme/createStyles';
 import { CategoryIcon } from '../CategoryIcon';
 import { useLocale } from '../componentContext';
 import { Text } from '../Text';
+import { useTitleVariant } from '../useTitleVariant';
 
 function describeRecord(values: RecordValues, locale: string): string {
   const { category, country, value, currency, isLiability } = values;
@@ -23,10 +24,11 @@ function describeRecord(values: RecordValues, locale: string): string {
 export function RecordHeader({ values }: { values: RecordValues }): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
+  const titleVariant = useTitleVariant('title');
   return (
     <View style={styles.header}>
       <CategoryIcon category={values.category} size={60} />
-      <Text role="heading" variant="title" isCentered style={styles.title}>
+      <Text role="heading" variant={titleVariant} isCentered style={styles.title}>
         {values.title}
       </Text>
       <Text variant="secondary" color="textMuted" isCentered>

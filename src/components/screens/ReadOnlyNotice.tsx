@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useLayout } from '../../theme/useLayout';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../sheets/Sheet';
@@ -23,6 +24,7 @@ export function ReadOnlyNoticeProvider({
 
 export function ReadOnlyNotice({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const isReadOnly = useContext(ReadOnlyContext);
+  const { isLargeText } = useLayout();
   const [isReasonOpen, setIsReasonOpen] = useState(false);
   if (!isReadOnly) return null;
 
@@ -31,7 +33,7 @@ export function ReadOnlyNotice({ style }: { style: StyleProp<ViewStyle> }): Reac
       <Banner
         tone="warning"
         icon={Lock}
-        message="Read-only on this device"
+        message={isLargeText ? 'Read-only' : 'Read-only on this device'}
         action={{ label: 'Why?', onPress: () => setIsReasonOpen(true) }}
       />
       <Sheet
