@@ -6,6 +6,7 @@ import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { OPACITIES } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { useLayout } from '../theme/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type Action } from './Touchable';
@@ -43,6 +44,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isTextCramped } = useLayout();
   const color = LABEL_COLORS[variant];
 
   return (
@@ -54,13 +56,14 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isTextCramped && styles.cramped,
         styles[variant],
         isDisabled && !isLoading && styles.disabled,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} />}
+      {icon && !isLoading && !isTextCramped && <Icon icon={icon} color={color} />}
       <Text variant={isCompact ? 'action' : 'button'} color={color} isCentered style={styles.label}>
         {label}
       </Text>
@@ -80,6 +83,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     borderRadius: sizes.button / 2,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  cramped: { paddingHorizontal: spacing.md },
   filled: { backgroundColor: colors.primary },
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   tonal: { backgroundColor: colors.brandTint },

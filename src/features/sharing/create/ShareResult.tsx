@@ -18,6 +18,7 @@ import { formatCount } from '../../../core/text/formatCount';
 import { useSession } from '../../../state/hooks';
 import { useNow } from '../../../state/useNow';
 import { createStyles } from '../../../theme/createStyles';
+import { useLayout } from '../../../theme/useLayout';
 import { FILE_NOTE, formatDayAndTime, formatDuration } from '../describeShares';
 import { Note } from '../Note';
 import { PasscodeField } from '../PasscodeField';
@@ -58,6 +59,7 @@ interface ShareResultProps {
 export function ShareResult({ createdShare, onClose }: ShareResultProps): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
+  const { isTextCramped } = useLayout();
   const nowMs = useNow();
   const session = useSession();
   const [isPasscodeRevealed, setIsPasscodeRevealed] = useState(false);
@@ -103,7 +105,9 @@ export function ShareResult({ createdShare, onClose }: ShareResultProps): ReactN
         <ValueField
           label="Access ends"
           value={formatDayAndTime(share.expiresAt, nowMs, locale)}
-          trailing={<Badge label={formatDuration(share.expiresAt - share.createdAt)} />}
+          trailing={
+            !isTextCramped && <Badge label={formatDuration(share.expiresAt - share.createdAt)} />
+          }
         />
       </Card>
     </FormScreen>
