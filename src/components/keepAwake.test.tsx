@@ -6,9 +6,12 @@ import { QrCode } from './QrCode';
 import { renderComponent } from './testing/renderComponent';
 
 describe.each([
-  ['running work', <ProgressRow label="Restoring" fraction={0.5} />],
-  ['a QR code', <QrCode text="code" accessibilityLabel="Pairing QR code" />],
-])('%s', (_description, element) => {
+  { description: 'running work', element: <ProgressRow label="Restoring" fraction={0.5} /> },
+  {
+    description: 'a QR code',
+    element: <QrCode text="code" accessibilityLabel="Pairing QR code" />,
+  },
+])('$description', ({ element }) => {
   test('keeps the screen awake', () => {
     const { appLifecycle } = renderComponent(element);
 
