@@ -29,8 +29,8 @@ export async function startJoining(device: DeviceDriver, deviceName: string): Pr
   await device.waitForText('Scan the pairing code');
 }
 
-/** Joins a fresh install to a vault with one profile. Both devices end on their tabs. */
-export async function joinThroughScreens(
+/** Joins a fresh install to the owner's vault. The owner ends on the Safety tab. */
+export async function pairThroughScreens(
   owner: DeviceDriver,
   joining: DeviceDriver,
 ): Promise<void> {
@@ -44,6 +44,14 @@ export async function joinThroughScreens(
   await owner.pressButton('Done');
   await owner.waitForText('Synced with Ravi’s phone');
   await owner.pressButton('Back');
+}
+
+/** For a vault with one profile, so that both devices end on their tabs. */
+export async function joinThroughScreens(
+  owner: DeviceDriver,
+  joining: DeviceDriver,
+): Promise<void> {
+  await pairThroughScreens(owner, joining);
   await joining.getByRole('tab', 'Home').waitFor();
 }
 
