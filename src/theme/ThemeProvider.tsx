@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { COLORS_BY_SCHEME, type Colors, type ColorScheme } from './colors';
 import { RADII, SIZES, SPACING } from './metrics';
 
-export type Appearance = 'system' | ColorScheme;
+type Appearance = 'system' | ColorScheme;
 
 export interface Theme {
   colorScheme: ColorScheme;

@@ -14,7 +14,7 @@ export const FONT_ASSETS = {
 };
 
 // Each weight is its own family, because Android does not select a loaded font by `fontWeight`.
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'InstrumentSans_400Regular',
   semibold: 'InstrumentSans_600SemiBold',
   mono: 'JetBrainsMonoNL_500Medium',

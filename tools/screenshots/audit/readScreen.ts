@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   right: number;
