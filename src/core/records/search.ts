@@ -32,26 +32,15 @@ function includesEveryWord(text: string, words: readonly string[]): boolean {
   return true;
 }
 
-function filterByTags(summaries: RecordSummary[], tags: readonly string[]): RecordSummary[] {
+function filterByTags(
+  summaries: readonly RecordSummary[],
+  tags: readonly string[],
+): readonly RecordSummary[] {
   const normalizeTag = memoizeByKey(normalizeText);
   return tags.map(normalizeTag).reduce((matches, requiredTag) => {
     const isRequiredTag = (tag: string): boolean => normalizeTag(tag) === requiredTag;
     return matches.filter((summary) => summary.tags?.some(isRequiredTag));
   }, summaries);
-}
-
-/** `searchText` starts with the title, so no title has to be normalised on a keystroke. */
-function rankByTitle(matches: RecordSummary[], query: string, words: string[]): RecordSummary[] {
-  const prefixMatches: RecordSummary[] = [];
-  const titleMatches: RecordSummary[] = [];
-  const fieldMatches: RecordSummary[] = [];
-  matches.forEach((summary) => {
-    const title = summary.searchText.slice(0, summary.title.length);
-    if (!includesEveryWord(title, words)) fieldMatches.push(summary);
-    else if (title.startsWith(query)) prefixMatches.push(summary);
-    else titleMatches.push(summary);
-  });
-  return prefixMatches.concat(titleMatches, fieldMatches);
 }
 
 /**
@@ -64,15 +53,21 @@ export function searchRecords(
 ): RecordSummary[] {
   const normalizedQuery = normalizeText(query);
   const words = normalizedQuery === '' ? [] : [...new Set(normalizedQuery.split(' '))];
-  const textMatches = summaries.filter(
-    (summary) =>
-      summary.deletedAt === undefined &&
-      (!category || summary.category === category) &&
-      (!kind || summary.kind === kind) &&
-      includesEveryWord(summary.searchText, words),
-  );
-  const matches = filterByTags(textMatches, tags);
-  return words.length === 0 ? matches : rankByTitle(matches, normalizedQuery, words);
+  const prefixMatches: RecordSummary[] = [];
+  const titleMatches: RecordSummary[] = [];
+  const fieldMatches: RecordSummary[] = [];
+  // One pass matches and ranks, because a large vault's summaries do not fit the CPU cache.
+  filterByTags(summaries, tags).forEach((summary) => {
+    const { searchText } = summary;
+    if (!includesEveryWord(searchText, words) || summary.deletedAt !== undefined) return;
+    if ((category && summary.category !== category) || (kind && summary.kind !== kind)) return;
+    // `searchText` starts with the title, so no title has to be normalised on a keystroke.
+    const title = searchText.slice(0, summary.title.length);
+    if (!includesEveryWord(title, words)) fieldMatches.push(summary);
+    else if (title.startsWith(normalizedQuery)) prefixMatches.push(summary);
+    else titleMatches.push(summary);
+  });
+  return prefixMatches.concat(titleMatches, fieldMatches);
 }
 
 function padNumber(digits: string): string {
