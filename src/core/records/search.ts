@@ -24,12 +24,17 @@ const SORT_KEY_NUMBER_WIDTH = 12;
 // Keyed by summary, so that the keys are collected with the summaries when the vault locks.
 const sortKeys = new WeakMap<Titled, string>();
 
-function includesEveryWord(text: string, words: readonly string[]): boolean {
+/** The length of the shortest prefix of `text` that holds every word, or -1 when one is absent. */
+function findMatchEnd(text: string, words: readonly string[]): number {
+  let matchEnd = 0;
   // An indexed loop allocates no closure or iterator per record, which matters without a JIT.
   for (let index = 0; index < words.length; index++) {
-    if (!text.includes(words[index] as string)) return false;
+    const word = words[index] as string;
+    const offset = text.indexOf(word);
+    if (offset === -1) return -1;
+    if (offset + word.length > matchEnd) matchEnd = offset + word.length;
   }
-  return true;
+  return matchEnd;
 }
 
 function filterByTags(
@@ -59,12 +64,12 @@ export function searchRecords(
   // One pass matches and ranks, because a large vault's summaries do not fit the CPU cache.
   filterByTags(summaries, tags).forEach((summary) => {
     const { searchText } = summary;
-    if (!includesEveryWord(searchText, words) || summary.deletedAt !== undefined) return;
+    const matchEnd = findMatchEnd(searchText, words);
+    if (matchEnd === -1 || summary.deletedAt !== undefined) return;
     if ((category && summary.category !== category) || (kind && summary.kind !== kind)) return;
     // `searchText` starts with the title, so no title has to be normalised on a keystroke.
-    const title = searchText.slice(0, summary.title.length);
-    if (!includesEveryWord(title, words)) fieldMatches.push(summary);
-    else if (title.startsWith(normalizedQuery)) prefixMatches.push(summary);
+    if (matchEnd > summary.title.length) fieldMatches.push(summary);
+    else if (searchText.startsWith(normalizedQuery)) prefixMatches.push(summary);
     else titleMatches.push(summary);
   });
   return prefixMatches.concat(titleMatches, fieldMatches);
