@@ -2,7 +2,7 @@ import type { DeviceDriver } from '../DeviceDriver';
 import { confirmDisplayedKit, createVaultUntilKit } from './emergencyKit';
 import { choosePin, openSettings } from './profiles';
 
-export const OWNER_PROFILE_PIN = '135790';
+const OWNER_PROFILE_PIN = '135790';
 export const PARTNER_PROFILE_PIN = '246802';
 
 /** Starts and ends on Home. */
