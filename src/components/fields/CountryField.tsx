@@ -8,9 +8,14 @@ import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
 const COUNTRY_OPTIONS: Option<string | null>[] = [
-  { code: null, name: 'No country' },
+  { code: null, name: 'No country', aliases: [] },
   ...COUNTRIES,
-].map(({ code, name }) => ({ value: code, label: name, leading: <Flag country={code} /> }));
+].map(({ code, name, aliases }) => ({
+  value: code,
+  label: name,
+  aliases,
+  leading: <Flag country={code} />,
+}));
 
 interface CountryFieldProps extends Partial<FieldProps> {
   /** ISO 3166-1 alpha-2. */

@@ -13,3 +13,12 @@ test('a currency is found by its code and selected', async () => {
 
   expect(onChange).toHaveBeenCalledWith('INR');
 });
+
+test('a currency is found by its country', async () => {
+  renderComponent(<CurrencyField value="USD" onChange={jest.fn()} />);
+
+  fireEvent.press(screen.getByRole('button', { name: /^Currency/ }));
+  fireEvent.changeText(await screen.findByLabelText('Search currencies'), 'Japan');
+
+  expect(await screen.findByRole('radio', { name: /^Yen/ })).toBeOnTheScreen();
+});

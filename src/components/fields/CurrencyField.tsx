@@ -6,10 +6,11 @@ import { SearchableOptionSheet } from '../sheets/SearchableOptionSheet';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
-export const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
+export const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name, countryNames }) => ({
   value: code,
   label: name,
   description: code,
+  aliases: countryNames,
 }));
 
 interface CurrencyFieldProps extends Partial<FieldProps> {

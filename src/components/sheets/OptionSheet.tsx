@@ -9,6 +9,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Other names that a search finds it by. */
+  aliases?: readonly string[];
   leading?: ReactNode;
   isDestructive?: boolean;
 }

@@ -21,7 +21,7 @@ interface OptionListProps<Value> {
 type SearchableOptionSheetProps<Value> = OptionListProps<Value> &
   Pick<SheetProps, 'isOpen' | 'onClose' | 'title'>;
 
-/** A picker for a long list. The search covers each option's label and value. */
+/** A picker for a long list. The search covers each option's label, value and aliases. */
 export function SearchableOptionSheet<Value extends string | null>({
   isOpen,
   onClose,
@@ -43,17 +43,19 @@ export function SearchableOptionSheet<Value extends string | null>({
   );
 }
 
-/** Puts first the option whose value is the query or, without a query, the selected one. */
+/** Puts first the option whose value or alias is the query or, without a query, the selected one. */
 function searchOptions<Value extends string | null>(
   options: readonly Option<Value>[],
   query: string,
   selectedValue: Value | null,
 ): Option<Value>[] {
   const searchText = normalizeText(query);
-  const isFirst = ({ value }: Option<Value>): boolean =>
-    searchText ? value?.toLowerCase() === searchText : value === selectedValue;
-  const matches = options.filter(({ label, value }) =>
-    normalizeText(`${label} ${value ?? ''}`).includes(searchText),
+  const isFirst = ({ value, aliases = [] }: Option<Value>): boolean =>
+    searchText
+      ? [value ?? '', ...aliases].map(normalizeText).includes(searchText)
+      : value === selectedValue;
+  const matches = options.filter(({ label, value, aliases = [] }) =>
+    normalizeText([label, value, ...aliases].join(' ')).includes(searchText),
   );
   return [...matches.filter(isFirst), ...matches.filter((option) => !isFirst(option))];
 }
