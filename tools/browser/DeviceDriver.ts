@@ -58,6 +58,12 @@ export class DeviceDriver {
     return this.getByRole('button', name).last().click();
   }
 
+  /** Waits for the exit animation, during which the sheet can still intercept a click. */
+  async closeSheet(buttonName: string): Promise<void> {
+    await this.pressButton(buttonName);
+    await this.page.locator('[role="dialog"]').waitFor({ state: 'detached' });
+  }
+
   pressTab(name: string | RegExp): Promise<void> {
     return this.getByRole('tab', name).last().click();
   }

@@ -9,11 +9,6 @@ async function openNewRecord(device: DeviceDriver, categoryName: string): Promis
   await device.getField('Title').waitFor();
 }
 
-async function closeSheet(device: DeviceDriver, buttonName: string): Promise<void> {
-  await device.pressButton(buttonName);
-  await device.page.locator('[role="dialog"]').waitFor({ state: 'detached' });
-}
-
 export const scenarios: Scenarios = {
   async bankAccount({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
@@ -44,11 +39,11 @@ export const scenarios: Scenarios = {
     await device.pressButton('Tags');
     await device.pressButton('Add tag joint');
     await capture('editor-tags');
-    await closeSheet(device, 'Done');
+    await device.closeSheet('Done');
     await device.pressButton('Add field');
     await device.fillField('Field name', 'Telephone banking code');
     await capture('editor-custom-field');
-    await closeSheet(device, 'Add');
+    await device.closeSheet('Add');
     await device.scrollToText('Add field');
     await capture('editor-end');
 
@@ -89,7 +84,7 @@ export const scenarios: Scenarios = {
     await device.pressButton(/^Reminders, /);
     await device.waitForText('On the day');
     await capture('editor-reminders');
-    await closeSheet(device, 'Done');
+    await device.closeSheet('Done');
 
     await device.controls.turnScreenOff();
     await device.controls.setAppState('active');
@@ -131,7 +126,7 @@ export const scenarios: Scenarios = {
     await device.pressButton('Generate');
     await device.waitForText('Strong');
     await capture('editor-generator');
-    await closeSheet(device, 'Insert');
+    await device.closeSheet('Insert');
     await device.scrollToText('Two-factor key');
     await capture('editor-login');
     await device.pressButton('Scan QR code');

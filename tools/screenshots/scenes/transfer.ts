@@ -36,7 +36,7 @@ export const scenarios: Scenarios = {
     await device.pressButton(/^A password manager/);
     await device.waitForText('KeePassXC');
     await capture('import-guide');
-    await device.pressButton('Close');
+    await device.closeSheet('Close');
     await chooseFile(device, 'Money.xlsx', 'PK\x03\x04');
     await device.waitForText(/not a CSV/);
     await capture('import-not-csv');
