@@ -1,7 +1,9 @@
 import { createFamilyVault } from '../../../tests/support/createFamilyVault';
-import { createTestRecordValues } from '../../../tests/support/createTestVault';
+import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
+import { createTestRecordValues, createTestVault } from '../../../tests/support/createTestVault';
 import { createRecord, trashRecords, writeRecords } from '../records/recordStore';
 import { countVaultRecords, FREE_LIMITS, storeRecordCounts } from './freeLimits';
+import { createProfile, setProfilePin } from './manageProfiles';
 
 /** A vault before purchase that holds exactly the free number of records. */
 async function createFullVault() {
@@ -41,4 +43,14 @@ test('a member’s stored count keeps the owner’s', async () => {
 test('a closed profile without a stored count counts by its rows', async () => {
   const { vault, openMember } = await createFullVault();
   expect(await countVaultRecords(vault.database, await openMember())).toBe(25);
+});
+
+test('the records of a profile that was never open on this device count', async () => {
+  const owner = await createTestVault({ records: [{}, {}] });
+  await setProfilePin(owner.session, owner.session.profileId, '246802');
+  const partner = { name: 'Ravi', color: '#128BA5', relationship: 'partner' };
+  const profileId = await createProfile(owner.session, partner);
+  const { vault } = await createJoinedDevice(owner, { profileId });
+  await syncVaults(owner.vault, vault);
+  expect(await countVaultRecords(vault.database, vault.session)).toBe(2);
 });

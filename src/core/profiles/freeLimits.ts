@@ -32,9 +32,10 @@ export async function storeRecordCounts({ vault, profileLogs }: Session): Promis
 /** Counts every profile's records outside Trash. */
 export async function countVaultRecords(reader: SqlReader, session: Session): Promise<number> {
   const storedCounts = await readRecordCounts(reader, session.vault);
+  // A profile that was never open on this device has change sets but no entities.
   const rows = await reader.selectRows<{ profileId: string; rowCount: number }>(
-    `SELECT log_id AS profileId, COUNT(*) AS rowCount FROM entities
-     WHERE collection = 'record' GROUP BY log_id`,
+    `SELECT log_id AS profileId, COUNT(DISTINCT entity_id) AS rowCount FROM change_sets
+     WHERE collection = 'record' AND body IS NOT NULL GROUP BY log_id`,
   );
   let recordCount = 0;
   for (const { profileId, rowCount } of rows) {
