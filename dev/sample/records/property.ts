@@ -40,7 +40,7 @@ export const PROPERTY_RECORDS: SampleRecord[] = [
       kind: 'Car',
       model: 'Subaru Outback',
       registrationNumber: 'AKR-4172',
-      keyLocation: 'Kitchen drawer',
+      spareKeyLocation: 'Kitchen drawer',
       originalLocation: 'Fire safe in the study',
     },
   },

@@ -100,7 +100,7 @@ export const PROPERTY_TEMPLATES: GroupTemplates<'property'> = {
         PURCHASE_PRICE,
         defineField('lender', 'Finance company'),
         NOMINEE,
-        defineField('keyLocation', 'Where the spare key is kept'),
+        defineField('spareKeyLocation', 'Where the spare key is kept'),
       ],
     ),
     subtitleFieldKey: 'model',

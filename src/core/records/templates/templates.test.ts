@@ -122,3 +122,10 @@ test('an account changed to a loan counts as a liability', () => {
     isLiquid: false,
   });
 });
+
+// Sync can merge a field into a record whose category changed, which must not unmask it.
+test('a key that is secret in one template is secret in all', () => {
+  const fields = CATEGORY_IDS.flatMap((category) => getTemplate(category).fields);
+  const secretKeys = new Set(fields.filter(({ isSecret }) => isSecret).map(({ key }) => key));
+  expect(fields.filter(({ key, isSecret }) => secretKeys.has(key) && !isSecret)).toEqual([]);
+});
