@@ -1,13 +1,11 @@
 import { describeError } from './describeError';
 import { hasErrorCode, ValidationError } from '../core/errors';
 import { describeValidationError } from '../core/records/validation/messages';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { formatSizeLimit } from '../core/text/formatFileSize';
 
 export function describeInputError(error: unknown): string {
   if (hasErrorCode(error, 'fileTooLarge')) {
-    const megabyteCount = Number(error.details.maxBytes) / BYTES_PER_MEGABYTE;
-    return `This file is too large. A file can be up to ${megabyteCount} MB.`;
+    return `This file is too large. A file can be up to ${formatSizeLimit(Number(error.details.maxBytes))}.`;
   }
   return error instanceof ValidationError
     ? describeValidationError(error as ValidationError)

@@ -2,8 +2,7 @@ import type { ErrorDetails, ValidationError } from '../errors';
 import { MAX_FIELD_LENGTH } from '../records/validation/limits';
 import { describeValidationError } from '../records/validation/messages';
 import { formatCount } from '../text/formatCount';
-
-const BYTES_PER_MB = 1024 * 1024;
+import { formatSizeLimit } from '../text/formatFileSize';
 
 export const SKIP_REASONS = {
   aboveHeader: 'It’s above the column headings.',
@@ -27,7 +26,7 @@ export function describeUnreadableCell(label: string, error: ValidationError): s
 /** The user's wording for each error that refuses a whole file. */
 export const IMPORT_ERROR_MESSAGES = {
   fileTooLarge: ({ maxBytes }: ErrorDetails) =>
-    `A file can be up to ${Number(maxBytes) / BYTES_PER_MB} MB. Split it and import each part.`,
+    `A file can be up to ${formatSizeLimit(Number(maxBytes))}. Split it and import each part.`,
   tooManyRows: ({ limit }: ErrorDetails) =>
     `A file can have up to ${formatCount(Number(limit), 'row')}. Split it and import each part.`,
   tooManyColumns: ({ limit }: ErrorDetails) =>

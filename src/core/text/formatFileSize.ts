@@ -14,3 +14,8 @@ export function formatFileSize(byteCount: number): string {
   }
   return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${UNITS[unitIndex]}`;
 }
+
+/** For the app's limits, which are whole multiples of 1024 × 1024 bytes. */
+export function formatSizeLimit(maxBytes: number): string {
+  return `${maxBytes / 1024 ** 2} MB`;
+}

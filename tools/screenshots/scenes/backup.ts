@@ -1,5 +1,6 @@
 import { TEST_PIN } from '../../../dev/testPin';
 import { splitRecoveryCode } from '../../../src/core/crypto/recoveryCode';
+import { DAY_MS, MINUTE_MS } from '../../../src/core/durations';
 import type { DeviceDriver } from '../../browser/DeviceDriver';
 import {
   confirmDisplayedKit,
@@ -7,8 +8,6 @@ import {
   fillRecoveryCode,
 } from '../../browser/flows/emergencyKit';
 import type { Scenarios } from '../scenario';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function openBackups(device: DeviceDriver): Promise<void> {
   await device.pressTab('Safety');
@@ -21,7 +20,7 @@ export const scenarios: Scenarios = {
     const device = await openDevice({ vault: 'sample' });
     await device.waitForText('Backed up just now');
     for (let dayCount = 0; dayCount < 2; dayCount++) {
-      await device.controls.moveClock(DAY_MS + 60_000);
+      await device.controls.moveClock(DAY_MS + MINUTE_MS);
       await device.unlockVault();
       await device.waitForText('Backed up just now');
     }

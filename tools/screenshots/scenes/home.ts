@@ -1,8 +1,7 @@
+import { DAY_MS } from '../../../src/core/durations';
 import type { DeviceDriver } from '../../browser/DeviceDriver';
 import { revealNetWorth } from '../../browser/flows/revealNetWorth';
 import type { Scenarios } from '../scenario';
-
-const DAY_MS = 86_400_000;
 
 async function switchProfile(device: DeviceDriver, name: string): Promise<void> {
   await device.pressButton(/switch profile$/);

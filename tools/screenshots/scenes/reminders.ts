@@ -1,4 +1,5 @@
 import { TEST_PIN } from '../../../dev/testPin';
+import { DAY_MS } from '../../../src/core/durations';
 import type { Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
@@ -39,7 +40,7 @@ export const scenarios: Scenarios = {
 
   async overdueExpiry({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample', isLocked: true });
-    await device.controls.moveClock(40 * 86_400_000);
+    await device.controls.moveClock(40 * DAY_MS);
     await device.enterPin(TEST_PIN);
     await device.pressTab('Reminders');
     await device.pressButton(/^Change, /);

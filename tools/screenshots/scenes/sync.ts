@@ -1,4 +1,5 @@
 import { TEST_PIN } from '../../../dev/testPin';
+import { DAY_MS, MINUTE_MS } from '../../../src/core/durations';
 import {
   editBankAccount,
   joinThroughScreens,
@@ -7,9 +8,6 @@ import {
   startPairing,
 } from '../../browser/flows/pairDevices';
 import type { Scenarios } from '../scenario';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const scenarios: Scenarios = {
   async pairing({ openDevicePair, capture }) {
