@@ -7,14 +7,14 @@ import { disableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { unlockApp } from '../../state/unlockThunks';
-import { useLockOnScreenOff } from '../../state/useLockOnScreenOff';
+import { useLockWhenUnattended } from '../../state/useLockWhenUnattended';
 
 export function RecoverVaultScreen(): ReactNode {
   const services = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [accepted, setAccepted] = useState<{ code: string; hasOwnerPin: boolean } | null>(null);
-  useLockOnScreenOff(accepted !== null);
+  useLockWhenUnattended(accepted !== null);
 
   if (accepted) {
     return (

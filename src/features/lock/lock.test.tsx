@@ -103,14 +103,27 @@ test('screen readers cannot reach the screens under the cover', async () => {
   expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
 });
 
-test('an accepted recovery code is forgotten when the screen turns off', async () => {
+async function renderWithAcceptedCode() {
   const { services, recoveryCode } = await createDeviceWithoutKeystore();
   await renderApp(services);
   await pressButton('Use recovery code');
   await typeInField('Group 1', recoveryCode);
   await pressButton('Continue');
   await pressButton('1');
+  return services;
+}
+
+test('an accepted recovery code is forgotten when the screen turns off', async () => {
+  const services = await renderWithAcceptedCode();
   await act(async () => services.appLifecycle.turnScreenOff());
+  expect(await screen.findByText('This vault needs its recovery code')).toBeOnTheScreen();
+});
+
+test('an accepted recovery code is forgotten after a minute in the background', async () => {
+  const services = await renderWithAcceptedCode();
+  await setAppState(services, 'background');
+  await advanceTime(services, 60_000);
+  await setAppState(services, 'active');
   expect(await screen.findByText('This vault needs its recovery code')).toBeOnTheScreen();
 });
 

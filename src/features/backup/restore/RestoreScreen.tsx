@@ -11,7 +11,7 @@ import type { Session } from '../../../core/profiles/session';
 import { authenticateUser } from '../../../state/authentication';
 import { useAppDispatch, useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
-import { useLockOnScreenOff } from '../../../state/useLockOnScreenOff';
+import { useLockWhenUnattended } from '../../../state/useLockWhenUnattended';
 import { useQuery } from '../../../state/useQuery';
 import { useVaultRevision } from '../../../state/vaultHooks';
 import { ProgressRow } from '../../../components/ProgressRow';
@@ -39,7 +39,7 @@ function RestoreFlow({ session, backupPath, revision }: RestoreFlowProps): React
   const flow = useRestoreFlow(session);
   const { step, setStep, fraction } = flow;
   const hasKeysInState = 'plan' in step || (step.name === 'failed' && step.review !== undefined);
-  useLockOnScreenOff(session === null && hasKeysInState);
+  useLockWhenUnattended(session === null && hasKeysInState);
 
   const chosenBackup = query.data?.find(({ path }) => path === backupPath);
   const hasChosenBackup = chosenBackup !== undefined;
