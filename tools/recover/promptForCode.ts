@@ -17,7 +17,8 @@ export async function promptForCode(input: Readable, output: Writable): Promise<
       text += line;
       if (line.trim() === '' || normalizeCrockfordText(text).length >= CODE_LENGTH) return text;
       lines.setPrompt('The rest of it: ');
-      lines.prompt();
+      // `lines.prompt()` throws on Node 24 once piped input has ended, though lines remain.
+      output.write(lines.getPrompt());
     }
   } finally {
     lines.close();
