@@ -29,17 +29,22 @@ export async function startJoining(device: DeviceDriver, deviceName: string): Pr
   await device.waitForText('Scan the pairing code');
 }
 
-/** Joins a fresh install to the owner's vault. The owner ends on the Safety tab. */
-export async function pairThroughScreens(
-  owner: DeviceDriver,
-  joining: DeviceDriver,
-): Promise<void> {
+/** Shows the owner's pairing code and scans it on a fresh install. */
+export async function scanPairingCode(owner: DeviceDriver, joining: DeviceDriver): Promise<void> {
   await openSyncScreen(owner);
   await owner.pressButton('Pair new');
   await startPairing(owner, 'Show a code');
   await owner.waitForText(/^Works once/);
   await startJoining(joining, 'Ravi’s phone');
   await joining.scanQrCodeOf(owner);
+}
+
+/** Joins a fresh install to the owner's vault. The owner ends on the Safety tab. */
+export async function pairThroughScreens(
+  owner: DeviceDriver,
+  joining: DeviceDriver,
+): Promise<void> {
+  await scanPairingCode(owner, joining);
   await owner.pressButton('They match');
   await owner.pressButton('Done');
   await owner.waitForText('Synced with Ravi’s phone');

@@ -4,6 +4,7 @@ import {
   editBankAccount,
   joinThroughScreens,
   openSyncScreen,
+  scanPairingCode,
   startJoining,
   startPairing,
 } from '../../browser/flows/pairDevices';
@@ -46,12 +47,7 @@ export const scenarios: Scenarios = {
 
   async progress({ openDevicePair, capture }) {
     const [owner, joining] = await openDevicePair({ vault: 'sample' }, {});
-    await openSyncScreen(owner);
-    await owner.pressButton('Pair new');
-    await startPairing(owner, 'Show a code');
-    await owner.waitForText(/^Works once/);
-    await startJoining(joining, 'Ravi’s phone');
-    await joining.scanQrCodeOf(owner);
+    await scanPairingCode(owner, joining);
     await owner.waitForText('Do the numbers match?');
     // More than the sample vault's first push, and less than all of them.
     await owner.controls.stallNetworkAfter(150_000);
