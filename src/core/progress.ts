@@ -1,4 +1,4 @@
-import type { ProgressListener } from './yieldToEventLoop';
+export type ProgressListener = (completedCount: number, totalCount: number) => void;
 
 /** Maps one stage of an operation onto the range from `startPercent` to `endPercent`. */
 export function scaleProgress(

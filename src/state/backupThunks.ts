@@ -2,7 +2,7 @@ import type { RestorePlan } from '../core/backup/restore/prepareRestore';
 import { restoreBackup } from '../core/backup/restore/restoreBackup';
 import type { RecoveryPins } from '../core/vault/recoverVault';
 import type { Vault } from '../core/vault/vault';
-import type { ProgressListener } from '../core/yieldToEventLoop';
+import type { ProgressListener } from '../core/progress';
 import { setRestoreToastDue } from './backupSlice';
 import { disableBiometricUnlock } from './deviceSettingsSlice';
 import { setPendingRoute } from './sessionSlice';

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { ProgressListener } from '../core/yieldToEventLoop';
+import type { ProgressListener } from '../core/progress';
 
 interface Progress {
   /** From 0 to 1; null while nothing runs. */

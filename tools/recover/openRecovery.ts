@@ -10,7 +10,7 @@ import { toCalendarDate } from '../../src/core/schedule/calendarDate';
 import { formatLongDate } from '../../src/core/schedule/formatDate';
 import type { CryptoProvider } from '../../src/core/services/cryptoProvider';
 import { formatCount } from '../../src/core/text/formatCount';
-import type { ProgressListener } from '../../src/core/yieldToEventLoop';
+import type { ProgressListener } from '../../src/core/progress';
 
 export interface Recovery extends BackupContents {
   /** Its vault keys are already zeroed. Each attachment opens with the key in its record. */

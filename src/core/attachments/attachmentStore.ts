@@ -10,7 +10,7 @@ import { insertUnsavedAttachment } from '../storage/attachmentTable';
 import { readFileWith, removeQuietly, writeFileWith } from '../storage/files';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { getAttachmentDirectory } from './attachmentCleanup';
 import { decryptAttachment, encryptAttachment } from './attachmentEncryption';
 

@@ -1,9 +1,8 @@
 import { getAttachmentDirectory } from '../attachments/attachmentCleanup';
-import { createProgressCounter, sumSizes } from '../progress';
+import { createProgressCounter, sumSizes, type ProgressListener } from '../progress';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import { readFileSizes, removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 import { hashSource, openFileSource } from './byteSources';
 import { getPoolDirectory } from './localBackups';

@@ -1,7 +1,6 @@
-import { scaleProgress } from '../progress';
+import { scaleProgress, type ProgressListener } from '../progress';
 import type { ExternalDirectory } from '../services/externalStorage';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 import { announceBackupChange, storeFailure } from './backupFailures';
 import { readBackupState, updateBackupState } from './backupState';

@@ -4,7 +4,8 @@ import { concatBytes, decodeJson, encodeHex, encodeJson } from '../encoding';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import type { KeySlotRow } from '../storage/KeySlotTable';
 import type { ChangeSetRow, EntityRow } from '../storage/rowEncryption';
-import { yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { BackupError } from './BackupError';
 import { readExactBytes } from './byteSources';
 

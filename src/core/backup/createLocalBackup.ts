@@ -1,9 +1,8 @@
-import { scaleProgress } from '../progress';
+import { scaleProgress, type ProgressListener } from '../progress';
 import { toCalendarDate } from '../schedule/calendarDate';
 import { listSavedAttachments } from '../storage/attachmentTable';
 import { removeQuietly } from '../storage/files';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { fillAttachmentPool } from './attachmentPool';
 import { storeCurrentBackupKey } from './backupKeys';
 import { updateBackupState } from './backupState';

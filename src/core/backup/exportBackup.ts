@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 
 import { encodeHex } from '../encoding';
-import { createProgressCounter, sumSizes } from '../progress';
+import { createProgressCounter, sumSizes, type ProgressListener } from '../progress';
 import { assertAvailableBytes, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { getAttachmentEntryName, type BackupArchive } from './archive';
 import { BackupError } from './BackupError';
 import { findBackupKey, readBackupKeys } from './backupKeys';

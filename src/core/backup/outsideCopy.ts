@@ -1,10 +1,9 @@
 import { createId } from '../crypto/identifiers';
 import { hasErrorCode } from '../errors';
-import { createProgressCounter, scaleProgress } from '../progress';
+import { createProgressCounter, scaleProgress, type ProgressListener } from '../progress';
 import { toCalendarDate } from '../schedule/calendarDate';
 import { removeQuietly } from '../storage/files';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 import type { BackupLocation, OutsideCopy } from './backupState';
 import { hashSource, openFileSource } from './byteSources';

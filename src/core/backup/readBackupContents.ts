@@ -5,7 +5,7 @@ import type { VaultRecord } from '../records/record';
 import { decodeRecord } from '../records/recordRegisters';
 import { getFieldValues, type Entity } from '../storage/entity';
 import type { VaultSettings } from '../vault/vaultSettings';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { decryptBackupSecret, readBackupTables, type OpenedBackup } from './openBackup';
 import { readBackupEntities } from './readBackupEntities';
 

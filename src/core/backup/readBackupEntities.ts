@@ -2,7 +2,7 @@ import type { Cipher } from '../crypto/encryption';
 import { openOwnerSlot, type OwnerSlot } from '../crypto/keySlots';
 import { mergeChangeSets, VAULT_LOG_ID, type Collection, type Entity } from '../storage/entity';
 import { decryptChangeSets, decryptEntity, type ChangeSetRow } from '../storage/rowEncryption';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { readBackupChunks, readBackupTables, type OpenedBackup } from './openBackup';
 
 export interface BackupEntity {

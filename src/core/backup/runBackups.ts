@@ -1,10 +1,9 @@
 import { recordAuditEvent } from '../audit/auditLog';
 import { DAY_MS } from '../durations';
 import { hasErrorCode } from '../errors';
-import { scaleProgress } from '../progress';
+import { scaleProgress, type ProgressListener } from '../progress';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { announceBackupChange, readFailures, trackOutcome } from './backupFailures';
 import { readBackupState, updateBackupState, type BackupLocation } from './backupState';
 import { countStoredRecords, isMarkerOutdated } from './changeMarker';

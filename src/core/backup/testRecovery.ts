@@ -1,9 +1,8 @@
 import { writeAuditEvent } from '../audit/auditLog';
-import { createProgressCounter, scaleProgress, sumSizes } from '../progress';
+import { createProgressCounter, scaleProgress, sumSizes, type ProgressListener } from '../progress';
 import { decodeRecord } from '../records/recordRegisters';
 import type { Vault } from '../vault/vault';
 import { writeVaultSettings } from '../vault/vaultSettings';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { BackupError } from './BackupError';
 import { readLocalBackup, runBackupExclusive } from './localBackups';
 import {

@@ -2,12 +2,11 @@ import { createMemorySource, type ByteSource } from '../crypto/chunkedEncryption
 import { computeSha256 } from '../crypto/computeSha256';
 import { unwrapBackupKey, type StoredRecoverySlot } from '../crypto/keySlots';
 import { encodeUtf8 } from '../encoding';
-import { scaleProgress } from '../progress';
+import { scaleProgress, type ProgressListener } from '../progress';
 import { listSavedAttachments } from '../storage/attachmentTable';
 import type { SqlReader } from '../storage/Database';
 import { removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { BODY_NAME, HEADER_NAME, README_NAME, RECOVERY_PAGE_NAME } from './archive';
 import { fillAttachmentPool } from './attachmentPool';
 import { BackupError } from './BackupError';

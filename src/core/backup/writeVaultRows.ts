@@ -1,5 +1,5 @@
 import { RATE_TABLE_SECRET } from '../money/rateStore';
-import { createProgressCounter } from '../progress';
+import { createProgressCounter, type ProgressListener } from '../progress';
 import { CLOSED_SHARES_SECRET } from '../sharing/closedShares';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import { selectChangeSets } from '../storage/changeSetTable';
@@ -7,7 +7,8 @@ import type { SqlReader } from '../storage/Database';
 import { VAULT_LOG_ID } from '../storage/entity';
 import type { KeySlotRow } from '../storage/KeySlotTable';
 import type { EntityRow } from '../storage/rowEncryption';
-import { processInBatches, yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { BACKUP_KEYS_SECRET } from './backupKeys';
 import type { ChunkWriter, LocalSecretRow } from './body';
 

@@ -1,6 +1,7 @@
 import { VaultError } from '../errors';
 import type { FileReader } from '../services/fileSystem';
-import { yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { decryptBytes, encryptBytes, ENCRYPTION_OVERHEAD, type Cipher } from './encryption';
 
 export const CHUNK_SIZE = 1024 * 1024;

@@ -1,4 +1,5 @@
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import { createKinfolioConverter, isKinfolioCsv } from './kinfolioCsv';
 import { SKIP_REASONS } from './messages';
 import { isBlank } from './parseCsvRows';

@@ -4,7 +4,7 @@ import type { Session } from '../profiles/session';
 import { findSummary } from '../records/readRecords';
 import type { RecordValues } from '../records/record';
 import { trashRecords, writeRecords } from '../records/recordStore';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 
 /** Adds all of the records to the open profile or none, and returns their ids. */
 export function importRecords(

@@ -4,7 +4,8 @@ import { listSummaries } from '../records/readRecords';
 import type { RecordSummary } from '../records/record';
 import { summarizeRecord } from '../records/summarizeRecord';
 import { normalizeText } from '../text/normalizeText';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import type { ImportedRow } from './types';
 
 export interface ImportCandidate extends ImportedRow {

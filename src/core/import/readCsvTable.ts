@@ -1,5 +1,6 @@
 import { ValidationError } from '../errors';
-import { yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { decodeCsvText } from './decodeCsvText';
 import { findHeaderRow } from './findHeaderRow';
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from './limits';

@@ -5,7 +5,7 @@ import { applyPendingChangeSets } from '../storage/applyPendingChangeSets';
 import type { EntityLog } from '../storage/entityLog';
 import { assertWritable } from '../storage/writeEntities';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { getProfile, listProfiles, type Permission } from './profile';
 
 export type ProfileLog = EntityLog<SummaryIndex>;

@@ -2,7 +2,9 @@ import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
 import type { Transaction } from '../storage/Database';
 import type { EntityIndex, EntityUpdate } from '../storage/entityLog';
 import { readEntities } from '../storage/readEntities';
-import { processInBatches, yieldToEventLoop, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import type { RecordSummary } from './record';
 import { summarizeEntity } from './summarizeRecord';
 

@@ -7,7 +7,7 @@ import { assertOwner, assertPermission, getProfileLog, type Session } from '../p
 import { getFieldValues, type Entity, type FieldValues } from '../storage/entity';
 import { writeEntities } from '../storage/writeEntities';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { getRecord, getRecordLog, readRecordEntity } from './readRecords';
 import type { Attachment, VaultRecord } from './record';
 import { parseRegisterName } from './recordRegisters';

@@ -3,7 +3,7 @@ import { getProfileLog, type ProfileLog, type Session } from '../profiles/sessio
 import type { SqlReader } from '../storage/Database';
 import type { Entity } from '../storage/entity';
 import { readCollection, readEntities } from '../storage/readEntities';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
 import type { RecordSummary, VaultRecord } from './record';
 import { decodeRecord } from './recordRegisters';
 

@@ -21,7 +21,8 @@ import {
   writeEntities,
   type EntityWrite,
 } from '../storage/writeEntities';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import { getRecordLog, readRecordEntity } from './readRecords';
 import type { Attachment, RecordValues, VaultRecord } from './record';
 import { decodeRecord, diffRegisters, parseRegisterName } from './recordRegisters';

@@ -8,7 +8,7 @@ import {
   writeFileWith,
 } from '../storage/files';
 import { createTemporaryPath } from '../storage/temporaryFiles';
-import type { ProgressListener } from '../yieldToEventLoop';
+import type { ProgressListener } from '../progress';
 import { MAX_DURATION_MS, MAX_QR_PACKAGE_BYTES, MIN_DURATION_MS } from './limits';
 import { generatePasscode } from './passcode';
 import { planShare, type ShareSelection } from './planShare';

@@ -13,12 +13,11 @@ import { derivePasswordKey } from '../crypto/keyDerivation';
 import { concatBytes, encodeBase64 } from '../encoding';
 import { hasErrorCode } from '../errors';
 import { assertSessionActive, type Session } from '../profiles/session';
-import { createProgressCounter } from '../progress';
+import { createProgressCounter, type ProgressListener } from '../progress';
 import type { Attachment, RecordValues } from '../records/record';
 import type { Services } from '../services';
 import type { SqlReader } from '../storage/Database';
 import { assertAvailableBytes, readFileWith, removeQuietly, writeFileWith } from '../storage/files';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { evaluateShares, isFromFuture, saveEvaluation } from './closedShares';
 import {
   assertIntact,

@@ -7,7 +7,7 @@ import type { Attachment, RecordValues } from '../records/record';
 import { createRecordValues, getFieldDefinition } from '../records/templates';
 import { assertValidRecord } from '../records/validation/assertValidRecord';
 import { RECURRENCES } from '../schedule/types';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
 import { compressBytes, decompressBytes } from './compression';
 import { MAX_MANIFEST_BYTES, MAX_PACKAGE_BYTES, MAX_RECORD_COUNT } from './limits';
 import { ShareError } from './ShareError';

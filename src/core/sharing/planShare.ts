@@ -6,7 +6,7 @@ import { assertPermission, type Session } from '../profiles/session';
 import { getRecord } from '../records/readRecords';
 import type { Attachment, VaultRecord } from '../records/record';
 import { assertValidRecord } from '../records/validation/assertValidRecord';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
 import { assertPackageSize, HEADER_SIZE } from './header';
 import { MAX_QR_PACKAGE_BYTES, MAX_RECORD_COUNT } from './limits';
 import { encodeManifest, fromSharedRecord, toSharedRecord, type SharedRecord } from './manifest';

@@ -8,10 +8,9 @@ import {
 } from '../crypto/chunkedEncryption';
 import { createKdfParameters, derivePasswordKey } from '../crypto/keyDerivation';
 import { encodeBase64 } from '../encoding';
-import { createProgressCounter } from '../progress';
+import { createProgressCounter, type ProgressListener } from '../progress';
 import { readFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
-import type { ProgressListener } from '../yieldToEventLoop';
 import { deriveKeyCheck, encodeHeader, getManifestContext, getSharedAttachmentId } from './header';
 import type { SharePlan } from './planShare';
 

@@ -1,5 +1,6 @@
 import { groupBy } from '../collections';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import { selectChangeSets } from './changeSetTable';
 import { storeConflicts, type Conflict } from './conflicts';
 import type { Transaction } from './Database';

@@ -1,5 +1,5 @@
 import type { Cipher } from '../crypto/encryption';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
 import { selectChangeSets } from './changeSetTable';
 import type { SqlReader } from './Database';
 import type { ChangeSet, Collection, Entity } from './entity';

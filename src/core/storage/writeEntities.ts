@@ -1,5 +1,6 @@
 import { VaultError } from '../errors';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import type { VaultChange } from './ChangeFeed';
 import { eraseTombstonedEntities, insertChangeSets, readLastSequence } from './changeSetTable';
 import type { Transaction } from './Database';

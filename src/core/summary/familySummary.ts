@@ -4,7 +4,8 @@ import { DecimalSum } from '../money/DecimalSum';
 import { formatMoney } from '../money/formatMoney';
 import type { VaultRecord } from '../records/record';
 import { sortByTitle } from '../records/search';
-import { processInBatches, yieldToEventLoop } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { Detail } from './recordDetails';
 import { createSummaryEntry, type SummaryEntry, type SummaryOptions } from './summaryEntry';
 import {

@@ -13,7 +13,7 @@ import { sortByTitle } from '../records/search';
 import { getTemplate } from '../records/templates';
 import { html, type SafeHtml } from '../text/escapeHtml';
 import { formatCount } from '../text/formatCount';
-import { processInBatches } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
 import { describeWithoutSecret, findProfileLabel } from './recordDetails';
 import { renderEntry, renderSection, type ReportDetail } from './renderReport';
 import type { SummaryOptions } from './summaryEntry';

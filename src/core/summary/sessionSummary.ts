@@ -5,7 +5,8 @@ import { decodeRecord } from '../records/recordRegisters';
 import { toCalendarDate } from '../schedule/calendarDate';
 import { formatLongDate } from '../schedule/formatDate';
 import { readEntities } from '../storage/readEntities';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import {
   createListings,
   groupListings,

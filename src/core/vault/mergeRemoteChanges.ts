@@ -10,7 +10,8 @@ import type { KeySlotRow } from '../storage/KeySlotTable';
 import { readCollection } from '../storage/readEntities';
 import type { ChangeSetRow } from '../storage/rowEncryption';
 import { assertWritable } from '../storage/writeEntities';
-import { processInBatches, type ProgressListener } from '../yieldToEventLoop';
+import { processInBatches } from '../processInBatches';
+import type { ProgressListener } from '../progress';
 import type { Vault } from './vault';
 
 export interface RemoteChanges {

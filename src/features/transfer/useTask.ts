@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { yieldToEventLoop, type ProgressListener } from '../../core/yieldToEventLoop';
+import { yieldToEventLoop } from '../../core/yieldToEventLoop';
+import type { ProgressListener } from '../../core/progress';
 
 interface Progress {
   label: string;

@@ -1,11 +1,10 @@
 import { getAttachmentPath } from '../../attachments/attachmentStore';
-import { createProgressCounter, sumSizes } from '../../progress';
+import { createProgressCounter, sumSizes, type ProgressListener } from '../../progress';
 import { insertChangeSets } from '../../storage/changeSetTable';
 import type { Transaction } from '../../storage/Database';
 import { VAULT_LOG_ID } from '../../storage/entity';
 import { writeFileWith } from '../../storage/files';
 import type { Vault } from '../../vault/vault';
-import type { ProgressListener } from '../../yieldToEventLoop';
 import { BackupError } from '../BackupError';
 import type { BodyChunk } from '../body';
 import { hashSource, openFileSource } from '../byteSources';

@@ -1,11 +1,10 @@
 import { unwrapKey, type MemberSlot } from '../../crypto/keySlots';
 import { encodeBase64 } from '../../encoding';
 import { assertOwner, type Session } from '../../profiles/session';
-import { scaleProgress } from '../../progress';
+import { scaleProgress, type ProgressListener } from '../../progress';
 import type { Services } from '../../services';
 import type { KeySlotRow } from '../../storage/KeySlotTable';
 import { compareVersions } from '../../storage/version';
-import type { ProgressListener } from '../../yieldToEventLoop';
 import type { BackupArchive } from '../archive';
 import { BackupError } from '../BackupError';
 import { readBackupKeys } from '../backupKeys';

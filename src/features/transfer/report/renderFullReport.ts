@@ -7,7 +7,7 @@ import { renderReportHeader, REPORT_STYLES } from '../../../core/summary/renderR
 import { html, type SafeHtml } from '../../../core/text/escapeHtml';
 import { formatCount } from '../../../core/text/formatCount';
 import { renderHtmlDocument } from '../../../core/text/htmlDocument';
-import type { ProgressListener } from '../../../core/yieldToEventLoop';
+import type { ProgressListener } from '../../../core/progress';
 import { renderNetWorth } from './renderNetWorth';
 import { REPORT_PART_TEXTS, REPORT_PARTS, type ReportPart } from './reportParts';
 import { FULL_REPORT_STYLES } from './reportStyles';

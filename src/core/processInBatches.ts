@@ -1,0 +1,18 @@
+import type { ProgressListener } from './progress';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+const DEFAULT_BATCH_SIZE = 250;
+
+/** Calls `processBatch` on consecutive slices of `items`, yielding between them. */
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  processBatch: (batch: Item[]) => void | Promise<void>,
+  onProgress?: ProgressListener,
+  batchSize = DEFAULT_BATCH_SIZE,
+): Promise<void> {
+  for (let offset = 0; offset < items.length; offset += batchSize) {
+    if (offset > 0) await yieldToEventLoop();
+    await processBatch(items.slice(offset, offset + batchSize));
+    onProgress?.(Math.min(offset + batchSize, items.length), items.length);
+  }
+}
