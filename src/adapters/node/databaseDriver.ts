@@ -1,6 +1,10 @@
 import { join } from 'node:path';
 
-import { DatabaseSync, type StatementSyncInstance } from '@photostructure/sqlite';
+import {
+  DatabaseSync,
+  type DatabaseSyncInstance,
+  type StatementSyncInstance,
+} from '@photostructure/sqlite';
 
 import type {
   DatabaseConnection,
@@ -8,6 +12,19 @@ import type {
   SqlValue,
 } from '../../core/services/databaseDriver';
 import { translateDiskFull } from './translateDiskFull';
+
+/**
+ * The library finalizes a statement only when it is garbage-collected, and until then SQLite defers
+ * the rollback and the checkpoint that closing a connection performs.
+ */
+function flushConnection(database: DatabaseSyncInstance): void {
+  try {
+    if (database.isTransaction) database.exec('ROLLBACK');
+    database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  } catch {
+    // As in sqlite3_close, a damaged file or a full disk leaves the log for the next connection.
+  }
+}
 
 function openConnection(filePath: string): DatabaseConnection {
   const database = new DatabaseSync(filePath);
@@ -33,8 +50,10 @@ function openConnection(filePath: string): DatabaseConnection {
       return prepareStatement(sql).all(...parameters) as Row[];
     },
     async close() {
+      if (!database.isOpen) return;
       statementsBySql.clear();
-      if (database.isOpen) database.close();
+      flushConnection(database);
+      database.close();
     },
   };
 }
