@@ -1,7 +1,7 @@
 import type { ProgressListener } from './progress';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-const DEFAULT_BATCH_SIZE = 250;
+export const DEFAULT_BATCH_SIZE = 250;
 
 /** Calls `processBatch` on consecutive slices of `items`, yielding between them. */
 export async function processInBatches<Item>(

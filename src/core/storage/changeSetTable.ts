@@ -8,6 +8,9 @@ export type VersionVector = Record<string, Record<string, number>>;
 
 type SelectedRow = Omit<ChangeSetRow, 'attachmentChanges'> & { attachmentChanges: string | null };
 
+const PENDING_ROWS_OF_LOG =
+  'change_sets INDEXED BY pending_change_sets WHERE log_id = ? AND is_pending = 1';
+
 export async function selectChangeSets(
   reader: SqlReader,
   clauses: string,
@@ -22,6 +25,34 @@ export async function selectChangeSets(
     ...row,
     attachmentChanges: JSON.parse(row.attachmentChanges ?? '[]') as AttachmentChange[],
   }));
+}
+
+export async function countPendingChangeSets(reader: SqlReader, logId: string): Promise<number> {
+  const [row] = await reader.selectRows<{ count: number }>(
+    `SELECT COUNT(*) AS count FROM ${PENDING_ROWS_OF_LOG}`,
+    [logId],
+  );
+  return row?.count ?? 0;
+}
+
+/**
+ * Returns every pending row of the next entities, at most `maxEntityCount` of them, and marks those
+ * rows as applied. An entity's rows are never split, because conflicts are detected between them.
+ */
+export async function takePendingChangeSets(
+  transaction: Transaction,
+  logId: string,
+  maxEntityCount: number,
+): Promise<ChangeSetRow[]> {
+  // The unary + makes SQLite look the rows up by entity_id instead of scanning the log.
+  const clauses = `WHERE entity_id IN (SELECT entity_id FROM ${PENDING_ROWS_OF_LOG} LIMIT ?)
+    AND +log_id = ? AND is_pending = 1`;
+  const parameters = [logId, maxEntityCount, logId];
+  const rows = await selectChangeSets(transaction, `${clauses} ORDER BY rowid`, parameters);
+  await transaction.executeStatement(`UPDATE change_sets SET is_pending = 0 ${clauses}`, [
+    parameters,
+  ]);
+  return rows;
 }
 
 export async function readVersionVector(reader: SqlReader): Promise<VersionVector> {
