@@ -8,9 +8,15 @@ interface BackupSliceState {
   status: BackupStatus | null;
   /** The navigator restarts after a restore, so its confirmation waits here. */
   isRestoreToastDue: boolean;
+  /** Pauses automatic backups, which could prune the backup that is about to be restored. */
+  isRestoreOpen: boolean;
 }
 
-const initialState: BackupSliceState = { status: null, isRestoreToastDue: false };
+const initialState: BackupSliceState = {
+  status: null,
+  isRestoreToastDue: false,
+  isRestoreOpen: false,
+};
 
 export const backupSlice = createSlice({
   name: 'backup',
@@ -22,8 +28,11 @@ export const backupSlice = createSlice({
     setRestoreToastDue(state, { payload }: PayloadAction<boolean>) {
       state.isRestoreToastDue = payload;
     },
+    setRestoreOpen(state, { payload }: PayloadAction<boolean>) {
+      state.isRestoreOpen = payload;
+    },
   },
   extraReducers: (builder) => builder.addCase(setStatus, () => initialState),
 });
 
-export const { setBackupStatus, setRestoreToastDue } = backupSlice.actions;
+export const { setBackupStatus, setRestoreOpen, setRestoreToastDue } = backupSlice.actions;

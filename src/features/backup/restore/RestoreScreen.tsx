@@ -3,18 +3,19 @@ import { useCallback, useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { BACKUP_MESSAGES } from '../../../components/backupMessages';
 import { EmptyState } from '../../../components/EmptyState';
+import { ProgressRow } from '../../../components/ProgressRow';
 import { RecoveryCodeEntry } from '../../../components/RecoveryCodeEntry';
 import { RecoveryPinsFlow } from '../../../components/RecoveryPinsFlow';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
 import { listAllLocalBackups, type LocalBackup } from '../../../core/backup/localBackups';
 import type { Session } from '../../../core/profiles/session';
 import { authenticateUser } from '../../../state/authentication';
+import { setRestoreOpen } from '../../../state/backupSlice';
 import { useAppDispatch, useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useLockWhenUnattended } from '../../../state/useLockWhenUnattended';
 import { useQuery } from '../../../state/useQuery';
 import { useVaultRevision } from '../../../state/vaultHooks';
-import { ProgressRow } from '../../../components/ProgressRow';
 import { BackupCard } from './BackupCard';
 import { ChooseBackupStep } from './ChooseBackupStep';
 import { FailureStep } from './FailureStep';
@@ -40,6 +41,11 @@ function RestoreFlow({ session, backupPath, revision }: RestoreFlowProps): React
   const { step, setStep, fraction } = flow;
   const hasKeysInState = 'plan' in step || (step.name === 'failed' && step.review !== undefined);
   useLockWhenUnattended(session === null && hasKeysInState);
+
+  useEffect(() => {
+    dispatch(setRestoreOpen(true));
+    return () => void dispatch(setRestoreOpen(false));
+  }, [dispatch]);
 
   const chosenBackup = query.data?.find(({ path }) => path === backupPath);
   const hasChosenBackup = chosenBackup !== undefined;
