@@ -115,7 +115,9 @@ test('an erase that crashed at any write has either not begun or finishes', asyn
     setUp: cloneSource,
     runOperation: ({ session }) => eraseEverything(session),
     verify: async ({ services }) => {
-      expect(['locked', 'empty']).toContain((await inspectVault(services)).state);
+      const { state } = await inspectVault(services);
+      if (state === 'empty') expect(await services.fileSystem.exists('data/vaults')).toBe(false);
+      else expect(listSummaries(await reopenTestVault(services), 'profile')).toHaveLength(1);
     },
   });
 });
