@@ -3,15 +3,13 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
-import { QrScanner } from '../../components/QrScanner';
+import { QrScanStep } from '../../components/QrScanStep';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { ValidationError } from '../../core/errors';
 import { parsePairingCode } from '../../core/sync/pairingCode';
 import { cancelPairing, connectWithPairingCode } from '../../core/sync/pairingLink';
-import { useCameraPermission } from '../../state/useCameraPermission';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { CodeStepProps } from './codeStep';
 import { INPUT_MESSAGES } from './syncText';
@@ -25,11 +23,9 @@ export function ScanCodeStep({
   onBack,
 }: CodeStepProps): ReactNode {
   const { colors } = useTheme();
-  const camera = useCameraPermission();
   const [isConnecting, setIsConnecting] = useState(false);
   const [isPasting, setIsPasting] = useState(false);
-  const [scanErrorMessage, setScanErrorMessage] = useState<string>();
-  // The camera reports a code on every frame, faster than state changes.
+  // The camera keeps scanning behind the paste sheet, so both can submit a code.
   const attempt = useRef({ hasStarted: false, isMounted: true });
 
   useEffect(() => {
@@ -56,14 +52,6 @@ export function ScanCodeStep({
       (link) => (current.isMounted ? onLink(link) : cancelPairing(link)),
       (error: unknown) => current.isMounted && onError(error),
     );
-  }
-
-  function handleScan(codeText: string): void {
-    try {
-      submitCode(codeText);
-    } catch (error) {
-      setScanErrorMessage(describeError(error, INPUT_MESSAGES));
-    }
   }
 
   if (isConnecting) {
@@ -99,11 +87,10 @@ export function ScanCodeStep({
         </>
       }
     >
-      {scanErrorMessage && <Banner tone="warning" message={scanErrorMessage} />}
-      <QrScanner
-        permission={camera.permission}
-        onOpenSettings={camera.openSettings}
-        onScan={handleScan}
+      <QrScanStep
+        services={device.services}
+        onScan={submitCode}
+        describeRefusal={(error) => describeError(error, INPUT_MESSAGES)}
         hint={
           device.session
             ? 'Point the camera at the code on the other device.'

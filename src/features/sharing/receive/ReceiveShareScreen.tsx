@@ -1,11 +1,11 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { QrScanner } from '../../../components/QrScanner';
+import { QrScanStep } from '../../../components/QrScanStep';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
 import { openFileSource } from '../../../core/backup/byteSources';
 import { createMemorySource } from '../../../core/crypto/chunkedEncryption';
@@ -15,36 +15,14 @@ import { parseShareQrText } from '../../../core/sharing/qrText';
 import { removeQuietly } from '../../../core/storage/files';
 import { useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation } from '../../../state/navigation';
-import { useCameraPermission } from '../../../state/useCameraPermission';
 import { describeShareError } from '../describeShares';
 import { PasscodeStep } from './PasscodeStep';
-
-function ShareScanner({ onScan }: { onScan: (text: string) => unknown }): ReactNode {
-  const camera = useCameraPermission();
-  const lastTextRef = useRef<string | null>(null);
-
-  // The camera reports a code again with every frame.
-  function handleScan(text: string): void {
-    if (text === lastTextRef.current) return;
-    lastTextRef.current = text;
-    onScan(text);
-  }
-
-  return (
-    <QrScanner
-      permission={camera.permission}
-      onOpenSettings={camera.openSettings}
-      onScan={handleScan}
-      hint="Point the camera at the QR code on the sender’s screen."
-      alternativeHint="The sender can also send the share as a file."
-    />
-  );
-}
 
 export function ReceiveShareScreen(): ReactNode {
   const navigation = useAppNavigation();
   const session = useSession();
-  const { filePicker, fileSystem } = useServices();
+  const services = useServices();
+  const { filePicker, fileSystem } = services;
   const [isScanning, setIsScanning] = useState(false);
   const [sharePackage, setSharePackage] = useState<SharePackage | null>(null);
   const [pickedPath, setPickedPath] = useState<string | null>(null);
@@ -63,6 +41,7 @@ export function ReceiveShareScreen(): ReactNode {
     setError(undefined);
     const file = await filePicker.pickDocument({ maxBytes: MAX_PACKAGE_BYTES });
     if (!file) return;
+    setIsScanning(false);
     setPickedPath(file.path);
     setSharePackage(await inspectPackage(session, await openFileSource(fileSystem, file.path)));
   }
@@ -112,7 +91,15 @@ export function ReceiveShareScreen(): ReactNode {
       }
     >
       {error !== undefined && <Banner tone="danger" message={describeShareError(error)} />}
-      {isScanning && <ShareScanner onScan={(text) => openQrText(text).catch(setError)} />}
+      {isScanning && (
+        <QrScanStep
+          services={services}
+          hint="Point the camera at the QR code on the sender’s screen."
+          alternativeHint="The sender can also send the share as a file."
+          onScan={openQrText}
+          describeRefusal={describeShareError}
+        />
+      )}
     </FlowScreen>
   );
 }
