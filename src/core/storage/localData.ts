@@ -39,6 +39,18 @@ export async function readLocalSecret<Value>(
   return row ? tryDecryptJson<Value>(log, `local/${name}`, row.body) : null;
 }
 
+/** Needs no key and announces no change, so it also works while the vault is locked. */
+export async function eraseLocalSecret(
+  transaction: Transaction,
+  logId: string,
+  name: string,
+): Promise<void> {
+  await transaction.executeStatement('DELETE FROM local_secrets WHERE log_id = ? AND name = ?', [
+    [logId, name],
+  ]);
+  transaction.eraseOverwrittenData();
+}
+
 /** Null erases the secret. */
 export async function writeLocalSecret(
   transaction: Transaction,
@@ -47,10 +59,7 @@ export async function writeLocalSecret(
   value: unknown,
 ): Promise<void> {
   if (value === null) {
-    await transaction.executeStatement('DELETE FROM local_secrets WHERE log_id = ? AND name = ?', [
-      [log.id, name],
-    ]);
-    transaction.eraseOverwrittenData();
+    await eraseLocalSecret(transaction, log.id, name);
   } else {
     await transaction.executeStatement('INSERT OR REPLACE INTO local_secrets VALUES (?, ?, ?)', [
       [log.id, name, encryptJson(log, `local/${name}`, value)],
