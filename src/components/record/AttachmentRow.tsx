@@ -12,6 +12,10 @@ import { getPreviewType } from './AttachmentPreview';
 
 const ICONS = { image: Image, pdf: FileText, none: File };
 
+export function AttachmentIcon({ attachment }: { attachment: Attachment }): ReactNode {
+  return <IconTile icon={ICONS[getPreviewType(attachment)]} accent="gray" />;
+}
+
 interface AttachmentRowProps {
   attachment: Attachment;
   /** Sync has not delivered the file. */
@@ -22,7 +26,7 @@ interface AttachmentRowProps {
 export function AttachmentRow({ attachment, isMissing, onPress }: AttachmentRowProps): ReactNode {
   return (
     <Row
-      leading={<IconTile icon={ICONS[getPreviewType(attachment)]} accent="gray" />}
+      leading={<AttachmentIcon attachment={attachment} />}
       title={attachment.name}
       subtitle={`${formatFileSize(attachment.size)} · ${isMissing ? 'not on this device yet' : 'encrypted'}`}
       maxLineCount={2}

@@ -32,7 +32,7 @@ describe('readRecordHistory', () => {
     ]);
   });
 
-  test('omits bookkeeping registers', async () => {
+  test('omits metadata registers', async () => {
     const { changes } = await createEditedRecord(
       {},
       { value: '5', dueDate: '2027-04-30', anchorDay: 30 },
@@ -54,7 +54,7 @@ describe('readRecordHistory', () => {
     });
   });
 
-  test('words a payment', async () => {
+  test('describes a payment', async () => {
     const payment = {
       dueDate: '2027-01-31',
       paidOn: '2027-01-30',

@@ -53,7 +53,7 @@ interface HistoryContext {
 }
 
 /** A value that has its meaning only together with another register. */
-const COMPANION_REGISTERS: Record<string, string> = {
+const DEPENDENCY_BY_REGISTER: Record<string, string> = {
   value: 'currency',
   paymentAmount: 'currency',
   dueDate: 'anchorDay',
@@ -99,8 +99,8 @@ function getRestorableRegisters(
   ) {
     return null;
   }
-  const companionName = COMPANION_REGISTERS[name];
-  const names = companionName ? [name, companionName] : [name];
+  const dependencyName = DEPENDENCY_BY_REGISTER[name];
+  const names = dependencyName ? [name, dependencyName] : [name];
   if (names.every((item) => areValuesEqual(state[item] ?? null, getCurrentValue(item))))
     return null;
   return Object.fromEntries(names.map((item) => [item, state[item] ?? null]));
@@ -165,16 +165,16 @@ function describeHistory(
   const entries: HistoryEntry[] = [];
   // The registers that give a value its meaning, replayed from the oldest change set.
   const { category, currency } = getFieldValues(entity);
-  const shared: FieldValues = { category, currency };
+  const replayedValues: FieldValues = { category, currency };
 
   for (const changeSet of changeSets) {
     const { version, changedAt } = changeSet;
     const kind = getEntryKind(changeSet);
-    const states = { before: { ...shared }, after: { ...shared } };
+    const states = { before: { ...replayedValues }, after: { ...replayedValues } };
     for (const [name, [oldValue, newValue]] of Object.entries(changeSet.changes)) {
       states.before[name] = oldValue;
       states.after[name] = newValue;
-      if (['category', 'currency', 'anchorDay'].includes(name)) shared[name] = newValue;
+      if (['category', 'currency', 'anchorDay'].includes(name)) replayedValues[name] = newValue;
     }
     const changes = listShownRegisters(changeSet).flatMap(
       (name) => describeChange(name, version, states, context) ?? [],
@@ -192,7 +192,7 @@ function describeHistory(
   return entries.reverse();
 }
 
-/** The record's changes, newest first, worded for `locale`. */
+/** The record's changes, newest first, formatted for `locale`. */
 export async function readRecordHistory(
   session: Session,
   recordId: string,

@@ -7,7 +7,7 @@ import type { CategoryId } from './categories';
 import { formatFieldKey } from './formatFieldKey';
 import type { Attachment, CustomField, Payment } from './record';
 import { parseRegisterName, type ScalarRegisterName } from './recordRegisters';
-import { getFieldDefinition, getTemplate } from './templates';
+import { getAmountLabel, getFieldDefinition, getTemplate } from './templates';
 import { formatFieldValue } from './validation/formatFieldValue';
 
 export interface RegisterContext {
@@ -23,7 +23,7 @@ export interface RegisterDescription {
   isSecret: boolean;
 }
 
-const BOOKKEEPING_REGISTERS: readonly string[] = ['createdAt', 'valueUpdatedAt', 'anchorDay'];
+const METADATA_REGISTERS: readonly string[] = ['createdAt', 'valueUpdatedAt', 'anchorDay'];
 
 const FLAG_LABELS = {
   isLiability: 'Counts as debt',
@@ -68,7 +68,6 @@ function describeScalar(
   { category, currency, locale }: RegisterContext,
 ): RegisterDescription {
   const text = value as string | null;
-  const { valueLabel = 'Value', paymentLabel = 'Payment' } = getTemplate(category);
   switch (key) {
     case 'title':
       return describePlainValue('Title', text);
@@ -79,9 +78,11 @@ function describeScalar(
     case 'currency':
       return describePlainValue('Currency', text);
     case 'value':
-      return describePlainValue(valueLabel, formatAmount(text, currency, locale));
     case 'paymentAmount':
-      return describePlainValue(paymentLabel, formatAmount(text, currency, locale));
+      return describePlainValue(
+        getAmountLabel(category, key),
+        formatAmount(text, currency, locale),
+      );
     case 'isLiability':
     case 'isLiquid':
     case 'isInvestment':
@@ -95,14 +96,14 @@ function describeScalar(
     case 'deletedAt':
       return describePlainValue('Trash', value === null ? 'Restored from Trash' : 'Moved to Trash');
     case 'totpSecret':
-      return { label: 'One-time code setup key', text, isSecret: true };
+      return { label: 'Two-factor key', text, isSecret: true };
     default:
       return describeUnknownValue(key, value);
   }
 }
 
 /**
- * Words one register of a record, or returns null for a bookkeeping register that users never see.
+ * Formats one register of a record, or returns null for a metadata register that users never see.
  * A register that this version does not know is treated as a secret.
  */
 export function describeRegister(
@@ -110,7 +111,7 @@ export function describeRegister(
   value: unknown,
   context: RegisterContext,
 ): RegisterDescription | null {
-  if (BOOKKEEPING_REGISTERS.includes(name)) return null;
+  if (METADATA_REGISTERS.includes(name)) return null;
   const register = parseRegisterName(name);
   const { key } = register;
   switch (register.kind) {

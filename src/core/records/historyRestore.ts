@@ -3,10 +3,10 @@ import { VaultError } from '../errors';
 import type { Session } from '../profiles/session';
 import type { Entity, FieldValues } from '../storage/entity';
 import type { CategoryId } from './categories';
+import { changeCategory } from './changeCategory';
 import { getRecordLog } from './readRecords';
 import { decodeRecord, diffRegisters } from './recordRegisters';
 import { writeRecords } from './recordStore';
-import { changeCategory } from './templates';
 import { assertValidRecord } from './validation/assertValidRecord';
 
 function applyRegisters(entity: Entity, values: FieldValues): Entity {

@@ -1,11 +1,11 @@
 import { formatMoney } from '../money/formatMoney';
+import { formatLongDate, formatMonthYear, RECURRENCE_LABELS } from '../schedule/formatDate';
 import { formatFieldKey } from './formatFieldKey';
 import type { RecordValues } from './record';
-import { getFieldDefinition, getTemplate } from './templates';
+import { getAmountLabel, getFieldDefinition, getTemplate } from './templates';
 import type { FieldDefinition, FieldType } from './templates/types';
 import { getLinkUrl } from './validation/contactDetails';
 import { formatFieldValue } from './validation/formatFieldValue';
-import { formatLongDate, formatMonthYear, RECURRENCE_LABELS } from '../schedule/formatDate';
 
 export const MASKED_TEXT = '••••••••';
 
@@ -112,10 +112,9 @@ export function listScheduleFields(values: RecordValues, locale: string): Displa
   const suffix = recurrence === 'none' ? '' : ` · ${RECURRENCE_LABELS[recurrence]}`;
   const fields: DisplayField[] = [];
   if (paymentAmount !== null && currency) {
-    const label = getTemplate(category).paymentLabel ?? 'Payment';
     fields.push({
       key: 'paymentAmount',
-      label,
+      label: getAmountLabel(category, 'paymentAmount'),
       text: formatMoney(paymentAmount, currency, locale) + suffix,
     });
   }

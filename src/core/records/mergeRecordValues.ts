@@ -1,6 +1,8 @@
+import { areValuesEqual } from '../storage/entity';
 import { normalizeText } from '../text/normalizeText';
+import { changeCategory } from './changeCategory';
 import type { CustomField, RecordValues } from './record';
-import { changeCategory, createRecordValues, getFieldDefinition, getTemplate } from './templates';
+import { createRecordValues, getAmountLabel, getFieldLabel, getTemplate } from './templates';
 
 /** Holds no values, so that a dialog can list changes to secrets without authentication. */
 export interface MergeChange {
@@ -27,12 +29,15 @@ function omitEmptyValues(
 
 /** Every value that is denominated in the record's currency. */
 function listAmounts({ category, fields, value, paymentAmount }: RecordValues): LabelledValue[] {
-  const template = getTemplate(category);
   return omitEmptyValues([
-    { key: 'value', label: template.valueLabel ?? 'Value', value },
-    { key: 'paymentAmount', label: template.paymentLabel ?? 'Payment', value: paymentAmount },
-    ...template.fields
-      .filter(({ type }) => type === 'amount')
+    { key: 'value', label: getAmountLabel(category, 'value'), value },
+    {
+      key: 'paymentAmount',
+      label: getAmountLabel(category, 'paymentAmount'),
+      value: paymentAmount,
+    },
+    ...getTemplate(category)
+      .fields.filter(({ type }) => type === 'amount')
       .map(({ key, label }) => ({ key, label, value: fields[key] ?? null })),
   ]);
 }
@@ -79,7 +84,7 @@ function separateOppositeValue(
   const { category, value, currency, isLiability, customFields } = incoming;
   if (value === null || category === existing.category || isLiability === existing.isLiability)
     return incoming;
-  const label = `${getTemplate(category).valueLabel ?? 'Value'} (${currency})`;
+  const label = `${getAmountLabel(category, 'value')} (${currency})`;
   return {
     ...incoming,
     value: null,
@@ -115,8 +120,7 @@ function applyValues(existing: RecordValues, incoming: RecordValues): RecordValu
   // A new record starts with these filled in, so a value equal to the default is not user input.
   const defaults = createRecordValues(existing.category);
   function selectSetting<Key extends keyof RecordValues>(key: Key): RecordValues[Key] {
-    const isDefault = JSON.stringify(incoming[key]) === JSON.stringify(defaults[key]);
-    return isDefault ? existing[key] : incoming[key];
+    return areValuesEqual(incoming[key], defaults[key]) ? existing[key] : incoming[key];
   }
   const isSameTitle = ['', normalizeText(existing.title)].includes(normalizeText(incoming.title));
   const { dueDate, recurrence, anchorDay } = incoming.dueDate === null ? existing : incoming;
@@ -154,7 +158,7 @@ function listLabelledValues(values: RecordValues): LabelledValue[] {
     ...listAmounts({ ...values, fields: {} }),
     ...Object.entries(values.fields).map(([key, value]) => ({
       key: `fields.${key}`,
-      label: getFieldDefinition(category, key)?.label ?? key,
+      label: getFieldLabel(category, key),
       value,
     })),
     ...values.customFields.map(({ id, label, value }) => ({ key: `custom.${id}`, label, value })),

@@ -56,10 +56,10 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
     },
     changes,
   );
-  const saver = useRecordSaver(draft, leaveAfterSave);
+  const saver = useRecordSaver(draft, navigateAfterSave);
   const isAtFreeLimit = hasErrorCode(saver.error, 'freeLimitReached');
 
-  function leaveAfterSave(savedId: string): void {
+  function navigateAfterSave(savedId: string): void {
     haptics.playFeedback('success');
     void attachments.deleteOriginals();
     if (recordId === null || resumedDraft)
@@ -70,7 +70,7 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
 
   async function saveRecord(): Promise<void> {
     Keyboard.dismiss();
-    const [name] = form.validate().keys();
+    const [name] = form.validateInputs().keys();
     if (name === undefined) {
       const edited = updateAnchorDay(base, form.values);
       return saver.saveEdit({ draftId, recordId, base, edited });

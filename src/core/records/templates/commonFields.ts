@@ -19,11 +19,11 @@ export function defineChoice(key: string, label: string, choices: string[]): Fie
   return defineField(key, label, 'choice', { choices: [...choices, 'Other'] });
 }
 
-export function withLabel(field: FieldDefinition, label: string): FieldDefinition {
+export function relabelField(field: FieldDefinition, label: string): FieldDefinition {
   return { ...field, label };
 }
 
-export function forCountries(field: FieldDefinition, countries: string[]): FieldDefinition {
+export function limitToCountries(field: FieldDefinition, countries: string[]): FieldDefinition {
   return { ...field, countries };
 }
 
@@ -60,7 +60,7 @@ export const POLICY_NUMBER = defineField('policyNumber', 'Policy number', 'ident
 });
 export const IBAN = defineField('iban', 'IBAN', 'iban', SECRET_NUMBER);
 export const HOLDER = defineField('holder', 'Account holder');
-export const OWNER = withLabel(HOLDER, 'Owner');
+export const OWNER = relabelField(HOLDER, 'Owner');
 export const JOINT_HOLDER = defineField('jointHolder', 'Joint holder');
 export const NOMINEE = defineField('nominee', 'Nominee or beneficiary');
 export const ADVISER = defineField('adviser', 'Adviser or agent');

@@ -5,9 +5,9 @@ import {
   defineField,
   EMAIL,
   EXPIRY_DATE,
-  forCountries,
   HOLDER,
   INSTITUTION,
+  limitToCountries,
   listFields,
   LOGIN_FIELDS,
   NOMINEE,
@@ -15,20 +15,27 @@ import {
   PAYMENT_METHOD,
   PHONE,
   POLICY_NUMBER,
+  relabelField,
   RENEWAL_DATE,
   START_DATE,
-  withLabel,
 } from './commonFields';
 import type { GroupTemplates } from './types';
 
-const INSURER = withLabel(INSTITUTION, 'Insurer');
-const POLICYHOLDER = withLabel(HOLDER, 'Policyholder');
+const INSURER = relabelField(INSTITUTION, 'Insurer');
+const POLICYHOLDER = relabelField(HOLDER, 'Policyholder');
 const INSURED_PEOPLE = defineField('insured', 'People covered');
 const COVER_AMOUNT = defineField('coverAmount', 'Cover amount', 'amount');
 const DEDUCTIBLE = defineField('deductible', 'Deductible or excess', 'amount');
-const CLAIMS_PHONE = withLabel(PHONE, 'Claims phone');
-const POLICY_LOCATION = withLabel(ORIGINAL_LOCATION, 'Where the policy is kept');
+const CLAIMS_PHONE = relabelField(PHONE, 'Claims phone');
+const POLICY_LOCATION = relabelField(ORIGINAL_LOCATION, 'Where the policy is kept');
 const POLICY_SERVICE_FIELDS = [START_DATE, PAYMENT_METHOD, ADVISER, EMAIL, ...LOGIN_FIELDS];
+
+const POLICY_SETTINGS = {
+  subtitleFieldKey: 'institution',
+  kindFieldKey: 'kind',
+  paymentLabel: 'Premium',
+  hasTotp: false,
+};
 
 export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
   lifeInsurance: {
@@ -50,7 +57,7 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
           'Income protection',
         ]),
         POLICY_NUMBER,
-        withLabel(INSURED_PEOPLE, 'Life insured'),
+        relabelField(INSURED_PEOPLE, 'Life insured'),
         COVER_AMOUNT,
         NOMINEE,
         CLAIMS_PHONE,
@@ -61,16 +68,13 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         defineField('contingentNominee', 'Backup beneficiary'),
         defineField('trustee', 'Trustee, if held in trust'),
         defineField('riders', 'Riders', 'multiline'),
-        withLabel(EXPIRY_DATE, 'Cover ends'),
+        relabelField(EXPIRY_DATE, 'Cover ends'),
         RENEWAL_DATE,
         ...POLICY_SERVICE_FIELDS,
       ],
     ),
-    subtitleFieldKey: 'institution',
-    kindFieldKey: 'kind',
+    ...POLICY_SETTINGS,
     valueLabel: 'Cash or surrender value',
-    paymentLabel: 'Premium',
-    hasTotp: false,
     defaults: { recurrence: 'yearly' },
   },
   healthInsurance: {
@@ -98,9 +102,9 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
       [
         POLICYHOLDER,
         defineField('plan', 'Plan'),
-        forCountries(defineField('groupNumber', 'Group number', 'identifier'), ['US']),
-        forCountries(defineField('pharmacyCodes', 'Rx BIN and PCN', 'identifier'), ['US']),
-        forCountries(defineField('administrator', 'Third-party administrator'), ['IN']),
+        limitToCountries(defineField('groupNumber', 'Group number', 'identifier'), ['US']),
+        limitToCountries(defineField('pharmacyCodes', 'Rx BIN and PCN', 'identifier'), ['US']),
+        limitToCountries(defineField('administrator', 'Third-party administrator'), ['IN']),
         COVER_AMOUNT,
         DEDUCTIBLE,
         NOMINEE,
@@ -108,10 +112,7 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         ...POLICY_SERVICE_FIELDS,
       ],
     ),
-    subtitleFieldKey: 'institution',
-    kindFieldKey: 'kind',
-    paymentLabel: 'Premium',
-    hasTotp: false,
+    ...POLICY_SETTINGS,
     defaults: { recurrence: 'monthly' },
   },
   autoInsurance: {
@@ -129,14 +130,14 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         ]),
         POLICY_NUMBER,
         defineField('registrationNumber', 'Number plate', 'identifier'),
-        withLabel(INSURED_PEOPLE, 'Named drivers'),
+        relabelField(INSURED_PEOPLE, 'Named drivers'),
         RENEWAL_DATE,
         CLAIMS_PHONE,
       ],
       [
         POLICYHOLDER,
         defineField('model', 'Make and model'),
-        withLabel(COVER_AMOUNT, 'Insured value'),
+        relabelField(COVER_AMOUNT, 'Insured value'),
         DEDUCTIBLE,
         defineField('noClaimsBonus', 'No-claims bonus'),
         defineField('assistancePhone', 'Roadside assistance phone', 'phone'),
@@ -144,10 +145,7 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         ...POLICY_SERVICE_FIELDS,
       ],
     ),
-    subtitleFieldKey: 'institution',
-    kindFieldKey: 'kind',
-    paymentLabel: 'Premium',
-    hasTotp: false,
+    ...POLICY_SETTINGS,
     defaults: { recurrence: 'yearly' },
   },
   homeInsurance: {
@@ -167,7 +165,7 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
           'Personal liability',
         ]),
         POLICY_NUMBER,
-        withLabel(ADDRESS, 'Insured address'),
+        relabelField(ADDRESS, 'Insured address'),
         COVER_AMOUNT,
         RENEWAL_DATE,
         CLAIMS_PHONE,
@@ -182,10 +180,7 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         ...POLICY_SERVICE_FIELDS,
       ],
     ),
-    subtitleFieldKey: 'institution',
-    kindFieldKey: 'kind',
-    paymentLabel: 'Premium',
-    hasTotp: false,
+    ...POLICY_SETTINGS,
     defaults: { recurrence: 'yearly' },
   },
   travelInsurance: {
@@ -205,12 +200,12 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         POLICY_NUMBER,
         INSURED_PEOPLE,
         defineField('destinations', 'Destinations'),
-        withLabel(EXPIRY_DATE, 'Cover ends'),
+        relabelField(EXPIRY_DATE, 'Cover ends'),
         defineField('assistancePhone', 'Emergency assistance phone', 'phone'),
       ],
       [
         POLICYHOLDER,
-        withLabel(COVER_AMOUNT, 'Medical cover'),
+        relabelField(COVER_AMOUNT, 'Medical cover'),
         DEDUCTIBLE,
         CLAIMS_PHONE,
         NOMINEE,
@@ -218,10 +213,7 @@ export const INSURANCE_TEMPLATES: GroupTemplates<'insurance'> = {
         ...POLICY_SERVICE_FIELDS,
       ],
     ),
-    subtitleFieldKey: 'institution',
-    kindFieldKey: 'kind',
-    paymentLabel: 'Premium',
-    hasTotp: false,
+    ...POLICY_SETTINGS,
     defaults: {},
   },
 };

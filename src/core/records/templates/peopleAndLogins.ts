@@ -13,9 +13,9 @@ import {
   ORIGINAL_LOCATION,
   PHONE,
   PIN,
+  relabelField,
   TAX_ID,
   WEBSITE,
-  withLabel,
 } from './commonFields';
 import type { GroupTemplates } from './types';
 
@@ -27,25 +27,22 @@ export const PEOPLE_AND_LOGIN_TEMPLATES: GroupTemplates<'peopleAndLogins'> = {
     singularName: 'Digital account',
     pluralName: 'Digital accounts',
     titlePlaceholder: 'Personal email',
-    fields: listFields(
-      [...LOGIN_FIELDS],
-      [
-        withLabel(INSTITUTION, 'Service'),
-        HOLDER,
-        withLabel(EMAIL, 'Recovery email'),
-        withLabel(PHONE, 'Recovery phone'),
-        defineSecret('backupCodes', 'Backup codes', 'multiline'),
-        defineSecret('securityAnswers', 'Security questions', 'multiline'),
-        PIN,
-        withLabel(NOMINEE, 'Legacy contact'),
-        defineChoice('legacyWish', 'After my death', [
-          'Close it',
-          'Memorialise it',
-          'Hand it over',
-          'Save the data, then close it',
-        ]),
-      ],
-    ),
+    fields: listFields(LOGIN_FIELDS, [
+      relabelField(INSTITUTION, 'Service'),
+      HOLDER,
+      relabelField(EMAIL, 'Recovery email'),
+      relabelField(PHONE, 'Recovery phone'),
+      defineSecret('backupCodes', 'Backup codes', 'multiline'),
+      defineSecret('securityAnswers', 'Security questions', 'multiline'),
+      PIN,
+      relabelField(NOMINEE, 'Legacy contact'),
+      defineChoice('legacyWish', 'After my death', [
+        'Close it',
+        'Memorialise it',
+        'Hand it over',
+        'Save the data, then close it',
+      ]),
+    ]),
     subtitleFieldKey: 'username',
     hasTotp: true,
     defaults: {},
@@ -70,7 +67,7 @@ export const PEOPLE_AND_LOGIN_TEMPLATES: GroupTemplates<'peopleAndLogins'> = {
         defineField('guardian', 'Guardian, if a minor'),
         TAX_ID,
         defineField('namedIn', 'Named in'),
-        withLabel(ORIGINAL_LOCATION, 'Where the nomination is kept'),
+        relabelField(ORIGINAL_LOCATION, 'Where the nomination is kept'),
       ],
     ),
     subtitleFieldKey: 'relationship',
@@ -86,10 +83,10 @@ export const PEOPLE_AND_LOGIN_TEMPLATES: GroupTemplates<'peopleAndLogins'> = {
     fields: listFields(
       [
         defineField('kind', 'Contact type', 'choice', { choices: ['Emergency', 'Professional'] }),
-        withLabel(RELATIONSHIP, 'Relationship or profession'),
+        relabelField(RELATIONSHIP, 'Relationship or profession'),
         PHONE,
         EMAIL,
-        withLabel(INSTITUTION, 'Organisation'),
+        relabelField(INSTITUTION, 'Organisation'),
       ],
       [
         defineField('alternatePhone', 'Other phone', 'phone'),

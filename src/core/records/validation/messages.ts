@@ -89,7 +89,7 @@ const MESSAGES: Record<string, Message> = {
   characterSetRequired: 'Choose at least one kind of character.',
 };
 
-/** Words a `ValidationError` for the user. */
+/** The user-facing message of a `ValidationError`. */
 export function describeValidationError({
   code,
   details,

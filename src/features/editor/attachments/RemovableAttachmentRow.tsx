@@ -1,10 +1,8 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import Image from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
+import { AttachmentIcon } from '../../../components/record/AttachmentRow';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import type { Attachment } from '../../../core/records/record';
@@ -21,10 +19,10 @@ export function RemovableAttachmentRow({
   note,
   onRemove,
 }: RemovableAttachmentRowProps): ReactNode {
-  const { name, size, mimeType } = attachment;
+  const { name, size } = attachment;
   return (
     <Row
-      leading={<IconTile icon={mimeType.startsWith('image/') ? Image : FileText} />}
+      leading={<AttachmentIcon attachment={attachment} />}
       title={name}
       subtitle={`${formatFileSize(size)} · encrypted`}
       maxLineCount={2}

@@ -6,7 +6,8 @@ import { SearchableOptionSheet } from '../../../components/sheets/SearchableOpti
 import { useToast } from '../../../components/toast/useToast';
 import { createId } from '../../../core/crypto/identifiers';
 import { CATEGORY_IDS, type CategoryId } from '../../../core/records/categories';
-import { changeCategory, getTemplate } from '../../../core/records/templates';
+import { changeCategory } from '../../../core/records/changeCategory';
+import { getTemplate } from '../../../core/records/templates';
 import { formatCount } from '../../../core/text/formatCount';
 import { useServices } from '../../../state/hooks';
 import type { RecordForm } from '../form/useRecordForm';

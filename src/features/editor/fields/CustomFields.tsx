@@ -6,21 +6,18 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/fields/TextField';
-import { IconButton } from '../../../components/IconButton';
-import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { createId } from '../../../core/crypto/identifiers';
 import type { CustomField } from '../../../core/records/record';
 import { useServices } from '../../../state/hooks';
 import type { RecordForm } from '../form/useRecordForm';
-import { InputField } from './InputField';
+import { ActionInputSection } from './ActionInputSection';
 
 /** A masked field has no options button, so it cannot be made plain without authentication. */
 export function CustomFields({ form }: { form: RecordForm }): ReactNode {
   const { crypto } = useServices();
   const { customFields } = form.values;
-  const inputs = form.visibleInputs.filter(({ section }) => section === 'custom');
   const [openField, setOpenField] = useState<CustomField | null>(null);
   const [error, setError] = useState<string>();
   const isNew = !customFields.some(({ id }) => id === openField?.id);
@@ -48,27 +45,16 @@ export function CustomFields({ form }: { form: RecordForm }): ReactNode {
 
   return (
     <>
-      {inputs.length > 0 && (
-        <Section label="Your fields">
-          {inputs.map((input) => (
-            <InputField
-              key={input.name}
-              form={form}
-              input={input}
-              trailing={
-                <IconButton
-                  variant="plain"
-                  icon={Ellipsis}
-                  label={`Options for ${input.label}`}
-                  onPress={() =>
-                    setOpenField(customFields.find(({ id }) => id === input.key) ?? null)
-                  }
-                />
-              }
-            />
-          ))}
-        </Section>
-      )}
+      <ActionInputSection
+        form={form}
+        section="custom"
+        label="Your fields"
+        action={{
+          icon: Ellipsis,
+          labelPrefix: 'Options for',
+          onPress: ({ key }) => setOpenField(customFields.find(({ id }) => id === key) ?? null),
+        }}
+      />
       <Button
         label="Add field"
         variant="text"

@@ -6,21 +6,16 @@ import { Card } from '../../../components/Card';
 import { CountryField } from '../../../components/fields/CountryField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { getTemplate } from '../../../core/records/templates';
 import { RECURRENCE_LABELS } from '../../../core/schedule/formatDate';
 import { RECURRENCES } from '../../../core/schedule/types';
-import {
-  getInputValue,
-  startsWithSchedule,
-  type FormInput,
-  type InputSection,
-} from '../form/formInputs';
+import { getInputValue, startsWithSchedule, type FormInput } from '../form/formInputs';
 import { changeCountry } from '../form/recordForm';
 import type { RecordForm } from '../form/useRecordForm';
+import { ActionInputSection } from './ActionInputSection';
 import { CategoryField } from './CategoryField';
 import { CustomFields } from './CustomFields';
 import { InputField } from './InputField';
@@ -36,16 +31,12 @@ interface SectionProps {
   form: RecordForm;
 }
 
-function listSectionInputs(form: RecordForm, section: InputSection): FormInput[] {
-  return form.visibleInputs.filter((input) => input.section === section);
-}
-
 function renderFields(form: RecordForm, inputs: FormInput[]): ReactNode[] {
   return inputs.map((input) => <RecordField key={input.name} form={form} input={input} />);
 }
 
 function SummaryCard({ form }: SectionProps): ReactNode {
-  const [titleInput, ...amountInputs] = listSectionInputs(form, 'summary');
+  const [titleInput, ...amountInputs] = form.listSectionInputs('summary');
   const { category, country } = form.values;
   return (
     <Card>
@@ -70,7 +61,7 @@ function DetailsSection({ form }: SectionProps): ReactNode {
   const ellipsis = collapsedLabels.length > MORE_PREVIEW_COUNT ? '…' : '';
   return (
     <Section label="Details">
-      {renderFields(form, listSectionInputs(form, 'details'))}
+      {renderFields(form, form.listSectionInputs('details'))}
       {collapsedLabels.length > 0 && (
         <Row
           title="More"
@@ -79,43 +70,16 @@ function DetailsSection({ form }: SectionProps): ReactNode {
           subtitle={collapsedLabels.slice(0, MORE_PREVIEW_COUNT).join(', ') + ellipsis}
           maxLineCount={1}
           trailing={<Icon icon={ChevronDown} size={18} color="textMuted" />}
-          onPress={() => form.expand()}
+          onPress={() => form.expandInputs()}
         />
       )}
     </Section>
   );
 }
 
-function UnmatchedSection({ form }: SectionProps): ReactNode {
-  const inputs = listSectionInputs(form, 'unmatched');
-  if (inputs.length === 0) return null;
-  return (
-    <Section
-      label="From another category"
-      footer="These came from another device. They stay until you remove them."
-    >
-      {inputs.map((input) => (
-        <InputField
-          key={input.name}
-          form={form}
-          input={input}
-          trailing={
-            <IconButton
-              variant="plain"
-              icon={X}
-              label={`Remove ${input.label}`}
-              onPress={() => form.setText(input, '')}
-            />
-          }
-        />
-      ))}
-    </Section>
-  );
-}
-
 function ScheduleSection({ form }: SectionProps): ReactNode {
   const { values, visibleInputs } = form;
-  const inputs = listSectionInputs(form, 'schedule');
+  const inputs = form.listSectionInputs('schedule');
   const hasTimelineDate = visibleInputs.some(
     (input) => input.timelineKind && getInputValue(values, input) !== '',
   );
@@ -168,14 +132,20 @@ function NetWorthSection({ form }: SectionProps): ReactNode {
 }
 
 export function FormSections({ form }: SectionProps): ReactNode {
-  const [totpInput] = listSectionInputs(form, 'twoFactor');
+  const [totpInput] = form.listSectionInputs('twoFactor');
   const isScheduleFirst = startsWithSchedule(form.values.category);
   return (
     <>
       <SummaryCard form={form} />
       {isScheduleFirst && <ScheduleSection form={form} />}
       <DetailsSection form={form} />
-      <UnmatchedSection form={form} />
+      <ActionInputSection
+        form={form}
+        section="unmatched"
+        label="From another category"
+        footer="These came from another device. They stay until you remove them."
+        action={{ icon: X, labelPrefix: 'Remove', onPress: (input) => form.setText(input, '') }}
+      />
       {!isScheduleFirst && <ScheduleSection form={form} />}
       {totpInput && (
         <Section label="One-time codes">

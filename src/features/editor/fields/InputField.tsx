@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatMoney } from '../../../core/money/formatMoney';
 import { isPlainDecimal } from '../../../core/money/parseAmount';
+import { MASKED_TEXT } from '../../../core/records/listRecordFields';
 import { useToday } from '../../../state/useNow';
 import { getInputValue, type FormInput } from '../form/formInputs';
 import { ScrollTarget } from '../form/ScrollTarget';
@@ -34,7 +35,7 @@ function MaskedInput({ form, input }: InputFieldProps): ReactNode {
         error={form.getError(input)}
         trailing={<Icon icon={Lock} size={18} color="textMuted" />}
       >
-        <Text variant="mono">••••••••</Text>
+        <Text variant="mono">{MASKED_TEXT}</Text>
       </FieldFrame>
     </Touchable>
   );

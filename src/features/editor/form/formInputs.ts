@@ -1,6 +1,7 @@
 import { CATEGORY_IDS, type CategoryId } from '../../../core/records/categories';
+import { formatFieldKey } from '../../../core/records/formatFieldKey';
 import type { RecordValues } from '../../../core/records/record';
-import { getFieldDefinition, getTemplate } from '../../../core/records/templates';
+import { getAmountLabel, getFieldDefinition, getTemplate } from '../../../core/records/templates';
 import type { FieldDefinition } from '../../../core/records/templates/types';
 
 type PropertyName = 'title' | 'value' | 'paymentAmount' | 'dueDate' | 'totpSecret';
@@ -30,7 +31,7 @@ function defineUnmatchedField(key: string): FieldDefinition {
   const [first] = definitions;
   return {
     key,
-    label: first?.label ?? key,
+    label: first?.label ?? formatFieldKey(key),
     type: first?.type === 'multiline' ? 'multiline' : 'text',
     isSecret: !first || definitions.some(({ isSecret }) => isSecret),
   };
@@ -55,10 +56,10 @@ function listAmountInputs(
   key: 'value' | 'paymentAmount',
 ): FormInput[] {
   const { valueLabel, paymentLabel } = getTemplate(values.category);
-  const [label, fallbackLabel] =
-    key === 'value' ? [valueLabel, 'Value'] : [paymentLabel, 'Payment'];
-  if (label === undefined && values[key] === null) return [];
-  return [createInput('property', section, { key, label: label ?? fallbackLabel, type: 'amount' })];
+  const isInTemplate = (key === 'value' ? valueLabel : paymentLabel) !== undefined;
+  if (!isInTemplate && values[key] === null) return [];
+  const label = getAmountLabel(values.category, key);
+  return [createInput('property', section, { key, label, type: 'amount' })];
 }
 
 function listScheduleInputs(values: RecordValues): FormInput[] {

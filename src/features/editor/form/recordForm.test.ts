@@ -95,7 +95,7 @@ describe('listInputs', () => {
 
   test('treats a key of no template as secret', () => {
     const values = createTestRecordValues({ fields: { futureKey: 'text' } });
-    expect(findInput(values, 'futureKey').isSecret).toBe(true);
+    expect(findInput(values, 'Future key').isSecret).toBe(true);
   });
 
   test('offers a value that the category does not have', () => {

@@ -5,7 +5,7 @@ import type { RecordValues } from '../../../core/records/record';
 import { isFieldOffered } from '../../../core/records/templates';
 import { formatFieldValue } from '../../../core/records/validation/formatFieldValue';
 import { useSecretAccess } from '../../../state/useSecretAccess';
-import { getInputValue, listInputs, type FormInput } from './formInputs';
+import { getInputValue, listInputs, type FormInput, type InputSection } from './formInputs';
 import { applyText, listErrors, type FormErrors } from './recordForm';
 
 const ALL_SECRETS_KEY = 'all';
@@ -15,9 +15,10 @@ export interface RecordForm {
   setValues: Dispatch<SetStateAction<RecordValues>>;
   changeValues(changes: Partial<RecordValues>): void;
   visibleInputs: FormInput[];
-  /** The inputs that `expand` would add. */
+  listSectionInputs(section: InputSection): FormInput[];
+  /** The inputs that `expandInputs` would add. */
   collapsedInputs: FormInput[];
-  expand(): void;
+  expandInputs(): void;
   getText(input: FormInput): string;
   setText(input: FormInput, text: string): void;
   isTyping(input: FormInput): boolean;
@@ -25,7 +26,7 @@ export interface RecordForm {
   finishTyping(): void;
   getError(input: FormInput): string | undefined;
   /** Shows every error, and returns them. */
-  validate(): FormErrors;
+  validateInputs(): FormErrors;
   hasValidated: boolean;
   isMasked(input: FormInput): boolean;
   /** Authenticates, and unmasks every secret until the app enters the background. */
@@ -50,14 +51,16 @@ export function useRecordForm(initialValues: RecordValues, isNew: boolean): Reco
   const inputs = listInputs(values).filter(
     (input) => isInUse(input) || isFieldOffered(input, values.country),
   );
+  const visibleInputs = inputs.filter((input) => !isCollapsed(input));
 
   return {
     values,
     setValues,
     changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
-    visibleInputs: inputs.filter((input) => !isCollapsed(input)),
+    visibleInputs,
+    listSectionInputs: (section) => visibleInputs.filter((input) => input.section === section),
     collapsedInputs: inputs.filter(isCollapsed),
-    expand: () => setIsExpanded(true),
+    expandInputs: () => setIsExpanded(true),
 
     getText(input) {
       if (pendingInput?.name === input.name) return pendingInput.text;
@@ -77,7 +80,7 @@ export function useRecordForm(initialValues: RecordValues, isNew: boolean): Reco
       const isShown = pendingInput?.name !== input.name && (hasValidated || isInUse(input));
       return isShown ? errors.get(input.name) : undefined;
     },
-    validate() {
+    validateInputs() {
       setPendingInput(null);
       setHasValidated(true);
       return errors;

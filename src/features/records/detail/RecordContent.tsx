@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -14,10 +14,10 @@ import { TotpCard } from '../../../components/record/TotpCard';
 import { Row } from '../../../components/Row';
 import type { VaultRecord } from '../../../core/records/record';
 import { formatDateTime } from '../../../core/schedule/formatDate';
+import { CurrentTime } from '../../../state/CurrentTime';
 import { FeatureSlot } from '../../../state/feature';
 import { useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation } from '../../../state/navigation';
-import { useNow } from '../../../state/useNow';
 import { useSecretAccess } from '../../../state/useSecretAccess';
 import { usePermission, useProfiles } from '../../../state/vaultHooks';
 import { HistoryLink } from '../history/HistoryLink';
@@ -25,11 +25,6 @@ import { useOtherProfileName } from '../recordHooks';
 import { PurgeSheet } from '../trash/PurgeSheet';
 import { useTrashActions } from '../trash/useTrashActions';
 import { AttachmentLink } from './AttachmentLink';
-
-/** Confines the render of each second to the card. */
-function LiveTotpCard(props: Omit<ComponentProps<typeof TotpCard>, 'nowMs'>): ReactNode {
-  return <TotpCard {...props} nowMs={useNow(1000)} />;
-}
 
 export function RecordContent({
   record,
@@ -79,7 +74,11 @@ export function RecordContent({
       ) : (
         <FeatureSlot name="RecordCards" record={record} />
       )}
-      {totpSecret !== null && <LiveTotpCard totpSecret={totpSecret} copyText={access.copyText} />}
+      {totpSecret !== null && (
+        <CurrentTime intervalMs={1000}>
+          {(nowMs) => <TotpCard totpSecret={totpSecret} nowMs={nowMs} copyText={access.copyText} />}
+        </CurrentTime>
+      )}
       <RecordFields
         values={record}
         isScheduleHidden={!isTrashed && record.dueDate !== null}
