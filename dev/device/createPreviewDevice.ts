@@ -2,6 +2,7 @@ import { portableCryptoProvider } from '../../src/adapters/portable/cryptoProvid
 import { systemClock } from '../../src/adapters/shared/systemClock';
 import type { NativeViews } from '../../src/components/nativeViews';
 import type { Services } from '../../src/core/services';
+import { BrowserAppLifecycle } from '../browser/BrowserAppLifecycle';
 import { BrowserClipboard } from '../browser/BrowserClipboard';
 import { BrowserExternalStorage } from '../browser/BrowserExternalStorage';
 import { BrowserFileSystem } from '../browser/BrowserFileSystem';
@@ -16,7 +17,7 @@ import { createTextRecognizer } from '../browser/textRecognizer';
 import { createCameraView } from '../browser/views/cameraView';
 import { DatePicker } from '../browser/views/DatePicker';
 import { createImageView, createPdfView } from '../browser/views/fileViews';
-import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { FakeBiometrics } from '../fakes/FakeBiometrics';
 import { FakeCameraPermission } from '../fakes/FakeCameraPermission';
 import { FakeClock } from '../fakes/FakeClock';
@@ -90,7 +91,7 @@ export async function createPreviewDevice(deviceId: DeviceId): Promise<PreviewDe
 
   return {
     services: {
-      appLifecycle: new FakeAppLifecycle(),
+      appLifecycle: new BrowserAppLifecycle(),
       biometrics,
       cameraPermission: new FakeCameraPermission(),
       clipboard: new BrowserClipboard(),

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { Clock } from '../../src/core/services/clock';
 import { buildDeviceUrl, parseLaunchOptions } from '../previewProtocol';
+import { ignoreAccessibilityEvents } from './accessibilityEvents';
 import { applyConditions, updateConditions } from './conditions';
 import { createPreviewDevice, type PreviewDevice } from './createPreviewDevice';
 import { installVaultPreset } from './installVaultPreset';
@@ -25,6 +26,7 @@ export async function launchDevice(): Promise<PreviewDevice> {
   );
   const device = await createPreviewDevice(deviceId);
   installTextScaling();
+  ignoreAccessibilityEvents();
   applyConditions(device, { ...device.conditions.getValue(), ...conditions });
   if (timeMs !== undefined) device.services.clock.setTime(timeMs);
   if (vault) await installVaultPreset(device, vault, recordCount);

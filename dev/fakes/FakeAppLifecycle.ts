@@ -8,6 +8,7 @@ export class FakeAppLifecycle implements AppLifecycle {
   private appState: AppState = 'active';
   private readonly appStateListeners = new ListenerSet<AppState>();
   private readonly screenOffListeners = new ListenerSet();
+  private readonly escapeKeyListeners = new ListenerSet();
   private readonly keepAwakeRequests = new Set<symbol>();
 
   get isScreenKeptAwake(): boolean {
@@ -24,6 +25,10 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   addScreenOffListener(listener: () => void): Unsubscribe {
     return this.screenOffListeners.addListener(listener);
+  }
+
+  addEscapeKeyListener(listener: () => void): Unsubscribe {
+    return this.escapeKeyListeners.addListener(listener);
   }
 
   async enableScreenPrivacy(): Promise<void> {
@@ -43,6 +48,10 @@ export class FakeAppLifecycle implements AppLifecycle {
   setAppState(state: AppState): void {
     this.appState = state;
     this.appStateListeners.emitEvent(state);
+  }
+
+  pressEscapeKey(): void {
+    this.escapeKeyListeners.emitEvent();
   }
 
   /** Also moves the app to the background, as both platforms do. */

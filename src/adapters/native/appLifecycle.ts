@@ -31,6 +31,10 @@ export function createAppLifecycle(): AppLifecycle {
       const subscription = systemModule.addListener('onScreenOff', () => listener());
       return () => subscription.remove();
     },
+    addEscapeKeyListener(listener) {
+      const subscription = systemModule.addListener('onEscapeKey', () => listener());
+      return () => subscription.remove();
+    },
     async enableScreenPrivacy() {
       privacyCallCount++;
       if (Platform.OS === 'android') {

@@ -2,7 +2,7 @@ import { requireNativeModule, type NativeModule } from 'expo';
 
 import type { ExternalDirectory } from '../../core/services/externalStorage';
 
-declare class SystemModule extends NativeModule<{ onScreenOff(): void }> {
+declare class SystemModule extends NativeModule<{ onScreenOff(): void; onEscapeKey(): void }> {
   /** iOS only. On Android the manifest excludes every file. */
   excludeFromBackup(directoryUri: string): void;
   /** Android only. */
