@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { BiometricsStep } from '../../components/BiometricsStep';
 import { NewPinFlow } from '../../components/NewPinFlow';
 import { getOnboardingStep } from '../../components/onboardingSteps';
 import { createVault } from '../../core/vault/createVault';
@@ -8,7 +9,6 @@ import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
-import { BiometricsStep } from './BiometricsStep';
 import { OwnerStep, type OwnerDetails } from './OwnerStep';
 
 /** Steps 1 to 3. The vault exists after them, so the Emergency Kit step runs inside a session. */
@@ -33,6 +33,7 @@ export function CreateVaultScreen(): ReactNode {
     return (
       <BiometricsStep
         type={biometricType}
+        step={getOnboardingStep('biometrics')}
         onBack={() => setPin(null)}
         onChoose={setUsesBiometrics}
       />

@@ -1,26 +1,34 @@
 import { useState, type ReactNode } from 'react';
 
+import { BiometricsStep } from '../../components/BiometricsStep';
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
 import { TextField } from '../../components/fields/TextField';
 import { NewPinFlow } from '../../components/NewPinFlow';
 import { FlowScreen } from '../../components/screens/FlowScreen';
+import type { BiometricType } from '../../core/services/biometrics';
 import { joinVault } from '../../core/sync/completePairing';
 import { parseDeviceName } from '../../core/sync/devices';
+import { enableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { unlockApp } from '../../state/unlockThunks';
+import { useBiometricType } from '../../state/useBiometricType';
 import { PairingFacts } from './PairingFacts';
 import { PairingFlow } from './PairingFlow';
 import { INPUT_MESSAGES } from './syncText';
 
-/** The PIN comes before the code, so that the owner never waits with a connection open. */
-type Step = { name: 'deviceName' | 'pin' } | { name: 'pairing'; pin: string };
+/** Every question comes before the code, so that the owner never waits with a connection open. */
+type Step =
+  | { name: 'deviceName' | 'pin' }
+  | { name: 'biometrics'; pin: string; type: BiometricType }
+  | { name: 'pairing'; pin: string; usesBiometrics: boolean };
 
 export function JoinVaultScreen(): ReactNode {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const services = useServices();
+  const biometricType = useBiometricType();
   const [step, setStep] = useState<Step>({ name: 'deviceName' });
   const [deviceName, setDeviceName] = useState(services.device.getInfo().modelName);
   const [nameErrorMessage, setNameErrorMessage] = useState<string>();
@@ -35,9 +43,19 @@ export function JoinVaultScreen(): ReactNode {
     }
   }
 
-  if (step.name === 'pin') {
+  function submitPin(pin: string): void {
+    if (biometricType) setStep({ name: 'biometrics', pin, type: biometricType });
+    else setStep({ name: 'pairing', pin, usesBiometrics: false });
+  }
+
+  if (step.name === 'pin') return <NewPinFlow onBack={showNameStep} onChoose={submitPin} />;
+  if (step.name === 'biometrics') {
     return (
-      <NewPinFlow onBack={showNameStep} onChoose={(pin) => setStep({ name: 'pairing', pin })} />
+      <BiometricsStep
+        type={step.type}
+        onBack={() => setStep({ name: 'pin' })}
+        onChoose={(usesBiometrics) => setStep({ name: 'pairing', pin: step.pin, usesBiometrics })}
+      />
     );
   }
   if (step.name === 'pairing') {
@@ -47,7 +65,15 @@ export function JoinVaultScreen(): ReactNode {
         initialMode="scan"
         onBack={showNameStep}
         finishPairing={async (link, onProgress) => {
-          await dispatch(unlockApp(() => joinVault(link, step.pin, onProgress)));
+          await dispatch(
+            unlockApp(async () => {
+              const vault = await joinVault(link, step.pin, onProgress);
+              // A cancelled system prompt leaves biometrics off, and the device is paired regardless.
+              if (step.usesBiometrics)
+                await dispatch(enableBiometricUnlock(vault)).catch(() => undefined);
+              return vault;
+            }),
+          );
         }}
       />
     );

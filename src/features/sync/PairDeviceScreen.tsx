@@ -62,7 +62,7 @@ export function PairDeviceScreen(): ReactNode {
     return (
       <NewPinFlow
         title="Choose a profile PIN"
-        message={`It opens ${profile.name}’s profile on every device.`}
+        message={`It opens ${profile.name}’s profile on every device. Don’t reuse the vault’s PIN, which others may know.`}
         onBack={showIntroduction}
         onChoose={(pin) => setProfilePin(session, profile.id, pin).then(showIntroduction)}
       />

@@ -13,6 +13,8 @@ import { renderApp, renderApps, renderUnlockedApp } from '../../../tests/support
 import { PAIRING_TIMEOUT_MS } from '../../core/sync/pairingLink';
 import { openSyncScreen, startJoining, startPairing } from './testing/syncScreenActions';
 
+const USE_BIOMETRICS = /^Use (Face ID|face unlock)$/;
+
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 async function copyCode({ services, screen: queries }: App) {
@@ -20,19 +22,19 @@ async function copyCode({ services, screen: queries }: App) {
   return services.clipboard.getText();
 }
 
-async function renderOwnerAndNewDevice() {
+async function renderOwnerAndNewDevice(biometricsButtonName?: RegExp) {
   const { services } = await createTestVault();
   const [owner, joining] = await renderApps([
     services,
     createTestServices({ network: services.network }),
   ]);
   await enterPin(undefined, owner.screen);
-  await startJoining(joining.screen);
+  await startJoining(joining.screen, biometricsButtonName);
   return { owner, joining };
 }
 
-async function scanOwnersCode() {
-  const { owner, joining } = await renderOwnerAndNewDevice();
+async function scanOwnersCode(biometricsButtonName?: RegExp) {
+  const { owner, joining } = await renderOwnerAndNewDevice(biometricsButtonName);
   await startPairing('Show a code', owner.screen);
   const codeText = await copyCode(owner);
   await act(async () => {
@@ -51,6 +53,25 @@ test('a new device joins once the owner confirms the digits that both show', asy
   await pressButton('They match', owner.screen);
 
   expect(await owner.screen.findByText('Paired with iPhone')).toBeOnTheScreen();
+  expect(await joining.screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('a new device that accepted biometrics unlocks with them at its next launch', async () => {
+  const { owner, joining } = await scanOwnersCode(USE_BIOMETRICS);
+  await pressButton('They match', owner.screen);
+  await joining.screen.findByRole('tab', { name: 'Home' });
+
+  await renderApp(joining.services);
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('a new device still joins when the biometric prompt is cancelled', async () => {
+  const { owner, joining } = await scanOwnersCode(USE_BIOMETRICS);
+  joining.services.keystore.setBiometricKey = () => Promise.reject(new Error('prompt cancelled'));
+
+  await pressButton('They match', owner.screen);
+
   expect(await joining.screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 

@@ -18,14 +18,21 @@ export async function startPairing(
   await device.page.locator('[role="dialog"]').waitFor({ state: 'detached' });
 }
 
-/** From Welcome to the scanner. */
-export async function startJoining(device: DeviceDriver, deviceName: string): Promise<void> {
+/** From Welcome to the offer of biometrics. */
+export async function enterJoiningDetails(device: DeviceDriver, deviceName: string): Promise<void> {
   await device.pressButton('Join my family’s vault');
   await device.fillField('Name for this device', deviceName);
   await device.pressButton('Continue');
   await device.enterPin(TEST_PIN);
   await device.waitForText('Enter it once more');
   await device.enterPin(TEST_PIN);
+  await device.waitForText('Not now');
+}
+
+/** From Welcome to the scanner. */
+export async function startJoining(device: DeviceDriver, deviceName: string): Promise<void> {
+  await enterJoiningDetails(device, deviceName);
+  await device.pressButton('Not now');
   await device.waitForText('Scan the pairing code');
 }
 

@@ -2,10 +2,10 @@ import { TEST_PIN } from '../../../dev/testPin';
 import { DAY_MS, MINUTE_MS } from '../../../src/core/durations';
 import {
   editBankAccount,
+  enterJoiningDetails,
   joinThroughScreens,
   openSyncScreen,
   scanPairingCode,
-  startJoining,
   startPairing,
 } from '../../browser/flows/pairDevices';
 import type { Scenarios } from '../scenario';
@@ -27,7 +27,10 @@ export const scenarios: Scenarios = {
     await joining.waitForText('Join your family’s vault');
     await capture('sync-join', joining);
     await joining.pressButton('Back');
-    await startJoining(joining, 'Ravi’s phone');
+    await enterJoiningDetails(joining, 'Ravi’s phone');
+    await capture('sync-join-biometrics', joining);
+    await joining.pressButton('Not now');
+    await joining.waitForText('Scan the pairing code');
     await capture('sync-join-scan', joining);
     await joining.pressButton('Paste a code');
     await joining.fillField('Pairing code', 'KINFOLIO:PAIR:1:MFRGG');

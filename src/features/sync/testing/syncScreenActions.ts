@@ -27,9 +27,13 @@ export async function startPairing(
 }
 
 /** From Welcome to the scanner. */
-export async function startJoining(queries: Queries = screen): Promise<void> {
+export async function startJoining(
+  queries: Queries = screen,
+  biometricsButtonName: string | RegExp = 'Not now',
+): Promise<void> {
   await pressButton('Join my family’s vault', queries);
   await pressButton('Continue', queries);
   await choosePin('Choose a 6-digit PIN', '246813', queries);
+  await pressButton(biometricsButtonName, queries);
   await queries.findByText('Scan the pairing code');
 }

@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
-import { getBiometricLabel } from '../../components/biometricLabels';
-import { Button } from '../../components/Button';
-import { StatusIcon } from '../../components/IconTile';
-import { getOnboardingStep } from '../../components/onboardingSteps';
-import { FlowScreen } from '../../components/screens/FlowScreen';
-import type { BiometricType } from '../../core/services/biometrics';
+import type { BiometricType } from '../core/services/biometrics';
+import { Banner } from './Banner';
+import { getBiometricLabel } from './biometricLabels';
+import { Button } from './Button';
+import { StatusIcon } from './IconTile';
+import { FlowScreen } from './screens/FlowScreen';
+import type { StepIndicatorProps } from './StepIndicator';
 
 interface BiometricsStepProps {
   type: BiometricType;
+  step?: StepIndicatorProps;
   onBack: () => void;
   onChoose: (usesBiometrics: boolean) => void;
 }
 
-export function BiometricsStep({ type, onBack, onChoose }: BiometricsStepProps): ReactNode {
+export function BiometricsStep({ type, step, onBack, onChoose }: BiometricsStepProps): ReactNode {
   const { name, icon } = getBiometricLabel(type);
   return (
     <FlowScreen
       isCentered
-      step={getOnboardingStep('biometrics')}
+      step={step}
       onBack={onBack}
       picture={<StatusIcon icon={icon} tone="brand" size={112} />}
       title={type === 'face' ? 'Unlock with a glance' : 'Unlock with a touch'}
