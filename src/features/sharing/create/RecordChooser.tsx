@@ -7,15 +7,25 @@ import { SearchField } from '../../../components/fields/SearchField';
 import { RecordRow } from '../../../components/RecordRow';
 import { CardList } from '../../../components/screens/CardList';
 import { FormScreen } from '../../../components/screens/FormScreen';
+import { Skeleton } from '../../../components/Skeleton';
 import { findSummary } from '../../../core/records/readRecords';
-import { searchRecords, sortByTitle } from '../../../core/records/search';
+import { searchRecords } from '../../../core/records/search';
 import { useSession } from '../../../state/hooks';
+import { useSortedSummaries } from '../../../state/useSortedSummaries';
 import { useSummaries } from '../../../state/vaultHooks';
 
 interface RecordChooserProps {
   initialRecordIds: readonly string[];
   onConfirm: (recordIds: string[]) => void;
   onClose: () => void;
+}
+
+function NoRecordsState({ isVaultEmpty }: { isVaultEmpty: boolean }): ReactNode {
+  return isVaultEmpty ? (
+    <EmptyState title="No records yet" message="Add a record, then share it from here." />
+  ) : (
+    <EmptyState icon={Search} title="No matches" message="Try another word." />
+  );
 }
 
 export function RecordChooser({
@@ -30,16 +40,21 @@ export function RecordChooser({
   );
   const summaries = useSummaries(hasForeignRecord ? 'family' : 'profile');
   const [recordIds, setRecordIds] = useState(() =>
-    initialRecordIds.filter((id) => summaries.some((summary) => summary.id === id)),
+    initialRecordIds.filter((id) => {
+      const summary = findSummary(session, id);
+      return summary && summary.deletedAt === undefined;
+    }),
   );
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
-  const sortedSummaries = useMemo(
-    () => sortByTitle(summaries.filter(({ isUnreadable }) => !isUnreadable)),
+  const readableSummaries = useMemo(
+    () => summaries.filter(({ isUnreadable }) => !isUnreadable),
     [summaries],
   );
+  const sortedSummaries = useSortedSummaries(readableSummaries);
   const matches = useMemo(
-    () => (query.trim() ? searchRecords(sortedSummaries, { query }) : sortedSummaries),
+    () =>
+      sortedSummaries && query.trim() ? searchRecords(sortedSummaries, { query }) : sortedSummaries,
     [sortedSummaries, query],
   );
 
@@ -58,7 +73,7 @@ export function RecordChooser({
       onSave={() => onConfirm(recordIds)}
       list={
         <CardList
-          items={matches}
+          items={matches ?? []}
           getKey={({ id }) => id}
           renderRow={(summary) => {
             const isChecked = recordIds.includes(summary.id);
@@ -73,13 +88,7 @@ export function RecordChooser({
               />
             );
           }}
-          empty={
-            summaries.length === 0 ? (
-              <EmptyState title="No records yet" message="Add a record, then share it from here." />
-            ) : (
-              <EmptyState icon={Search} title="No matches" message="Try another word." />
-            )
-          }
+          empty={matches ? <NoRecordsState isVaultEmpty={summaries.length === 0} /> : <Skeleton />}
         />
       }
     >
