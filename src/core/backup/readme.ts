@@ -19,11 +19,16 @@ ON A PHONE
 
 ON A COMPUTER, WITHOUT THE APP
 
-  1. Disconnect the computer from the internet. The page in the next step needs
+  1. Double-click the .tar file to unpack it. If that does not work, as on
+     Windows 10: copy the file to an empty folder, click that folder's address
+     bar, type cmd and press Enter. In the window that opens, type tar -xf and a
+     space, press Tab to fill in the file's name, and press Enter. The free
+     program 7-Zip can also unpack it.
+  2. Disconnect the computer from the internet. The page in the next step needs
      no connection, and staying offline protects you if someone has altered it.
-  2. Open recover.html, which is next to this text, in any web browser.
-  3. Choose the .tar file, or the folder that it was unpacked into.
-  4. Type the recovery code. You can then read and print every record, and save
+  3. Open recover.html, one of the unpacked files, in any web browser.
+  4. Choose the .tar file, or the folder that it was unpacked into.
+  5. Type the recovery code. You can then read and print every record, and save
      the attached documents.
 
 FORMAT, VERSION 1 (FOR PROGRAMMERS)

@@ -9,8 +9,9 @@ body { max-width: 216mm; margin: 0 auto; padding: 13mm 16mm 0; color: #111; back
 header { display: flex; align-items: center; gap: 4mm; margin-bottom: 5mm; }
 .logo { flex: none; width: 15mm; height: 15mm; }
 .title { flex: 1; min-width: 0; }
+bdi { display: inline-block; max-width: 72mm; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; vertical-align: bottom; }
 h1 { font-size: 22pt; line-height: 1.15; letter-spacing: -0.02em; }
-h2 { margin: 6mm 0 1.5mm; font-size: 12.5pt; }
+h2 { margin: 5mm 0 1.5mm; font-size: 12.5pt; }
 .stamp { flex: none; text-align: right; }
 .stamp b { display: block; font-size: 12pt; font-family: ${MONO_FONTS}; }
 .intro { font-size: 11.5pt; }
@@ -26,7 +27,9 @@ h2 { margin: 6mm 0 1.5mm; font-size: 12.5pt; }
 .line span { font-size: 9pt; color: #444; }
 .line b { overflow: hidden; text-overflow: ellipsis; }
 ol { padding: 0; list-style: none; counter-reset: step; }
-li { display: flex; align-items: center; gap: 3mm; margin-top: 2mm; counter-increment: step; }
+li { display: flex; align-items: center; gap: 3mm; margin-top: 1.5mm; counter-increment: step; }
 li::before { content: counter(step); flex: none; width: 6.4mm; border: 1.2pt solid #111; border-radius: 50%; font-size: 9pt; font-weight: 700; line-height: 6.4mm; text-align: center; }
-footer { margin-top: 6mm; font-size: 9pt; color: #333; }
+footer { margin-top: 5mm; font-size: 9pt; color: #333; }
+footer p + p { margin-top: 1mm; }
+kbd { padding: 0 1mm; border: 0.6pt solid #666; border-radius: 1mm; font: 8.5pt ${MONO_FONTS}; white-space: nowrap; }
 `;

@@ -68,7 +68,7 @@ export function renderKit(page: KitPage): string {
     <p class="intro">
       If <bdi>${ownerName}</bdi> cannot open the vault, this page and a backup will. They lead to
       the family’s accounts, insurance, documents and passwords.
-      <b>Keep it with your will, away from the backup.</b>
+      <b>Keep it with your will, away from the backup:</b> anyone who has both can read everything.
     </p>
     ${renderCode(page)}
     <h2>Where the backup is</h2>
@@ -84,10 +84,14 @@ export function renderKit(page: KitPage): string {
         five wrong tries erase the vault.
       </p>
       <p>
-        <b>If the app is no longer available:</b> double-click the backup on any computer and open
+        <b>If the app is no longer available:</b> double-click the backup on a computer and open
         recover.html inside it.
       </p>
-      <p>Anyone who has this page and a backup can read everything in the vault.</p>
+      <p>
+        <b>If it won’t open, as on Windows 10:</b> copy it to an empty folder, type
+        <kbd>cmd</kbd> in the folder’s address bar and press Enter. Type <kbd>tar -xf</kbd> and a
+        space, press Tab, then Enter. The free program 7-Zip also unpacks it.
+      </p>
     </footer>`;
   return renderHtmlDocument({ title: `Kinfolio Emergency Kit ${kitId}`, styles: KIT_STYLES, body });
 }
