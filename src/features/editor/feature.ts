@@ -1,6 +1,5 @@
 import type { Feature } from '../../state/feature';
 import { DraftOffer } from './drafts/DraftOffer';
-import { GeneratorRow } from './generator/GeneratorRow';
 import { PasswordGeneratorScreen } from './generator/PasswordGeneratorScreen';
 import { NewRecordScreen } from './NewRecordScreen';
 import { RecordEditorScreen } from './RecordEditorScreen';
@@ -12,5 +11,5 @@ export const editorFeature: Feature = {
     RecordEditor: RecordEditorScreen,
     ResumeDraft: RecordEditorScreen,
   },
-  slots: { SessionEffects: DraftOffer, SafetyRow: GeneratorRow },
+  slots: { SessionEffects: DraftOffer },
 };

@@ -18,7 +18,7 @@ import { formatLongDate } from '../../core/schedule/formatDate';
 import { useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
-import { FamilySummaryRow } from './destinationRows';
+import { DestinationRow } from './DestinationRow';
 import { OldKitSection } from './OldKitSection';
 
 function KitDetails(facts: SafetyFacts): ReactNode {
@@ -61,7 +61,7 @@ function KitDetails(facts: SafetyFacts): ReactNode {
           hasChevron
           onPress={() => navigation.navigate('TestRecovery')}
         />
-        <FamilySummaryRow />
+        <DestinationRow routeName="FamilySummary" />
         {!isReadOnly && (
           <Row
             title={isReplacing ? 'Finish replacing the code' : 'Replace the recovery code'}

@@ -8,7 +8,7 @@ import { TabScreen } from '../../components/screens/TabScreen';
 import { useSlotComponents } from '../../state/feature';
 import { useAppDispatch, useSession } from '../../state/hooks';
 import { lockApp } from '../../state/sessionThunks';
-import { EmergencyKitRow, FamilySummaryRow } from './destinationRows';
+import { DestinationRow } from './DestinationRow';
 import { SafetyChecklist } from './SafetyChecklist';
 import { useSafetySteps } from './useSafetySteps';
 
@@ -27,11 +27,12 @@ export function SafetyScreen(): ReactNode {
         {(status) => <SafetyChecklist {...status} />}
       </AsyncContent>
       <Card>
-        {isOwner && <EmergencyKitRow />}
-        <FamilySummaryRow />
+        {isOwner && <DestinationRow routeName="EmergencyKit" />}
+        <DestinationRow routeName="FamilySummary" />
         {slotRows.map((SlotRow, index) => (
           <SlotRow key={index} />
         ))}
+        <DestinationRow routeName="PasswordGenerator" />
       </Card>
     </TabScreen>
   );
