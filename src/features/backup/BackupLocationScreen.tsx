@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { describeError } from '../../components/describeError';
 import { getOnboardingStep } from '../../components/onboardingSteps';
+import { ProgressRow } from '../../components/ProgressRow';
 import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { Section } from '../../components/Section';
@@ -33,7 +34,6 @@ import { useBackupStatus } from '../../state/backupHooks';
 import { useAppDispatch, useSession } from '../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
-import { ProgressRow } from '../../components/ProgressRow';
 import { useProgress } from '../../state/useProgress';
 
 const LOCATION_MESSAGES = {
@@ -47,7 +47,7 @@ const BENEFITS = [
     icon: Cloud,
     accent: 'blue',
     title: 'Any folder you choose',
-    subtitle: 'One in a cloud drive outlives the device.',
+    subtitle: 'Best in a cloud drive, not on this device.',
   },
   {
     icon: Lock,
@@ -161,7 +161,11 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
       step={isOnboarding ? getOnboardingStep('backupLocation') : undefined}
       onBack={isOnboarding ? undefined : navigation.goBack}
       title={location && !isOnboarding ? 'Backup location' : 'Keep a copy off this device'}
-      message="The recovery code needs a backup to open. If this device is lost, the backups on it are lost too."
+      message={
+        location
+          ? 'Kinfolio keeps encrypted backups in this folder, for your recovery code to open.'
+          : 'Lose this device and its backups go with it. Your recovery code needs one that survives.'
+      }
       footer={footer}
     >
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
@@ -200,7 +204,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
           message={`Under “Where the backup is”, put “${location.name}” and how to get into it.`}
         />
       )}
-      {!location?.isOffDevice && (
+      {location && !location.isOffDevice && (
         <Banner
           tone="warning"
           message="A folder on this device doesn’t survive losing the device."

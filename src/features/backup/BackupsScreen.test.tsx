@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin, openTab, pressButton, pressSwitch } from '../../../tests/support/appActions';
-import { createBackupBytes, restoreWithPin } from '../../../tests/support/backups';
+import {
+  BACKUP_DIRECTORY,
+  createBackupBytes,
+  restoreWithPin,
+} from '../../../tests/support/backups';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
 import { setBackupLocation } from '../../core/backup/backupLocation';
-
-const DIRECTORY = { token: 'documents', name: 'Documents' };
 
 async function openBackups(prepareVault = async (_context) => undefined) {
   const context = await createTestVault({ records: [{}] });
@@ -48,7 +50,7 @@ test('a full disk shows a banner and keeps the list', async () => {
 });
 
 test('a destination that stores zero bytes shows a banner on Home', async () => {
-  const { services } = await openBackups(({ vault }) => setBackupLocation(vault, DIRECTORY));
+  const { services } = await openBackups(({ vault }) => setBackupLocation(vault, BACKUP_DIRECTORY));
   services.externalStorage.isTruncatingFiles = true;
 
   await pressButton('Backup now');
@@ -71,7 +73,7 @@ test('choosing a location takes the PIN, and saves a checked copy', async () => 
 });
 
 test('confirming that the location is off the device takes the PIN, and removes the warning', async () => {
-  await openBackups(({ vault }) => setBackupLocation(vault, DIRECTORY));
+  await openBackups(({ vault }) => setBackupLocation(vault, BACKUP_DIRECTORY));
   await pressButton(/^Backup location/);
   await screen.findByText(/doesn’t survive losing the device/);
 

@@ -14,6 +14,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { ProgressRow } from '../../components/ProgressRow';
 import { Row } from '../../components/Row';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { Section } from '../../components/Section';
@@ -28,10 +29,9 @@ import { useBackupBanner, useBackupStatus } from '../../state/backupHooks';
 import { useSession } from '../../state/hooks';
 import { useAppNavigation, type RouteTarget } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
+import { useProgress } from '../../state/useProgress';
 import { BackupList } from './BackupList';
 import { describeBackupStatus } from './describeBackups';
-import { ProgressRow } from '../../components/ProgressRow';
-import { useProgress } from '../../state/useProgress';
 
 const STATUS_ICONS = { success: Check, neutral: Archive, danger: TriangleAlert };
 
@@ -91,7 +91,7 @@ function TransferSection(): ReactNode {
     <Section label="Export and import" footer="Unlike a backup, an exported file isn’t encrypted.">
       {TRANSFER_ROWS.map(({ icon, accent, route, ...text }) => (
         <Row
-          key={accent}
+          key={text.title}
           {...text}
           hasChevron
           leading={<IconTile icon={icon} accent={accent} />}
@@ -154,8 +154,11 @@ export function BackupsScreen(): ReactNode {
       ) : (
         <Skeleton rowCount={1} />
       )}
-      {banner && (
-        <Banner {...banner} action={status?.failures.backup ? undefined : banner.action} />
+      {banner && status?.failures.backup ? (
+        // The card above already says that it failed, and the banner's action opens this screen.
+        <Banner tone={banner.tone} message={banner.message} />
+      ) : (
+        banner && <Banner {...banner} />
       )}
       <Card>
         <Row

@@ -4,11 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { BenefitList } from '../../components/BenefitList';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { describeError } from '../../components/describeError';
-import { IconTile } from '../../components/IconTile';
-import { Row } from '../../components/Row';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { readSafetyFacts } from '../../core/safety/safetyFacts';
 import {
@@ -32,6 +30,26 @@ export function ReplaceKitIntro({ onBegin, onCancelReplacement }: ReplaceKitIntr
   const navigation = useAppNavigation();
   const pendingKitId = useVaultQuery(readSafetyFacts).data?.pendingKitId;
   const [error, setError] = useState<string>();
+  const steps = [
+    {
+      icon: Printer,
+      accent: 'indigo',
+      title: 'Print a new kit',
+      subtitle: 'It has a new id and a new code.',
+    },
+    {
+      icon: ShieldCheck,
+      accent: 'teal',
+      title: 'Check your copy',
+      subtitle: `Kit ${getCurrentKitId(session.vault)} keeps working until you do.`,
+    },
+    {
+      icon: Archive,
+      accent: 'rose',
+      title: 'Retire the old kit',
+      subtitle: 'It opens older backups until you delete them.',
+    },
+  ] as const;
 
   async function beginReplacement(): Promise<void> {
     // The code opens everything and can set a new PIN, so another enrolled finger must not do.
@@ -66,26 +84,7 @@ export function ReplaceKitIntro({ onBegin, onCancelReplacement }: ReplaceKitIntr
       }
     >
       {error && <Banner tone="danger" message={error} />}
-      <Card>
-        <Row
-          title="Print a new kit"
-          isTitleStrong
-          subtitle="It has a new id and a new code."
-          leading={<IconTile icon={Printer} accent="indigo" />}
-        />
-        <Row
-          title="Check your copy"
-          isTitleStrong
-          subtitle={`Kit ${getCurrentKitId(session.vault)} keeps working until you do.`}
-          leading={<IconTile icon={ShieldCheck} accent="teal" />}
-        />
-        <Row
-          title="Retire the old kit"
-          isTitleStrong
-          subtitle="It opens older backups until you delete them."
-          leading={<IconTile icon={Archive} accent="rose" />}
-        />
-      </Card>
+      <BenefitList benefits={steps} />
     </FlowScreen>
   );
 }

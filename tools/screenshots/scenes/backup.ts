@@ -47,7 +47,7 @@ export const scenarios: Scenarios = {
 
     await device.controls.setConditions({ isBackupLocationBroken: false, isDiskFull: true });
     await device.pressButton('Backup now');
-    await device.waitForText(/The last backup failed/);
+    await device.waitForText(/isn’t enough free storage/);
     await capture('backups-disk-full');
     await device.pressButton('Back');
     await device.pressTab('Home');

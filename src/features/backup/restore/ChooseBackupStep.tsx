@@ -2,13 +2,13 @@ import Archive from 'lucide-react-native/icons/archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AsyncContent, type Query } from '../../../components/AsyncContent';
+import { BenefitList } from '../../../components/BenefitList';
 import { Button } from '../../../components/Button';
-import { IconTile } from '../../../components/IconTile';
-import { Row } from '../../../components/Row';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
-import { Section } from '../../../components/Section';
+import { SectionHeader } from '../../../components/Section';
 import type { LocalBackup } from '../../../core/backup/localBackups';
 import { BackupSections } from '../BackupSections';
 
@@ -21,22 +21,28 @@ interface ChooseBackupStepProps {
   onBack: () => void;
 }
 
+const REQUIREMENTS = [
+  {
+    icon: Archive,
+    accent: 'indigo',
+    title: 'The backup file',
+    subtitle:
+      'A .tar file whose name starts with Kinfolio. The Emergency Kit says where it is kept.',
+  },
+  {
+    icon: LifeBuoy,
+    accent: 'rose',
+    title: 'The Emergency Kit',
+    subtitle: 'The printed page with the recovery code. You don’t need anyone’s PIN.',
+  },
+] as const;
+
 function RestoreRequirements(): ReactNode {
   return (
-    <Section label="What you need">
-      <Row
-        isTitleStrong
-        title="The backup file"
-        subtitle="A .tar file whose name starts with Kinfolio. The Emergency Kit says where it is kept."
-        leading={<IconTile icon={Archive} accent="indigo" />}
-      />
-      <Row
-        isTitleStrong
-        title="The Emergency Kit"
-        subtitle="The printed page with the recovery code. You don’t need anyone’s PIN."
-        leading={<IconTile icon={LifeBuoy} accent="rose" />}
-      />
-    </Section>
+    <View>
+      <SectionHeader label="What you need" />
+      <BenefitList benefits={REQUIREMENTS} />
+    </View>
   );
 }
 

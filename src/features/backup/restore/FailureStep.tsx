@@ -1,8 +1,10 @@
+import Folder from 'lucide-react-native/icons/folder';
+import Laptop from 'lucide-react-native/icons/laptop';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { BACKUP_MESSAGES } from '../../../components/backupMessages';
-import { Banner } from '../../../components/Banner';
+import { BenefitList } from '../../../components/BenefitList';
 import { Button } from '../../../components/Button';
 import { useLocale } from '../../../components/componentContext';
 import { describeError } from '../../../components/describeError';
@@ -14,6 +16,21 @@ import { hasErrorCode } from '../../../core/errors';
 import { useNow } from '../../../state/useNow';
 import { formatBackupTime } from '../describeBackups';
 import type { RestoreFailure } from './useRestoreFlow';
+
+const DAMAGED_FILE_OPTIONS = [
+  {
+    icon: Folder,
+    accent: 'blue',
+    title: 'Look for an older copy',
+    subtitle: 'The same folder may hold one. The date is in each file’s name.',
+  },
+  {
+    icon: Laptop,
+    accent: 'gray',
+    title: 'Try it on a computer',
+    subtitle: 'Unpack the file and open recover.html, which may still read the records.',
+  },
+] as const;
 
 interface FailureStepProps {
   failure: RestoreFailure;
@@ -76,12 +93,7 @@ export function FailureStep({
           />
         </Section>
       )}
-      {isDamaged && !localBackup && (
-        <Banner
-          tone="neutral"
-          message="The folder that it came from may hold an older copy. The date is in each file’s name. If there is none, unpack this one on a computer and open recover.html, which may still read the records."
-        />
-      )}
+      {isDamaged && !localBackup && <BenefitList benefits={DAMAGED_FILE_OPTIONS} />}
     </FlowScreen>
   );
 }

@@ -52,7 +52,7 @@ function replaceText(bytes, text, replacement) {
 }
 
 test('a file and the typed code restore on a fresh install, and open the summary', async () => {
-  const { services } = await chooseFile(source.bytes);
+  await chooseFile(source.bytes);
   await submitCode(source.recoveryCode.toLowerCase());
   await screen.findByText('1 record');
 
@@ -60,7 +60,18 @@ test('a file and the typed code restore on a fresh install, and open the summary
   await chooseNewPin();
 
   expect(await screen.findByRole('heading', { name: 'Family summary' })).toBeOnTheScreen();
+});
+
+test('the PIN chosen during a restore unlocks the vault after a restart', async () => {
+  const { services } = await chooseFile(source.bytes);
+  await submitCode(source.recoveryCode);
+  await pressButton('Restore this backup');
+  await chooseNewPin();
+  await screen.findByText('Backup restored');
+
   await launchAndUnlockApp(services, NEW_PINS.pin);
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
 test('the summary shows its amounts after a restore, without asking for the new PIN', async () => {
