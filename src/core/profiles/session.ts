@@ -59,6 +59,22 @@ export async function startSession(
   return session;
 }
 
+async function openMemberLog(ownerSession: Session, id: string): Promise<void> {
+  const { vault, profileLogs } = ownerSession;
+  const slot = vault.keySlots.getSlot(`owner/${id}`);
+  const key = openOwnerSlot(getProfileLog(ownerSession), id, slot);
+  try {
+    const log = await openProfileLog(vault, id, key);
+    // While the log loads, the session can end, or an overlapping refresh can open the same log.
+    assertSessionActive(ownerSession);
+    if (profileLogs.has(id)) return;
+    profileLogs.set(id, log);
+    vault.changeFeed.emitChange({ source: 'device', collection: 'record' });
+  } finally {
+    if (profileLogs.get(id)?.key !== key) key.fill(0);
+  }
+}
+
 /** Opens the profiles that the owner's session lacks, and closes deleted ones. */
 export async function refreshProfileLogs(session: Session): Promise<void> {
   const { vault, profileLogs } = session;
@@ -70,10 +86,8 @@ export async function refreshProfileLogs(session: Session): Promise<void> {
     vault.changeFeed.emitChange({ source: 'device', collection: 'record' });
   }
   if (!session.isOwner) return;
-  for (const id of profileIds.filter((profileId) => !profileLogs.has(profileId))) {
-    const key = openOwnerSlot(getProfileLog(session), id, vault.keySlots.getSlot(`owner/${id}`));
-    profileLogs.set(id, await openProfileLog(vault, id, key));
-    vault.changeFeed.emitChange({ source: 'device', collection: 'record' });
+  for (const id of profileIds) {
+    if (!profileLogs.has(id)) await openMemberLog(session, id);
   }
 }
 
