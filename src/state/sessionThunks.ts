@@ -1,7 +1,9 @@
+import { SECOND_MS } from '../core/durations';
 import { listProfiles } from '../core/profiles/profile';
 import { endSession } from '../core/profiles/session';
 import type { Services } from '../core/services';
 import type { Clock } from '../core/services/clock';
+import type { Unsubscribe } from '../core/services/subscription';
 import { watchShares } from '../core/sharing/watchShares';
 import { readDeviceSettings } from '../core/vault/deviceSettings';
 import { lockVault, zeroVaultKeys, type Vault } from '../core/vault/vault';
@@ -102,10 +104,10 @@ export function lockApp({ promptsBiometrics = false } = {}): AppThunk<Promise<vo
   };
 }
 
-/** Calls `onLockDue` when auto-lock applies. A later call replaces the callback. */
-export function startAutoLock(onLockDue: () => void): AppThunk {
+/** Calls `onLockDue` when auto-lock applies, unless a later call is also in effect. */
+export function startAutoLock(onLockDue: () => void): AppThunk<Unsubscribe> {
   return (_dispatch, getState, { autoLock }) =>
-    autoLock.startWatching(() => getState().deviceSettings.autoLockSeconds * 1000, onLockDue);
+    autoLock.startWatching(() => getState().deviceSettings.autoLockSeconds * SECOND_MS, onLockDue);
 }
 
 /** Shows an unlocked vault until auto-lock applies, or until the open profile is deleted. */

@@ -49,7 +49,9 @@ export function unlockApp(unlock: () => Promise<Vault | null>): AppThunk<Promise
       let vault: Vault | null = null;
       const previousDirectory = await findVaultDirectory(fileSystem);
       // A restore can start inside an unlocked vault, which auto-lock already watches.
-      if (!runtime.stopWatchingVault) dispatch(startAutoLock(() => (isLockDue = true)));
+      const stopAutoLock = runtime.stopWatchingVault
+        ? null
+        : dispatch(startAutoLock(() => (isLockDue = true)));
       try {
         vault = await unlock();
         if (!vault) return false;
@@ -68,7 +70,7 @@ export function unlockApp(unlock: () => Promise<Vault | null>): AppThunk<Promise
         if (wasInstalled || isLockDue) await dispatch(lockApp());
         throw error;
       } finally {
-        if (!runtime.stopWatchingVault) runtime.autoLock.stopWatching();
+        stopAutoLock?.();
       }
     }
 

@@ -103,3 +103,19 @@ test('the first touch after a computer slept past the idle timeout locks', () =>
   autoLock.recordActivity();
   expect(lock).toHaveBeenCalled();
 });
+
+test('only the most recent target locks', () => {
+  const { appLifecycle, autoLock, lock } = startAutoLock(MINUTE_MS);
+  const laterLock = jest.fn();
+  autoLock.startWatching(() => MINUTE_MS, laterLock);
+  appLifecycle.turnScreenOff();
+  expect([lock, laterLock].map(({ mock }) => mock.calls.length)).toEqual([0, 1]);
+});
+
+test('a target applies again when a later one is removed', () => {
+  const { appLifecycle, autoLock, lock } = startAutoLock(MINUTE_MS);
+  const removeTarget = autoLock.startWatching(() => MINUTE_MS, jest.fn());
+  removeTarget();
+  appLifecycle.turnScreenOff();
+  expect(lock).toHaveBeenCalled();
+});

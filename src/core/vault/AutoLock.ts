@@ -16,41 +16,51 @@ interface Instant {
   monotonicMs: number;
 }
 
-/** Decides when an unlocked vault locks. */
+interface LockTarget {
+  getDelayMs: () => number;
+  lock: () => void;
+}
+
+/** Decides when an unlocked vault, or a screen that holds a recovery code, locks. */
 export class AutoLock {
   private readonly exemptions = new Set<Instant>();
   private backgroundPeriod: { start: Instant; allowedMs: number } | null = null;
   private lastActivity: Instant;
   private subscriptions: Unsubscribe[] = [];
   private cancelTimer: Unsubscribe | null = null;
-  private target: { getDelayMs: () => number; lock: () => void } | null = null;
+  private targets: LockTarget[] = [];
 
   constructor(private readonly services: Pick<Services, 'clock' | 'appLifecycle'>) {
     this.lastActivity = this.getInstant();
   }
 
-  /** Calls `lock` when the vault must lock, until `stopWatching`. A second call replaces `lock`. */
-  startWatching(getDelayMs: () => number, lock: () => void): void {
+  /** Calls `lock` when a lock is due. Of several targets, only the most recent one applies. */
+  startWatching(getDelayMs: () => number, lock: () => void): Unsubscribe {
     const { appLifecycle } = this.services;
-    const wasWatching = this.target !== null;
-    this.target = { getDelayMs, lock };
+    const target = { getDelayMs, lock };
+    this.targets.push(target);
     this.lastActivity = this.getInstant();
-    if (wasWatching) return this.lockOrSchedule();
-    this.backgroundPeriod = null;
-    this.subscriptions = [
-      appLifecycle.addAppStateListener((state) => this.handleAppState(state)),
-      appLifecycle.addScreenOffListener(() => this.target?.lock()),
-    ];
-    this.handleAppState(appLifecycle.getAppState());
+    if (this.targets.length === 1) {
+      this.backgroundPeriod = null;
+      this.subscriptions = [
+        appLifecycle.addAppStateListener((state) => this.handleAppState(state)),
+        appLifecycle.addScreenOffListener(() => this.target?.lock()),
+      ];
+      this.handleAppState(appLifecycle.getAppState());
+    } else {
+      this.lockOrSchedule();
+    }
+    return () => this.removeTarget(target);
   }
 
+  /** Removes every target. */
   stopWatching(): void {
     this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     this.cancelTimer?.();
-    this.target = null;
+    this.targets = [];
   }
 
-  /** Restarts the idle timeout, unless it passed while the timer slept with the computer. */
+  /** Restarts the idle timeout, unless it expired while the device was suspended. */
   recordActivity(): void {
     if (this.backgroundPeriod) return;
     if (this.getElapsedMs(this.lastActivity) >= this.getIdleTimeoutMs()) this.target?.lock();
@@ -77,6 +87,16 @@ export class AutoLock {
     }
   }
 
+  private get target(): LockTarget | undefined {
+    return this.targets.at(-1);
+  }
+
+  private removeTarget(removedTarget: LockTarget): void {
+    this.targets = this.targets.filter((target) => target !== removedTarget);
+    if (this.targets.length === 0) this.stopWatching();
+    else this.lockOrSchedule();
+  }
+
   private handleAppState(state: AppState): void {
     if (state === 'background' && !this.backgroundPeriod) {
       const exemptMs = [...this.exemptions].map(
@@ -101,9 +121,8 @@ export class AutoLock {
       allowedMs: this.getIdleTimeoutMs(),
     };
     const remainingMs = allowedMs - this.getElapsedMs(start);
-    if (remainingMs <= 0) this.target.lock();
-    else
-      this.cancelTimer = this.services.clock.startTimer(() => this.lockOrSchedule(), remainingMs);
+    if (remainingMs <= 0) return this.target.lock();
+    this.cancelTimer = this.services.clock.startTimer(() => this.lockOrSchedule(), remainingMs);
   }
 
   private getIdleTimeoutMs(): number {
