@@ -1,3 +1,4 @@
+import { tryParseJson } from '../encoding';
 import type { SettingsStore } from '../services/settingsStore';
 
 export const AUTO_LOCK_SECONDS_OPTIONS = [0, 60, 300, 900] as const;
@@ -23,9 +24,11 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   rateUrlTemplate: null,
 };
 
+/** Damaged settings read as the defaults, because a failure here would keep the vault closed. */
 export async function readDeviceSettings(store: SettingsStore): Promise<DeviceSettings> {
   const text = await store.getItem('deviceSettings');
-  return { ...DEFAULT_DEVICE_SETTINGS, ...(JSON.parse(text ?? '{}') as Partial<DeviceSettings>) };
+  const storedSettings = tryParseJson(text ?? '') as Partial<DeviceSettings> | undefined;
+  return { ...DEFAULT_DEVICE_SETTINGS, ...storedSettings };
 }
 
 export function writeDeviceSettings(store: SettingsStore, settings: DeviceSettings): Promise<void> {
