@@ -59,6 +59,13 @@ test('the right PIN clears the count', async () => {
   expect(await readProfileAttemptCount(vault, memberId)).toBe(0);
 });
 
+test('an attempt whose key derivation fails is not counted', async () => {
+  const { services, vault, memberId } = await createFamilyVault();
+  jest.spyOn(services.crypto, 'derivePbkdf2Key').mockRejectedValueOnce(new Error('out of memory'));
+  await expect(openProfile(vault, memberId, MEMBER_PIN)).rejects.toThrow('out of memory');
+  expect(await readProfileAttemptCount(vault, memberId)).toBe(0);
+});
+
 test('overlapping attempts each count', async () => {
   const { vault, memberId } = await createFamilyVault();
   await Promise.all([1, 2, 3].map(() => openProfile(vault, memberId, WRONG_PIN)));

@@ -47,7 +47,13 @@ function unwrapProfileKey(
     if (failedAttemptCount > MAX_PROFILE_PIN_ATTEMPTS) return { status: 'blocked' };
     // Persist the count before deriving the key, so terminating the process cannot skip it.
     await writeAttemptCount(vault, profileId, failedAttemptCount);
-    const profileKey = await openMemberSlot(vault.log, profileId, slot, pin);
+    const profileKey = await openMemberSlot(vault.log, profileId, slot, pin).catch(
+      async (error: unknown) => {
+        // The slot was not tried, so restoring the count reveals nothing about `pin`.
+        await writeAttemptCount(vault, profileId, failedAttemptCount - 1).catch(() => undefined);
+        throw error;
+      },
+    );
     if (profileKey) {
       await writeAttemptCount(vault, profileId, 0);
       return profileKey;

@@ -1,7 +1,10 @@
 import { TEST_PIN } from '../../../dev/testPin';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { installVault } from './installVault';
+import { createLockedVault } from './testing/lockedVault';
+import { lockVault } from './vault';
 import { inspectVault } from './vaultStatus';
+import { wipeVault } from './wipeVault';
 
 function installTestVault(services, populateVault) {
   const masterKey = services.crypto.getRandomBytes(32);
@@ -25,4 +28,14 @@ test('a failed installation zeroes its keys', async () => {
   });
   await expect(installation).rejects.toThrow('populateVault failed');
   expect(keys.flatMap((key) => [...key])).toEqual(Array(64).fill(0));
+});
+
+test.each(['wipe', 'discard'])('an unfinished %s does not delete a later vault', async (kind) => {
+  const services = await createLockedVault();
+  jest
+    .spyOn(services.notifier, 'cancelAllNotifications')
+    .mockRejectedValueOnce(new Error('failed'));
+  await expect(wipeVault(services, kind)).rejects.toThrow('failed');
+  await lockVault(await installTestVault(services, async () => undefined));
+  expect(await inspectVault(services)).toEqual({ state: 'locked', failedAttemptCount: 0 });
 });

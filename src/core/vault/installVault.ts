@@ -22,7 +22,7 @@ import {
   removeInactiveDirectories,
   STAGING_DIRECTORY,
 } from './vaultDirectories';
-import { clearWipeNotice } from './wipeVault';
+import { cancelPendingWipe, clearWipeNotice } from './wipeVault';
 
 export interface InstallOptions {
   vaultId: string;
@@ -74,6 +74,7 @@ async function stageAndActivateVault(
     } finally {
       await database.close();
     }
+    await cancelPendingWipe(fileSystem);
     if (typeof replacedVault === 'object') await lockVault(replacedVault);
     directory = await activateStagedDirectory(fileSystem);
   } catch (error) {

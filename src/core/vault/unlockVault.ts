@@ -26,13 +26,13 @@ import { wipeVault } from './wipeVault';
 
 export type PinFailure = { status: 'wrongPin'; failedAttemptCount: number } | { status: 'wiped' };
 
-type Unlocked = { status: 'unlocked'; vault: Vault };
+type UnlockSuccess = { status: 'unlocked'; vault: Vault };
 
 /** Opens the live vault's database for `getKeys`, and closes it again unless that yields keys. */
 export async function unlockWithKeys<Failure extends { status: string }>(
   services: Services,
   getKeys: (database: Database) => Promise<VaultKeys | Failure>,
-): Promise<Unlocked | Failure> {
+): Promise<UnlockSuccess | Failure> {
   const directory = await findVaultDirectory(services.fileSystem);
   if (!directory) throw new VaultError('notFound', 'no vault exists on this device');
   const database = await openVaultDatabase(services, directory);
@@ -60,6 +60,36 @@ async function requirePinSlot(services: Services, database: Database): Promise<B
   throw new VaultError('keystoreUnavailable', 'deviceSecret does not match the PIN slot');
 }
 
+/** A stored count of `MAX_PIN_ATTEMPTS` wipes at launch, so add no work between its two writes. */
+async function runCountedAttempt(
+  services: Services,
+  { slot, deviceSecret }: BoundPinSlot,
+  pin: string,
+): Promise<VaultKeys | PinFailure> {
+  const previousCount = await readFailedAttemptCount(services);
+  if (previousCount >= MAX_PIN_ATTEMPTS) return { status: 'wiped' };
+  const failedAttemptCount = previousCount + 1;
+  // Persist failedAttemptCount before deriving the key, so terminating the process cannot skip it.
+  await writeFailedAttemptCount(services, failedAttemptCount);
+  let pinWrapKey: Uint8Array;
+  try {
+    pinWrapKey = await deriveWrapKey(deviceSecret, 'pin', { pin, kdf: slot.kdf });
+  } catch (error) {
+    // The slot was not tried, so restoring the count reveals nothing about `pin`.
+    await writeFailedAttemptCount(services, previousCount).catch(() => undefined);
+    throw error;
+  }
+  const masterKey = unwrapMasterKey(services.crypto, slot, pinWrapKey);
+  if (masterKey) {
+    await resetFailedAttemptCount(services);
+    return { masterKey, pinWrapKey };
+  }
+  pinWrapKey.fill(0);
+  return failedAttemptCount === MAX_PIN_ATTEMPTS
+    ? { status: 'wiped' }
+    : { status: 'wrongPin', failedAttemptCount };
+}
+
 function checkPin(
   services: Services,
   database: Database,
@@ -67,28 +97,17 @@ function checkPin(
 ): Promise<VaultKeys | PinFailure> {
   return runVaultExclusive(services, async () => {
     assertValidPin(pin);
-    const { slot, deviceSecret } = await requirePinSlot(services, database);
-    const failedAttemptCount = (await readFailedAttemptCount(services)) + 1;
-    if (failedAttemptCount > MAX_PIN_ATTEMPTS) return { status: 'wiped' };
-    // Persist failedAttemptCount before deriving the key, so terminating the process cannot skip it.
-    await writeFailedAttemptCount(services, failedAttemptCount);
-    const pinWrapKey = await deriveWrapKey(deviceSecret, 'pin', { pin, kdf: slot.kdf });
-    deviceSecret.key.fill(0);
-    const masterKey = unwrapMasterKey(services.crypto, slot, pinWrapKey);
-    if (masterKey) {
-      await resetFailedAttemptCount(services);
-      return { masterKey, pinWrapKey };
-    }
-    return failedAttemptCount === MAX_PIN_ATTEMPTS
-      ? { status: 'wiped' }
-      : { status: 'wrongPin', failedAttemptCount };
+    const pinSlot = await requirePinSlot(services, database);
+    return runCountedAttempt(services, pinSlot, pin).finally(() =>
+      pinSlot.deviceSecret.key.fill(0),
+    );
   });
 }
 
 export async function unlockWithPin(
   services: Services,
   pin: string,
-): Promise<Unlocked | PinFailure> {
+): Promise<UnlockSuccess | PinFailure> {
   const result = await unlockWithKeys(services, (database) => checkPin(services, database, pin));
   if (result.status === 'wiped') await wipeVault(services, 'wipe');
   return result;
@@ -115,7 +134,7 @@ export async function verifyVaultPin(
 export function unlockWithBiometrics(
   services: Services,
   prompt: string,
-): Promise<Unlocked | { status: 'refused' | 'invalidated' }> {
+): Promise<UnlockSuccess | { status: 'refused' | 'invalidated' }> {
   return unlockWithKeys<{ status: 'refused' | 'invalidated' }>(services, async (database) => {
     const { slot, deviceSecret } = await requirePinSlot(services, database);
     deviceSecret.key.fill(0);

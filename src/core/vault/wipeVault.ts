@@ -12,7 +12,7 @@ const MARKER_PATHS = {
   wipe: 'data/wipePending',
   /** The user discarded a vault that does not open: backups stay. */
   discard: 'data/discardPending',
-  /** "Erase everything": in-app backups go too. */
+  /** "Erase everything": in-app backups are deleted too. */
   erase: 'data/erasePending',
 } as const;
 
@@ -57,6 +57,13 @@ export async function eraseEverything(session: Session): Promise<void> {
 export async function finishPendingWipe(services: Services): Promise<void> {
   for (const kind of Object.keys(MARKER_PATHS) as WipeKind[]) {
     if (await services.fileSystem.exists(MARKER_PATHS[kind])) await deleteVaultData(services, kind);
+  }
+}
+
+/** Call it before a vault replaces one whose wipe failed, or the next launch would delete it. */
+export async function cancelPendingWipe(fileSystem: FileSystem): Promise<void> {
+  for (const path of Object.values(MARKER_PATHS)) {
+    if (await fileSystem.exists(path)) await fileSystem.remove(path);
   }
 }
 
