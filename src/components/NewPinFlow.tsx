@@ -11,6 +11,8 @@ interface NewPinFlowProps {
   message?: string;
   step?: StepIndicatorProps;
   onBack?: () => void;
+  /** Returns the user's wording for why `pin` is refused, or null to accept it. */
+  validatePin?: (pin: string) => string | null;
   /** Receives the PIN once it was entered twice. A rejection is shown, and the flow starts again. */
   onChoose: (pin: string) => void | Promise<void>;
   messagesByCode?: MessagesByCode;
@@ -22,6 +24,7 @@ export function NewPinFlow({
   message = 'It unlocks the vault on this device.\nFive wrong tries erase the vault.',
   step,
   onBack,
+  validatePin,
   onChoose,
   messagesByCode,
 }: NewPinFlowProps): ReactNode {
@@ -36,6 +39,8 @@ export function NewPinFlow({
 
   async function submitPin(pin: string): Promise<boolean> {
     if (firstPin === null) {
+      const refusalMessage = validatePin?.(pin);
+      if (refusalMessage) return restartFlow(refusalMessage);
       setFirstPin(pin);
       setErrorMessage(null);
       return true;

@@ -33,8 +33,11 @@ export function RecoveryPinsFlow({
     <NewPinFlow
       key="owner"
       title="Choose the owner’s PIN"
-      message="The owner’s profile has a PIN of its own, which this one replaces."
+      message="It replaces the owner’s profile PIN, and must differ from the vault’s PIN."
       onBack={() => setPin(null)}
+      validatePin={(ownerPin) =>
+        ownerPin === pin ? 'That is the vault’s PIN, which others may know. Choose another.' : null
+      }
       onChoose={(ownerPin) => onChoose({ pin, ownerPin })}
       messagesByCode={messagesByCode}
     />

@@ -1,6 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { PinAttemptNotice } from '../../components/PinAttemptNotice';
 import { PinPad } from '../../components/PinPad';
 import { Sheet } from '../../components/sheets/Sheet';
 import { readFailedAttemptCount } from '../../core/vault/keystoreItems';
@@ -8,14 +9,13 @@ import { verifyVaultPin } from '../../core/vault/unlockVault';
 import { finishAuthentication } from '../../state/authentication';
 import { useAppDispatch, useAppSelector, useVault } from '../../state/hooks';
 import { useQuery } from '../../state/useQuery';
-import { PinAttemptNotice } from './PinAttemptNotice';
 import { usePinAttempts } from './usePinAttempts';
 
 function VaultPinPad(): ReactNode {
   const vault = useVault();
   const dispatch = useAppDispatch();
   const storedCount = useQuery(useCallback(() => readFailedAttemptCount(vault.services), [vault]));
-  const { runAttempt, ...attemptState } = usePinAttempts(storedCount.data ?? 0);
+  const { runAttempt, noticeProps } = usePinAttempts(storedCount.data ?? 0);
 
   const submitPin = (pin: string): Promise<boolean> =>
     runAttempt(async () => {
@@ -27,7 +27,7 @@ function VaultPinPad(): ReactNode {
 
   return (
     <PinPad onComplete={submitPin}>
-      <PinAttemptNotice {...attemptState} />
+      <PinAttemptNotice {...noticeProps} />
     </PinPad>
   );
 }

@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { getBiometricLabel } from '../../components/biometricLabels';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
+import { PinAttemptNotice } from '../../components/PinAttemptNotice';
 import { PinPad } from '../../components/PinPad';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { unlockWithBiometrics, unlockWithPin, type PinFailure } from '../../core/vault/unlockVault';
@@ -13,7 +14,6 @@ import { useAppNavigation } from '../../state/navigation';
 import { setBiometricPromptDue } from '../../state/sessionSlice';
 import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
-import { PinAttemptNotice } from './PinAttemptNotice';
 import { usePinAttempts } from './usePinAttempts';
 
 export function PinUnlockScreen({
@@ -24,7 +24,7 @@ export function PinUnlockScreen({
   const services = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { runAttempt, ...attemptState } = usePinAttempts(initialAttemptCount);
+  const { runAttempt, noticeProps } = usePinAttempts(initialAttemptCount);
   const biometricType = useBiometricType();
   const biometricUnlock = useAppSelector((state) => state.deviceSettings.biometricUnlock);
   const isPromptDue = useAppSelector((state) => state.session.isBiometricPromptDue);
@@ -62,12 +62,12 @@ export function PinUnlockScreen({
 
   // The prompt itself makes the app inactive, so it must not show again on every return.
   const shouldPrompt = biometricLabel !== null && isPromptDue && isActive;
-  const promptOnce = useEffectEvent(() => {
+  const promptBiometricsOnce = useEffectEvent(() => {
     dispatch(setBiometricPromptDue(false));
     void promptBiometrics();
   });
   useEffect(() => {
-    if (shouldPrompt) promptOnce();
+    if (shouldPrompt) promptBiometricsOnce();
   }, [shouldPrompt]);
 
   return (
@@ -95,8 +95,8 @@ export function PinUnlockScreen({
             : undefined
         }
       >
-        <PinAttemptNotice {...attemptState} />
-        {biometricUnlock === 'invalidated' && attemptState.failedAttemptCount === 0 && (
+        <PinAttemptNotice {...noticeProps} />
+        {biometricUnlock === 'invalidated' && noticeProps.failedAttemptCount === 0 && (
           <Banner
             tone="brand"
             message="The faces or fingerprints on this device changed, so your PIN is needed."

@@ -1,16 +1,22 @@
 import { useState } from 'react';
 
 import { describeError } from '../../components/describeError';
+import type { PinAttemptNoticeProps } from '../../components/PinAttemptNotice';
 import { MAX_PIN_ATTEMPTS, readFailedAttemptCount } from '../../core/vault/keystoreItems';
 import type { PinFailure } from '../../core/vault/unlockVault';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { lockApp } from '../../state/sessionThunks';
 
 interface PinAttempts {
-  failedAttemptCount: number;
-  errorMessage: string | null;
-  /** Runs a check that resolves to null for success, and resolves whether it succeeded. */
-  runAttempt: (check: () => Promise<PinFailure | null>) => Promise<boolean>;
+  noticeProps: PinAttemptNoticeProps;
+  /** `checkPin` resolves null for success. Resolves whether it succeeded. */
+  runAttempt: (checkPin: () => Promise<PinFailure | null>) => Promise<boolean>;
+}
+
+function describeRemainingAttempts(remainingCount: number): string {
+  return remainingCount === 1
+    ? 'One more wrong PIN erases the vault on this device.'
+    : `${remainingCount} more wrong PINs erase the vault.`;
 }
 
 /** The counter, error and wipe handling that every prompt for the vault PIN shares. */
@@ -20,10 +26,10 @@ export function usePinAttempts(initialAttemptCount: number): PinAttempts {
   const [latestCount, setLatestCount] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function runAttempt(check: () => Promise<PinFailure | null>): Promise<boolean> {
+  async function runAttempt(checkPin: () => Promise<PinFailure | null>): Promise<boolean> {
     setErrorMessage(null);
     try {
-      const failure = await check();
+      const failure = await checkPin();
       if (failure?.status === 'wrongPin') setLatestCount(failure.failedAttemptCount);
       if (failure?.status === 'wiped') await dispatch(lockApp());
       return failure === null;
@@ -37,5 +43,11 @@ export function usePinAttempts(initialAttemptCount: number): PinAttempts {
     }
   }
 
-  return { failedAttemptCount: latestCount ?? initialAttemptCount, errorMessage, runAttempt };
+  const noticeProps = {
+    failedAttemptCount: latestCount ?? initialAttemptCount,
+    maxAttemptCount: MAX_PIN_ATTEMPTS,
+    describeRemainingAttempts,
+    errorMessage,
+  };
+  return { noticeProps, runAttempt };
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { Avatar } from '../../components/Avatar';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
+import { PinAttemptNotice } from '../../components/PinAttemptNotice';
 import { PinPad } from '../../components/PinPad';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { MAX_PROFILE_PIN_ATTEMPTS, type ProfilePinFailure } from '../../core/profiles/openProfile';
@@ -20,19 +20,10 @@ interface ProfilePinPromptProps {
   submitPin: (pin: string) => Promise<ProfilePinFailure | null>;
 }
 
-function AttemptNotice({ failedAttemptCount }: { failedAttemptCount: number }): ReactNode {
-  const isLastAttempt = failedAttemptCount === MAX_PROFILE_PIN_ATTEMPTS - 1;
-  return (
-    <Banner
-      tone={isLastAttempt ? 'danger' : 'warning'}
-      title={`${failedAttemptCount} of ${MAX_PROFILE_PIN_ATTEMPTS} tries used.`}
-      message={
-        isLastAttempt
-          ? 'One more wrong PIN blocks this profile.'
-          : 'Use this profile’s own PIN, not the vault’s.'
-      }
-    />
-  );
+function describeRemainingAttempts(remainingCount: number): string {
+  return remainingCount === 1
+    ? 'One more wrong PIN blocks this profile.'
+    : 'Use this profile’s own PIN, not the vault’s.';
 }
 
 /** It has no biometric key, because biometrics identify a device's users and not one person. */
@@ -70,11 +61,12 @@ export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
       message={message}
     >
       <PinPad onComplete={runAttempt}>
-        {errorMessage ? (
-          <Banner tone="danger" message={errorMessage} />
-        ) : (
-          failedAttemptCount > 0 && <AttemptNotice failedAttemptCount={failedAttemptCount} />
-        )}
+        <PinAttemptNotice
+          failedAttemptCount={failedAttemptCount}
+          maxAttemptCount={MAX_PROFILE_PIN_ATTEMPTS}
+          describeRemainingAttempts={describeRemainingAttempts}
+          errorMessage={errorMessage}
+        />
       </PinPad>
       <Button label="Forgot this PIN?" variant="text" onPress={() => setIsHelpOpen(true)} />
     </FlowScreen>

@@ -6,6 +6,10 @@ import { changeVaultPin } from '../../core/vault/unlockMethods';
 import { disableBiometricUnlock, enableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useAppSelector, useVault } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
+import { useProfiles } from '../../state/vaultHooks';
+
+const PROFILE_PIN_ADVICE =
+  'Everyone on this device needs it, so don’t reuse a profile PIN. Five wrong tries erase the vault.';
 
 /** Opened only after the current vault PIN was verified. */
 export function ChangePinScreen(): ReactNode {
@@ -14,6 +18,7 @@ export function ChangePinScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { showToast } = useToast();
   const usesBiometrics = useAppSelector((state) => state.deviceSettings.biometricUnlock === 'on');
+  const hasProfilePins = useProfiles().some(({ hasPin }) => hasPin);
 
   /** Never rejects, because the PIN has already changed. Resolves whether biometrics still work. */
   async function renewBiometricKey(): Promise<boolean> {
@@ -37,5 +42,12 @@ export function ChangePinScreen(): ReactNode {
     navigation.goBack();
   }
 
-  return <NewPinFlow title="Choose a new PIN" onBack={navigation.goBack} onChoose={savePin} />;
+  return (
+    <NewPinFlow
+      title="Choose a new PIN"
+      message={hasProfilePins ? PROFILE_PIN_ADVICE : undefined}
+      onBack={navigation.goBack}
+      onChoose={savePin}
+    />
+  );
 }

@@ -62,6 +62,14 @@ test('a member changes the vault PIN', async () => {
   expect(await screen.findByText('Who’s using Kinfolio?')).toBeOnTheScreen();
 });
 
+test('a new vault PIN comes with advice against reusing a profile PIN', async () => {
+  await renderFamilyApp();
+  await pressButton('Settings');
+  await pressButton(/^Change PIN/);
+  await enterPin();
+  expect(await screen.findByText(/don’t reuse a profile PIN/)).toBeOnTheScreen();
+});
+
 test('biometrics still unlock after a PIN change', async () => {
   const services = await openSettingsWithBiometrics();
   await changePin();
