@@ -3,13 +3,18 @@ import type { SqlReader, Transaction } from '../storage/Database';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import { readEntities } from '../storage/readEntities';
 import type { Vault } from '../vault/vault';
+import {
+  EMPTY_CLOCK_HISTORY,
+  observeClock,
+  readLockedClockHistory,
+  type ClockHistory,
+  type ClockRollback,
+} from './clockHistory';
 
 export const CLOSED_SHARES_SECRET = 'closedShares';
 
 /** How far the recipient's clock may be behind the sender's. */
 const CLOCK_SKEW_MS = 10 * MINUTE_MS;
-/** Smaller clock movements are not recorded, which limits writes and ignores network corrections. */
-const CLOCK_RESOLUTION_MS = 60_000;
 
 type CloseReason = 'expired' | 'revoked';
 
@@ -20,29 +25,18 @@ export interface ShareLifetime {
 }
 
 /** What this device remembers so that a share that ended stays so. */
-interface ClosedShares {
+interface ClosedShares extends ClockHistory {
   reasonsById: Record<string, CloseReason>;
-  lastSeenTimeMs: number;
-  clockRollbacks: { fromMs: number; toMs: number }[];
-}
-
-function observeClock(state: ClosedShares, nowMs: number): ClosedShares {
-  const { lastSeenTimeMs, clockRollbacks } = state;
-  if (Math.abs(nowMs - lastSeenTimeMs) < CLOCK_RESOLUTION_MS) return state;
-  const rollbacks = nowMs < lastSeenTimeMs ? [{ fromMs: lastSeenTimeMs, toMs: nowMs }] : [];
-  return { ...state, lastSeenTimeMs: nowMs, clockRollbacks: [...clockRollbacks, ...rollbacks] };
 }
 
 /**
  * A rollback counts only against shares that existed at the time it went back to. A plain maximum
  * would let one accidental jump into the future refuse every later share.
  */
-function hasExpired(share: ShareLifetime, state: ClosedShares, nowMs: number): boolean {
+function hasExpired(share: ShareLifetime, rollbacks: ClockRollback[], nowMs: number): boolean {
   return (
     nowMs >= share.expiresAt ||
-    state.clockRollbacks.some(
-      ({ fromMs, toMs }) => fromMs >= share.expiresAt && !isFromFuture(share, toMs),
-    )
+    rollbacks.some(({ fromMs, toMs }) => fromMs >= share.expiresAt && !isFromFuture(share, toMs))
   );
 }
 
@@ -63,9 +57,8 @@ export async function evaluateShares(
   shares: readonly ShareLifetime[],
 ): Promise<ShareEvaluation> {
   const stored = (await readLocalSecret<ClosedShares>(reader, vault.log, CLOSED_SHARES_SECRET)) ?? {
+    ...EMPTY_CLOCK_HISTORY,
     reasonsById: {},
-    lastSeenTimeMs: 0,
-    clockRollbacks: [],
   };
   const openShares = shares.filter(({ id }) => !stored.reasonsById[id]);
   const revocations = await readEntities(
@@ -73,11 +66,13 @@ export async function evaluateShares(
     vault.log,
     openShares.map(({ id }) => id),
   );
+  const lockedHistory = await readLockedClockHistory(vault.services.settingsStore);
   const nowMs = vault.services.clock.getTimeMs();
   let state = observeClock(stored, nowMs);
+  const rollbacks = [...state.clockRollbacks, ...observeClock(lockedHistory, nowMs).clockRollbacks];
   for (const share of openShares) {
     if (revocations.has(share.id)) state = addReason(state, share.id, 'revoked');
-    else if (hasExpired(share, state, nowMs)) state = addReason(state, share.id, 'expired');
+    else if (hasExpired(share, rollbacks, nowMs)) state = addReason(state, share.id, 'expired');
   }
   return { state, hasChanged: state !== stored };
 }

@@ -3,7 +3,7 @@ import { getProfileLog, type Session } from '../profiles/session';
 import type { RecordValues } from '../records/record';
 import type { SqlReader, Transaction } from '../storage/Database';
 import { removeQuietly } from '../storage/files';
-import { readLocalSecret, writeLocalSecret } from '../storage/localData';
+import { eraseLocalSecret, readLocalSecret, writeLocalSecret } from '../storage/localData';
 import type { Vault } from '../vault/vault';
 import {
   evaluateShares,
@@ -27,15 +27,18 @@ export interface ReceivedShare extends IndexEntry {
   records: RecordValues[];
 }
 
-function getSecretName({ id }: IndexEntry): string {
+export function getSecretName({ id }: Pick<IndexEntry, 'id'>): string {
   return `receivedShare/${id}`;
 }
 
-function getRootDirectory(vault: Vault): string {
+function getRootDirectory(vault: Pick<Vault, 'directory'>): string {
   return `${vault.directory}/shares`;
 }
 
-export function getCopyDirectory(vault: Vault, { id, profileId }: IndexEntry): string {
+export function getCopyDirectory(
+  vault: Pick<Vault, 'directory'>,
+  { id, profileId }: Pick<IndexEntry, 'id' | 'profileId'>,
+): string {
   return `${getRootDirectory(vault)}/${profileId}-${id}`;
 }
 
@@ -94,9 +97,7 @@ async function deleteCopies(
   const keptEntries = entries.filter((entry) => !shouldDelete(entry));
   if (keptEntries.length === entries.length) return;
   for (const entry of entries.filter(shouldDelete)) {
-    // Erasing a secret uses the log's id, and not its key.
-    const log = { ...vault.log, id: entry.profileId };
-    await writeLocalSecret(transaction, log, getSecretName(entry), null);
+    await eraseLocalSecret(transaction, entry.profileId, getSecretName(entry));
   }
   await writeLocalSecret(transaction, vault.log, INDEX_SECRET, keptEntries);
 }
@@ -130,12 +131,6 @@ export async function deleteEndedShares(vault: Vault): Promise<void> {
   } finally {
     await removeUnlistedDirectories(vault);
   }
-}
-
-/** The time at which the next copy of any profile expires; null without copies. */
-export async function readNextExpiry(vault: Vault): Promise<number | null> {
-  const entries = await readIndex(vault.database, vault);
-  return entries.length > 0 ? Math.min(...entries.map(({ expiresAt }) => expiresAt)) : null;
 }
 
 /** The open profile's copies, newest first. An ended one is omitted even before it is deleted. */
