@@ -3,7 +3,6 @@ import { KEY_LENGTH } from '../crypto/encryption';
 import { getOwnerProfile } from '../profiles/profile';
 import type { Transaction } from '../storage/Database';
 import { installVault } from '../vault/installVault';
-import { mergeRemoteChanges } from '../vault/mergeRemoteChanges';
 import type { Vault } from '../vault/vault';
 import { writePairedDevice, writeSyncKey } from './devices';
 import type { PairingLink } from './pairingLink';
@@ -12,7 +11,7 @@ import { exchangeHello } from './peerConnection';
 import { SyncError } from './SyncError';
 import type { SyncProgressListener } from './syncProgress';
 import { syncWithPeer } from './syncWithPeer';
-import { pullChanges, sendChanges } from './transferChanges';
+import { receiveWholeVault, sendChanges } from './transferChanges';
 
 /** The owner's side confirms first, and a side without the owner only answers. */
 async function exchangeConfirmations(link: PairingLink): Promise<void> {
@@ -105,14 +104,7 @@ export async function joinVault(
   if (!peerDeviceId) throw new RangeError('link.peer.vault must not be null');
 
   async function populateVault(stagedVault: Vault): Promise<void> {
-    // A failure discards the staged vault, so each push is stored at once instead of held in memory.
-    const keySlots = await pullChanges(
-      stagedVault,
-      channel,
-      (changeSets) => mergeRemoteChanges(stagedVault, { changeSets, keySlots: [] }),
-      onProgress,
-    );
-    await mergeRemoteChanges(stagedVault, { changeSets: [], keySlots });
+    await receiveWholeVault(stagedVault, channel, onProgress);
     // Throws for a vault that nobody could open.
     getOwnerProfile(stagedVault);
     await storePairing(stagedVault, link, peerDeviceId as string);

@@ -2,7 +2,7 @@ import { concatBytes } from '../encoding';
 import { selectChangeSets } from '../storage/changeSetTable';
 import type { KeySlotRow } from '../storage/KeySlotTable';
 import type { ChangeSetRow } from '../storage/rowEncryption';
-import type { RemoteChanges } from '../vault/mergeRemoteChanges';
+import { mergeRemoteChanges, type RemoteChanges } from '../vault/mergeRemoteChanges';
 import type { Vault } from '../vault/vault';
 import { assertValidKeySlot, type Message } from './messages';
 import { readReplicaState, type ReplicaState } from './replicaState';
@@ -13,6 +13,9 @@ import type { SyncProgressListener } from './syncProgress';
 const PAGE_ROW_COUNT = 250;
 /** A push ends with the change set that passes this, which keeps it under the message limit. */
 const PUSH_PAYLOAD_LENGTH = 1024 * 1024;
+
+/** A joining device commits once for this much, and not for each push, because a commit is slow. */
+const COMMIT_PAYLOAD_LENGTH = 4 * 1024 * 1024;
 
 interface SequenceRange {
   logId: string;
@@ -40,19 +43,25 @@ function listMissingRanges(state: ReplicaState, pull: Message<'pull'>): Sequence
 }
 
 /** Returns the rows of one push: none at the end of the range, or if its log was just deleted. */
-async function readNextRows(vault: Vault, range: SequenceRange): Promise<ChangeSetRow[]> {
-  const rows = await selectChangeSets(
-    vault.database,
-    `WHERE log_id = ? AND device_id = ? AND sequence > ? AND sequence <= ?
-     ORDER BY sequence LIMIT ${PAGE_ROW_COUNT}`,
-    [range.logId, range.deviceId, range.afterSequence, range.lastSequence],
-  );
-  let payloadLength = 0;
-  for (const [index, { body }] of rows.entries()) {
-    payloadLength += body?.length ?? 0;
-    if (payloadLength >= PUSH_PAYLOAD_LENGTH) return rows.slice(0, index + 1);
-  }
-  return rows;
+function readNextRows(vault: Vault, range: SequenceRange): Promise<ChangeSetRow[]> {
+  const clauses = `WHERE log_id = ? AND device_id = ? AND sequence > ? AND sequence <= ?
+    ORDER BY sequence LIMIT ?`;
+  const bounds = [range.logId, range.deviceId, range.afterSequence, range.lastSequence];
+  return vault.database.readSnapshot(async (reader) => {
+    // The lengths come first, because a page of large bodies is hundreds of times one push.
+    const lengths = await reader.selectRows<{ bodyLength: number | null }>(
+      `SELECT length(body) AS bodyLength FROM change_sets ${clauses}`,
+      [...bounds, PAGE_ROW_COUNT],
+    );
+    let rowCount = 0;
+    let payloadLength = 0;
+    for (const { bodyLength } of lengths) {
+      if (payloadLength >= PUSH_PAYLOAD_LENGTH) break;
+      payloadLength += bodyLength ?? 0;
+      rowCount += 1;
+    }
+    return selectChangeSets(reader, clauses, [...bounds, rowCount]);
+  });
 }
 
 /** Answers the peer's pull, and returns the number of record changes sent. */
@@ -121,7 +130,7 @@ function decodePush(push: ReceivedMessage<'push'>): ChangeSetRow[] {
 }
 
 /** Pulls everything that this device lacks, passes on each push, and returns the key slots. */
-export async function pullChanges(
+async function pullChanges(
   vault: Vault,
   channel: SecureChannel,
   onPush: (changeSets: ChangeSetRow[]) => unknown,
@@ -161,4 +170,27 @@ export async function receiveChanges(
   const pushes: ChangeSetRow[][] = [];
   const keySlots = await pullChanges(vault, channel, (rows) => pushes.push(rows), onProgress);
   return { changeSets: pushes.flat(), keySlots };
+}
+
+/** Pulls and stores a whole vault, in bounded memory. A failure must discard `stagedVault`. */
+export async function receiveWholeVault(
+  stagedVault: Vault,
+  channel: SecureChannel,
+  onProgress?: SyncProgressListener,
+): Promise<void> {
+  const changeSets: ChangeSetRow[] = [];
+  let payloadLength = 0;
+
+  async function storePush(rows: ChangeSetRow[]): Promise<void> {
+    for (const row of rows) {
+      changeSets.push(row);
+      payloadLength += row.body?.length ?? 0;
+    }
+    if (payloadLength < COMMIT_PAYLOAD_LENGTH) return;
+    payloadLength = 0;
+    await mergeRemoteChanges(stagedVault, { changeSets: changeSets.splice(0), keySlots: [] });
+  }
+
+  const keySlots = await pullChanges(stagedVault, channel, storePush, onProgress);
+  await mergeRemoteChanges(stagedVault, { changeSets, keySlots });
 }
