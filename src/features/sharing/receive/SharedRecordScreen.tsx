@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -10,6 +10,7 @@ import { TotpCard } from '../../../components/record/TotpCard';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
 import type { RecordValues } from '../../../core/records/record';
 import type { ReceivedShare } from '../../../core/sharing/receivedShares';
+import { CurrentTime } from '../../../state/CurrentTime';
 import { useServices } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useNow } from '../../../state/useNow';
@@ -17,10 +18,6 @@ import { useSecretAccess } from '../../../state/useSecretAccess';
 import { formatTimeLeft } from '../describeShares';
 import { Note } from '../Note';
 import { ReceivedShareLoader } from './ReceivedShareLoader';
-
-function LiveTotpCard(props: Omit<ComponentProps<typeof TotpCard>, 'nowMs'>): ReactNode {
-  return <TotpCard {...props} nowMs={useNow(1000)} />;
-}
 
 function SharedRecord({
   share,
@@ -43,7 +40,13 @@ function SharedRecord({
         icon={Clock}
         message={`Read-only, from ${share.senderName} · ${formatTimeLeft(share.expiresAt, nowMs)}`}
       />
-      {totpSecret !== null && <LiveTotpCard totpSecret={totpSecret} copyText={access.copyText} />}
+      {totpSecret !== null && (
+        <CurrentTime intervalMs={1000}>
+          {(timeMs) => (
+            <TotpCard totpSecret={totpSecret} nowMs={timeMs} copyText={access.copyText} />
+          )}
+        </CurrentTime>
+      )}
       <RecordFields values={record} access={access} onOpenUrl={(url) => device.openUrl(url)} />
       {attachments.length > 0 && (
         <Card>
