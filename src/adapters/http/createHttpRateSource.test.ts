@@ -59,6 +59,11 @@ test('turns off cookies and automatic redirects', async () => {
   expect(server.fetch.mock.lastCall[1]).toMatchObject({ credentials: 'omit', redirect: 'manual' });
 });
 
+test('keeps the request out of the HTTP cache', async () => {
+  await source.fetchRates('EUR', null);
+  expect(server.fetch.mock.lastCall[1].headers).toMatchObject({ 'Cache-Control': 'no-store' });
+});
+
 test('refuses a plain HTTP template without a request', async () => {
   await expectErrorCode('rateUrlInvalid', server.origin.replace('https', 'http'));
   expect(listRequestedUrls()).toEqual([]);
@@ -117,5 +122,11 @@ test('counts the time before and after the headers against one timeout', async (
     await server.fetch.mock.results[0].value;
     clock.advanceTime(4000);
   };
+  await expectErrorCode('rateRequestTimedOut');
+});
+
+test('times out on a body that never ends and ignores the abort signal', async () => {
+  const body = new ReadableStream({ pull: () => clock.advanceTime(10_000) }, { highWaterMark: 0 });
+  server.fetch.mockResolvedValue({ status: 200, body });
   await expectErrorCode('rateRequestTimedOut');
 });

@@ -3,6 +3,7 @@ import { DomainError } from '../../core/errors';
 import { parseRateResponse } from '../../core/money/parseRateResponse';
 import type { Clock } from '../../core/services/clock';
 import type { RateSource } from '../../core/services/rateSource';
+import type { Unsubscribe } from '../../core/services/subscription';
 
 const TIMEOUT_MS = 10_000;
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -81,7 +82,8 @@ async function downloadText(
       signal,
       redirect: 'manual',
       credentials: 'omit',
-      headers: { Accept: 'application/json' },
+      // The system's HTTP cache would store url, which can hold an API key, in plaintext.
+      headers: { Accept: 'application/json', 'Cache-Control': 'no-store' },
     });
     const location = REDIRECT_STATUSES.includes(response.status)
       ? response.headers.get('Location')
@@ -104,17 +106,25 @@ export function createHttpRateSource(options: HttpRateSourceOptions): RateSource
     async fetchRates(base, urlTemplate) {
       const url = parseHttpsUrl(resolveTemplate(urlTemplate).replace(/\{base\}/gi, base));
       const controller = new AbortController();
-      const cancelTimeout = clock.startTimer(() => controller.abort(), TIMEOUT_MS);
+      let cancelTimeout: Unsubscribe | undefined;
+      // expo/fetch ignores the signal, and never ends the body, after a failure before the first read.
+      const timeout = new Promise<never>((_resolve, reject) => {
+        cancelTimeout = clock.startTimer(
+          () =>
+            reject(
+              new RateRequestError('rateRequestTimedOut', `No full response in ${TIMEOUT_MS} ms`),
+            ),
+          TIMEOUT_MS,
+        );
+      });
       try {
-        const text = await downloadText(fetch, url, controller.signal);
+        const text = await Promise.race([downloadText(fetch, url, controller.signal), timeout]);
         return { base, rates: parseRateResponse(text, base), fetchedAt: clock.getTimeMs() };
       } catch (error) {
         if (error instanceof DomainError) throw error;
-        throw controller.signal.aborted
-          ? new RateRequestError('rateRequestTimedOut', `No full response in ${TIMEOUT_MS} ms`)
-          : new RateRequestError('rateSourceUnreachable', 'Request failed', {}, { cause: error });
+        throw new RateRequestError('rateSourceUnreachable', 'Request failed', {}, { cause: error });
       } finally {
-        cancelTimeout();
+        cancelTimeout?.();
         // Releases any response whose body was not read to the end.
         controller.abort();
       }
