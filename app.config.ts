@@ -126,7 +126,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
-    'expo-localization',
+    // The text is English, so the layout stays left to right under any system language.
+    ['expo-localization', { supportsRTL: false }],
     'react-native-quick-crypto',
   ],
 };
