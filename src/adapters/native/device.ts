@@ -5,6 +5,8 @@ import { BackHandler, Linking, Platform } from 'react-native';
 
 import type { Device } from '../../core/services/device';
 
+let isRooted: boolean | undefined;
+
 function getModelName(): string {
   if (Platform.OS === 'android') return Platform.constants.Model;
   return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
@@ -24,8 +26,9 @@ export const device: Device = {
     };
   },
 
+  // Cached, because on Android each call spawns processes and blocks the JavaScript thread.
   // trustFall() would also flag mock locations, which do not weaken the keystore.
-  isCompromised: () => JailMonkey.isJailBroken(),
+  isCompromised: () => (isRooted ??= JailMonkey.isJailBroken()),
 
   quitApp() {
     if (Platform.OS !== 'android') return false;
