@@ -1,4 +1,10 @@
-import { DeviceEventEmitter, NativeModules, PermissionsAndroid } from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  NativeModules,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 
 import { createDiscovery } from './discovery';
 
@@ -31,6 +37,12 @@ test('reports the IPv4 addresses of a resolved service', () => {
   expect(listener).toHaveBeenLastCalledWith([
     { name: 'peer', addresses: [{ host: '127.0.0.1', port: 4000 }] },
   ]);
+});
+
+test("ignores the service that the library's access check advertises", () => {
+  const { listener } = startBrowsing();
+  resolveService('rnzeroconf-1A2B3C4D');
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('drops a service that disappears', () => {
@@ -71,3 +83,16 @@ test.each([
   nativeModule.checkLocalNetworkAccess.mockResolvedValue(status);
   expect(await createDiscovery().requestLocalNetworkAccess()).toBe(expectedResult);
 });
+
+if (Platform.OS === 'ios') {
+  test('waits for the answer to a prompt that outlasts the access check', async () => {
+    AppState.currentState = 'inactive';
+    nativeModule.checkLocalNetworkAccess
+      .mockResolvedValueOnce('denied')
+      .mockImplementationOnce(() => {
+        AppState.currentState = 'active';
+        return 'granted';
+      });
+    expect(await createDiscovery().requestLocalNetworkAccess()).toBe(true);
+  });
+}

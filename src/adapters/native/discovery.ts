@@ -1,9 +1,13 @@
+import { AppState } from 'react-native';
 import Zeroconf from 'react-native-zeroconf';
 
 import type { DiscoveredService, Discovery } from '../../core/services/discovery';
 
 /** Must match NSBonjourServices in app.config.ts. */
 const SERVICE_TYPE = { type: 'kinfolio', protocol: 'tcp' };
+
+/** On iOS, `checkLocalNetworkAccess` briefly advertises a service with this prefix. */
+const PROBE_NAME_PREFIX = 'rnzeroconf-';
 
 export function createDiscovery(): Discovery {
   const publisher = new Zeroconf();
@@ -12,8 +16,13 @@ export function createDiscovery(): Discovery {
 
   return {
     async requestLocalNetworkAccess() {
-      // "unknown" (no Wi-Fi, or the prompt is still open) is no reason to skip connecting.
-      return (await publisher.checkLocalNetworkAccess(SERVICE_TYPE)) !== 'denied';
+      let status;
+      // iOS reports "denied" after 5 seconds while its prompt is open, and the app is then inactive.
+      do {
+        status = await publisher.checkLocalNetworkAccess(SERVICE_TYPE);
+      } while (status === 'denied' && AppState.currentState === 'inactive');
+      // "unknown" means no Wi-Fi, and a typed address can still be reachable.
+      return status !== 'denied';
     },
 
     async advertiseService(name, port) {
@@ -35,8 +44,7 @@ export function createDiscovery(): Discovery {
         listener([...services.values()].filter(({ name }) => !ownNames.has(name)));
 
       browser.on('resolved', ({ name, ipv4, port }) => {
-        // Listeners bind to IPv4 only.
-        if (ipv4.length === 0) return;
+        if (ipv4.length === 0 || name.startsWith(PROBE_NAME_PREFIX)) return;
         services.set(name, { name, addresses: ipv4.map((host) => ({ host, port })) });
         reportServices();
       });
