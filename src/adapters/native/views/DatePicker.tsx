@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { DatePickerProps } from '../../../core/services/nativeViewProps';
 
@@ -28,6 +28,16 @@ function InlineCalendar(props: DatePickerProps): ReactElement {
   );
 }
 
+/** Android refuses to remove a dialog in the background, where auto-lock unmounts its screen. */
+function closeDialog(): void {
+  DateTimePickerAndroid.dismiss('date').catch(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      subscription.remove();
+      closeDialog();
+    });
+  });
+}
+
 // The library's Android component reopens its dialog, losing the selection, whenever a callback
 // changes identity. The imperative API opens it once.
 function CalendarDialog({ date, onSelect, onDismiss }: DatePickerProps): null {
@@ -41,8 +51,9 @@ function CalendarDialog({ date, onSelect, onDismiss }: DatePickerProps): null {
       value: getInitialDate(),
       onValueChange: (_event, value) => reportSelection(value),
       onDismiss: () => reportDismissal(),
+      onError: () => reportDismissal(),
     });
-    return () => void DateTimePickerAndroid.dismiss('date');
+    return closeDialog;
   }, []);
 
   return null;
