@@ -12,7 +12,7 @@ export function ImageView({ path, accessibilityLabel, onError }: FileViewProps):
       // The default policy writes a plaintext copy to the library's disk cache.
       cachePolicy="none"
       contentFit="contain"
-      style={StyleSheet.absoluteFill}
+      style={styles.oversampled}
       accessible
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
@@ -20,3 +20,16 @@ export function ImageView({ path, accessibilityLabel, onError }: FileViewProps):
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The library decodes at the layout size, which blurs text on zooming, so the layout is doubled.
+  // Without downscaling, a 50-megapixel photo would exceed Android's bitmap limit.
+  oversampled: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});
