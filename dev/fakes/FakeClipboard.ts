@@ -2,7 +2,7 @@ import type { Clipboard } from '../../src/core/services/clipboard';
 
 export class FakeClipboard implements Clipboard {
   text = '';
-  /** Null unless `text` is sensitive. The fake never expires it, as Android does not. */
+  /** Null unless `text` is sensitive. The fake never expires it. */
   expiryMs: number | null = null;
 
   async getText(): Promise<string> {

@@ -1,4 +1,3 @@
-import { VaultError } from '../../src/core/errors';
 import type { Biometrics } from '../../src/core/services/biometrics';
 import type {
   BiometricKeyResult,
@@ -10,7 +9,7 @@ import { clearStore, type KeyValueStore } from './keyValueStore';
 const BIOMETRIC_KEY_NAME = 'biometricKey';
 
 export class FakeKeystore implements Keystore {
-  /** While false, every operation rejects, as it does before a phone's first unlock. */
+  /** While false, every operation rejects with a plain `Error`, as on a locked phone. */
   isAvailable = true;
 
   constructor(
@@ -45,7 +44,7 @@ export class FakeKeystore implements Keystore {
   async setBiometricKey(value: string, prompt: string): Promise<void> {
     this.assertAvailable();
     if (!(await this.biometrics.authenticate(prompt))) {
-      throw new VaultError('keystoreUnavailable', 'The biometric prompt was cancelled');
+      throw new Error('The biometric prompt was cancelled');
     }
     this.items.set(BIOMETRIC_KEY_NAME, value);
   }
@@ -66,6 +65,6 @@ export class FakeKeystore implements Keystore {
   }
 
   private assertAvailable(): void {
-    if (!this.isAvailable) throw new VaultError('keystoreUnavailable', 'isAvailable is false');
+    if (!this.isAvailable) throw new Error('isAvailable is false');
   }
 }
