@@ -95,7 +95,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const packages = listLinkedPackages(projectDirectory, 'android');
   assert.ok(packages.has('kinfolio-system'), 'The local module must be linked');
   assert.ok(packages.has('@react-native-ml-kit/text-recognition'), 'ML Kit must be linked');
-  assert.ok(!packages.has('expo-text-extractor'), 'expo-text-extractor must not be linked');
 
   const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
     join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),

@@ -8,11 +8,6 @@ import { runCommand } from './runCommand';
 const DEVELOPMENT_SOURCE =
   /^(dev|tests|bench|tools)\/|^src\/adapters\/(node|portable)\/|\/testing\//;
 
-const TEXT_RECOGNITION_PACKAGES = {
-  ios: 'expo-text-extractor',
-  android: '@react-native-ml-kit/text-recognition',
-};
-
 // hermes-compiler has no binary for Linux on Arm.
 const CAN_COMPILE_BYTECODE = process.arch === 'x64' || process.platform === 'darwin';
 
@@ -34,7 +29,7 @@ export function checkBundles(outputDirectory: string): void {
   const metadataText = readFileSync(join(outputDirectory, 'metadata.json'), 'utf8');
   const { fileMetadata } = JSON.parse(metadataText) as ExportMetadata;
 
-  for (const [platform, expectedPackage] of Object.entries(TEXT_RECOGNITION_PACKAGES)) {
+  for (const platform of ['ios', 'android']) {
     const bundlePath = fileMetadata[platform]?.bundle;
     assert.ok(bundlePath, `The export has no ${platform} bundle`);
     assert.equal(bundlePath.endsWith('.hbc'), CAN_COMPILE_BYTECODE, `Wrong format: ${bundlePath}`);
@@ -47,9 +42,7 @@ export function checkBundles(outputDirectory: string): void {
       [],
     );
 
-    const bundledPackages = Object.values(TEXT_RECOGNITION_PACKAGES).filter((name) =>
-      sources.some((source) => source.includes(`node_modules/${name}/`)),
-    );
-    assert.deepEqual(bundledPackages, [expectedPackage]);
+    const hasMlKit = sources.some((source) => source.includes('@react-native-ml-kit/'));
+    assert.equal(hasMlKit, platform === 'android', 'Only the Android bundle must import ML Kit');
   }
 }

@@ -33,7 +33,6 @@ function checkInfoPlist(plistText: string): void {
 export function checkIosProject(projectDirectory: string): void {
   const packages = listLinkedPackages(projectDirectory, 'ios');
   assert.ok(packages.has('kinfolio-system'), 'The local module must be linked');
-  assert.ok(packages.has('expo-text-extractor'), 'expo-text-extractor must be linked');
   assert.ok(!packages.has('@react-native-ml-kit/text-recognition'), 'ML Kit must not be linked');
 
   const readText = (path: string): string =>

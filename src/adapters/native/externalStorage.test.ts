@@ -1,31 +1,17 @@
 import { externalStorage } from './externalStorage';
-import { systemModule } from './systemModule';
 import { createNativeError } from './testing/createNativeError';
 import {
   Directory,
-  File,
   readDiskFile,
   setUpFakeDisk,
   writeDiskFile,
 } from './testing/fakeExpoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeExpoFileSystem'));
-jest.mock('./systemModule', () => ({ systemModule: {} }));
+jest.mock('./systemModule', () => jest.requireActual('./testing/fakeSystemModule'));
 setUpFakeDisk();
 
 const directory = { token: 'content://provider', name: 'Backups' };
-
-// The local module rejects an existing destination and a missing source.
-beforeEach(() => {
-  Object.assign(systemModule, {
-    bookmarkDirectory: async (uri) => ({ token: uri, name: 'Backups' }),
-    listFileNames: async (token) => new Directory(token).list().map((entry) => entry.name),
-    exportFile: (token, name, sourceUri) => new File(sourceUri).copy(new File(token, name)),
-    importFile: (token, name, destinationUri) =>
-      new File(token, name).copy(new File(destinationUri)),
-    deleteFile: async (token, name) => new File(token, name).delete(),
-  });
-});
 
 test('bookmarks the picked directory', async () => {
   Directory.pickDirectoryAsync.mockResolvedValue({ uri: directory.token });

@@ -60,13 +60,13 @@ export const filePicker: FilePicker = {
   async pickPhoto(options) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
-      // Converts HEIC to JPEG, which every paired device and browser can display.
+      // On iOS, converts HEIC to JPEG, which every paired device and browser can display.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     const asset = assets?.[0];
     if (!asset) return null;
-    const baseName = (asset.fileName ?? 'Photo').replace(/\.\w+$/, '');
-    const name = baseName + Paths.extname(asset.uri);
+    // Android's copy of a HEIC photo has a .jpeg URI, so only fileName has the true extension.
+    const name = asset.fileName ?? `Photo${Paths.extname(asset.uri)}`;
     return importAsset({ ...asset, name, size: asset.fileSize }, options);
   },
 };

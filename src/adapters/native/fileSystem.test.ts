@@ -1,3 +1,5 @@
+import { relative } from 'node:path';
+
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -13,8 +15,9 @@ import {
 } from './testing/fakeExpoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeExpoFileSystem'));
-jest.mock('./systemModule', () => ({ systemModule: { excludeFromBackup: jest.fn() } }));
+jest.mock('./systemModule', () => jest.requireActual('./testing/fakeSystemModule'));
 setUpFakeDisk();
+beforeEach(() => jest.clearAllMocks());
 
 async function writeText(path: string, text: string) {
   const writer = await createFileSystem().openWriter(path);
@@ -25,12 +28,12 @@ async function writeText(path: string, text: string) {
   }
 }
 
-test('excludes the parent of data/ from backups on iOS only', () => {
-  jest.mocked(systemModule.excludeFromBackup).mockClear();
-  createFileSystem();
-  const expectedCalls = Platform.OS === 'ios' ? [[Paths.document.uri]] : [];
-  expect(jest.mocked(systemModule.excludeFromBackup).mock.calls).toEqual(expectedCalls);
-});
+if (Platform.OS === 'ios') {
+  test('excludes the parent of data/ from backups', () => {
+    createFileSystem();
+    expect(systemModule.excludeFromBackup).toHaveBeenCalledWith(Paths.document.uri);
+  });
+}
 
 test('a writer creates the file and its parents', async () => {
   await writeText('data/a/b/file', 'text');
@@ -85,6 +88,37 @@ test('refuses to move a directory onto an existing one', async () => {
     'exists',
   );
   expect(listDiskFiles()).toEqual(['Documents/data/source/file']);
+});
+
+describe('durability', () => {
+  function listFlushedPaths() {
+    return systemModule.flushToDisk.mock.calls.map(([path]) =>
+      relative(fakeDisk.rootDirectory, path),
+    );
+  }
+
+  test('closing a writer flushes a file under data/ only', async () => {
+    await writeText('data/next backup', 'text');
+    await writeText('cache/file', 'text');
+    expect(listFlushedPaths()).toEqual(['Documents/data/next backup']);
+  });
+
+  test('closing a writer rejects when the flush fails', async () => {
+    systemModule.flushToDisk.mockRejectedValueOnce(new Error('fsync failed: ENOSPC'));
+    await expect(writeText('data/file', 'text')).rejects.toMatchObject({ code: 'diskFull' });
+  });
+
+  test("a move flushes the destination's directory", async () => {
+    writeDiskFile('Documents/data/partial', 'text');
+    await createFileSystem().move('data/partial', 'data/backups/1.tar');
+    expect(listFlushedPaths()).toEqual(['Documents/data/backups']);
+  });
+
+  test('a completed move resolves when the flush fails', async () => {
+    writeDiskFile('Documents/data/partial', 'text');
+    systemModule.flushToDisk.mockRejectedValueOnce(new Error('fsync failed: EIO'));
+    await expect(createFileSystem().move('data/partial', 'data/1.tar')).resolves.toBeUndefined();
+  });
 });
 
 test('reports ENOSPC as a full disk', async () => {

@@ -3,10 +3,21 @@ import { Platform } from 'react-native';
 
 import type { FileReader, FileSystem, FileWriter } from '../../core/services/fileSystem';
 import { mapDiskFullError } from './nativeErrors';
-import { createDirectory, findEntry, getFileUri, getParentPath } from './sandboxPaths';
+import {
+  createDirectory,
+  findEntry,
+  getAbsolutePath,
+  getFileUri,
+  getParentPath,
+} from './sandboxPaths';
 import { systemModule } from './systemModule';
 
 const LIBRARY_CACHE_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImagePicker', 'Print'];
+
+/** Files under `cache/` need not survive a power failure. */
+async function flushToDisk(path: string): Promise<void> {
+  if (path.split('/')[0] === 'data') await systemModule.flushToDisk(getAbsolutePath(path));
+}
 
 function openReader(path: string): FileReader {
   const file = new File(getFileUri(path));
@@ -29,7 +40,11 @@ function openWriter(path: string): FileWriter {
   const handle = file.open(FileMode.Truncate);
   return {
     writeBytes: (bytes) => mapDiskFullError(() => handle.writeBytes(bytes)),
-    close: () => mapDiskFullError(() => handle.close()),
+    close: () =>
+      mapDiskFullError(() => {
+        handle.close();
+        return flushToDisk(path);
+      }),
   };
 }
 
@@ -43,6 +58,8 @@ async function moveEntry(sourcePath: string, destinationPath: string): Promise<v
   await source.move(
     source instanceof Directory ? new Directory(destinationUri) : new File(destinationUri),
   );
+  // The entry has moved, so a rejection would make the caller undo a change that took effect.
+  await flushToDisk(getParentPath(destinationPath)).catch(() => undefined);
 }
 
 /** The iOS document picker leaves its copies in `tmp`, which has to exist for the system's use. */

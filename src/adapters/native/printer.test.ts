@@ -6,6 +6,7 @@ import { createNativeError } from './testing/createNativeError';
 import { listDiskFiles, setUpFakeDisk, writeDiskFile } from './testing/fakeExpoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeExpoFileSystem'));
+jest.mock('./systemModule', () => jest.requireActual('./testing/fakeSystemModule'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'IN' }] }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));

@@ -12,7 +12,7 @@ export function getFileUri(path: string): string {
   return root.uri + segments.map(encodeURIComponent).join('/');
 }
 
-/** For libraries that strip `file://` from a URI without decoding the rest. */
+/** Converts a `FileSystem` path to an absolute path that is not percent-encoded. */
 export function getAbsolutePath(path: string): string {
   return decodeURIComponent(getFileUri(path).slice('file://'.length));
 }

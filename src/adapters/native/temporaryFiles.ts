@@ -5,10 +5,11 @@ import type { TemporaryFile } from '../../core/services/fileSystem';
 import { sanitizeFileName } from '../../core/storage/temporaryFiles';
 import { mapDiskFullError } from './nativeErrors';
 import { createDirectory, findEntry, getFileUri, getParentPath } from './sandboxPaths';
+import { systemModule } from './systemModule';
 
 /**
- * Brings a file that a library returned under `cache/`. A `file://` source is the library's own
- * plaintext copy and is removed, on failure too; a `content://` source is the user's and is kept.
+ * Moves or copies a file that a library returned into `cache/`. A `file://` source is the
+ * library's plaintext copy and is removed, on failure too; a `content://` source is kept.
  */
 export async function createTemporaryFile(
   sourceUri: string,
@@ -16,12 +17,14 @@ export async function createTemporaryFile(
   mimeType: string,
 ): Promise<TemporaryFile> {
   const path = `cache/${randomUUID()}/${sanitizeFileName(name)}`;
-  const source = new File(sourceUri);
   const destination = new File(getFileUri(path));
   try {
     await mapDiskFullError(() => {
       createDirectory(getParentPath(path));
-      return isContentUri(sourceUri) ? source.copy(destination) : source.move(destination);
+      // File.copy would write an empty file for a provider that streams through a pipe.
+      return isContentUri(sourceUri)
+        ? systemModule.copyDocument(sourceUri, destination.uri)
+        : new File(sourceUri).move(destination);
     });
   } catch (error) {
     findEntry(getFileUri(getParentPath(path)))?.delete();

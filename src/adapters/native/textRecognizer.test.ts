@@ -2,8 +2,9 @@ import { textRecognizer } from './textRecognizer';
 import { setUpFakeDisk, writeDiskFile } from './testing/fakeExpoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/fakeExpoFileSystem'));
+jest.mock('./systemModule', () => jest.requireActual('./testing/fakeSystemModule'));
 
-// Each fake engine "recognises" the lines of a text file, and loads only where it is linked.
+// The fake returns the lines of a text file, and loads only where ML Kit is linked.
 jest.mock('@react-native-ml-kit/text-recognition', () => {
   expect(jest.requireActual('react-native').Platform.OS).toBe('android');
   return {
@@ -12,13 +13,6 @@ jest.mock('@react-native-ml-kit/text-recognition', () => {
       const lines = jest.requireActual('node:fs').readFileSync(path, 'utf8').split('\n');
       return { blocks: lines.map((text) => ({ lines: [{ text }] })) };
     },
-  };
-});
-jest.mock('expo-text-extractor', () => {
-  expect(jest.requireActual('react-native').Platform.OS).toBe('ios');
-  return {
-    extractTextFromImage: async (uri) =>
-      jest.requireActual('node:fs').readFileSync(uri.replace('file://', ''), 'utf8').split('\n'),
   };
 });
 setUpFakeDisk();

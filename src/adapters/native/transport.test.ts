@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { encodeBase64 } from '../../core/encoding';
+import { systemModule } from './systemModule';
 import {
   ASSIGNED_PORT,
   emitSocketEvent,
@@ -18,6 +19,7 @@ jest.mock('react-native-tcp-socket', () => {
   ).fakeTcpSockets;
   return jest.requireActual('react-native-tcp-socket');
 });
+jest.mock('./systemModule', () => jest.requireActual('./testing/fakeSystemModule'));
 jest.mock('expo-network', () => ({
   NetworkStateType: { WIFI: 'WIFI', CELLULAR: 'CELLULAR', ETHERNET: 'ETHERNET' },
   getIpAddressAsync: jest.fn(),
@@ -101,6 +103,19 @@ describe('connect', () => {
     const { options } = await startConnecting();
     expect(options.interface).toBe(Platform.OS === 'android' ? 'wifi' : undefined);
   });
+
+  if (Platform.OS === 'android') {
+    test.each([
+      ['connect', { connection: {} }],
+      ['error', { error: 'Connection refused' }],
+    ])('unbinds the process from Wi-Fi after the event "%s"', async (eventName, fields) => {
+      jest.mocked(getNetworkStateAsync).mockResolvedValue({ type: 'CELLULAR' });
+      const { connecting, id } = await startConnecting();
+      emitSocketEvent(eventName, id, fields);
+      await Promise.allSettled([connecting]);
+      expect(systemModule.unbindProcessFromNetwork).toHaveBeenCalledTimes(1);
+    });
+  }
 });
 
 describe('a connection', () => {

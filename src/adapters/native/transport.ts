@@ -10,6 +10,7 @@ import type {
   PeerAddress,
   Transport,
 } from '../../core/services/transport';
+import { systemModule } from './systemModule';
 import { TcpConnection, type Socket } from './TcpConnection';
 
 const UNSPECIFIED_HOST = '0.0.0.0';
@@ -51,17 +52,15 @@ function startServer(
   });
 }
 
-async function openConnection(
-  address: PeerAddress,
+function connectSocket(
+  address: PeerAddress & { interface?: 'wifi' },
   timeoutMs: number,
   clock: Clock,
 ): Promise<Connection> {
   const options = {
-    host: address.host,
-    port: address.port,
+    ...address,
     // iOS truncates to whole seconds, and 0 means no timeout.
     connectTimeout: Math.ceil(timeoutMs / 1000) * 1000,
-    ...((await isWifiBindingNeeded()) && { interface: 'wifi' as const }),
   };
   return new Promise((resolve, reject) => {
     const socket = TcpSocket.createConnection(options, () => {
@@ -79,6 +78,20 @@ async function openConnection(
       reject(error);
     });
   });
+}
+
+async function openConnection(
+  { host, port }: PeerAddress,
+  timeoutMs: number,
+  clock: Clock,
+): Promise<Connection> {
+  if (!(await isWifiBindingNeeded())) return connectSocket({ host, port }, timeoutMs, clock);
+  try {
+    return await connectSocket({ host, port, interface: 'wifi' }, timeoutMs, clock);
+  } finally {
+    // The library also binds the process, which would fail every socket once that network is gone.
+    await systemModule.unbindProcessFromNetwork();
+  }
 }
 
 export function createTransport(clock: Clock): Transport {

@@ -14,6 +14,7 @@ export interface FileReader {
 
 export interface FileWriter {
   writeBytes(bytes: Uint8Array): Promise<void>;
+  /** On a phone, a file under `data/` survives a power failure once this resolves. */
   close(): Promise<void>;
 }
 

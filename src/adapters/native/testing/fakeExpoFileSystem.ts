@@ -52,6 +52,18 @@ export function readDiskFile(relativePath: string) {
   return fs.readFileSync(resolvePath(relativePath), 'utf8');
 }
 
+/** Reads the file at a URI or an absolute path. */
+export function readDiskFileAt(location: string) {
+  return fs.readFileSync(location.includes('://') ? toPath(location) : location, 'utf8');
+}
+
+/** Rejects an existing destination, and leaves a partial file when the write fails. */
+export function copyDiskFile(source: File, destination: File) {
+  fs.writeFileSync(destination.path, 'partial', { flag: 'wx' });
+  checkWritable();
+  fs.copyFileSync(source.path, destination.path);
+}
+
 export function listDiskFiles() {
   return fs
     .readdirSync(fakeDisk.rootDirectory, { recursive: true, encoding: 'utf8' })
@@ -117,11 +129,10 @@ export class File extends Entry {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
 
-  /** Leaves a partial file when the write fails. */
+  /** Android copies as many bytes as the source's size, which is 0 for a provider's pipe. */
   async copy(destination: File) {
-    fs.writeFileSync(destination.path, 'partial', { flag: 'wx' });
-    checkWritable();
-    fs.copyFileSync(this.path, destination.path);
+    copyDiskFile(this, destination);
+    if (this.uri.startsWith('content://')) fs.truncateSync(destination.path);
   }
 
   /** Needs an existing file, as on iOS. */

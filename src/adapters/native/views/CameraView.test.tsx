@@ -6,6 +6,7 @@ import { listDiskFiles, setUpFakeDisk, writeDiskFile } from '../testing/fakeExpo
 import { CameraView } from './CameraView';
 
 jest.mock('expo-file-system', () => jest.requireActual('../testing/fakeExpoFileSystem'));
+jest.mock('../systemModule', () => jest.requireActual('../testing/fakeSystemModule'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-camera', () => ({
   CameraView: class extends jest.requireActual('react').Component {
@@ -18,10 +19,14 @@ jest.mock('expo-camera', () => ({
 }));
 setUpFakeDisk();
 
+function getCamera() {
+  return screen.UNSAFE_getByType(ExpoCameraView).instance;
+}
+
 function renderCamera() {
   const handlers = { onReady: jest.fn(), onUnavailable: jest.fn(), onQrCodeScanned: jest.fn() };
   render(<CameraView isTorchOn={false} {...handlers} />);
-  return { camera: screen.UNSAFE_getByType(ExpoCameraView).instance, ...handlers };
+  return { camera: getCamera(), ...handlers };
 }
 
 test('reports consecutive reads of one QR code once', () => {
@@ -38,11 +43,24 @@ test('a capture leaves one file, under cache/', async () => {
   expect(listDiskFiles()).toEqual([`Caches/${photo.path}`]);
 });
 
-test('reports a device without a camera', async () => {
-  const { camera, onUnavailable } = renderCamera();
+async function simulateMissingCamera() {
+  const camera = getCamera();
   camera.getAvailableLensesAsync.mockResolvedValue([]);
   await act(async () =>
     Platform.OS === 'ios' ? camera.props.onCameraReady() : camera.props.onMountError({}),
   );
+}
+
+test('uses the front camera on a device without a back camera', async () => {
+  const { onUnavailable } = renderCamera();
+  await simulateMissingCamera();
+  expect(getCamera().props.facing).toBe('front');
+  expect(onUnavailable).not.toHaveBeenCalled();
+});
+
+test('reports a device with neither camera', async () => {
+  const { onUnavailable } = renderCamera();
+  await simulateMissingCamera();
+  await simulateMissingCamera();
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,9 @@
-import { CameraView as ExpoCameraView, type BarcodeScanningResult } from 'expo-camera';
-import { useRef, type ReactElement } from 'react';
+import {
+  CameraView as ExpoCameraView,
+  type BarcodeScanningResult,
+  type CameraType,
+} from 'expo-camera';
+import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { TemporaryFile } from '../../../core/services/fileSystem';
@@ -16,6 +20,7 @@ export function CameraView({
 }: CameraViewProps): ReactElement {
   const cameraRef = useRef<ExpoCameraView>(null);
   const lastQrTextRef = useRef<string>(null);
+  const [facing, setFacing] = useState<CameraType>('back');
 
   async function capturePhoto(): Promise<TemporaryFile> {
     if (!cameraRef.current) throw new Error('capturePhoto was called after CameraView unmounted');
@@ -23,11 +28,17 @@ export function CameraView({
     return createTemporaryFile(uri, 'Photo.jpg', 'image/jpeg');
   }
 
+  /** Most laptops have only a front camera. */
+  function handleMountError(): void {
+    if (facing === 'back') setFacing('front');
+    else onUnavailable();
+  }
+
   async function reportReadiness(): Promise<void> {
-    // iOS raises no mount error on a device that has no camera.
+    // iOS raises no mount error on a device that has no camera on this side.
     const lenses =
       Platform.OS === 'ios' ? await cameraRef.current?.getAvailableLensesAsync() : undefined;
-    if (lenses?.length === 0) onUnavailable();
+    if (lenses?.length === 0) handleMountError();
     else onReady({ capturePhoto });
   }
 
@@ -39,14 +50,16 @@ export function CameraView({
 
   return (
     <ExpoCameraView
+      // iOS reports readiness once per native view.
+      key={facing}
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
-      facing="back"
+      facing={facing}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={onQrCodeScanned && reportQrCode}
       onCameraReady={() => void reportReadiness()}
-      onMountError={() => onUnavailable()}
+      onMountError={handleMountError}
     />
   );
 }
