@@ -5,7 +5,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createStyles } from '../theme/createStyles';
 import { ComponentContext, type ComponentEnvironment } from './componentContext';
-import { OverlayHost } from './OverlayHost';
+import { InertUnderSheet, SheetStackProvider } from './sheets/SheetStack';
+import { ToastProvider } from './toast/ToastProvider';
 
 interface ComponentProviderProps extends ComponentEnvironment {
   children: ReactNode;
@@ -33,7 +34,11 @@ export function ComponentProvider({
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider preload={false}>
-            <OverlayHost>{children}</OverlayHost>
+            <SheetStackProvider>
+              <ToastProvider>
+                <InertUnderSheet>{children}</InertUnderSheet>
+              </ToastProvider>
+            </SheetStackProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

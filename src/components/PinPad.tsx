@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,7 +9,8 @@ import Animated, {
 
 import { PIN_LENGTH } from '../core/crypto/keySlots';
 import { createStyles } from '../theme/createStyles';
-import { useHaptics } from './componentContext';
+import { InertContext, useHaptics } from './componentContext';
+import { INERT_INPUT_PROPS } from './fields/Input';
 import { PinKeys, type BiometricKey } from './PinKeys';
 import { useErrorToast } from './toast/useErrorToast';
 
@@ -32,6 +33,7 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
   const styles = useStyles();
   const haptics = useHaptics();
   const showError = useErrorToast();
+  const isInert = useContext(InertContext);
   const inputRef = useRef<TextInput>(null);
   const [pin, setPin] = useState('');
   const shakeOffset = useSharedValue(0);
@@ -94,6 +96,7 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
           autoComplete="off"
           importantForAutofill="no"
           submitBehavior="submit"
+          {...(isInert && INERT_INPUT_PROPS)}
           style={styles.hiddenInput}
         />
         {children}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -6,6 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { OPACITIES } from '../theme/metrics';
-import { ActivityContext } from './componentContext';
+import { ActivityContext, InertContext } from './componentContext';
 import { useExclusiveHandler } from './useExclusiveHandler';
 
 /**
@@ -35,9 +35,11 @@ export function Touchable({
   style,
   pressedStyle = styles.pressed,
   role = 'button',
+  disabled,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const recordActivity = useContext(ActivityContext);
+  const isInert = useContext(InertContext);
   const handlePress = useExclusiveHandler(() => {
     // A keyboard or a screen reader presses without a touch.
     recordActivity();
@@ -48,6 +50,8 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       role={role}
+      disabled={isInert || Boolean(disabled)}
+      focusable={!isInert}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && pressedStyle]}
     />

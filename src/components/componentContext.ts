@@ -1,11 +1,11 @@
-import { createContext, useContext, useEffect, type Context } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, type Context } from 'react';
 
 import type { AppLifecycle } from '../core/services/appLifecycle';
 import type { Haptics } from '../core/services/haptics';
 import type { NativeViews } from './nativeViews';
 
 export interface ComponentEnvironment {
-  appLifecycle: Pick<AppLifecycle, 'keepScreenAwake'>;
+  appLifecycle: Pick<AppLifecycle, 'keepScreenAwake' | 'addEscapeKeyListener'>;
   haptics: Haptics;
   views: NativeViews;
   /** A BCP 47 tag, for amounts and dates. */
@@ -38,6 +38,22 @@ export function useKeepAwake(): void {
   const { appLifecycle } = useProvidedContext(ComponentContext);
   useEffect(() => appLifecycle.keepScreenAwake(), [appLifecycle]);
 }
+
+/** Calls `onEscape`, while it is defined, for a hardware keyboard's Escape key. */
+export function useEscapeKey(onEscape: (() => void) | undefined): void {
+  const { appLifecycle } = useProvidedContext(ComponentContext);
+  const handleEscape = useEffectEvent(() => onEscape?.());
+  const isEnabled = onEscape !== undefined;
+  useEffect(() => {
+    if (isEnabled) return appLifecycle.addEscapeKeyListener(() => handleEscape());
+  }, [appLifecycle, isEnabled]);
+}
+
+/**
+ * True under an open sheet. React Native cannot exclude a subtree from keyboard focus, so each
+ * control and input disables itself.
+ */
+export const InertContext = createContext(false);
 
 /** Restarts the idle timeout, for activity that is not a touch: typing, and work in progress. */
 export const ActivityContext = createContext<() => void>(() => undefined);

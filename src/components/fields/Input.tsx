@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
-import { ActivityContext } from '../componentContext';
+import { ActivityContext, InertContext } from '../componentContext';
 import { useInputGroup } from './InputGroup';
 
 /** For codes and secrets, which the keyboard must neither correct nor suggest. */
@@ -13,6 +13,9 @@ export const VERBATIM_INPUT_PROPS = {
   autoCorrect: false,
   spellCheck: false,
 } satisfies TextInputProps;
+
+/** Takes an input out of the keyboard's focus order. */
+export const INERT_INPUT_PROPS = { editable: false, tabIndex: -1 } satisfies TextInputProps;
 
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput | null>;
@@ -23,6 +26,7 @@ interface InputProps extends TextInputProps {
 export function Input({ ref, variant = 'body', style, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
   const recordActivity = useContext(ActivityContext);
+  const isInert = useContext(InertContext);
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
@@ -41,6 +45,7 @@ export function Input({ ref, variant = 'body', style, ...inputProps }: InputProp
       onChange={recordActivity}
       {...(hasDefaultReturn && { submitBehavior: 'submit', onSubmitEditing: handleReturn })}
       {...inputProps}
+      {...(isInert && INERT_INPUT_PROPS)}
       style={[styles.input, font, { minHeight: lineHeight }, style]}
     />
   );

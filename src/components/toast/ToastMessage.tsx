@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { DURATIONS_MS, FLOATING_SHADOW, SIZES, SPACING } from '../../theme/metri
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 import type { ToastOptions } from './useToast';
 
 /** Keeps the toast above the keyboard, the tab bar and a footer button. */
@@ -18,7 +18,7 @@ export function ToastPositioner({ children }: { children: ReactNode }): ReactNod
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // The library's container already applies the bottom inset on iOS.
   const appliedInset = Platform.OS === 'ios' ? insets.bottom : 0;
   const clearance = Math.max(keyboardHeight, Math.max(insets.bottom, SPACING.lg) + SIZES.tabBar);
