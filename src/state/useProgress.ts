@@ -10,14 +10,24 @@ interface Progress {
   ) => Promise<Result>;
 }
 
+/** Whole percents limit the number of renders. */
+function toRoundedFraction(completedCount: number, totalCount: number): number {
+  return totalCount === 0 ? 0 : Math.floor((100 * completedCount) / totalCount) / 100;
+}
+
 export function useProgress(): Progress {
   const [fraction, setFraction] = useState<number | null>(null);
-  const runWithProgress = useCallback<Progress['runWithProgress']>((operation) => {
+  const runWithProgress = useCallback<Progress['runWithProgress']>(async (operation) => {
+    let isRunning = true;
     setFraction(0);
-    // Whole percents limit the number of renders.
-    return operation((completedCount, totalCount) =>
-      setFraction(Math.floor((100 * completedCount) / totalCount) / 100),
-    ).finally(() => setFraction(null));
+    try {
+      return await operation((completedCount, totalCount) => {
+        if (isRunning) setFraction(toRoundedFraction(completedCount, totalCount));
+      });
+    } finally {
+      isRunning = false;
+      setFraction(null);
+    }
   }, []);
   return { fraction, runWithProgress };
 }

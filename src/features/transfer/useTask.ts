@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 
-import { yieldToEventLoop } from '../../core/yieldToEventLoop';
 import type { ProgressListener } from '../../core/progress';
+import { yieldToEventLoop } from '../../core/yieldToEventLoop';
+import { useProgress } from '../../state/useProgress';
 
 interface Progress {
   label: string;
@@ -20,26 +21,29 @@ export interface Task {
   clearError: () => void;
 }
 
+/** `useProgress` for a task in labelled stages, which keeps its failure instead of rejecting. */
 export function useTask(): Task {
-  const [progress, setProgress] = useState<Progress | null>(null);
+  const { fraction, runWithProgress } = useProgress();
+  const [label, setLabel] = useState<string | null>(null);
   const [error, setError] = useState<unknown>(null);
   const isRunningRef = useRef(false);
-
-  const startStage: StageStarter = async (label) => {
-    setProgress({ label, fraction: 0 });
-    await yieldToEventLoop();
-    return (completedCount, totalCount) =>
-      setProgress({ label, fraction: completedCount / totalCount });
-  };
 
   const runTask: Task['runTask'] = async (operation) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    setLabel(null);
     setError(null);
-    await operation(startStage).catch(setError);
-    setProgress(null);
+    await runWithProgress((onProgress) =>
+      operation(async (stageLabel) => {
+        setLabel(stageLabel);
+        onProgress(0, 1);
+        await yieldToEventLoop();
+        return onProgress;
+      }),
+    ).catch(setError);
     isRunningRef.current = false;
   };
 
+  const progress = label === null || fraction === null ? null : { label, fraction };
   return { progress, error, runTask, clearError: () => setError(null) };
 }
