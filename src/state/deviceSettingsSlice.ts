@@ -20,10 +20,12 @@ export const deviceSettingsSlice = createSlice({
 export const { setDeviceSettings } = deviceSettingsSlice.actions;
 
 export function updateDeviceSettings(changes: Partial<DeviceSettings>): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    await writeDeviceSettings(services.settingsStore, { ...getState().deviceSettings, ...changes });
-    dispatch(setDeviceSettings({ ...getState().deviceSettings, ...changes }));
-  };
+  return (dispatch, getState, { services, deviceSettingsMutex }) =>
+    deviceSettingsMutex.runExclusive(async () => {
+      const settings = { ...getState().deviceSettings, ...changes };
+      await writeDeviceSettings(services.settingsStore, settings);
+      dispatch(setDeviceSettings(settings));
+    });
 }
 
 /** Rejects when the system prompt is cancelled. */

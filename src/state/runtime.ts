@@ -16,6 +16,8 @@ export interface Runtime {
   /** Settles when the tasks of the screens that closed last have. */
   screensClosed: Promise<void>;
   readonly openingMutex: Mutex;
+  /** The settings are stored as one value, so an update must start from the previous one's result. */
+  readonly deviceSettingsMutex: Mutex;
   /** Increases when a lock begins. */
   lockCount: number;
   /** The latest vault and session. They remain, without keys, while their screens unmount. */
@@ -65,6 +67,7 @@ export function createRuntime(services: Services): Runtime {
     beforeCloseTasks: new Set(),
     screensClosed: Promise.resolve(),
     openingMutex: new Mutex(),
+    deviceSettingsMutex: new Mutex(),
     lockCount: 0,
     vault: null,
     session: null,
