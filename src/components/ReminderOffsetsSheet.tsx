@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
+import { MAX_REMINDER_OFFSET_DAYS } from '../core/records/validation/assertValidRecord';
+import { formatCount } from '../core/text/formatCount';
+import { normalizeDigits } from '../core/text/normalizeDigits';
 import { Button } from './Button';
 import { Chip, ChipRow } from './Chip';
 import { TextField } from './fields/TextField';
 import { InlineAction } from './InlineAction';
 import { Sheet } from './sheets/Sheet';
-import { MAX_REMINDER_OFFSET_DAYS } from '../core/records/validation/assertValidRecord';
-import { formatCount } from '../core/text/formatCount';
-import { normalizeDigits } from '../core/text/normalizeDigits';
 
 const SUGGESTED_OFFSETS_DAYS = [0, 1, 3, 7, 14, 30, 60, 90, 180];
 
@@ -63,6 +63,7 @@ export function ReminderOffsetsSheet({
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      isDismissible={text === ''}
       title={title}
       message="Kinfolio reminds you at 9:00 on each day that you choose."
     >

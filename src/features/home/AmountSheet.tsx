@@ -6,6 +6,7 @@ import { useLocale } from '../../components/componentContext';
 import { describeError, type MessagesByCode } from '../../components/describeError';
 import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/sheets/Sheet';
+import { useExclusiveHandler } from '../../components/useExclusiveHandler';
 import { ValidationError } from '../../core/errors';
 import { formatDecimal } from '../../core/money/formatMoney';
 import { parseAmount } from '../../core/money/parseAmount';
@@ -42,7 +43,7 @@ function tryParseAmount(text: string, locale: string): string | null {
 
 /** Asks for one number. */
 export function AmountSheet(props: AmountSheetProps): ReactNode {
-  const { initialAmount, errorMessages = {}, unchangedLabel = 'Save' } = props;
+  const { onClose, initialAmount, errorMessages = {}, unchangedLabel = 'Save' } = props;
   const locale = useLocale();
   const [typedText, setTypedText] = useState<string | null>(null);
   const [error, setError] = useState<string>();
@@ -55,25 +56,22 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
     setError(undefined);
   }
 
-  function closeSheet(): void {
-    changeText(null);
-    props.onClose();
-  }
+  if (!props.isOpen && (typedText !== null || error)) changeText(null);
 
-  async function saveAmount(): Promise<void> {
+  const saveAmount = useExclusiveHandler(async () => {
     try {
       await props.onSave(parseAmount(text, locale));
-      closeSheet();
+      onClose();
     } catch (cause) {
       const isInputError = cause instanceof ValidationError && !(cause.code in errorMessages);
       setError(isInputError ? describeValidationError(cause) : describeError(cause, errorMessages));
     }
-  }
+  });
 
   return (
     <Sheet
       isOpen={props.isOpen}
-      onClose={closeSheet}
+      onClose={onClose}
       title={props.title}
       message={props.message}
       isDismissible={text === initialText}
@@ -86,7 +84,7 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
         label={props.label}
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={() => void saveAmount()}
+        onSubmitEditing={saveAmount}
         keyboardType={props.keyboardType}
         returnKeyType="done"
         error={error}
@@ -95,7 +93,7 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
       />
       <Button label={text === initialText ? unchangedLabel : 'Save'} onPress={saveAmount} />
       {props.children}
-      <Button label="Cancel" variant="text" onPress={closeSheet} />
+      <Button label="Cancel" variant="text" onPress={onClose} />
     </Sheet>
   );
 }

@@ -3,16 +3,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { useLocale } from '../../components/componentContext';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import type { NetWorth } from '../../core/money/computeNetWorth';
-import { createStyles } from '../../theme/createStyles';
 import {
   describeDebtRatio,
   describeLiquidity,
   type HealthMetric,
 } from '../../components/healthMetrics';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { NetWorth } from '../../core/money/computeNetWorth';
+import { createStyles } from '../../theme/createStyles';
 import { useOpenFigure } from './routes';
 
 /** Fits the label beside its badge. Narrower cards stack. */

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../tests/support/appActions';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { renderApp } from '../../../tests/support/renderApp';
-import { storeBiometricKey } from '../../core/vault/unlockMethods';
 import { DEFAULT_DEVICE_SETTINGS, writeDeviceSettings } from '../../core/vault/deviceSettings';
+import { storeBiometricKey } from '../../core/vault/unlockMethods';
 
 async function unlockWithBiometrics() {
   const { services, vault } = await createTestVault({ records: [{ value: '100' }] });

@@ -1,14 +1,15 @@
 import Eye from 'lucide-react-native/icons/eye';
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getBiometricLabel } from '../../components/biometricLabels';
 import { useHaptics } from '../../components/componentContext';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { authenticateUser } from '../../state/authentication';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { setNetWorthRevealed } from '../../state/sessionSlice';
+import { useBiometricType } from '../../state/useBiometricType';
 import { useVaultSettings } from '../../state/vaultHooks';
 import { NET_WORTH_COLORS } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
@@ -22,7 +23,8 @@ export function HiddenNetWorthCard(): ReactNode {
   const haptics = useHaptics();
   const { preferredCurrency } = useVaultSettings();
   const usesBiometrics = useAppSelector((state) => state.deviceSettings.biometricUnlock === 'on');
-  const Glyph = usesBiometrics ? ScanFace : Eye;
+  const biometricType = useBiometricType();
+  const Glyph = usesBiometrics && biometricType ? getBiometricLabel(biometricType).icon : Eye;
 
   async function revealNetWorth(): Promise<void> {
     if (!(await dispatch(authenticateUser('reveal your net worth')))) return;

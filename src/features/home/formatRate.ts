@@ -5,7 +5,7 @@ import { formatDecimal } from '../../core/money/formatMoney';
 const SIGNIFICANT_DIGIT_COUNT = 6;
 const MIN_FRACTION_DIGITS = 2;
 
-/** "1 EUR = 1.10 USD". It starts with the dearer currency, as people quote rates. */
+/** "1 EUR = 1.10 USD". It starts with the currency of higher unit value, as people quote rates. */
 export function formatRate(
   currency: string,
   price: Big,

@@ -17,6 +17,10 @@ import { useAppNavigation, type ScreenProps } from '../../state/navigation';
 import { usePermission, useVaultQuery } from '../../state/vaultHooks';
 import { usePaymentActions } from './usePaymentActions';
 
+function describeUnpaidEffect(dueDate: CalendarDate, locale: string): string {
+  return `The payment for ${formatLongDate(dueDate, locale)} leaves this log and is due again.`;
+}
+
 export function PaymentsScreen({ route }: ScreenProps<'Payments'>): ReactNode {
   const { recordId } = route.params;
   const navigation = useAppNavigation();
@@ -59,19 +63,17 @@ export function PaymentsScreen({ route }: ScreenProps<'Payments'>): ReactNode {
           />
         }
       />
-      {selectedDueDate && (
-        <ConfirmSheet
-          isOpen
-          onClose={() => setSelectedDueDate(null)}
-          title="Mark as unpaid?"
-          message={`The payment for ${formatLongDate(selectedDueDate, locale)} leaves this log and is due again.`}
-          confirmLabel="Mark unpaid"
-          onConfirm={() => {
-            setSelectedDueDate(null);
-            return markOccurrenceUnpaid(recordId, selectedDueDate);
-          }}
-        />
-      )}
+      <ConfirmSheet
+        isOpen={selectedDueDate !== null}
+        onClose={() => setSelectedDueDate(null)}
+        title="Mark as unpaid?"
+        message={selectedDueDate ? describeUnpaidEffect(selectedDueDate, locale) : undefined}
+        confirmLabel="Mark unpaid"
+        onConfirm={() => {
+          setSelectedDueDate(null);
+          return selectedDueDate && markOccurrenceUnpaid(recordId, selectedDueDate);
+        }}
+      />
     </>
   );
 }
