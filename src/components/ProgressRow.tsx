@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
 import { TaskProgressBar } from './ProgressBar';
 import { Text } from './Text';
-import { createStyles } from '../theme/createStyles';
 
 /** A row of a `Card` for work that is running. */
 export function ProgressRow({ label, fraction }: { label: string; fraction: number }): ReactNode {

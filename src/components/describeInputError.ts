@@ -1,7 +1,7 @@
-import { describeError } from './describeError';
 import { hasErrorCode, ValidationError } from '../core/errors';
 import { describeValidationError } from '../core/records/validation/messages';
 import { formatSizeLimit } from '../core/text/formatFileSize';
+import { describeError } from './describeError';
 
 export function describeInputError(error: unknown): string {
   if (hasErrorCode(error, 'fileTooLarge')) {

@@ -12,9 +12,9 @@ function getContrastRatio(...hexColors) {
 }
 
 const TEXT_COLORS = ['text', 'textBody', 'textMuted', 'brand', 'danger', 'warning', 'success'];
-const GROUND_COLORS = ['background', 'surface', 'surfaceVariant', 'surfaceRaised'];
+const BACKGROUND_COLORS = ['background', 'surface', 'surfaceVariant', 'surfaceRaised'];
 const TEXT_PAIRS = [
-  ...TEXT_COLORS.flatMap((text) => GROUND_COLORS.map((ground) => [text, ground])),
+  ...TEXT_COLORS.flatMap((text) => BACKGROUND_COLORS.map((background) => [text, background])),
   ...Object.values(TONE_COLORS).flatMap(({ foreground, tint }) => [
     [foreground, tint],
     ['text', tint],
@@ -24,14 +24,14 @@ const TEXT_PAIRS = [
 ];
 
 describe.each(Object.entries(COLORS_BY_SCHEME))('the %s scheme', (_scheme, colors) => {
-  test.each(TEXT_PAIRS)('%s text on %s has a contrast of at least 4.5', (text, ground) => {
-    expect(getContrastRatio(colors[text], colors[ground])).toBeGreaterThanOrEqual(4.5);
+  test.each(TEXT_PAIRS)('%s text on %s has a contrast of at least 4.5', (text, background) => {
+    expect(getContrastRatio(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
   test.each(['background', 'surface'])(
     'an outline on %s has a contrast of at least 3',
-    (ground) => {
-      expect(getContrastRatio(colors.outline, colors[ground])).toBeGreaterThanOrEqual(3);
+    (background) => {
+      expect(getContrastRatio(colors.outline, colors[background])).toBeGreaterThanOrEqual(3);
     },
   );
 });

@@ -4,7 +4,7 @@ const LIGHT_COLORS = {
   background: '#F4F2EE',
   surface: '#FFFFFF',
   surfaceVariant: '#E9E5DE',
-  /** The ground of the tab bar, which floats above cards. */
+  /** The background of the tab bar, which floats above cards. */
   surfaceRaised: '#FFFFFF',
   divider: '#EEEBE5',
   border: '#E4E0D8',
@@ -67,7 +67,7 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; tint: ColorName 
   danger: { foreground: 'danger', tint: 'dangerTint' },
 };
 
-/** Grounds of icon tiles, avatars and chart segments in both schemes. Too light for small text. */
+/** Backgrounds of icon tiles, avatars and chart segments in both schemes. Too light for small text. */
 export const ACCENT_COLORS = {
   indigo: '#5873E8',
   teal: '#128BA5',

@@ -85,7 +85,7 @@ export class PreviewSession {
 
   /**
    * Runs `task`, then closes every page. Also rejects if a page logged an error or requested another
-   * host. A failure leaves a picture of each page in `FAILURE_DIRECTORY`.
+   * host. A failure leaves a screenshot of each page in `FAILURE_DIRECTORY`.
    */
   async runTask(taskName: string, task: () => Promise<void>): Promise<void> {
     try {
@@ -95,21 +95,21 @@ export class PreviewSession {
     }
     try {
       if (this.problems.length === 0) return;
-      const picturePaths = await this.savePictures(taskName);
-      throw new Error([...new Set(this.problems), ...picturePaths].join('\n'));
+      const screenshotPaths = await this.saveScreenshots(taskName);
+      throw new Error([...new Set(this.problems), ...screenshotPaths].join('\n'));
     } finally {
       await Promise.all(this.contexts.map((context) => context.close()));
     }
   }
 
-  private async savePictures(taskName: string): Promise<string[]> {
+  private async saveScreenshots(taskName: string): Promise<string[]> {
     const baseName = taskName.replace(/\W+/g, '-').slice(0, 80);
     const pages = this.contexts.flatMap((context) => context.pages());
     const results = await Promise.allSettled(
       pages.map(async (page, index) => {
-        const picturePath = path.join(FAILURE_DIRECTORY, `${baseName}-${index + 1}.png`);
-        await page.screenshot({ path: picturePath, scale: 'css' });
-        return picturePath;
+        const screenshotPath = path.join(FAILURE_DIRECTORY, `${baseName}-${index + 1}.png`);
+        await page.screenshot({ path: screenshotPath, scale: 'css' });
+        return screenshotPath;
       }),
     );
     return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));

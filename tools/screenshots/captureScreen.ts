@@ -47,7 +47,7 @@ export async function auditScreen(page: Page, colorScheme: ColorScheme): Promise
 }
 
 /**
- * Writes one picture for each colour scheme, as `${basePath}-${colorScheme}.png`, and resolves to
+ * Writes one screenshot for each colour scheme, as `${basePath}-${colorScheme}.png`, and resolves to
  * the problems that the audit found.
  */
 export async function captureScreen(

@@ -74,7 +74,7 @@ export function RecoveryCodeInput({
   return (
     <View style={styles.container}>
       <RecoveryGroupLayout>
-        {groupIndexes.map((groupIndex, position) => (
+        {groupIndexes.map((groupIndex, inputIndex) => (
           <RecoveryGroupCell
             key={groupIndex}
             groupIndex={groupIndex}
@@ -93,11 +93,11 @@ export function RecoveryCodeInput({
               variant="code"
               value={getGroup(groupIndex)}
               autoCapitalize="characters"
-              autoFocus={autoFocus && position === 0}
+              autoFocus={autoFocus && inputIndex === 0}
               onChangeText={(text) => changeGroup(groupIndex, text)}
               onKeyPress={({ nativeEvent }) => {
                 if (nativeEvent.key === 'Backspace' && getGroup(groupIndex) === '') {
-                  focusGroup(groupIndexes[position - 1]);
+                  focusGroup(groupIndexes[inputIndex - 1]);
                 }
               }}
               onFocus={() => setFocusedIndex(groupIndex)}

@@ -1,7 +1,7 @@
 import { Platform, type TextInputProps } from 'react-native';
 
-import { VERBATIM_INPUT_PROPS } from './Input';
 import type { FieldType } from '../../core/records/templates/types';
+import { VERBATIM_INPUT_PROPS } from './Input';
 
 type KeyboardProps = TextInputProps & { isMono?: boolean };
 

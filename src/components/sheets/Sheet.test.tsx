@@ -4,9 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button } from '../Button';
 import { Input } from '../fields/Input';
 import { renderComponent } from '../testing/renderComponent';
+import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
 
 const Stack = createNativeStackNavigator();
@@ -15,7 +15,7 @@ function SheetButton({ title, ...sheetProps }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label={`Open ${title}`} onPress={() => setIsOpen(true)} />
+      <Touchable aria-label={`Open ${title}`} onPress={() => setIsOpen(true)} />
       <Sheet {...sheetProps} title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
@@ -29,8 +29,8 @@ function listExposedTitles() {
   return screen.queryAllByRole('heading').map((heading) => heading.props.children);
 }
 
-function getCoveredButton(name) {
-  return screen.getByRole('button', { name, includeHiddenElements: true });
+function getCoveredButton(label) {
+  return screen.getByLabelText(label, { includeHiddenElements: true });
 }
 
 test('Escape closes the sheet', () => {

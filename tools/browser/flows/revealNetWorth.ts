@@ -1,5 +1,5 @@
-import type { DeviceDriver } from '../DeviceDriver';
 import { TEST_PIN } from '../../../dev/testPin';
+import type { DeviceDriver } from '../DeviceDriver';
 
 /** For a vault without biometric unlock, such as the presets. */
 export async function revealNetWorth(device: DeviceDriver): Promise<void> {
