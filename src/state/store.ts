@@ -11,6 +11,7 @@ import { backupSlice } from './backupSlice';
 import { deviceSettingsSlice } from './deviceSettingsSlice';
 import type { Runtime } from './runtime';
 import { sessionSlice } from './sessionSlice';
+import { createShareListener } from './shareListener';
 import { createSyncListener } from './syncListener';
 import { syncSlice } from './syncSlice';
 
@@ -27,6 +28,7 @@ export function createStore(runtime: Runtime): Store<RootState> & { dispatch: Ap
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: runtime } }).prepend(
         createSyncListener(runtime),
+        createShareListener(runtime),
       ),
   });
 }
