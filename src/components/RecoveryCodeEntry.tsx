@@ -1,6 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { parseKitQrCode } from '../core/backup/kitQrCode';
 import {
@@ -9,16 +9,16 @@ import {
   splitRecoveryCode,
 } from '../core/crypto/recoveryCode';
 import { hasErrorCode } from '../core/errors';
-import type { Services } from '../core/services';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { describeError, type MessagesByCode } from './describeError';
 import { RecoveryCodeInput } from './fields/RecoveryCodeInput';
-import { QrScanner } from './QrScanner';
+import { QrScanStep } from './QrScanStep';
 import { FlowScreen } from './screens/FlowScreen';
+import type { CameraServices } from './useCameraPermission';
 
 interface RecoveryCodeEntryProps {
-  services: Pick<Services, 'cameraPermission' | 'device'>;
+  services: CameraServices;
   title?: string;
   message?: string;
   submitLabel: string;
@@ -50,11 +50,9 @@ export function RecoveryCodeEntry({
   children,
 }: RecoveryCodeEntryProps): ReactNode {
   const [groups, setGroups] = useState<string[]>([]);
-  const [cameraPermission, setCameraPermission] = useState<'granted' | 'denied' | null>(null);
+  const [isScanning, setIsScanning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
-  // The camera reports the same code on every frame.
-  const hasScannedRef = useRef(false);
   const isComplete = groups.length === RECOVERY_GROUP_COUNT && groups.every(isValidRecoveryGroup);
 
   async function submitCode(code: string, scannedKitId?: string): Promise<void> {
@@ -76,32 +74,15 @@ export function RecoveryCodeEntry({
     return submitCode(groups.join(''));
   }
 
-  async function openScanner(): Promise<void> {
-    const isGranted = await services.cameraPermission.requestPermission().catch(() => false);
-    hasScannedRef.current = false;
-    setErrorMessage(undefined);
-    setCameraPermission(isGranted ? 'granted' : 'denied');
-  }
-
-  function closeScanner(): void {
-    setErrorMessage(undefined);
-    setCameraPermission(null);
-  }
-
   function submitScannedText(text: string): void {
-    if (hasScannedRef.current) return;
-    try {
-      const { kitId, code } = parseKitQrCode(text);
-      hasScannedRef.current = true;
-      setGroups(splitRecoveryCode(code));
-      closeScanner();
-      void submitCode(code, kitId);
-    } catch {
-      setErrorMessage('That QR code isn’t from an Emergency Kit.');
-    }
+    const { kitId, code } = parseKitQrCode(text);
+    setGroups(splitRecoveryCode(code));
+    setIsScanning(false);
+    void submitCode(code, kitId);
   }
 
-  if (cameraPermission) {
+  if (isScanning) {
+    const closeScanner = (): void => setIsScanning(false);
     return (
       <FlowScreen
         title="Scan the kit"
@@ -110,17 +91,13 @@ export function RecoveryCodeEntry({
           <Button label="Type it instead" icon={Keyboard} variant="tonal" onPress={closeScanner} />
         }
       >
-        <QrScanner
-          permission={cameraPermission}
-          onOpenSettings={() => {
-            closeScanner();
-            return services.device.openSystemSettings();
-          }}
-          onScan={submitScannedText}
+        <QrScanStep
+          services={services}
           hint="Point the camera at the QR code on the Emergency Kit."
           alternativeHint="You can type the code instead."
+          onScan={submitScannedText}
+          describeRefusal={() => 'That QR code isn’t from an Emergency Kit.'}
         />
-        {errorMessage && <Banner tone="danger" message={errorMessage} />}
       </FlowScreen>
     );
   }
@@ -140,7 +117,7 @@ export function RecoveryCodeEntry({
             icon={QrCodeIcon}
             variant="tonal"
             isDisabled={isSubmitting}
-            onPress={openScanner}
+            onPress={() => setIsScanning(true)}
           />
           <Button
             label={submitLabel}
