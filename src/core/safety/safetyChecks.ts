@@ -3,7 +3,7 @@ import type { SafetyFacts } from './safetyFacts';
 
 /** A backup is taken daily on opening, so an older one means that backups are not running. */
 const MAX_BACKUP_AGE_MS = 2 * DAY_MS;
-const MAX_OFF_DEVICE_AGE_MS = 30 * DAY_MS;
+export const MAX_OFF_DEVICE_AGE_MS = 30 * DAY_MS;
 const MAX_TEST_AGE_MS = 365 * DAY_MS;
 /** Paired devices' clocks differ. A time further ahead than this proves nothing. */
 const MAX_CLOCK_SKEW_MS = DAY_MS;

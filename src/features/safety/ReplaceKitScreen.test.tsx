@@ -7,15 +7,14 @@ import {
   createPairedVaults,
   syncVaults,
 } from '../../../tests/support/createPairedVaults';
-import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
+import { reopenTestVault } from '../../../tests/support/createTestVault';
 import { confirmDisplayedKit, readDisplayedCode } from '../../../tests/support/kitActions';
 import { launchAndUnlockApp, renderUnlockedApp } from '../../../tests/support/renderApp';
-import { setBackupLocation } from '../../core/backup/backupLocation';
-import { createManualBackup } from '../../core/backup/runBackups';
 import { listOldKitBackups } from '../../core/backup/oldKitBackups';
 import { initializeAcknowledgedKit } from '../../core/kit/kitAcknowledgement';
 import { readPendingKit } from '../../core/vault/emergencyKit';
 import { checkRecoveryCode } from '../../core/vault/recoverVault';
+import { createCopiedVault } from './testing/createCopiedVault';
 
 async function beginReplacement() {
   await openTab('Safety');
@@ -38,14 +37,6 @@ async function isCodeAccepted(services, code) {
     () => true,
     () => false,
   );
-}
-
-async function createVaultWithBackups() {
-  const device = await createTestVault({ records: [{}] });
-  const directory = await device.services.externalStorage.pickDirectory();
-  await setBackupLocation(device.vault, directory, () => {});
-  await createManualBackup(device.vault);
-  return device;
 }
 
 test('once confirmed, the new code opens the vault and the old one does not', async () => {
@@ -84,7 +75,7 @@ test('discarding the new code keeps the old one', async () => {
 });
 
 test('the old kit’s backups can be deleted once a new one is outside the app', async () => {
-  const { services } = await createVaultWithBackups();
+  const { services } = await createCopiedVault();
   await launchAndUnlockApp(services);
   await replaceKitOnScreen();
 
@@ -98,7 +89,7 @@ test('the old kit’s backups can be deleted once a new one is outside the app',
 });
 
 test('the old kit must be kept while a paired device lacks the new one', async () => {
-  const device = await createVaultWithBackups();
+  const device = await createCopiedVault();
   await createJoinedDevice(device, { deviceName: 'Kitchen tablet' });
   device.services.clock.advanceTime(1000);
   await launchAndUnlockApp(device.services);

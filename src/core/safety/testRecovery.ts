@@ -1,21 +1,23 @@
 import { writeAuditEvent } from '../audit/auditLog';
-import { createProgressCounter, scaleProgress, sumSizes, type ProgressListener } from '../progress';
-import { decodeRecord } from '../records/recordRegisters';
-import type { Vault } from '../vault/vault';
-import { writeVaultSettings } from '../vault/vaultSettings';
-import { BackupError } from './BackupError';
-import { readLocalBackup, runBackupExclusive } from './localBackups';
+import { BackupError } from '../backup/BackupError';
+import { runBackupExclusive } from '../backup/localBackups';
 import {
   closeBackup,
   decryptBackupAttachment,
   hasBackupAttachment,
   openBackupWithCode,
   type OpenedBackup,
-} from './openBackup';
-import { mapBackupContents } from './readBackupContents';
-import { ensureCurrentBackup } from './runBackups';
+} from '../backup/openBackup';
+import { mapBackupContents } from '../backup/readBackupContents';
+import { assertOwner, type Session } from '../profiles/session';
+import { createProgressCounter, scaleProgress, sumSizes, type ProgressListener } from '../progress';
+import { decodeRecord } from '../records/recordRegisters';
+import type { TemporaryFile } from '../services/fileSystem';
+import { writeVaultSettings } from '../vault/vaultSettings';
+import { runWithTestedBackup, type BackupOrigin, type TestedBackup } from './testedBackup';
 
 export interface RecoveryTestResult {
+  origin: BackupOrigin;
   kitId: string;
   backupCreatedAt: number;
   profileCount: number;
@@ -30,7 +32,7 @@ export interface RecoveryTestResult {
 async function decryptBackupContents(
   backup: OpenedBackup,
   onProgress: ProgressListener,
-): Promise<RecoveryTestResult> {
+): Promise<Omit<RecoveryTestResult, 'origin'>> {
   const contents = await mapBackupContents(
     backup,
     (id, profileId, entity) => {
@@ -63,23 +65,34 @@ async function decryptBackupContents(
 }
 
 /**
- * Opens the newest backup with nothing but `code`, and decrypts every record and attachment in
- * memory. It first takes a backup if one is due. On success it stores the `recoveryTest` setting
- * (except in read-only mode) and an audit event.
+ * Opens a backup with nothing but `code`, and decrypts every record and attachment in memory. On
+ * success it stores the `recoveryTest` setting (except in read-only mode) and an audit event.
  */
 export async function testRecovery(
-  vault: Vault,
-  code: string,
+  session: Session,
+  { code, chosenFile }: { code: string; chosenFile?: TemporaryFile },
   onProgress?: ProgressListener,
 ): Promise<RecoveryTestResult> {
+  assertOwner(session);
+  const { vault } = session;
   const { services } = vault;
-  const result = await runBackupExclusive(services, async () => {
-    const latest = await ensureCurrentBackup(vault, scaleProgress(onProgress, 0, 30));
-    const archive = await readLocalBackup(services, latest);
+
+  async function testBackup({ archive, origin }: TestedBackup): Promise<RecoveryTestResult> {
     const backup = await openBackupWithCode(services.crypto, archive, code);
-    const onReadProgress = scaleProgress(onProgress, 30, 100);
-    return decryptBackupContents(backup, onReadProgress).finally(() => closeBackup(backup));
-  });
+    try {
+      return {
+        ...(await decryptBackupContents(backup, scaleProgress(onProgress, 30, 100))),
+        origin,
+      };
+    } finally {
+      closeBackup(backup);
+    }
+  }
+
+  const options = { chosenFile, onProgress: scaleProgress(onProgress, 0, 30) };
+  const result = await runBackupExclusive(services, () =>
+    runWithTestedBackup(vault, options, testBackup),
+  );
   const recoveryTest = { kitId: result.kitId, testedAt: services.clock.getTimeMs() };
   await vault.database.runTransaction(async (transaction) => {
     if (!vault.isReadOnly) await writeVaultSettings(transaction, vault, { recoveryTest });
