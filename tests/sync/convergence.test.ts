@@ -38,7 +38,7 @@ interface Family {
   payments: { recordId: string; dueDate: string }[];
   memberId: string;
   memberRecordId: string;
-  /** What really happened, as opposed to the steps that were skipped. */
+  /** The actions and outcomes that occurred; a skipped step adds none. */
   events: Set<string>;
 }
 
@@ -47,18 +47,17 @@ interface Target {
   device: TestDevice;
   peerDevice: TestDevice;
   recordId: string;
-  /** A random number for the action's own use. */
-  amount: number;
+  randomInteger: number;
 }
 
-async function editText({ family, device, recordId, amount }: Target) {
+async function editText({ family, device, recordId, randomInteger }: Target) {
   const text = `Edit ${family.edits.length}`;
-  const changes = amount % 2 ? { title: text } : { fields: { notes: text } };
+  const changes = randomInteger % 2 ? { title: text } : { fields: { notes: text } };
   await patchRecord(device.session, recordId, changes);
   family.edits.push({ recordId, text });
 }
 
-/** Skips two devices that have not heard of each other yet. */
+/** Skips two devices that lack each other's `device` entity. */
 async function syncIfPaired({ vault: initiator }: TestDevice, { vault: responder }: TestDevice) {
   if (findDevice(initiator, responder.deviceId) && findDevice(responder, initiator.deviceId))
     await syncVaults(initiator, responder);
@@ -84,9 +83,9 @@ const DEVICE_ACTIONS = {
     family.recordIds.push(await createRecord(device.session, createTestRecordValues(BILL)));
   },
   sync: ({ device, peerDevice }: Target) => syncIfPaired(device, peerDevice),
-  async dropSync({ family, device, peerDevice, amount }: Target) {
+  async dropSync({ family, device, peerDevice, randomInteger }: Target) {
     const { network } = device.services;
-    network.dropConnectionsAfter(1 + amount);
+    network.dropConnectionsAfter(1 + randomInteger);
     await syncIfPaired(device, peerDevice).catch((error: unknown) => {
       if (!hasErrorCode(error, 'connectionLost') && !hasErrorCode(error, 'handshakeFailed'))
         throw error;
@@ -94,10 +93,10 @@ const DEVICE_ACTIONS = {
     });
     network.dropConnectionsAfter(Infinity);
   },
-  async skewClock({ device: { services }, amount }: Target) {
-    services.clock.setTime(services.clock.getTimeMs() + ((amount % 801) - 400) * DAY_MS);
+  async skewClock({ device: { services }, randomInteger }: Target) {
+    services.clock.setTime(services.clock.getTimeMs() + ((randomInteger % 801) - 400) * DAY_MS);
   },
-  async backUp({ family, device }: Target) {
+  async createBackup({ family, device }: Target) {
     family.backupBytes = await createBackupBytes(device.vault);
   },
   async restoreBackup({ family, device }: Target) {
@@ -130,7 +129,7 @@ const steps = fc.record({
   deviceIndex: fc.nat(59),
   peerOffset: fc.nat(59),
   recordIndex: fc.nat(59),
-  amount: fc.noBias(fc.nat(4_000)),
+  randomInteger: fc.noBias(fc.nat(4_000)),
 });
 
 async function createFamily(deviceCount: number, events: Set<string>): Promise<Family> {
@@ -208,13 +207,13 @@ test('3 to 5 devices converge, and keep every edit unless its record was deleted
       async (deviceCount, scenario) => {
         const family = await createFamily(deviceCount, events);
         const { devices, recordIds } = family;
-        for (const { name, deviceIndex, peerOffset, recordIndex, amount } of scenario) {
+        for (const { name, deviceIndex, peerOffset, recordIndex, randomInteger } of scenario) {
           const device = devices[deviceIndex % devices.length];
           const peerDevice =
             devices[(deviceIndex + 1 + (peerOffset % (devices.length - 1))) % devices.length];
           const recordId = recordIds[recordIndex % recordIds.length];
           if (name in RECORD_ACTIONS && !findSummary(device.session, recordId)) continue;
-          await ACTIONS[name]({ family, device, peerDevice, recordId, amount });
+          await ACTIONS[name]({ family, device, peerDevice, recordId, randomInteger });
           events.add(name);
         }
         await syncAllPairs(family);

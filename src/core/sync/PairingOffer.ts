@@ -91,7 +91,7 @@ export class PairingOffer {
     return this.state === 'valid';
   }
 
-  /** The code survives a trip to another app to send it, so the listener returns to its port. */
+  /** The code stays valid while the app is in the background, so the listener reopens on its port. */
   private updateListener(): Promise<void> {
     const { transport, appLifecycle } = this.endpoint.services;
     return this.listenerMutex.runExclusive(async () => {

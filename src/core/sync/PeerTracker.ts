@@ -1,5 +1,5 @@
-import type { PeerAddress } from '../services/transport';
 import { hasAttachmentFile } from '../attachments/attachmentStore';
+import type { PeerAddress } from '../services/transport';
 import type { Vault } from '../vault/vault';
 import { listPeerDevices, type PairedDevice } from './devices';
 import { formatPeerAddress } from './peerAddress';
@@ -38,7 +38,7 @@ export class PeerTracker {
     }
   }
 
-  /** A peer that holds what this device holds is left alone, so syncs never cause one another. */
+  /** Omits a peer whose digest equals this device's, so that one sync never causes another. */
   async listOutdatedDevices(): Promise<PairedDevice[]> {
     const stateDigest = await readStateDigest(this.vault);
     const outdatedDevices: PairedDevice[] = [];

@@ -15,7 +15,7 @@ import { getFailureCode, type SyncStatusListener } from './syncStatus';
  */
 const PASSIVE_COLLECTIONS: readonly VaultChange['collection'][] = ['snapshot', 'audit'];
 
-/** Syncs automatically while the vault is unlocked, this device is paired and the app is in front. */
+/** Syncs automatically while the vault is unlocked, this device is paired and the app is active. */
 export class SyncEngine {
   private readonly runnerMutex = new Mutex();
   private readonly subscriptions: Unsubscribe[];

@@ -126,7 +126,7 @@ export class SyncRunner {
     return reachedIds;
   }
 
-  /** An advertisement names nobody, so each device's key is tried in turn. */
+  /** An advertisement has no device id, so each device's key is tried in turn. */
   private async syncAtAddress({ address, devices }: Candidate): Promise<string | null> {
     for (const device of devices) {
       if (this.isClosed) return null;

@@ -27,7 +27,7 @@ async function exchangeChanges(
   channel: SecureChannel,
   onProgress?: SyncProgressListener,
 ): Promise<Pick<SyncResult, 'receivedCount' | 'sentCount'>> {
-  const { received, sent } = await receiveAndSend(
+  const { received, sent: sentCount } = await receiveAndSend(
     channel,
     () => receiveChanges(vault, channel, onProgress),
     () => sendChanges(vault, channel, onProgress),
@@ -37,7 +37,7 @@ async function exchangeChanges(
   await mergeRemoteChanges(vault, received, (completedCount, totalCount) =>
     onProgress?.({ stage: 'merging', completedCount, totalCount }),
   );
-  return { receivedCount: countRecordChanges(received.changeSets), sentCount: sent };
+  return { receivedCount: countRecordChanges(received.changeSets), sentCount };
 }
 
 /** Exchanges change sets, key slots and files, stores the result, and closes the connection. */

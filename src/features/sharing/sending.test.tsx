@@ -63,18 +63,29 @@ test('never shows the QR code and the passcode together', async () => {
   expect(screen.queryByLabelText('Share QR code')).toBeNull();
 });
 
-test('revokes from the audit trail, and says what that cannot undo', async () => {
+async function openSentShare() {
   await renderShareForm();
   await pressButton('Show QR code');
   await enterPin();
   await screen.findByLabelText('Share QR code');
   await pressButton('Close');
-
   fireEvent.press(await screen.findByText(/^Priya · QR code/));
+}
+
+test('says beforehand what revoking cannot undo', async () => {
+  await openSentShare();
+
   await pressButton('Revoke');
+
   expect(
     await screen.findByText(/isn’t paired keeps its copy.*can’t be recalled/),
   ).toBeOnTheScreen();
+});
+
+test('lists a revoked share as revoked', async () => {
+  await openSentShare();
+
+  await pressButton('Revoke');
   await pressButton('Revoke share');
   await screen.findByText('This share has ended');
   await pressButton('Back');

@@ -106,7 +106,7 @@ export function describeProgress({ stage, completedCount, totalCount }: SyncProg
   const verb = stage.startsWith('sending') ? 'Sending' : 'Receiving';
   return stage.endsWith('Files')
     ? `${verb} files · ${formatFileSize(completedCount)} of ${formatFileSize(totalCount)}`
-    : `${verb} changes · ${completedCount} of ${totalCount}`;
+    : `${verb} changes · ${Math.floor((100 * completedCount) / totalCount)}%`;
 }
 
 export function formatSyncTime(timeMs: number, nowMs: number, locale: string): string {
@@ -117,7 +117,7 @@ export function formatSyncTime(timeMs: number, nowMs: number, locale: string): s
 export function describeCounts({ receivedCount, sentCount }: SyncResult): string {
   return receivedCount + sentCount === 0
     ? 'Up to date'
-    : `${receivedCount} received, ${sentCount} sent`;
+    : `${formatCount(receivedCount, 'received', 'received')}, ${formatCount(sentCount, 'sent', 'sent')}`;
 }
 
 export function describeClockOffset({ deviceName, clockOffsetMs }: LastSync): string {
