@@ -1,7 +1,8 @@
 import type { ProgressListener } from './progress';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-export const DEFAULT_BATCH_SIZE = 250;
+/** This many records decrypt, convert or store in about a frame without a JIT. */
+export const DEFAULT_BATCH_SIZE = 100;
 
 /** Calls `processBatch` on consecutive slices of `items`, yielding between them. */
 export async function processInBatches<Item>(

@@ -58,7 +58,7 @@ export async function planImport(
     fileIndex.addSummary(summary);
     serializedRows.add(serializedRow);
     const location = vaultMatch ? 'vault' : 'file';
-    return { ...row, summary, duplicate: match && { ...match, location }, isSkippedByDefault };
+    return { summary, duplicate: match && { location, ...match }, isSkippedByDefault, ...row };
   }
 
   const candidates: ImportCandidate[] = [];

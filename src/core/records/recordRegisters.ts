@@ -128,7 +128,7 @@ export function decodeRecord(id: string, profileId: string, entity: Entity): Vau
     else payments.push({ ...(value as Payment), dueDate: key });
   }
 
-  const record: VaultRecord = Object.assign(scalars as Pick<VaultRecord, ScalarRegisterName>, {
+  const record: VaultRecord = {
     id,
     profileId,
     updatedAt: entity.updatedAt,
@@ -137,7 +137,9 @@ export function decodeRecord(id: string, profileId: string, entity: Entity): Vau
     customFields: sortByPosition(customFields),
     attachments: sortByPosition(attachments),
     payments: payments.sort((left, right) => (left.dueDate < right.dueDate ? 1 : -1)),
-  });
+    // Last, because V8 gives every object that extends a leading spread a hidden class of its own.
+    ...(scalars as Pick<VaultRecord, ScalarRegisterName>),
+  };
   record.anchorDay = reconcileAnchorDay(record);
   const { dueDate, recurrence, anchorDay } = record;
   if (dueDate && payments.length > 0) {

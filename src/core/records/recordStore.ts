@@ -19,9 +19,9 @@ import {
   rebuildEntity,
   storeEntityRows,
   writeEntities,
+  writeMappedEntities,
   type EntityWrite,
 } from '../storage/writeEntities';
-import { processInBatches } from '../processInBatches';
 import type { ProgressListener } from '../progress';
 import { getRecordLog, readRecordEntity } from './readRecords';
 import type { Attachment, RecordValues, VaultRecord } from './record';
@@ -113,21 +113,18 @@ export async function writeRecords<Result>(
       async createRecords(valuesList, { profileId, onProgress } = {}) {
         const log = getProfileLog(session, profileId);
         await assertRecordsWithinFreeLimit(transaction, session, valuesList.length);
-        const writes: EntityWrite[] = [];
-        await processInBatches(valuesList, (batch) => {
-          for (const values of batch) {
-            assertValidRecord(values);
-            const valueUpdatedAt = values.value === null ? null : now;
-            const registers = {
-              ...diffRegisters(null, null, values),
-              createdAt: now,
-              valueUpdatedAt,
-            };
-            writes.push(createWrite(createId(services.crypto), null, registers));
-          }
-        });
-        await writeEntities(transaction, log, 'record', writes, onProgress);
-        return writes.map(({ id }) => id);
+        const recordIds: string[] = [];
+        function createRecordWrite(values: RecordValues): EntityWrite {
+          assertValidRecord(values);
+          const id = createId(services.crypto);
+          recordIds.push(id);
+          const registers = diffRegisters(null, null, values);
+          registers.createdAt = now;
+          if (values.value !== null) registers.valueUpdatedAt = now;
+          return createWrite(id, null, registers);
+        }
+        await writeMappedEntities(transaction, log, 'record', valuesList, createRecordWrite, onProgress);
+        return recordIds;
       },
 
       async setTrashed(recordIds, isTrashed) {

@@ -74,7 +74,7 @@ export function mergeChangeSets(
   baseEntity: Entity | null,
   changeSets: readonly ChangeSet[],
 ): MergeResult {
-  const registers = { ...baseEntity?.registers };
+  const registers = baseEntity ? { ...baseEntity.registers } : {};
   const entity = {
     version: baseEntity?.version ?? '',
     updatedAt: baseEntity?.updatedAt ?? 0,

@@ -94,11 +94,22 @@ function createChangeSet(
 }
 
 /** The one write path: appends a change set for each entity and rewrites its row. */
-export async function writeEntities(
+export function writeEntities(
   transaction: Transaction,
   log: EntityLog,
   collection: Collection,
   writes: readonly EntityWrite[],
+): Promise<void> {
+  return writeMappedEntities(transaction, log, collection, writes, (write) => write);
+}
+
+/** Like `writeEntities`, but calls `createWrite` by batch, so that an import never holds them all. */
+export async function writeMappedEntities<Item>(
+  transaction: Transaction,
+  log: EntityLog,
+  collection: Collection,
+  items: readonly Item[],
+  createWrite: (item: Item) => EntityWrite,
   onProgress?: ProgressListener,
 ): Promise<void> {
   // Read-only mode still permits backups and exports, which must stay auditable.
@@ -122,7 +133,7 @@ export async function writeEntities(
       const changeSet = createChangeSet(log, current, values);
       if (!changeSet) continue;
       const key = { logId, deviceId, sequence: ++sequence, collection, entityId: id };
-      rows.push({ ...key, attachmentChanges, body: encryptChangeSet(log, key, changeSet) });
+      rows.push({ attachmentChanges, body: encryptChangeSet(log, key, changeSet), ...key });
       const { entity } = mergeChangeSets(current, [changeSet]);
       entities.set(id, entity);
       batchUpdates.push({ id, collection, entity });
@@ -131,7 +142,7 @@ export async function writeEntities(
     await storeEntityRows(transaction, log, batchUpdates);
   }
 
-  await processInBatches(writes, writeBatch, onProgress);
+  await processInBatches(items, (batch) => writeBatch(batch.map(createWrite)), onProgress);
   if (sequence > initialSequence) await publishUpdates(transaction, log, [collection], 'edit');
 }
 
