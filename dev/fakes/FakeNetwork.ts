@@ -8,6 +8,8 @@ export class FakeNetwork {
   readonly devices: FakeNetworkDevice[] = [];
   /** Every chunk that crossed the network, in order. */
   readonly capturedChunks: { sourceHost: string; bytes: Uint8Array }[] = [];
+  /** False keeps `capturedChunks` from growing, for measuring the app's memory. */
+  isCapturing = true;
   /** Writes are split at this length, because TCP does not preserve their boundaries. */
   maxChunkLength = 16_384;
   isDiscoveryBlocked = false;
@@ -84,7 +86,7 @@ export class FakeNetwork {
     const length = Math.min(bytes.length, this.bytesUntilDrop);
     for (let offset = 0; offset < length; offset += this.maxChunkLength) {
       const chunk = bytes.slice(offset, Math.min(length, offset + this.maxChunkLength));
-      this.capturedChunks.push({ sourceHost, bytes: chunk });
+      if (this.isCapturing) this.capturedChunks.push({ sourceHost, bytes: chunk });
       destination.receiveChunk(chunk);
     }
     this.bytesUntilDrop -= length;
