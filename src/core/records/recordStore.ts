@@ -123,7 +123,14 @@ export async function writeRecords<Result>(
           if (values.value !== null) registers.valueUpdatedAt = now;
           return createWrite(id, null, registers);
         }
-        await writeMappedEntities(transaction, log, 'record', valuesList, createRecordWrite, onProgress);
+        await writeMappedEntities(
+          transaction,
+          log,
+          'record',
+          valuesList,
+          createRecordWrite,
+          onProgress,
+        );
         return recordIds;
       },
 
