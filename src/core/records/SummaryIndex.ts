@@ -1,4 +1,4 @@
-import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
+import type { Cipher } from '../crypto/encryption';
 import type { Transaction } from '../storage/Database';
 import type { EntityIndex, EntityUpdate } from '../storage/entityLog';
 import { readEntities } from '../storage/readEntities';
@@ -7,14 +7,13 @@ import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { ProgressListener } from '../progress';
 import type { RecordSummary } from './record';
 import { summarizeEntity } from './summarizeRecord';
+import { encryptPage, tryDecryptPage, type SummaryPage as Page } from './summaryPage';
 
 const PAGE_COUNT = 128;
 /** A larger batch of decrypted records outlives minor collections, which raises peak memory. */
 const REBUILD_BATCH_SIZE = 50;
 /** This much decrypts and parses within a frame without a JIT. */
 const MAX_BYTES_BEFORE_YIELD = 1024 * 1024;
-
-type Page = readonly RecordSummary[];
 
 /** Summaries to store by record id, where null removes one, grouped by page index. */
 type PageEdits = Map<number, Map<string, RecordSummary | null>>;
@@ -29,6 +28,9 @@ function getPageIndex(recordId: string): number {
  */
 export class SummaryIndex implements EntityIndex {
   private readonly pages: Page[] = Array.from({ length: PAGE_COUNT }, () => []);
+  /** `pages`, split in advance so that the lists are rebuilt by native copies after a save. */
+  private readonly activePages: Page[] = [...this.pages];
+  private readonly trashedPages: Page[] = [...this.pages];
   private readonly uncommittedPages = new WeakMap<Transaction, Map<number, Page>>();
   private readonly stagedEdits = new WeakMap<Transaction, PageEdits>();
   private lists: { active: Page; trashed: Page } | null = null;
@@ -49,8 +51,8 @@ export class SummaryIndex implements EntityIndex {
         bytesSinceYield = 0;
       }
       bytesSinceYield += body.length;
-      const page = tryDecryptJson<Page>(this.profile, `summaries/${pageIndex}`, body);
-      if (page) this.pages[pageIndex] = page;
+      const page = tryDecryptPage(this.profile, pageIndex, body);
+      if (page) this.setPage(pageIndex, page);
       else damagedIndexes.add(pageIndex);
     }
     if (rows.length > 0 && damagedIndexes.size === 0) return;
@@ -105,15 +107,20 @@ export class SummaryIndex implements EntityIndex {
     if (edits) await this.writePages(transaction, edits);
   }
 
+  private setPage(pageIndex: number, page: Page): void {
+    const trashed = page.filter(({ deletedAt }) => deletedAt !== undefined);
+    this.pages[pageIndex] = page;
+    this.trashedPages[pageIndex] = trashed;
+    this.activePages[pageIndex] =
+      trashed.length === 0 ? page : page.filter(({ deletedAt }) => deletedAt === undefined);
+    this.lists = null;
+  }
+
   private getLists(): { active: Page; trashed: Page } {
-    if (this.lists) return this.lists;
-    const active: RecordSummary[] = [];
-    const trashed: RecordSummary[] = [];
-    for (const page of this.pages) {
-      for (const summary of page)
-        (summary.deletedAt === undefined ? active : trashed).push(summary);
-    }
-    return (this.lists = { active, trashed });
+    return (this.lists ??= {
+      active: ([] as Page).concat(...this.activePages),
+      trashed: ([] as Page).concat(...this.trashedPages),
+    });
   }
 
   private async writePages(transaction: Transaction, edits: PageEdits): Promise<void> {
@@ -126,11 +133,7 @@ export class SummaryIndex implements EntityIndex {
       const page = current.filter(({ id }) => !summaries.has(id));
       for (const summary of summaries.values()) if (summary) page.push(summary);
       uncommitted.set(pageIndex, page);
-      return [
-        this.profile.id,
-        pageIndex,
-        encryptJson(this.profile, `summaries/${pageIndex}`, page),
-      ];
+      return [this.profile.id, pageIndex, encryptPage(this.profile, pageIndex, page)];
     });
     await transaction.executeStatement(
       `INSERT INTO summary_pages VALUES (?, ?, ?)
@@ -138,8 +141,7 @@ export class SummaryIndex implements EntityIndex {
       parameterLists,
     );
     transaction.runAfterCommit(() => {
-      for (const [pageIndex, page] of uncommitted) this.pages[pageIndex] = page;
-      this.lists = null;
+      for (const [pageIndex, page] of uncommitted) this.setPage(pageIndex, page);
     });
   }
 }
