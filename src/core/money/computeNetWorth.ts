@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { groupBy } from '../collections';
+import { filterInSteps, runToCompletion, type Computation } from '../computation';
 import type { CategoryId } from '../records/categories';
 import type { RecordSummary } from '../records/record';
 import { createConverter, type Converter, type Rates } from './converter';
@@ -11,7 +12,7 @@ import {
   hasRecurringPayment,
   hasValue,
   PAYMENTS_PER_YEAR,
-  subtotalRecords,
+  subtotalRecordsInSteps,
   sumByCurrency,
   type Subtotal,
 } from './subtotals';
@@ -76,13 +77,13 @@ function convertSums(sums: Map<string, Big>, { convert }: Converter): Big {
   return sumAmounts([...sums].flatMap(([currency, amount]) => convert(amount, currency) ?? []));
 }
 
-export function computeNetWorth(
+export function* computeNetWorthInSteps(
   summaries: readonly RecordSummary[],
   rates: Rates,
   currency: string,
-): NetWorth {
+): Computation<NetWorth> {
   const converter = createConverter(rates, currency);
-  const subtotals = subtotalRecords(summaries);
+  const subtotals = yield* subtotalRecordsInSteps(summaries);
   const usedCurrencies = [...subtotals.values, ...subtotals.payments].map((item) => item.currency);
   const foreignCurrencies = [...new Set(usedCurrencies)].filter((code) => code !== currency).sort();
   const missingCurrencies = foreignCurrencies.filter((code) => !converter.getRate(code));
@@ -121,6 +122,15 @@ export function computeNetWorth(
     countries: sortByAmount(countries),
     foreignCurrencies,
     missingCurrencies,
-    excludedRecords: missingCurrencies.length > 0 ? summaries.filter(isExcluded) : [],
+    excludedRecords:
+      missingCurrencies.length > 0 ? yield* filterInSteps(summaries, isExcluded) : [],
   };
+}
+
+export function computeNetWorth(
+  summaries: readonly RecordSummary[],
+  rates: Rates,
+  currency: string,
+): NetWorth {
+  return runToCompletion(computeNetWorthInSteps(summaries, rates, currency));
 }

@@ -1,3 +1,4 @@
+import { runInSlices } from '../computation';
 import { deriveIdentifier } from '../crypto/encryption';
 import type { ProfileLog, Session } from '../profiles/session';
 import { toCalendarDate } from '../schedule/calendarDate';
@@ -9,7 +10,7 @@ import { writeEntities } from '../storage/writeEntities';
 import { getVaultSettings } from '../vault/vaultSettings';
 import { createConverter, type Converter } from './converter';
 import { readRates } from './rateStore';
-import { getSignedAmount, subtotalRecords, sumByCurrency } from './subtotals';
+import { getSignedAmount, subtotalRecordsInSteps, sumByCurrency, type Subtotal } from './subtotals';
 
 const PRICE_SIGNIFICANT_DIGITS = 18;
 
@@ -56,8 +57,7 @@ async function readLatestSnapshot(
   return entity ? getFieldValues<Snapshot>(entity) : (await readSnapshots(reader, log, date))[0];
 }
 
-function computeTotals(log: ProfileLog, converter: Converter): SnapshotTotals {
-  const { values } = subtotalRecords(log.index.getActiveSummaries());
+function computeTotals(values: readonly Subtotal[], converter: Converter): SnapshotTotals {
   const sums = [...sumByCurrency(values, getSignedAmount)];
   const totals: SnapshotTotals = { subtotals: {}, currency: converter.currency, prices: {} };
   // Sorted, because totals are compared as JSON.
@@ -69,7 +69,10 @@ function computeTotals(log: ProfileLog, converter: Converter): SnapshotTotals {
   return totals;
 }
 
-/** Stores today's totals for each profile that the session can open, where they have changed. */
+/**
+ * Stores today's totals for each profile that the session can open, where they have changed. It
+ * skips a profile whose records change meanwhile, so call it again after each change.
+ */
 export async function writeSnapshots(session: Session): Promise<void> {
   const { vault } = session;
   if (vault.isReadOnly) return;
@@ -79,8 +82,11 @@ export async function writeSnapshots(session: Session): Promise<void> {
   );
   const date = toCalendarDate(vault.services.clock.getTimeMs());
   for (const log of session.profileLogs.values()) {
+    const summaries = log.index.getActiveSummaries();
+    const { values } = await runInSlices(subtotalRecordsInSteps(summaries), vault.services);
+    const totals = computeTotals(values, converter);
     await vault.database.runTransaction(async (transaction) => {
-      const totals = computeTotals(log, converter);
+      if (log.index.getActiveSummaries() !== summaries) return;
       const latest = await readLatestSnapshot(transaction, log, date);
       const isUnchanged = latest
         ? areValuesEqual(latest.totals, totals)

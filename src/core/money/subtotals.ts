@@ -1,5 +1,6 @@
 import type Big from 'big.js';
 
+import { forEachInSteps, type Computation } from '../computation';
 import { CATEGORY_IDS, type CategoryId } from '../records/categories';
 import type { RecordSummary } from '../records/record';
 import { getTemplate } from '../records/templates';
@@ -50,15 +51,14 @@ function listSubtotals(groups: Groups): Subtotal[] {
 }
 
 /** The one pass over the records. Everything after it scales with the number of groups. */
-export function subtotalRecords(summaries: readonly RecordSummary[]): {
-  values: Subtotal[];
-  payments: Subtotal[];
-} {
+export function* subtotalRecordsInSteps(
+  summaries: readonly RecordSummary[],
+): Computation<{ values: Subtotal[]; payments: Subtotal[] }> {
   const values: Groups = new Map();
   const payments: Groups = new Map();
-  for (const summary of summaries) {
+  yield* forEachInSteps(summaries, (summary) => {
     const { currency, value, paymentAmount, recurrence } = summary;
-    if (!currency) continue;
+    if (!currency) return;
     if (value !== undefined && hasValue(summary)) {
       const assetKind = summary.isInvestment ? summary.category : 'asset';
       const kind = summary.isLiability ? 'liability' : assetKind;
@@ -68,7 +68,7 @@ export function subtotalRecords(summaries: readonly RecordSummary[]): {
     if (paymentAmount !== undefined && recurrence) {
       addToGroup(payments, currency + recurrence, summary, paymentAmount);
     }
-  }
+  });
   return { values: listSubtotals(values), payments: listSubtotals(payments) };
 }
 

@@ -1,15 +1,16 @@
+import fc from 'fast-check';
+
+import { STEP_SIZE } from '../computation';
 import { listTags, searchRecords, sortByTitle } from './search';
 import { createSummary } from './testing/createSummary';
 
 const SUMMARIES = [
   createSummary('Mortgage', {
-    category: 'loan',
     searchText: 'mortgage credit agricole 4242',
     tags: ['Home', 'Joint'],
   }),
   createSummary('Store credit', { kind: 'Savings', tags: ['joint'] }),
   createSummary('Crédit Agricole'),
-  createSummary('Old credit card', { deletedAt: 1, tags: ['Old'] }),
 ];
 
 test.each([
@@ -20,17 +21,35 @@ test.each([
   ],
   ['requires every word, in any order', { query: ' 4242  agricole' }, ['Mortgage']],
   [
-    'lists everything outside Trash for a blank query',
+    'lists everything for a blank query',
     { query: ' ' },
     ['Mortgage', 'Store credit', 'Crédit Agricole'],
   ],
   ['treats punctuation as text', { query: '.*' }, []],
-  ['filters by category', { query: 'credit', category: 'loan' }, ['Mortgage']],
+  ['finds no words that are split between two records', { query: '4242 store' }, []],
   ['filters by kind', { kind: 'Savings' }, ['Store credit']],
   ['matches a tag in any case', { tags: ['JOINT'] }, ['Mortgage', 'Store credit']],
   ['requires every tag', { tags: ['Joint', 'Home'] }, ['Mortgage']],
 ])('%s', (_description, filter, expectedTitles) => {
   expect(searchRecords(SUMMARIES, filter).map(({ title }) => title)).toEqual(expectedTitles);
+});
+
+test('finds exactly the records that hold every word, across several blocks', () => {
+  const text = fc.string({ unit: fc.constantFrom('a', 'b', '東', ' '), maxLength: 6 });
+  const summaries = fc
+    .sample(text, { seed: 1, numRuns: STEP_SIZE * 2.5 })
+    .map((title, index) => createSummary(title, { id: String(index) }));
+  const listIds = (items) => items.map(({ id }) => id).sort();
+
+  fc.assert(
+    fc.property(text, (query) => {
+      const expectedMatches = summaries.filter(({ searchText }) =>
+        query.split(' ').every((word) => searchText.includes(word)),
+      );
+      expect(listIds(searchRecords(summaries, { query }))).toEqual(listIds(expectedMatches));
+    }),
+    { seed: 2, numRuns: 60 },
+  );
 });
 
 test('sorts titles by letter and number, ignoring case and accents', () => {
@@ -46,7 +65,7 @@ test('sorts titles by letter and number, ignoring case and accents', () => {
   ]);
 });
 
-test('lists the tags outside Trash, most used first', () => {
+test('lists the tags, most used first', () => {
   expect(listTags(SUMMARIES)).toEqual([
     { tag: 'Joint', count: 2 },
     { tag: 'Home', count: 1 },

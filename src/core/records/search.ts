@@ -1,14 +1,20 @@
-import { sortByKey } from '../collections';
+import { sortByKeyInSteps } from '../collections';
+import {
+  filterInSteps,
+  forEachBatchInSteps,
+  forEachInSteps,
+  runToCompletion,
+  type Computation,
+} from '../computation';
 import { memoizeByKey } from '../text/memoizeByKey';
 import { normalizeText } from '../text/normalizeText';
-import type { CategoryId } from './categories';
 import type { RecordSummary } from './record';
+import { SearchBlock, type RankedMatches } from './SearchBlock';
 
 type Titled = Pick<RecordSummary, 'title'>;
 
 export interface RecordFilter {
   query?: string;
-  category?: CategoryId | null;
   /** A record must have all of them. */
   tags?: readonly string[];
   kind?: string | null;
@@ -21,65 +27,59 @@ export interface TagCount {
 
 const SORT_KEY_NUMBER_WIDTH = 12;
 
-// Keyed by summary, so that the keys are collected with the summaries when the vault locks.
+// Weak, so that both caches are collected with the summaries when the vault locks.
+const blocksByList = new WeakMap<readonly RecordSummary[], SearchBlock[]>();
 const sortKeys = new WeakMap<Titled, string>();
 
-/** The length of the shortest prefix of `text` that holds every word, or -1 when one is absent. */
-function findMatchEnd(text: string, words: readonly string[]): number {
-  let matchEnd = 0;
-  // An indexed loop allocates no closure or iterator per record, which matters without a JIT.
-  for (let index = 0; index < words.length; index++) {
-    const word = words[index] as string;
-    const offset = text.indexOf(word);
-    if (offset === -1) return -1;
-    if (offset + word.length > matchEnd) matchEnd = offset + word.length;
-  }
-  return matchEnd;
-}
-
-function filterByTags(
+function* matchQueryInSteps(
   summaries: readonly RecordSummary[],
-  tags: readonly string[],
-): readonly RecordSummary[] {
-  const normalizeTag = memoizeByKey(normalizeText);
-  return tags.map(normalizeTag).reduce((matches, requiredTag) => {
-    const isRequiredTag = (tag: string): boolean => normalizeTag(tag) === requiredTag;
-    return matches.filter((summary) => summary.tags?.some(isRequiredTag));
-  }, summaries);
+  normalizedQuery: string,
+): Computation<RecordSummary[]> {
+  const blocks = blocksByList.get(summaries) ?? [];
+  blocksByList.set(summaries, blocks);
+  const matches: RankedMatches = { prefix: [], title: [], field: [] };
+  yield* forEachBatchInSteps(summaries, (batch, batchIndex) => {
+    const block = (blocks[batchIndex] ??= new SearchBlock(batch));
+    block.collectMatches(normalizedQuery, matches);
+  });
+  return matches.prefix.concat(matches.title, matches.field);
 }
 
 /**
- * Returns the records outside Trash that match every word and filter. Title matches come first;
- * otherwise the order of `summaries` is kept, so sort once and not on each keystroke.
+ * Returns the summaries that match every word and filter. Title matches come first; otherwise the
+ * order of `summaries` is kept. The first search of an array indexes it, so pass the same array,
+ * unchanged, on each keystroke.
  */
+export function* searchRecordsInSteps(
+  summaries: readonly RecordSummary[],
+  { query = '', tags = [], kind }: RecordFilter,
+): Computation<readonly RecordSummary[]> {
+  const normalizedQuery = normalizeText(query);
+  let matches = normalizedQuery ? yield* matchQueryInSteps(summaries, normalizedQuery) : summaries;
+  if (kind) matches = yield* filterInSteps(matches, (summary) => summary.kind === kind);
+  const normalizeTag = memoizeByKey(normalizeText);
+  for (const requiredTag of tags.map(normalizeTag)) {
+    const isRequiredTag = (tag: string): boolean => normalizeTag(tag) === requiredTag;
+    matches = yield* filterInSteps(
+      matches,
+      (summary) => summary.tags?.some(isRequiredTag) ?? false,
+    );
+  }
+  return matches;
+}
+
 export function searchRecords(
   summaries: readonly RecordSummary[],
-  { query = '', category, tags = [], kind }: RecordFilter,
-): RecordSummary[] {
-  const normalizedQuery = normalizeText(query);
-  const words = normalizedQuery === '' ? [] : [...new Set(normalizedQuery.split(' '))];
-  const prefixMatches: RecordSummary[] = [];
-  const titleMatches: RecordSummary[] = [];
-  const fieldMatches: RecordSummary[] = [];
-  // One pass matches and ranks, because a large vault's summaries do not fit the CPU cache.
-  filterByTags(summaries, tags).forEach((summary) => {
-    const { searchText } = summary;
-    const matchEnd = findMatchEnd(searchText, words);
-    if (matchEnd === -1 || summary.deletedAt !== undefined) return;
-    if ((category && summary.category !== category) || (kind && summary.kind !== kind)) return;
-    // `searchText` starts with the title, so no title has to be normalised on a keystroke.
-    if (matchEnd > summary.title.length) fieldMatches.push(summary);
-    else if (searchText.startsWith(normalizedQuery)) prefixMatches.push(summary);
-    else titleMatches.push(summary);
-  });
-  return prefixMatches.concat(titleMatches, fieldMatches);
+  filter: RecordFilter,
+): readonly RecordSummary[] {
+  return runToCompletion(searchRecordsInSteps(summaries, filter));
 }
 
 function padNumber(digits: string): string {
   return digits.padStart(SORT_KEY_NUMBER_WIDTH, '0');
 }
 
-export function getSortKey(summary: Titled): string {
+function getSortKey(summary: Titled): string {
   let key = sortKeys.get(summary);
   if (key === undefined) {
     key = normalizeText(summary.title).replace(/\d+/g, padNumber);
@@ -89,24 +89,30 @@ export function getSortKey(summary: Titled): string {
 }
 
 /** Ignores case and accents, and puts "Flat 2" before "Flat 10". */
-export function sortByTitle<Item extends Titled>(summaries: readonly Item[]): Item[] {
-  return sortByKey(summaries, getSortKey);
+export function sortByTitleInSteps<Item extends Titled>(
+  items: readonly Item[],
+): Computation<Item[]> {
+  return sortByKeyInSteps(items, getSortKey);
 }
 
-/** The tags in use outside Trash, most used first. Spellings that differ only in case are one tag. */
-export function listTags(summaries: readonly RecordSummary[]): TagCount[] {
+export function sortByTitle<Item extends Titled>(items: readonly Item[]): Item[] {
+  return runToCompletion(sortByTitleInSteps(items));
+}
+
+/** The tags in use, most used first. Spellings that differ only in case are one tag. */
+export function* listTagsInSteps(summaries: readonly RecordSummary[]): Computation<TagCount[]> {
   const normalizeTag = memoizeByKey(normalizeText);
   const countsByKey = new Map<string, TagCount>();
-  for (const { tags, deletedAt } of summaries) {
-    if (!tags || deletedAt !== undefined) continue;
-    for (const tag of tags) {
-      const entry = countsByKey.get(normalizeTag(tag));
-      if (entry) entry.count += 1;
-      else countsByKey.set(normalizeTag(tag), { tag, count: 1 });
-    }
+  function countTag(tag: string): void {
+    const entry = countsByKey.get(normalizeTag(tag));
+    if (entry) entry.count += 1;
+    else countsByKey.set(normalizeTag(tag), { tag, count: 1 });
   }
-  return [...countsByKey.values()].sort(
-    (left, right) =>
-      right.count - left.count || (normalizeTag(left.tag) < normalizeTag(right.tag) ? -1 : 1),
-  );
+  yield* forEachInSteps(summaries, ({ tags }) => tags?.forEach(countTag));
+  const byName = yield* sortByKeyInSteps([...countsByKey.values()], ({ tag }) => normalizeTag(tag));
+  return yield* sortByKeyInSteps(byName, ({ count }) => -count);
+}
+
+export function listTags(summaries: readonly RecordSummary[]): TagCount[] {
+  return runToCompletion(listTagsInSteps(summaries));
 }

@@ -1,10 +1,15 @@
 import fc from 'fast-check';
 
+import { runToCompletion } from '../computation';
 import { addDays } from './calendarDate';
 import { getNextDueDate } from './getNextDueDate';
-import { listReminders } from './reminders';
+import { listRemindersInSteps } from './reminders';
 
 const TODAY = '2027-03-15';
+
+function listReminders(summaries) {
+  return runToCompletion(listRemindersInSteps(summaries, TODAY, false));
+}
 
 const schedule = fc.record({
   dueDate: fc.integer({ min: -900, max: 400 }).map((dayCount) => addDays(TODAY, dayCount)),
@@ -12,7 +17,7 @@ const schedule = fc.record({
   reminderOffsetsDays: fc.subarray([30, 7, 1, 0]),
 });
 
-/** Steps through every occurrence, with none of the shortcuts of `listReminders`. */
+/** Steps through every occurrence, with none of the shortcuts of `listRemindersInSteps`. */
 function listExpectedDates({ dueDate, recurrence, reminderOffsetsDays }) {
   const anchorDay = Number(dueDate.slice(8));
   const dates = [];
@@ -29,7 +34,7 @@ test('lists the nearest reminders of any number of schedules, however overdue', 
   fc.assert(
     fc.property(fc.array(schedule, { maxLength: 300, size: 'max' }), (schedules) => {
       const summaries = schedules.map((values, index) => ({ id: String(index), ...values }));
-      const dates = listReminders(summaries, TODAY, false).map(({ date }) => date);
+      const dates = listReminders(summaries).map(({ date }) => date);
       expect(selectNearest(dates)).toEqual(
         selectNearest(schedules.flatMap(listExpectedDates).sort()),
       );
@@ -41,5 +46,5 @@ test('lists the nearest reminders of any number of schedules, however overdue', 
 test('lists the reminders of an expiry many years ahead', () => {
   const timelineDates = [{ kind: 'expiry', date: '2036-07-01', fieldKey: 'expiryDate' }];
   const summary = { id: 'a', timelineDates, reminderOffsetsDays: [30] };
-  expect(listReminders([summary], TODAY, false)).toMatchObject([{ date: '2036-06-01' }]);
+  expect(listReminders([summary])).toMatchObject([{ date: '2036-06-01' }]);
 });

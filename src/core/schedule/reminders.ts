@@ -1,3 +1,5 @@
+import { sortByKeyInSteps } from '../collections';
+import { filterInSteps, forEachInSteps, type Computation } from '../computation';
 import type { RecordSummary } from '../records/record';
 import { formatCount } from '../text/formatCount';
 import { addDays } from './calendarDate';
@@ -5,7 +7,6 @@ import {
   hasTimelineDate,
   hasTimelineDateUntil,
   listRecordTimeline,
-  sortByDate,
   type TimelineItem,
 } from './timeline';
 import type { CalendarDate } from './types';
@@ -63,22 +64,22 @@ export function getReminderRecordId(reminderId: string): string {
  * Every reminder from `today` to `dayCount` days later. With `includesLaterDates`, also those of
  * dates beyond that period, without their repeats.
  */
-function listPeriodReminders(
+function* listPeriodRemindersInSteps(
   summaries: readonly RecordSummary[],
   today: CalendarDate,
   dayCount: number,
   { showsRecordNames, includesLaterDates }: PeriodOptions,
-): Reminder[] {
+): Computation<Reminder[]> {
   // Records share a few offsets, so each offset's dates are computed once.
   const datesByDayCount: CalendarDate[] = [];
   const getDateAfter = (count: number): CalendarDate =>
     (datesByDayCount[count] ??= addDays(today, count));
 
   const reminders: Reminder[] = [];
-  for (const summary of summaries) {
+  yield* forEachInSteps(summaries, (summary) => {
     const { reminderOffsetsDays = [], title } = summary;
     const endDate = getDateAfter(dayCount + Math.max(0, ...reminderOffsetsDays));
-    if (!includesLaterDates && !hasTimelineDateUntil(summary, endDate)) continue;
+    if (!includesLaterDates && !hasTimelineDateUntil(summary, endDate)) return;
     const recordTitle = showsRecordNames ? title : undefined;
     for (const { id, kind, date: eventDate } of listRecordTimeline(summary, today, endDate)) {
       for (const offsetDays of reminderOffsetsDays) {
@@ -88,33 +89,36 @@ function listPeriodReminders(
         reminders.push({ id: `${id}/${offsetDays}`, date, kind, offsetDays, recordTitle });
       }
     }
-  }
+  });
   return reminders;
 }
 
-function listCandidateReminders(
+function* listCandidateRemindersInSteps(
   summaries: readonly RecordSummary[],
   today: CalendarDate,
   showsRecordNames: boolean,
-): Reminder[] {
+): Computation<Reminder[]> {
   for (const dayCount of SEARCH_DAY_COUNTS) {
-    const reminders = listPeriodReminders(summaries, today, dayCount, { showsRecordNames });
+    const reminders = yield* listPeriodRemindersInSteps(summaries, today, dayCount, {
+      showsRecordNames,
+    });
     // Today's reminders may already have fired, so they do not count as enough.
     const laterCount = reminders.filter(({ date }) => date > today).length;
     if (laterCount >= MAX_STORED_REMINDERS) return reminders;
   }
   const options = { showsRecordNames, includesLaterDates: true };
-  return listPeriodReminders(summaries, today, MAX_PROJECTION_DAY_COUNT, options);
+  return yield* listPeriodRemindersInSteps(summaries, today, MAX_PROJECTION_DAY_COUNT, options);
 }
 
 /** The nearest reminders of one profile from `today` on, earliest first. */
-export function listReminders(
+export function* listRemindersInSteps(
   summaries: readonly RecordSummary[],
   today: CalendarDate,
   showsRecordNames: boolean,
-): Reminder[] {
-  const datedSummaries = summaries.filter(hasTimelineDate);
-  const sorted = sortByDate(listCandidateReminders(datedSummaries, today, showsRecordNames));
+): Computation<Reminder[]> {
+  const datedSummaries = yield* filterInSteps(summaries, hasTimelineDate);
+  const candidates = yield* listCandidateRemindersInSteps(datedSummaries, today, showsRecordNames);
+  const sorted = yield* sortByKeyInSteps(candidates, ({ date }) => date);
   return [
     ...sorted.filter(({ date }) => date === today).slice(0, MAX_STORED_REMINDERS),
     ...sorted.filter(({ date }) => date > today).slice(0, MAX_STORED_REMINDERS),

@@ -1,13 +1,14 @@
 import { Mutex } from 'async-mutex';
 
+import { sortByKey } from '../collections';
+import { runInSlices } from '../computation';
 import { listProfiles } from '../profiles/profile';
 import type { Session } from '../profiles/session';
 import type { ScheduledNotification } from '../services/notifier';
 import { areValuesEqual } from '../storage/entity';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
 import { toCalendarDate, toLocalTimeMs } from './calendarDate';
-import { describeReminder, listReminders, type Reminder } from './reminders';
-import { sortByDate } from './timeline';
+import { describeReminder, listRemindersInSteps, type Reminder } from './reminders';
 
 const REMINDER_HOUR = 9;
 
@@ -25,25 +26,26 @@ interface ReminderTable {
 const schedulingMutex = new Mutex();
 
 /** Recomputes the profiles that the session can open, and keeps the stored ones of the others. */
-function collectReminders(
+async function collectReminders(
   { vault, profileLogs }: Session,
   stored: ReminderTable['remindersByProfileId'],
-): ReminderTable['remindersByProfileId'] {
+): Promise<ReminderTable['remindersByProfileId']> {
   const today = toCalendarDate(vault.services.clock.getTimeMs());
-  const entries = listProfiles(vault).map(({ id, showsRecordNamesInNotifications: showsNames }) => {
+  const remindersByProfileId: ReminderTable['remindersByProfileId'] = {};
+  for (const { id, showsRecordNamesInNotifications: showsNames } of listProfiles(vault)) {
     const summaries = profileLogs.get(id)?.index.getActiveSummaries();
-    if (summaries) return [id, listReminders(summaries, today, showsNames)] as const;
-    const reminders = stored[id] ?? [];
-    return [
-      id,
-      showsNames ? reminders : reminders.map(({ recordTitle, ...rest }) => rest),
-    ] as const;
-  });
-  return Object.fromEntries(entries);
+    const reminders = summaries
+      ? await runInSlices(listRemindersInSteps(summaries, today, showsNames), vault.services)
+      : (stored[id] ?? []);
+    remindersByProfileId[id] = showsNames
+      ? reminders
+      : reminders.map(({ recordTitle, ...rest }) => rest);
+  }
+  return remindersByProfileId;
 }
 
 function selectNotifications(reminders: Reminder[], nowMs: number): ScheduledNotification[] {
-  const upcoming = sortByDate(reminders)
+  const upcoming = sortByKey(reminders, ({ date }) => date)
     .map((reminder) => ({ reminder, fireAtMs: toLocalTimeMs(reminder.date, REMINDER_HOUR) }))
     .filter(({ fireAtMs }) => fireAtMs > nowMs);
   const notifications = upcoming
@@ -71,7 +73,10 @@ export function scheduleReminders(session: Session): Promise<number> {
   const { notifier, clock } = services;
   return schedulingMutex.runExclusive(async () => {
     const stored = await readLocalSecret<ReminderTable>(database, log, 'reminders');
-    const remindersByProfileId = collectReminders(session, stored?.remindersByProfileId ?? {});
+    const remindersByProfileId = await collectReminders(
+      session,
+      stored?.remindersByProfileId ?? {},
+    );
     const reminders = Object.values(remindersByProfileId).flat();
     const notifications = selectNotifications(reminders, clock.getTimeMs());
     const table = { remindersByProfileId, scheduledIds: notifications.map(({ id }) => id) };

@@ -1,12 +1,13 @@
+import { runToCompletion } from '../computation';
 import { createConverter } from '../money/converter';
 import { sumAmountsDue } from './sumAmountsDue';
-import { listTimeline } from './timeline';
+import { listTimelineInSteps } from './timeline';
 
 const TODAY = '2027-01-11';
 
 function listItems(...summaries) {
   const completeSummaries = summaries.map((summary, index) => ({ id: `r${index}`, ...summary }));
-  return listTimeline(completeSummaries, TODAY, '2027-03-31');
+  return runToCompletion(listTimelineInSteps(completeSummaries, TODAY, '2027-03-31'));
 }
 
 const listDates = (summary) => listItems(summary).map(({ date }) => date);

@@ -1,4 +1,5 @@
-import { sortByKey } from '../collections';
+import { sortByKeyInSteps } from '../collections';
+import { filterInSteps, forEachInSteps, type Computation } from '../computation';
 import type { RecordSummary } from '../records/record';
 import { getDayOfMonth } from './calendarDate';
 import { getNextDueDate, getOccurrenceBefore } from './getNextDueDate';
@@ -62,31 +63,31 @@ export function listRecordTimeline(
   return items;
 }
 
-export function sortByDate<Item extends { date: CalendarDate }>(items: readonly Item[]): Item[] {
-  return sortByKey(items, ({ date }) => date);
-}
-
 /** Every overdue and upcoming item, earliest first. */
-export function listTimeline(
+export function* listTimelineInSteps(
   summaries: readonly RecordSummary[],
   today: CalendarDate,
   projectionEndDate: CalendarDate,
-): TimelineItem[] {
-  return sortByDate(
-    summaries
-      .filter(hasTimelineDate)
-      .flatMap((summary) => listRecordTimeline(summary, today, projectionEndDate)),
-  );
+): Computation<TimelineItem[]> {
+  const items: TimelineItem[] = [];
+  yield* forEachInSteps(summaries, (summary) => {
+    if (!hasTimelineDate(summary)) return;
+    items.push(...listRecordTimeline(summary, today, projectionEndDate));
+  });
+  return yield* sortByKeyInSteps(items, ({ date }) => date);
 }
 
 /** The overdue items and those up to `endDate`, earliest first. */
-export function listTimelineUntil(
+export function* listTimelineUntilInSteps(
   summaries: readonly RecordSummary[],
   today: CalendarDate,
   endDate: CalendarDate,
-): TimelineItem[] {
-  const nearSummaries = summaries.filter((summary) => hasTimelineDateUntil(summary, endDate));
-  return listTimeline(nearSummaries, today, endDate).filter(({ date }) => date <= endDate);
+): Computation<TimelineItem[]> {
+  const nearSummaries = yield* filterInSteps(summaries, (summary) =>
+    hasTimelineDateUntil(summary, endDate),
+  );
+  const items = yield* listTimelineInSteps(nearSummaries, today, endDate);
+  return yield* filterInSteps(items, ({ date }) => date <= endDate);
 }
 
 export function hasTimelineDateUntil(
@@ -100,3 +101,5 @@ export function hasTimelineDateUntil(
 export function hasTimelineDate({ dueDate, timelineDates }: RecordSummary): boolean {
   return dueDate !== undefined || timelineDates !== undefined;
 }
+
+export { listTimelineInSteps as listTimeline, listTimelineUntilInSteps as listTimelineUntil };

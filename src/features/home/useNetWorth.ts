@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 
-import { computeNetWorth, type NetWorth } from '../../core/money/computeNetWorth';
+import { computeNetWorthInSteps, type NetWorth } from '../../core/money/computeNetWorth';
 import type { RecordSummary } from '../../core/records/record';
 import { useAppSelector } from '../../state/hooks';
+import { useComputation, type Computed } from '../../state/useComputation';
 import type { Query } from '../../state/useQuery';
 import { useRates } from '../../state/useRates';
 import { useSummaries, useVaultSettings } from '../../state/vaultHooks';
@@ -12,13 +13,17 @@ export function useScopedSummaries(): readonly RecordSummary[] {
   return useSummaries(useAppSelector((state) => state.session.scope));
 }
 
-export function useNetWorth(summaries: readonly RecordSummary[]): Query<NetWorth> {
+export function useNetWorth(
+  summaries: readonly RecordSummary[],
+): Query<NetWorth> & Computed<NetWorth> {
   const ratesQuery = useRates();
   const rates = ratesQuery.data;
   const { preferredCurrency } = useVaultSettings();
-  const data = useMemo(
-    () => rates && computeNetWorth(summaries, rates, preferredCurrency),
+  const compute = useCallback(
+    function* () {
+      return rates && (yield* computeNetWorthInSteps(summaries, rates, preferredCurrency));
+    },
     [summaries, rates, preferredCurrency],
   );
-  return { ...ratesQuery, data };
+  return { ...ratesQuery, ...useComputation(compute) };
 }

@@ -27,7 +27,7 @@ function CategoryTile({
   onPress,
 }: {
   category: CategoryId;
-  count: number;
+  count: number | undefined;
   onPress: () => void;
 }): ReactNode {
   const styles = useStyles();
@@ -35,7 +35,9 @@ function CategoryTile({
   const { pluralName } = getTemplate(category);
   return (
     <Touchable
-      aria-label={`${pluralName}, ${formatCount(count, 'record')}`}
+      aria-label={
+        count === undefined ? pluralName : `${pluralName}, ${formatCount(count, 'record')}`
+      }
       onPress={onPress}
       style={styles.tile}
       pressedStyle={styles.pressed}
@@ -43,7 +45,7 @@ function CategoryTile({
       <View style={styles.tileTop}>
         <CategoryIcon category={category} size={30} />
         <Text variant="heading" color={count === 0 ? 'textMuted' : 'text'} isTabular>
-          {formatDecimal(count, locale)}
+          {count === undefined ? '…' : formatDecimal(count, locale)}
         </Text>
       </View>
       <Text variant="action">{pluralName}</Text>
@@ -62,7 +64,8 @@ function useTileWidth(): (groupId: CategoryGroupId) => `${number}%` {
 }
 
 interface CategoryGridProps {
-  counts: ReadonlyMap<CategoryId, number>;
+  /** Undefined while the records are being counted. */
+  counts: ReadonlyMap<CategoryId, number> | undefined;
   onSelect: (category: CategoryId) => void;
 }
 
@@ -79,7 +82,7 @@ export function CategoryGrid({ counts, onSelect }: CategoryGridProps): ReactNode
           <View key={category} style={[styles.cell, { width: getTileWidth(groupId) }]}>
             <CategoryTile
               category={category}
-              count={counts.get(category) ?? 0}
+              count={counts && (counts.get(category) ?? 0)}
               onPress={() => onSelect(category)}
             />
           </View>

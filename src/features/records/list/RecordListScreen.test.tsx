@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressButton } from '../../../../tests/support/appActions';
 import { renderUnlockedApp } from '../../../../tests/support/renderApp';
-import { SORT_BATCH_SIZE } from '../../../core/records/sortInBatches';
+import { STEP_SIZE } from '../../../core/computation';
 import { openCategory, openRecord } from '../testing/recordActions';
 
 const ACCOUNTS = [{ title: 'Checking', tags: ['joint'] }, { title: 'Savings' }];
@@ -78,11 +78,13 @@ test('the list shows a saved change', async () => {
   expect(await screen.findByRole('button', { name: /Rainy day/ })).toBeOnTheScreen();
 });
 
-test('a list that sorts in batches shows a saved change', async () => {
-  const records = Array.from({ length: SORT_BATCH_SIZE + 1 }, (_, index) => ({
+test('a list that takes several frames shows a saved change', async () => {
+  const records = Array.from({ length: STEP_SIZE + 1 }, (_, index) => ({
     title: `Account ${index}`,
   }));
-  await renderUnlockedApp({ records });
+  const { services } = await renderUnlockedApp({ records });
+  let monotonicMs = services.clock.getMonotonicMs();
+  jest.spyOn(services.clock, 'getMonotonicMs').mockImplementation(() => (monotonicMs += 10));
   await openRecord('Bank accounts', '^Account 2\\b');
 
   await pressButton('Edit');

@@ -1,21 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { CATEGORY_APPEARANCES } from '../../../components/CategoryIcon';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { Skeleton } from '../../../components/Skeleton';
 import type { CategoryId } from '../../../core/records/categories';
-import { searchRecords } from '../../../core/records/search';
 import { getTemplate } from '../../../core/records/templates';
 import { formatCount } from '../../../core/text/formatCount';
 import { lowercaseName } from '../../../core/text/lowercaseName';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
-import { useSortedSummaries } from '../../../state/useSortedSummaries';
-import { usePermission, useSummaries } from '../../../state/vaultHooks';
+import { usePermission } from '../../../state/vaultHooks';
 import { EMPTY_FILTER, ListFilters } from './ListFilters';
 import { NoMatches } from './NoMatches';
 import { RecordResults } from './RecordResults';
+import { useCategoryRecords } from './useCategoryRecords';
 
 export function RecordListView({
   category,
@@ -28,21 +26,11 @@ export function RecordListView({
   const canEdit = usePermission('canEdit');
   const { singularName, pluralName, titlePlaceholder } = getTemplate(category);
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const deferredFilter = useDeferredValue(filter);
-  const allSummaries = useSummaries();
-  const summaries = useMemo(
-    () => allSummaries.filter((summary) => summary.category === category && !summary.isUnreadable),
-    [allSummaries, category],
-  );
-  const sorted = useSortedSummaries(summaries);
-  const matches = useMemo(
-    () => searchRecords(sorted ?? [], deferredFilter),
-    [sorted, deferredFilter],
-  );
+  const { summaries, matches, isPending } = useCategoryRecords(category, useDeferredValue(filter));
   const hasRecords = summaries.length > 0;
   const countText = formatCount(summaries.length, 'record');
   const subtitle =
-    sorted && matches.length < sorted.length
+    matches.length < summaries.length
       ? `${formatCount(matches.length, 'match', 'matches')} in ${countText}`
       : countText;
   const openEditor = (): void => navigation.navigate('RecordEditor', { category });
@@ -76,7 +64,8 @@ export function RecordListView({
         )
       }
       summaries={matches}
-      empty={sorted ? empty : <Skeleton />}
+      isPending={isPending}
+      empty={empty}
     >
       {hasRecords && (
         <ListFilters

@@ -12,6 +12,7 @@ import { RecordRow } from '../../../components/RecordRow';
 import type { RowProps } from '../../../components/Row';
 import { CardList } from '../../../components/screens/CardList';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
+import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import type { Converter } from '../../../core/money/converter';
 import type { RecordSummary } from '../../../core/records/record';
@@ -32,6 +33,8 @@ interface RecordResultsProps {
   /** A header button, hidden while selecting. */
   action?: ReactNode;
   summaries: readonly RecordSummary[];
+  /** `summaries` and `subtitle` then describe an earlier result. */
+  isPending: boolean;
   empty: ReactNode;
   /** The search field and filters. */
   children: ReactNode;
@@ -50,7 +53,9 @@ function convertAmount(
 
 /** A list of records that opens them, or selects several to share or delete. */
 export function RecordResults({
+  subtitle,
   summaries,
+  isPending,
   empty,
   action,
   children,
@@ -169,6 +174,7 @@ export function RecordResults({
     <RecordSplitView pane={pane} hasRecords={summaries.length > 0}>
       <DetailScreen
         {...screenProps}
+        subtitle={isPending ? 'Updating…' : subtitle}
         actions={
           <>
             {canSelect && (
@@ -183,7 +189,12 @@ export function RecordResults({
         }
         {...selectionProps}
         list={
-          <CardList items={summaries} getKey={({ id }) => id} renderRow={renderRow} empty={empty} />
+          <CardList
+            items={summaries}
+            getKey={({ id }) => id}
+            renderRow={renderRow}
+            empty={isPending ? <Skeleton /> : empty}
+          />
         }
       >
         {children}

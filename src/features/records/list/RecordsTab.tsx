@@ -1,7 +1,7 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
@@ -11,10 +11,12 @@ import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { TabBarClearance } from '../../../components/screens/TabBarClearance';
 import { TabScreen } from '../../../components/screens/TabScreen';
+import { forEachInSteps, type Computation } from '../../../core/computation';
 import type { CategoryId } from '../../../core/records/categories';
 import type { RecordSummary } from '../../../core/records/record';
 import { formatCount } from '../../../core/text/formatCount';
 import { useAppNavigation } from '../../../state/navigation';
+import { useComputation } from '../../../state/useComputation';
 import { usePermission, useSummaries } from '../../../state/vaultHooks';
 import { useTrashCounts } from '../recordHooks';
 import { CategoryGrid } from './CategoryGrid';
@@ -23,17 +25,25 @@ import { RecordListView } from './RecordListScreen';
 /** From this width the sidebar, a list and a record fit side by side. */
 const MIN_THREE_PANE_WIDTH = 1000;
 
-function countByCategory(summaries: readonly RecordSummary[]): {
+interface RecordCounts {
   counts: Map<CategoryId, number>;
   damagedCount: number;
-} {
+}
+
+function* countByCategoryInSteps(summaries: readonly RecordSummary[]): Computation<RecordCounts> {
   const counts = new Map<CategoryId, number>();
   let damagedCount = 0;
-  for (const { category, isUnreadable } of summaries) {
+  yield* forEachInSteps(summaries, ({ category, isUnreadable }) => {
     if (isUnreadable) damagedCount += 1;
     else counts.set(category, (counts.get(category) ?? 0) + 1);
-  }
+  });
   return { counts, damagedCount };
+}
+
+function describeCounts({ counts }: RecordCounts): string {
+  const recordCount = [...counts.values()].reduce((sum, count) => sum + count, 0);
+  if (recordCount === 0) return 'No records yet';
+  return `${formatCount(recordCount, 'record')} in ${formatCount(counts.size, 'category', 'categories')}`;
 }
 
 function describeTrash(ownCount: number, otherCount: number): string {
@@ -49,17 +59,15 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
   const canEdit = usePermission('canEdit');
   const summaries = useSummaries();
   const { ownCount, otherCount } = useTrashCounts();
-  const { counts, damagedCount } = useMemo(() => countByCategory(summaries), [summaries]);
-  const recordCount = summaries.length - damagedCount;
-  const subtitle =
-    recordCount === 0
-      ? 'No records yet'
-      : `${formatCount(recordCount, 'record')} in ${formatCount(counts.size, 'category', 'categories')}`;
+  const { data, isPending } = useComputation(
+    useCallback(() => countByCategoryInSteps(summaries), [summaries]),
+  );
+  const damagedCount = data?.damagedCount ?? 0;
 
   return (
     <TabScreen
       title="Records"
-      subtitle={subtitle}
+      subtitle={data && !isPending ? describeCounts(data) : 'Updating…'}
       actions={
         canEdit && (
           <IconButton
@@ -79,7 +87,7 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
           action={{ label: 'Review', onPress: () => navigation.navigate('DamagedRecords') }}
         />
       )}
-      <CategoryGrid counts={counts} onSelect={onSelect} />
+      <CategoryGrid counts={data?.counts} onSelect={onSelect} />
       <Card>
         {canEdit && (
           <Row

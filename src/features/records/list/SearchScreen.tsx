@@ -1,34 +1,38 @@
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/fields/SearchField';
+import type { Computation } from '../../../core/computation';
 import type { RecordSummary } from '../../../core/records/record';
-import { searchRecords, sortByTitle } from '../../../core/records/search';
+import { searchRecordsInSteps, sortByTitleInSteps } from '../../../core/records/search';
 import { formatCount } from '../../../core/text/formatCount';
 import { useSession } from '../../../state/hooks';
 import { useAppNavigation } from '../../../state/navigation';
+import { useComputation } from '../../../state/useComputation';
 import { useProfiles, useSummaries } from '../../../state/vaultHooks';
 import { EMPTY_FILTER, type ListFilter } from './ListFilters';
 import { NoMatches } from './NoMatches';
 import { RecordResults } from './RecordResults';
 import { TagChips, useCommonTags } from './TagChips';
 
-/** More matches than this are ranked but not alphabetised, which would take longer than a frame. */
+/** More matches than this are ranked but not alphabetised, which would delay each keystroke. */
 const MAX_SORTED_MATCH_COUNT = 500;
 
 function isFilterActive({ query, tags }: ListFilter): boolean {
   return query.trim() !== '' || tags.length > 0;
 }
 
-function findMatches(summaries: readonly RecordSummary[], filter: ListFilter): RecordSummary[] {
+function* findMatchesInSteps(
+  summaries: readonly RecordSummary[],
+  filter: ListFilter,
+): Computation<readonly RecordSummary[]> {
   if (!isFilterActive(filter)) return [];
-  const matches = searchRecords(summaries, filter);
-  return matches.length > MAX_SORTED_MATCH_COUNT
-    ? matches
-    : searchRecords(sortByTitle(matches), filter);
+  const matches = yield* searchRecordsInSteps(summaries, filter);
+  if (matches.length > MAX_SORTED_MATCH_COUNT) return matches;
+  return yield* searchRecordsInSteps(yield* sortByTitleInSteps(matches), filter);
 }
 
 export function SearchScreen(): ReactNode {
@@ -39,9 +43,8 @@ export function SearchScreen(): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const summaries = useSummaries(isFamilyScope ? 'family' : 'profile');
-  const matches = useMemo(
-    () => findMatches(summaries, deferredFilter),
-    [summaries, deferredFilter],
+  const { data: matches = [], isPending } = useComputation(
+    useCallback(() => findMatchesInSteps(summaries, deferredFilter), [summaries, deferredFilter]),
   );
   const tags = useCommonTags(summaries);
   const hasScopeChip = isOwner && profiles.length > 1;
@@ -65,6 +68,7 @@ export function SearchScreen(): ReactNode {
       }
       onBack={navigation.goBack}
       summaries={matches}
+      isPending={isPending}
       empty={isActive ? <NoMatches onClear={() => setFilter(EMPTY_FILTER)} /> : introduction}
     >
       <SearchField

@@ -1,20 +1,16 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { Chip } from '../../../components/Chip';
 import type { RecordSummary } from '../../../core/records/record';
-import { listTags } from '../../../core/records/search';
+import { listTagsInSteps } from '../../../core/records/search';
+import { useComputation } from '../../../state/useComputation';
 
 /** The chips are not virtualised. A rarer tag is found by typing it. */
 const MAX_TAG_CHIP_COUNT = 30;
 
 export function useCommonTags(summaries: readonly RecordSummary[]): string[] {
-  return useMemo(
-    () =>
-      listTags(summaries)
-        .slice(0, MAX_TAG_CHIP_COUNT)
-        .map(({ tag }) => tag),
-    [summaries],
-  );
+  const { data = [] } = useComputation(useCallback(() => listTagsInSteps(summaries), [summaries]));
+  return data.slice(0, MAX_TAG_CHIP_COUNT).map(({ tag }) => tag);
 }
 
 interface TagChipsProps {
