@@ -12,11 +12,10 @@ export interface PurchaseStatus {
   profileCount: number;
 }
 
-async function loadStatus(session: Session): Promise<PurchaseStatus> {
-  const { vault } = session;
+async function loadStatus({ vault }: Session): Promise<PurchaseStatus> {
   return {
     isUnlocked: await vault.services.entitlements.isUnlocked(),
-    recordCount: await countVaultRecords(vault.database, session),
+    recordCount: await countVaultRecords(vault.database),
     profileCount: listProfiles(vault).length,
   };
 }
