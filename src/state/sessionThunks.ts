@@ -39,7 +39,7 @@ function waitUntilActive({ appLifecycle }: Services): Promise<void> {
   });
 }
 
-/** Shows what is on the device, unless a later `lockApp` call has taken over. */
+/** Reads and shows the vault's status, unless a later `lockApp` call has superseded this one. */
 function loadStatus(lockNumber: number): AppThunk<Promise<void>> {
   return async (dispatch, _getState, runtime) => {
     const { services } = runtime;
@@ -93,7 +93,7 @@ export function stopApp(): AppThunk<Promise<void>> {
   };
 }
 
-/** Locks and shows what is on the device now. It also starts the app, and follows a wipe. */
+/** Locks and shows the vault's current status. It also starts the app, and follows a wipe. */
 export function lockApp({ promptsBiometrics = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, runtime) => {
     dispatch(setBiometricPromptDue(promptsBiometrics));

@@ -21,8 +21,11 @@ import { parseRecoveryCode } from './recoveryCode';
 export const PIN_LENGTH = 6;
 
 export function assertValidPin(pin: string): void {
-  if (!/^\d{6}$/.test(pin)) {
-    throw new ValidationError('invalidPin', `pin must be 6 digits, received length ${pin.length}`);
+  if (pin.length !== PIN_LENGTH || /\D/.test(pin)) {
+    throw new ValidationError(
+      'invalidPin',
+      `pin must be ${PIN_LENGTH} digits, received length ${pin.length}`,
+    );
   }
 }
 

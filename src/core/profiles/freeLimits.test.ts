@@ -38,7 +38,7 @@ test('a record in Trash counts', async () => {
   });
 });
 
-test('a record that was deleted for good does not count', async () => {
+test('a record that was purged does not count', async () => {
   const { session, vault, ownerRecordId } = await createFullVault();
   await purgeRecords(session, [ownerRecordId]);
   expect(await countVaultRecords(vault.database)).toBe(FREE_LIMITS.records - 1);

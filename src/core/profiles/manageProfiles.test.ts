@@ -44,26 +44,26 @@ describe('names', () => {
   });
 });
 
-describe('the owner PIN comes first', () => {
+describe('the owner’s PIN', () => {
   const expectedError = { code: 'ownerPinRequired' };
 
-  test('before a member gets a PIN', async () => {
+  test('is required before a member gets a PIN', async () => {
     const { session, memberId } = await createFamilyVault({ hasPins: false });
     await expect(setProfilePin(session, memberId, MEMBER_PIN)).rejects.toMatchObject(expectedError);
   });
 
-  test('before a member loses a permission', async () => {
+  test('is required before a member loses a permission', async () => {
     const { session, memberId } = await createFamilyVault({ hasPins: false });
     const update = updateProfile(session, memberId, { canShare: false });
     await expect(update).rejects.toMatchObject(expectedError);
   });
 
-  test('and stays while a member has a PIN', async () => {
+  test('cannot be removed while a member has a PIN', async () => {
     const { session, ownerId } = await createFamilyVault();
     await expect(setProfilePin(session, ownerId, null)).rejects.toMatchObject(expectedError);
   });
 
-  test('and can be removed once nothing depends on it', async () => {
+  test('can be removed once nothing depends on it', async () => {
     const { session, vault, ownerId, memberId } = await createFamilyVault();
     await setProfilePin(session, memberId, null);
     await setProfilePin(session, ownerId, null);
@@ -80,7 +80,7 @@ test('a user of the household profile cannot put a PIN on it', async () => {
   });
 });
 
-test('a PIN change that outlasts its session leaves the old PIN working', async () => {
+test('a PIN change whose session ends during key derivation leaves the old PIN working', async () => {
   const { session, vault, ownerId, openOwner } = await createFamilyVault();
   const change = setProfilePin(session, ownerId, '918273');
   endSession(vault);
@@ -97,7 +97,7 @@ describe('the audit log', () => {
     );
   });
 
-  test('tells a removed PIN from a changed one', async () => {
+  test('distinguishes a removed PIN from a changed one', async () => {
     const { session, memberId } = await createFamilyVault();
     await setProfilePin(session, memberId, null);
     expect(await listAuditEvents(session)).toContainEqual(

@@ -18,9 +18,9 @@ const PAST_DATE_KEYS = ['birthDate', 'issueDate'];
 const CARD_WORD_PATTERN = /\b(visa|master ?card|maestro|rupay|debit|card|thru)\b/i;
 
 export interface ScanOptions {
-  /** Settles a symbol that currencies share, such as "$". */
+  /** Disambiguates a symbol that currencies share, such as "$". */
   defaultCurrency?: string;
-  /** Settles the century of a birth date, which otherwise precedes the document's expiry. */
+  /** Determines the century of a birth date, which otherwise precedes the document's expiry. */
   today?: CalendarDate;
 }
 

@@ -28,7 +28,7 @@ export interface ValueMatch {
   currency?: string;
 }
 
-/** Reads a value at the start of `text`. `defaultCurrency` settles a shared symbol such as "$". */
+/** Reads a value at the start of `text`. `defaultCurrency` disambiguates a shared symbol such as "$". */
 type ValueReader = (text: string, defaultCurrency?: string) => ValueMatch | null;
 
 const SIGN = '[A-Z]{0,2}[$£€¥₹₩₦₱₪₺]|Rs\\.?|[A-Z]{3}(?![A-Za-z])';

@@ -39,12 +39,21 @@ test('the old code works until its replacement is confirmed', async () => {
   expect(await checkRecoveryCode(services, recoveryCode)).toEqual({ hasOwnerPin: false });
 });
 
-test('only the new code works once its replacement is confirmed', async () => {
+async function createVaultWithReplacedKit() {
   const { services, vault, session, recoveryCode } = await createTestVault();
   const kit = await beginKitReplacement(session);
   await confirmKit(session, getCheckGroups(kit));
   await lockVault(vault);
+  return { services, kit, recoveryCode };
+}
+
+test('the new code works once it is confirmed', async () => {
+  const { services, kit } = await createVaultWithReplacedKit();
   expect(await checkRecoveryCode(services, kit.code)).toEqual({ hasOwnerPin: false });
+});
+
+test('the old code is refused once its replacement is confirmed', async () => {
+  const { services, kit, recoveryCode } = await createVaultWithReplacedKit();
   await expect(checkRecoveryCode(services, recoveryCode)).rejects.toMatchObject({
     details: { kitId: kit.kitId },
   });

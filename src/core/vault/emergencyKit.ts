@@ -14,7 +14,7 @@ import { writeVaultSettings } from './vaultSettings';
 
 const KIT_ID_LENGTH = 4;
 
-/** A code that has been shown but not typed back. Confirming erases it for good. */
+/** A code that has been shown but not typed back. Confirming erases it permanently. */
 export interface PendingKit {
   code: string;
   kitId: string;

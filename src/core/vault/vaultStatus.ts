@@ -48,7 +48,7 @@ async function cleanUpAndReadStatus(services: Services): Promise<VaultStatus> {
   }
 }
 
-/** Finishes whatever an earlier run left undone. Call it only while no vault is unlocked. */
+/** Also resumes an interrupted wipe and deletes temporary files, so no vault may be unlocked. */
 export function inspectVault(services: Services): Promise<VaultStatus> {
   return runVaultExclusive(services, () => cleanUpAndReadStatus(services));
 }

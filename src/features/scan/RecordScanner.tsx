@@ -9,8 +9,9 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { FormScreen } from '../../components/screens/FormScreen';
+import { useCameraPermission } from '../../components/useCameraPermission';
 import type { SlotProps } from '../../state/feature';
-import { useCameraPermission } from '../../state/useCameraPermission';
+import { useServices } from '../../state/hooks';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FrameGuide } from './FrameGuide';
 import { PhotoPreview } from './PhotoPreview';
@@ -20,7 +21,7 @@ import { usePhotoScan } from './usePhotoScan';
 const TITLE = 'Scan';
 const MANUAL_ENTRY_LABEL = 'Enter details by hand';
 
-const PROBLEMS = {
+const FAILURE_STATES = {
   noText: {
     icon: ScanText,
     title: 'No text found',
@@ -39,8 +40,8 @@ export function RecordScanner({
   onClose,
 }: SlotProps['RecordScanner']): ReactNode {
   const { colors } = useTheme();
-  const cameraAccess = useCameraPermission();
-  const { state, scanPhoto, choosePhoto, retake, releasePhoto } = usePhotoScan();
+  const cameraAccess = useCameraPermission(useServices());
+  const { state, scanPhoto, choosePhoto, retakePhoto, releasePhoto } = usePhotoScan();
   const choosePhotoAction = { label: 'Choose a photo', onPress: choosePhoto };
 
   switch (state.step) {
@@ -77,7 +78,7 @@ export function RecordScanner({
           photo={state.photo}
           lines={state.lines}
           values={values}
-          onRetake={retake}
+          onRetake={retakePhoto}
           onClose={onClose}
           onConfirm={(changes) => {
             releasePhoto();
@@ -89,9 +90,9 @@ export function RecordScanner({
       return (
         <FormScreen title={TITLE} onClose={onClose}>
           <EmptyState
-            {...PROBLEMS[state.step]}
+            {...FAILURE_STATES[state.step]}
             tone="neutral"
-            action={{ label: 'Retake', onPress: retake }}
+            action={{ label: 'Retake', onPress: retakePhoto }}
           />
           <Button {...choosePhotoAction} variant="tonal" />
           <Button label={MANUAL_ENTRY_LABEL} variant="outlined" onPress={onClose} />

@@ -21,8 +21,8 @@ interface PhotoScan {
   state: ScanState;
   scanPhoto: (photo: ScannedPhoto) => Promise<void>;
   choosePhoto: () => Promise<void>;
-  retake: () => void;
-  /** Passes the duty to delete the current photo to the caller. */
+  retakePhoto: () => void;
+  /** Transfers ownership of the current photo's file to the caller, which must delete it. */
   releasePhoto: () => void;
 }
 
@@ -72,7 +72,7 @@ export function usePhotoScan(): PhotoScan {
         discardPhoto({ step: 'camera', error: describeInputError(error) });
       }
     },
-    retake: () => discardPhoto({ step: 'camera' }),
+    retakePhoto: () => discardPhoto({ step: 'camera' }),
     releasePhoto() {
       ownedPathRef.current = null;
     },

@@ -77,7 +77,7 @@ test('biometrics still unlock after a PIN change', async () => {
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
-test('biometrics go off when their prompt is cancelled after a PIN change', async () => {
+test('biometrics are disabled when their prompt is cancelled after a PIN change', async () => {
   const services = await openSettingsWithBiometrics();
   services.biometrics.answerPrompt = () => false;
   await changePin();
