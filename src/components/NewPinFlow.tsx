@@ -45,7 +45,7 @@ export function NewPinFlow({
       setErrorMessage(null);
       return true;
     }
-    if (pin !== firstPin) return restartFlow('Those two PINs didn’t match. Choose one again.');
+    if (pin !== firstPin) return restartFlow('Those PINs didn’t match. Start again.');
     try {
       await onChoose(pin);
       return true;
@@ -59,7 +59,7 @@ export function NewPinFlow({
       isCentered
       step={step}
       title={firstPin === null ? title : 'Enter it once more'}
-      message={firstPin === null ? message : 'Type the same 6 digits, to be sure of them.'}
+      message={firstPin === null ? message : 'Type the same 6 digits,\nto be sure of them.'}
       onBack={firstPin === null ? onBack : () => setFirstPin(null)}
     >
       <PinPad onComplete={submitPin}>

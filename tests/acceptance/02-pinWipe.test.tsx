@@ -16,6 +16,6 @@ test('acceptance 2: five wrong PINs wipe the vault and onboarding appears', asyn
   await enterPin('000000');
 
   expect(await screen.findByRole('button', { name: 'Create my vault' })).toBeOnTheScreen();
-  expect(screen.getByText('The vault was erased after 5 wrong PINs.')).toBeOnTheScreen();
+  expect(screen.getByText('The vault was erased')).toBeOnTheScreen();
   expect(await services.fileSystem.exists('data/vaults')).toBe(false);
 });

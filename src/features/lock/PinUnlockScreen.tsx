@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../state/navigation';
 import { setBiometricPromptDue } from '../../state/sessionSlice';
 import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
+import { useLayout } from '../../theme/useLayout';
 import { usePinAttempts } from './usePinAttempts';
 
 export function PinUnlockScreen({
@@ -24,6 +25,7 @@ export function PinUnlockScreen({
   const services = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { isTextCramped } = useLayout();
   const { runAttempt, noticeProps } = usePinAttempts(initialAttemptCount);
   const biometricType = useBiometricType();
   const biometricUnlock = useAppSelector((state) => state.deviceSettings.biometricUnlock);
@@ -73,7 +75,7 @@ export function PinUnlockScreen({
   return (
     <FlowScreen
       isCentered
-      picture={<Logo size={52} />}
+      picture={isTextCramped ? null : <Logo size={52} />}
       title="Enter your PIN"
       footer={
         <Button

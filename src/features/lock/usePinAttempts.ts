@@ -16,7 +16,7 @@ interface PinAttempts {
 function describeRemainingAttempts(remainingCount: number): string {
   return remainingCount === 1
     ? 'One more wrong PIN erases the vault on this device.'
-    : `${remainingCount} more wrong PINs erase the vault.`;
+    : 'The fifth wrong PIN erases the vault on this device.';
 }
 
 /** The counter, error and wipe handling that every prompt for the vault PIN shares. */

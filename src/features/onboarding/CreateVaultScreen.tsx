@@ -3,13 +3,23 @@ import { useState, type ReactNode } from 'react';
 import { BiometricsStep } from '../../components/BiometricsStep';
 import { NewPinFlow } from '../../components/NewPinFlow';
 import { getOnboardingStep } from '../../components/onboardingSteps';
+import { isCurrencyCode } from '../../core/money/currencies';
 import { createVault } from '../../core/vault/createVault';
 import { enableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
+import { ACCENT_COLORS } from '../../theme/colors';
 import { OwnerStep, type OwnerDetails } from './OwnerStep';
+
+function createOwnerDetails(deviceCurrency: string): OwnerDetails {
+  return {
+    ownerName: '',
+    ownerColor: ACCENT_COLORS.indigo,
+    preferredCurrency: isCurrencyCode(deviceCurrency) ? deviceCurrency : 'USD',
+  };
+}
 
 /** Steps 1 to 3. The vault exists after them, so the Emergency Kit step runs inside a session. */
 export function CreateVaultScreen(): ReactNode {
@@ -19,6 +29,9 @@ export function CreateVaultScreen(): ReactNode {
   const biometricType = useBiometricType();
   const [pin, setPin] = useState<string | null>(null);
   const [usesBiometrics, setUsesBiometrics] = useState<boolean | null>(null);
+  const [owner, setOwner] = useState(() =>
+    createOwnerDetails(services.device.getInfo().currency ?? ''),
+  );
 
   if (pin === null) {
     return (
@@ -40,7 +53,7 @@ export function CreateVaultScreen(): ReactNode {
     );
   }
 
-  const finishSetup = async (owner: OwnerDetails): Promise<void> => {
+  const finishSetup = async (): Promise<void> => {
     await dispatch(
       unlockApp(async () => {
         const { vault } = await createVault(services, { pin, ...owner });
@@ -53,6 +66,8 @@ export function CreateVaultScreen(): ReactNode {
 
   return (
     <OwnerStep
+      owner={owner}
+      onChange={setOwner}
       onBack={() => (biometricType ? setUsesBiometrics(null) : setPin(null))}
       onSubmit={finishSetup}
     />

@@ -1,49 +1,39 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
+import { AvatarColorCard } from '../../components/AvatarColorCard';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ColorPicker } from '../../components/ColorPicker';
 import { describeError } from '../../components/describeError';
 import { CurrencyField } from '../../components/fields/CurrencyField';
 import { TextField } from '../../components/fields/TextField';
 import { getOnboardingStep } from '../../components/onboardingSteps';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { Section } from '../../components/Section';
-import { isCurrencyCode } from '../../core/money/currencies';
-import { MAX_PROFILE_NAME_LENGTH } from '../../core/profiles/manageProfiles';
+import { tryParse } from '../../core/errors';
+import { MAX_PROFILE_NAME_LENGTH, parseProfileName } from '../../core/profiles/manageProfiles';
 import type { NewVault } from '../../core/vault/createVault';
-import { useServices } from '../../state/hooks';
-import { ACCENT_COLORS } from '../../theme/colors';
-import { createStyles } from '../../theme/createStyles';
 
 export type OwnerDetails = Omit<NewVault, 'pin'>;
 
 interface OwnerStepProps {
+  owner: OwnerDetails;
+  onChange: (owner: OwnerDetails) => void;
   onBack: () => void;
-  onSubmit: (owner: OwnerDetails) => Promise<void>;
+  onSubmit: () => Promise<void>;
 }
 
-export function OwnerStep({ onBack, onSubmit }: OwnerStepProps): ReactNode {
-  const styles = useStyles();
-  const deviceCurrency = useServices().device.getInfo().currency ?? '';
-  const [ownerName, setOwnerName] = useState('');
-  const [ownerColor, setOwnerColor] = useState<string>(ACCENT_COLORS.indigo);
-  const [preferredCurrency, setPreferredCurrency] = useState(
-    isCurrencyCode(deviceCurrency) ? deviceCurrency : 'USD',
-  );
+export function OwnerStep({ owner, onChange, onBack, onSubmit }: OwnerStepProps): ReactNode {
   const [isNameMissing, setIsNameMissing] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function submitOwner(): Promise<void> {
     if (isSaving) return;
-    if (ownerName.trim() === '') return setIsNameMissing(true);
+    if (tryParse(() => parseProfileName(owner.ownerName)) === null) return setIsNameMissing(true);
     setIsSaving(true);
+    setErrorMessage(null);
     try {
-      await onSubmit({ ownerName, ownerColor, preferredCurrency });
+      await onSubmit();
     } catch (error) {
       setErrorMessage(describeError(error));
       setIsSaving(false);
@@ -56,40 +46,40 @@ export function OwnerStep({ onBack, onSubmit }: OwnerStepProps): ReactNode {
       onBack={isSaving ? undefined : onBack}
       title="Whose vault is this?"
       message="You are its owner. You can add the rest of the family later."
-      footer={<Button label="Continue" isLoading={isSaving} onPress={submitOwner} />}
+      footer={
+        <>
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <Button label="Continue" isLoading={isSaving} onPress={submitOwner} />
+        </>
+      }
     >
-      <Card isPadded>
-        <View style={styles.avatar}>
-          <Avatar name={ownerName.trim() || '?'} color={ownerColor} size={72} />
-        </View>
-        <ColorPicker value={ownerColor} onChange={setOwnerColor} />
-      </Card>
+      <AvatarColorCard
+        name={owner.ownerName}
+        color={owner.ownerColor}
+        onChange={(ownerColor) => onChange({ ...owner, ownerColor })}
+      />
       <Section footer="Your net worth is totalled in this currency. Each record keeps its own.">
         <TextField
           label="Your first name"
-          value={ownerName}
+          value={owner.ownerName}
           error={isNameMissing ? 'Enter a name for your profile.' : undefined}
           maxLength={MAX_PROFILE_NAME_LENGTH}
           autoCapitalize="words"
           autoComplete="given-name"
+          autoCorrect={false}
           returnKeyType="done"
           onSubmitEditing={() => void submitOwner()}
-          onChangeText={(text) => {
-            setOwnerName(text);
+          onChangeText={(ownerName) => {
+            onChange({ ...owner, ownerName });
             setIsNameMissing(false);
           }}
         />
         <CurrencyField
           label="Preferred currency"
-          value={preferredCurrency}
-          onChange={setPreferredCurrency}
+          value={owner.preferredCurrency}
+          onChange={(preferredCurrency) => onChange({ ...owner, preferredCurrency })}
         />
       </Section>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
     </FlowScreen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  avatar: { alignItems: 'center', paddingVertical: spacing.sm },
-}));

@@ -1,9 +1,10 @@
+import Archive from 'lucide-react-native/icons/archive';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { BenefitList } from '../../components/BenefitList';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -33,6 +34,21 @@ const BENEFITS = [
   },
 ] as const;
 
+const RESTORE_FACTS = [
+  {
+    icon: Archive,
+    accent: 'teal',
+    title: 'Its backups were kept',
+    subtitle: 'Both those in the app and those you saved.',
+  },
+  {
+    icon: LifeBuoy,
+    accent: 'rose',
+    title: 'Your Emergency Kit opens them',
+    subtitle: 'Have its recovery code ready.',
+  },
+] as const;
+
 export function WelcomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { status, isReadOnly } = useAppSelector((state) => state.session);
@@ -48,31 +64,36 @@ export function WelcomeScreen(): ReactNode {
   const join = { label: 'Join my family’s vault', route: 'JoinVault' } as const;
   const writableChoices = wasWiped ? [restore, create, join] : [create, restore, join];
   const choices = isReadOnly ? [restore] : writableChoices;
+  const footer = choices.map(({ label, route }, index) => (
+    <Button
+      key={route}
+      label={label}
+      variant={index === 0 ? 'filled' : 'text'}
+      onPress={() => navigation.navigate(route)}
+    />
+  ));
 
+  if (wasWiped) {
+    return (
+      <FlowScreen
+        status={{ icon: ShieldAlert, tone: 'warning' }}
+        title="The vault was erased"
+        message="The PIN was wrong five times in a row."
+        footer={footer}
+      >
+        <BenefitList benefits={RESTORE_FACTS} />
+      </FlowScreen>
+    );
+  }
   return (
     <FlowScreen
       isTitleLarge
       picture={<Logo size={76} />}
       title="Everything your family would need to find"
       message="Accounts, policies, documents and passwords, locked on your device."
-      footer={choices.map(({ label, route }, index) => (
-        <Button
-          key={route}
-          label={label}
-          variant={index === 0 ? 'filled' : 'text'}
-          onPress={() => navigation.navigate(route)}
-        />
-      ))}
+      footer={footer}
     >
-      {wasWiped ? (
-        <Banner
-          tone="warning"
-          title="The vault was erased after 5 wrong PINs."
-          message="Its backups were kept. Restore one with the recovery code on your Emergency Kit."
-        />
-      ) : (
-        <BenefitList benefits={BENEFITS} />
-      )}
+      <BenefitList benefits={BENEFITS} />
     </FlowScreen>
   );
 }

@@ -70,6 +70,16 @@ test('a profile needs a name', async () => {
   expect(screen.getByText('Enter a name for your profile.')).toBeOnTheScreen();
 });
 
+test('the name is kept after going back a step', async () => {
+  await renderApp();
+  await startVaultCreation();
+  await pressButton('Not now');
+  await typeInField('Your first name', 'Asha');
+  await pressButton('Back');
+  await pressButton('Not now');
+  expect(await screen.findByDisplayValue('Asha')).toBeOnTheScreen();
+});
+
 test('a full disk is reported and the name is kept', async () => {
   const { services } = await renderApp();
   await startVaultCreation();

@@ -1,8 +1,12 @@
+import Files from 'lucide-react-native/icons/files';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { StatusIcon } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
 import { useToast } from '../../components/toast/useToast';
@@ -45,13 +49,22 @@ export function DeleteProfileButton({ profile: { id, name } }: { profile: Profil
           {({ recordCount, trashedCount, fileCount }) => (
             <Card>
               <Row
+                leading={<StatusIcon icon={Files} tone="danger" size={36} />}
                 title={formatCount(recordCount, 'record')}
                 subtitle="With history and payments"
               />
               {trashedCount > 0 && (
-                <Row title={`${formatCount(trashedCount, 'record')} in Trash`} />
+                <Row
+                  leading={<StatusIcon icon={Trash} tone="danger" size={36} />}
+                  title={`${formatCount(trashedCount, 'record')} in Trash`}
+                />
               )}
-              {fileCount > 0 && <Row title={formatCount(fileCount, 'attached file')} />}
+              {fileCount > 0 && (
+                <Row
+                  leading={<StatusIcon icon={Paperclip} tone="danger" size={36} />}
+                  title={formatCount(fileCount, 'attached file')}
+                />
+              )}
             </Card>
           )}
         </AsyncContent>

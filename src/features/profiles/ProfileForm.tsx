@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
+import { AvatarColorCard } from '../../components/AvatarColorCard';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { ColorPicker } from '../../components/ColorPicker';
 import { describeError } from '../../components/describeError';
 import { TextField } from '../../components/fields/TextField';
 import { RELATIONSHIP_LABELS } from '../../components/relationshipLabels';
@@ -15,7 +13,6 @@ import { MAX_PROFILE_NAME_LENGTH } from '../../core/profiles/manageProfiles';
 import type { ProfileValues, Relationship } from '../../core/profiles/profile';
 import { areValuesEqual } from '../../core/storage/entity';
 import { useAppNavigation } from '../../state/navigation';
-import { createStyles } from '../../theme/createStyles';
 
 export type ProfileDraft = Pick<ProfileValues, 'name' | 'color' | 'relationship'>;
 
@@ -44,7 +41,6 @@ interface ProfileFormProps {
 
 export function ProfileForm(props: ProfileFormProps): ReactNode {
   const { title, saveLabel, initialDraft, onSave, notice, children } = props;
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const [draft, setDraft] = useState(initialDraft);
   const [isSaving, setIsSaving] = useState(false);
@@ -80,12 +76,11 @@ export function ProfileForm(props: ProfileFormProps): ReactNode {
       onSave={saveDraft}
     >
       {notice}
-      <Card isPadded>
-        <View style={styles.avatar}>
-          <Avatar name={draft.name.trim() || '?'} color={draft.color} size={72} />
-        </View>
-        <ColorPicker value={draft.color} onChange={(color) => changeDraft({ color })} />
-      </Card>
+      <AvatarColorCard
+        name={draft.name}
+        color={draft.color}
+        onChange={(color) => changeDraft({ color })}
+      />
       <Card>
         <TextField
           label="Name"
@@ -116,7 +111,3 @@ export function ProfileForm(props: ProfileFormProps): ReactNode {
     </FormScreen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  avatar: { alignItems: 'center', paddingTop: spacing.sm },
-}));

@@ -8,6 +8,7 @@ import { PinPad } from '../../components/PinPad';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { MAX_PROFILE_PIN_ATTEMPTS, type ProfilePinFailure } from '../../core/profiles/openProfile';
 import type { Profile } from '../../core/profiles/profile';
+import { useLayout } from '../../theme/useLayout';
 import { PinResetHelp } from './PinResetHelp';
 import { useProfileAttemptCount } from './useProfileAttemptCount';
 
@@ -29,6 +30,7 @@ function describeRemainingAttempts(remainingCount: number): string {
 /** It has no biometric key, because biometrics identify a device's users and not one person. */
 export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
   const { profile, title, message, onBack, submitPin } = props;
+  const { isTextCramped } = useLayout();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const storedCount = useProfileAttemptCount(profile.id);
   const [latestCount, setLatestCount] = useState<number | null>(null);
@@ -56,7 +58,9 @@ export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
     <FlowScreen
       isCentered
       onBack={onBack}
-      picture={<Avatar name={profile.name} color={profile.color} size={56} />}
+      picture={
+        isTextCramped ? null : <Avatar name={profile.name} color={profile.color} size={56} />
+      }
       title={title}
       message={message}
     >

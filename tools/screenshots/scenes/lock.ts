@@ -1,4 +1,16 @@
+import { TEST_PIN } from '../../../dev/testPin';
+import type { DeviceDriver } from '../../browser/DeviceDriver';
+import { openSettings } from '../../browser/flows/profiles';
 import type { Scenarios } from '../scenario';
+
+/** Where the preview's keystore holds `deviceSecret`. */
+const DEVICE_SECRET_KEY = 'primary/keystore/deviceSecret';
+
+async function restartWithDeviceSecret(device: DeviceDriver, value: string): Promise<void> {
+  const item = { key: DEVICE_SECRET_KEY, value };
+  await device.page.evaluate(({ key, value }) => localStorage.setItem(key, value), item);
+  await device.restartApp();
+}
 
 export const scenarios: Scenarios = {
   async wipe({ openDevice, capture }) {
@@ -18,5 +30,39 @@ export const scenarios: Scenarios = {
     await device.enterPin('000000');
     await device.waitForText(/The vault was erased/);
     await capture('lock-wiped');
+  },
+
+  async biometrics({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty' });
+    await openSettings(device);
+    await device.getByRole('switch', /^Use face/).click();
+    await device.enterPin('000000');
+    await device.waitForText(/1 of 5 tries used/);
+    await capture('lock-pin-sheet');
+    await device.enterPin(TEST_PIN);
+    await device.page.getByRole('switch', { name: /^Use face/, checked: true }).waitFor();
+    await device.pressButton('Lock');
+    await device.getByRole('button', /^Use face/).waitFor();
+    await capture('lock-biometrics');
+    await device.controls.changeBiometricEnrolment();
+    await device.pressButton(/^Use face/);
+    await device.waitForText(/so your PIN is needed/);
+    await capture('lock-biometrics-changed');
+    await device.enterPin(TEST_PIN);
+    await device.waitForText(/on again\?$/);
+    await capture('lock-biometrics-offer');
+  },
+
+  async unopenable({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty', isLocked: true });
+    await restartWithDeviceSecret(device, 'not base64');
+    await device.waitForText('The vault couldn’t be read');
+    await capture('lock-failed');
+    await restartWithDeviceSecret(device, btoa('the secret of some other device.'));
+    await device.waitForText('This vault needs its recovery code');
+    await capture('lock-recovery-required');
+    await device.pressButton('Erase and start again');
+    await device.waitForText('Erase this vault?');
+    await capture('lock-erase');
   },
 };

@@ -1,5 +1,8 @@
+import { TEST_PIN } from '../../../dev/testPin';
 import { choosePin, openSettings, switchProfile } from '../../browser/flows/profiles';
 import type { Scenarios } from '../scenario';
+
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh III';
 
 export const scenarios: Scenarios = {
   async family({ openDevice, capture }) {
@@ -25,6 +28,8 @@ export const scenarios: Scenarios = {
     await device.waitForText('Your own PIN comes first');
     await capture('profiles-owner-pin-first');
     await device.pressButton('Set my PIN');
+    await device.waitForText('Choose your profile PIN');
+    await capture('profiles-choose-pin');
     await choosePin(device, 'Choose your profile PIN', '135790');
     await choosePin(device, 'Choose Ravi’s PIN', '246801');
     await device.waitForText('Reset PIN');
@@ -43,16 +48,41 @@ export const scenarios: Scenarios = {
     await device.pressButton('Choose another profile');
     await device.pressText('Maya');
     await device.pressButton('Forgot this PIN?');
-    await device.waitForText(/Enter the recovery code from/);
+    await device.waitForText('Get your Emergency Kit');
     await capture('profiles-owner-forgot-pin');
     await device.pressButton('Use recovery code');
-    await device.waitForText('Enter the recovery code');
-    await device.pressButton('Back');
+    await device.fillField('Group 1', (await device.controls.getState()).recoveryCode ?? '');
+    await device.pressButton('Continue');
+    await choosePin(device, 'Choose a new PIN', TEST_PIN);
+    await device.waitForText('Choose the owner’s PIN');
+    await device.enterPin(TEST_PIN);
+    await device.waitForText(/That is the vault’s PIN/);
+    await capture('profiles-owner-pin-reused');
+    await device.restartApp();
     await device.unlockVault('Anya');
     await openSettings(device);
     await device.pressText(/^Child/);
     await device.waitForText('Only Maya can change these.');
     await capture('profiles-member');
+  },
+
+  async longName({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'family' });
+    await openSettings(device);
+    await device.pressText(/^Owner/);
+    await device.pressButton('Edit');
+    await device.fillField('Name', LONG_NAME);
+    await capture('profiles-edit-long');
+    await device.pressButton('Save');
+    await device.pressText('Set a PIN');
+    await choosePin(device, 'Choose your profile PIN', '135790');
+    await device.waitForText('Change profile PIN');
+    await capture('profiles-detail-long');
+    await switchProfile(device, 1);
+    await capture('profiles-picker-long');
+    await device.pressText(LONG_NAME);
+    await device.waitForText('Forgot this PIN?');
+    await capture('profiles-pin-long');
   },
 
   async move({ openDevice, capture }) {
