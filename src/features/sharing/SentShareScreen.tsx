@@ -66,7 +66,7 @@ function SentShareDetail({ share }: { share: SentShare }): ReactNode {
         footer={
           isActive &&
           !session.vault.isReadOnly && (
-            <Button label="Revoke" variant="danger" onPress={() => setIsConfirming(true)} />
+            <Button label="Revoke" variant="dangerText" onPress={() => setIsConfirming(true)} />
           )
         }
       >

@@ -21,14 +21,7 @@ import { useNow } from '../../state/useNow';
 import { usePermission } from '../../state/vaultHooks';
 import { createStyles } from '../../theme/createStyles';
 import { useLayout } from '../../theme/useLayout';
-import {
-  describeMethod,
-  FILE_NOTE,
-  formatTimeLeft,
-  formatTitles,
-  REVOCATION_NOTE,
-} from './describeShares';
-import { Note } from './Note';
+import { describeMethod, formatTimeLeft, formatTitles } from './describeShares';
 import { useReceivedShares, useSentShares } from './shareHooks';
 import { StatusBadge } from './StatusBadge';
 
@@ -82,10 +75,9 @@ export function SharesScreen(): ReactNode {
   const canShare = usePermission('canShare');
   const receivedQuery = useReceivedShares();
   const sentQuery = useSentShares();
-  const sentShares = sentQuery.data ?? [];
   const items = [
     ...(receivedQuery.data ?? []).map((share): ListItem => ({ kind: 'received', share })),
-    ...sentShares.map((share): ListItem => ({ kind: 'sent', share })),
+    ...(sentQuery.data ?? []).map((share): ListItem => ({ kind: 'sent', share })),
   ];
 
   return (
@@ -118,7 +110,6 @@ export function SharesScreen(): ReactNode {
               }
             />
           }
-          footer={sentShares.length > 0 && <Note text={`${REVOCATION_NOTE} ${FILE_NOTE}`} />}
         />
       }
       footer={

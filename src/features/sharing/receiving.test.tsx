@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, scanQrCode } from '../../../tests/support/appActions';
-import { launchAndUnlockApp } from '../../../tests/support/renderApp';
+import { launchAndUnlockApp, renderApp } from '../../../tests/support/renderApp';
 import { HOUR_MS } from '../../core/durations';
 import { revokeShare } from '../../core/sharing/sentShares';
 import {
@@ -60,17 +60,35 @@ test('an open record leaves the screen when its share expires', async () => {
   expect(screen.queryByText('Harbor Bank')).toBeNull();
 });
 
-test('the open app deletes a share’s files when it expires', async () => {
+/** A recipient whose copy, with one file, expires in 5 seconds. */
+async function createExpiringCopy() {
   const { sender, recipient, recordIds } = await createSenderAndRecipient();
   const { services, session, vault } = recipient;
-  const listCopies = () => services.fileSystem.listDirectory(`${vault.directory}/shares`);
   await attachFile(sender.session, recordIds[0], new Uint8Array(10));
   await importTestShare(session, await createTestShare(sender.session, recordIds));
   services.clock.advanceTime(HOUR_MS - 5000);
+  const listCopies = () => services.fileSystem.listDirectory(`${vault.directory}/shares`);
+  return { services, listCopies };
+}
+
+test('the open app deletes a share’s files when it expires', async () => {
+  const { services, listCopies } = await createExpiringCopy();
   await launchAndUnlockApp(services);
   expect(await listCopies()).toHaveLength(1);
 
   await advanceTime(services, 5000);
+
+  await waitFor(async () => expect(await listCopies()).toEqual([]));
+});
+
+test('the app deletes an expired share’s files at launch, without being unlocked', async () => {
+  const { services, listCopies } = await createExpiringCopy();
+  await launchAndUnlockApp(services);
+  await screen.unmountAsync();
+  services.clock.advanceTime(5000);
+  expect(await listCopies()).toHaveLength(1);
+
+  await renderApp(services);
 
   await waitFor(async () => expect(await listCopies()).toEqual([]));
 });

@@ -39,6 +39,7 @@ export function ConflictList(): ReactNode {
               : `${label}: newer on ${getDeviceLabel(session.vault, conflict.keptDeviceId)}`
           }
           leading={<CategoryIcon category={category} />}
+          maxLineCount={2}
           trailingText="Review"
           onPress={() => navigation.navigate('SyncConflict', { recordId, registerName })}
         />

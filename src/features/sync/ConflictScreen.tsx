@@ -58,7 +58,7 @@ function ConflictValues({ conflict }: { conflict: ReviewableConflict }): ReactNo
   return (
     <>
       <Section label={conflict.label} footer={footer}>
-        {renderValue(keptLabel, keptText, <Badge label="Kept" tone="success" />)}
+        {renderValue(keptLabel, keptText, !isDeletion && <Badge label="Kept" tone="success" />)}
         {!isDeletion && renderValue('The other edit', discardedText)}
       </Section>
       {isSecret && (

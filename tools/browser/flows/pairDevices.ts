@@ -30,19 +30,23 @@ export async function enterJoiningDetails(device: DeviceDriver, deviceName: stri
 }
 
 /** From Welcome to the scanner. */
-export async function startJoining(device: DeviceDriver, deviceName: string): Promise<void> {
+async function startJoining(device: DeviceDriver, deviceName: string): Promise<void> {
   await enterJoiningDetails(device, deviceName);
   await device.pressButton('Not now');
   await device.waitForText('Scan the pairing code');
 }
 
 /** Shows the owner's pairing code and scans it on a fresh install. */
-export async function scanPairingCode(owner: DeviceDriver, joining: DeviceDriver): Promise<void> {
+export async function scanPairingCode(
+  owner: DeviceDriver,
+  joining: DeviceDriver,
+  deviceName = 'Ravi’s phone',
+): Promise<void> {
   await openSyncScreen(owner);
   await owner.pressButton('Pair new');
   await startPairing(owner, 'Show a code');
   await owner.waitForText(/^Works once/);
-  await startJoining(joining, 'Ravi’s phone');
+  await startJoining(joining, deviceName);
   await joining.scanQrCodeOf(owner);
 }
 

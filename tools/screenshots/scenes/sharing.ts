@@ -1,5 +1,6 @@
 import { TEST_PIN } from '../../../dev/testPin';
 import { DAY_MS, MINUTE_MS } from '../../../src/core/durations';
+import { editBankAccount } from '../../browser/flows/pairDevices';
 import {
   chooseRecords,
   enterPasscode,
@@ -8,6 +9,9 @@ import {
   revealPasscode,
 } from '../../browser/flows/shares';
 import type { Scenarios } from '../scenario';
+
+const LONG_TITLE = 'Donaudampfschifffahrtsgesellschaft joint savings account for school fees';
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Venkataraghavan, solicitor';
 
 export const scenarios: Scenarios = {
   async sending({ openDevice, capture }) {
@@ -48,6 +52,7 @@ export const scenarios: Scenarios = {
     await capture('share-revoke');
     await device.pressButton('Revoke share');
     await device.waitForText('This share has ended');
+    await capture('share-revoked');
     await device.pressButton('Back');
     await device.waitForText('Active');
     await capture('shares-audit-trail');
@@ -101,5 +106,29 @@ export const scenarios: Scenarios = {
     await device.controls.moveClock(MINUTE_MS);
     await device.waitForText('This share has ended');
     await capture('share-ended');
+  },
+
+  async longNames({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample', conditions: { isCameraAllowed: false } });
+    await editBankAccount(device, 'Joint checking', { Title: LONG_TITLE });
+    await openSharesScreen(device);
+    await chooseRecords(device, [LONG_TITLE, 'Will']);
+    await fillShareForm(device, LONG_NAME);
+    await capture('share-long-form');
+    await device.pressButton('Create a file');
+    await device.enterPin(TEST_PIN);
+    await device.waitForText(/^The file for/);
+    await capture('share-long-file');
+    await device.pressButton('Close');
+    await device.waitForText('Active');
+    await capture('share-long-list');
+    await device.pressText(new RegExp(`^${LONG_NAME} · `));
+    await device.waitForText('24 hours left');
+    await capture('share-long-sent');
+    await device.pressButton('Back');
+    await device.pressButton('Receive a share');
+    await device.pressButton('Scan a QR code');
+    await device.waitForText('Camera access is off');
+    await capture('share-camera-denied');
   },
 };

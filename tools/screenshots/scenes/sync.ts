@@ -4,11 +4,15 @@ import {
   editBankAccount,
   enterJoiningDetails,
   joinThroughScreens,
+  openBankAccount,
   openSyncScreen,
   scanPairingCode,
   startPairing,
 } from '../../browser/flows/pairDevices';
 import type { Scenarios } from '../scenario';
+
+const LONG_DEVICE_NAME = 'Maximiliana Featherstonehaugh’s kitchen tablet, 13 inches';
+const LONG_TITLE = 'Donaudampfschifffahrtsgesellschaft joint savings account for school fees';
 
 export const scenarios: Scenarios = {
   async pairing({ openDevicePair, capture }) {
@@ -123,6 +127,39 @@ export const scenarios: Scenarios = {
     await openSyncScreen(partner);
     await partner.waitForText('Local network access is off');
     await capture('sync-network-denied', partner);
+  },
+
+  async longNames({ openDevicePair, capture }) {
+    const [owner, partner] = await openDevicePair({ vault: 'sample' }, {});
+    await scanPairingCode(owner, partner, LONG_DEVICE_NAME);
+    await owner.waitForText('Do the numbers match?');
+    await capture('sync-long-verify');
+    await owner.pressButton('They match');
+    await owner.waitForText(/^Paired with/);
+    await capture('sync-long-done');
+    await owner.pressButton('Done');
+    await owner.pressButton('Back');
+
+    await owner.controls.setConditions({ isWifiOn: false });
+    await editBankAccount(owner, 'Joint checking', { Title: LONG_TITLE });
+    await openBankAccount(partner, 'Joint checking');
+    await partner.pressButton('Delete record');
+    await partner.waitForText(/moved to Trash$/);
+    await openSyncScreen(owner);
+    await owner.controls.setConditions({ isWifiOn: true });
+    await owner.waitForText('Changed on both devices');
+    await owner.waitForText('Nearby');
+    await capture('sync-long');
+    await owner.pressText(/^Deleted on one device/);
+    await owner.waitForText('Leave it in Trash');
+    await capture('sync-conflict-deletion');
+    await owner.pressButton('Back');
+    await owner.pressText(LONG_DEVICE_NAME);
+    await owner.waitForText('Last address');
+    await capture('sync-long-device');
+    await owner.pressButton('Rename');
+    await owner.waitForText('Rename device');
+    await capture('sync-device-rename');
   },
 
   async failures({ openDevicePair, capture }) {
