@@ -1,17 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 
-import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+import type { TextVariant } from '../theme/typography';
+import { useMaxAmountScale } from './amountWidth';
 import { Text } from './Text';
-
-/** A generous mean for tabular digits, separators and symbols, in ems. */
-const CHARACTER_WIDTH = 0.6;
-/** The screen's insets, a card's padding and a row's leading picture. */
-const RESERVED_WIDTH = 108;
-
-export function estimateAmountWidth(text: string, fontSize: number): number {
-  return text.length * CHARACTER_WIDTH * fontSize;
-}
 
 interface AmountTextProps {
   variant?: TextVariant;
@@ -25,16 +17,9 @@ export function AmountText({
   style,
   children,
 }: AmountTextProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const fittingScale =
-    (width - RESERVED_WIDTH) / estimateAmountWidth(children, TEXT_STYLES[variant].fontSize);
+  const maxScale = useMaxAmountScale(children, variant);
   return (
-    <Text
-      variant={variant}
-      isTabular
-      maxFontSizeMultiplier={Math.max(1, fittingScale)}
-      style={style}
-    >
+    <Text variant={variant} isTabular maxFontSizeMultiplier={maxScale} style={style}>
       {children}
     </Text>
   );

@@ -7,13 +7,16 @@ import { createStyles } from '../theme/createStyles';
 import { OPACITIES } from '../theme/metrics';
 import { TEXT_STYLES } from '../theme/typography';
 import { useLayout } from '../theme/useLayout';
-import { AmountText, estimateAmountWidth } from './AmountText';
+import { AmountText } from './AmountText';
+import { estimateAmountWidth, findLongAmount } from './amountWidth';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type PressHandler } from './Touchable';
 
 /** The share of the window's width beyond which an amount moves under the title. */
 const MAX_AMOUNT_WIDTH_RATIO = 0.42;
+/** The screen's insets, a row's padding, its leading icon and one compact button. */
+const RESERVED_WIDTH_WITH_CONTROLS = 225;
 
 export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -45,10 +48,14 @@ export function Row(props: RowProps): ReactNode {
   const { controls, isSelected, isDisabled, onPress, onLongPress } = props;
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const mainStyle = [styles.main, !isLargeText && styles.mainColumn, isDisabled && styles.disabled];
+  const { width } = useWindowDimensions();
+  const longAmount = controls ? findLongAmount([props.title, ' ', props.subtitle]) : undefined;
+  const amountWidth = estimateAmountWidth(longAmount ?? '', TEXT_STYLES.body.fontSize);
+  const isStacked = isLargeText || amountWidth > width - RESERVED_WIDTH_WITH_CONTROLS;
+  const mainStyle = [styles.main, !isStacked && styles.mainColumn, isDisabled && styles.disabled];
 
   return (
-    <View style={[!isLargeText && styles.row, isSelected && styles.selected]}>
+    <View style={[!isStacked && styles.row, isSelected && styles.selected]}>
       {onPress ? (
         <Touchable
           role={props.role}
@@ -69,9 +76,7 @@ export function Row(props: RowProps): ReactNode {
         </View>
       )}
       {controls ? (
-        <View
-          style={[styles.controls, isLargeText ? styles.stackedControls : styles.controlsColumn]}
-        >
+        <View style={[styles.controls, isStacked ? styles.stackedControls : styles.controlsColumn]}>
           {controls}
         </View>
       ) : null}

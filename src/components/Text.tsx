@@ -4,6 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+import { findLongAmount, useMaxAmountScale } from './amountWidth';
 
 interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
@@ -14,7 +15,23 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({
+/** Follows the system text size, but never to the point where an amount in it breaks. */
+export function Text(props: TextProps): ReactNode {
+  const longAmount = findLongAmount(props.children);
+  return longAmount ? (
+    <ScaleLimitedText {...props} amount={longAmount} />
+  ) : (
+    <ThemedText {...props} />
+  );
+}
+
+/** Separate from `Text`, so that only text with a long amount subscribes to the window's size. */
+function ScaleLimitedText({ amount, ...props }: TextProps & { amount: string }): ReactNode {
+  const maxScale = useMaxAmountScale(amount, props.variant ?? 'body');
+  return <ThemedText maxFontSizeMultiplier={maxScale} {...props} />;
+}
+
+function ThemedText({
   variant = 'body',
   color = 'text',
   isCentered,

@@ -8,7 +8,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TEXT_STYLES } from '../../theme/typography';
-import { estimateAmountWidth } from '../AmountText';
+import { estimateAmountWidth } from '../amountWidth';
 import { Text } from '../Text';
 import { useMeasuredWidth } from './useMeasuredWidth';
 import { useRevealProgress } from './useRevealProgress';
