@@ -43,7 +43,9 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[tint] }]}>
-      <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <View style={isLargeText && styles.topIcon}>
+        <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      </View>
       <View style={[styles.body, !isLargeText && styles.columns]}>
         <Text
           role={isAlert ? 'alert' : undefined}
@@ -72,6 +74,7 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     paddingHorizontal: sizes.cardPadding,
     borderRadius: radii.banner,
   },
+  topIcon: { alignSelf: 'flex-start', paddingTop: spacing.lg + 2 },
   body: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { paddingVertical: spacing.md },

@@ -85,6 +85,8 @@ export function RecoveryCodeEntry({
     const closeScanner = (): void => setIsScanning(false);
     return (
       <FlowScreen
+        // A separate instance, which does not inherit the scroll offset of the typed code.
+        key="scanner"
         title="Scan the kit"
         onBack={closeScanner}
         footer={

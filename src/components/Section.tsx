@@ -58,9 +58,9 @@ export function SectionHeader({
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   headingInset: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   labelInset: { paddingHorizontal: sizes.cardPadding },
-  title: { flex: 1, paddingVertical: 6 },
+  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: 6 },
   footer: { paddingHorizontal: sizes.cardPadding, paddingTop: 6, paddingBottom: spacing.xs },
 }));

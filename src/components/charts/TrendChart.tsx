@@ -31,6 +31,7 @@ export function TrendChart({ values, accessibilityLabel, onSelect }: TrendChartP
   const progress = useRevealProgress();
   const selectedIndex = useSharedValue<number | null>(null);
   const points = plotValues(values, { width, height: TREND_CHART_HEIGHT, inset: MARKER_SIZE });
+  const hasHistory = values.length > 1;
   const lastIndex = points.length - 1;
   const lineWidth = width - MARKER_SIZE;
   const linePath = createCurvePath(points);
@@ -44,7 +45,7 @@ export function TrendChart({ values, accessibilityLabel, onSelect }: TrendChartP
 
   const drag = Gesture.Pan()
     .withTestId('trendDrag')
-    .enabled(values.length > 1)
+    .enabled(hasHistory)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) =>
@@ -81,14 +82,16 @@ export function TrendChart({ values, accessibilityLabel, onSelect }: TrendChartP
                   <Stop offset="1" stopColor={NET_WORTH_COLORS.text} stopOpacity={0} />
                 </LinearGradient>
               </Defs>
-              <Path d={`${linePath}V${TREND_CHART_HEIGHT}H0Z`} fill={`url(#${gradientId})`} />
+              {hasHistory && (
+                <Path d={`${linePath}V${TREND_CHART_HEIGHT}H0Z`} fill={`url(#${gradientId})`} />
+              )}
               <Path
                 d={linePath}
                 fill="none"
                 stroke={NET_WORTH_COLORS.text}
                 strokeWidth={2}
                 strokeLinecap="round"
-                strokeDasharray={values.length === 1 ? '1 7' : undefined}
+                strokeDasharray={hasHistory ? undefined : '1 7'}
               />
             </Svg>
           </View>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Input, VERBATIM_INPUT_PROPS } from './Input';
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
   const styles = useStyles();
+  const { isTextCramped } = useLayout();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="textMuted" />
@@ -26,7 +28,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         {...inputProps}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isTextCramped ? 'Search' : label}
         returnKeyType="search"
         style={styles.input}
       />

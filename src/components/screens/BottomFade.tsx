@@ -16,7 +16,7 @@ export function BottomFade(): ReactNode {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={0.55} stopColor={colors.background} stopOpacity={1} />
+            <Stop offset={0.3} stopColor={colors.background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={height} fill={`url(#${gradientId})`} />

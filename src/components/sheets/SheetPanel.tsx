@@ -7,20 +7,18 @@ import {
   AccessibilityInfo,
   Pressable,
   StyleSheet,
-  useWindowDimensions,
   View,
   type Text as NativeText,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme/createStyles';
-import { DURATIONS_MS, SIZES, SPACING } from '../../theme/metrics';
+import { DURATIONS_MS } from '../../theme/metrics';
 import { InertContext, useEscapeKey } from '../componentContext';
 import { Text } from '../Text';
-import { useKeyboardHeight } from '../useKeyboardHeight';
 import { useTitleVariant } from '../useTitleVariant';
 import { useIsTopSheet } from './SheetStack';
+import { useSheetLayout } from './useSheetLayout';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.entrance };
 /** Only a vertical drag moves the sheet, which leaves horizontal ones to a slider inside it. */
@@ -86,9 +84,7 @@ export function SheetPanel({
   children,
 }: SheetProps & { sheetId: string }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const keyboardHeight = useKeyboardHeight();
+  const { isDetached, topInset, bottomInset, marginHorizontal, paddingBottom } = useSheetLayout();
   const isActive = useIsTopSheet(sheetId);
   const sheetRef = useRef<BottomSheet>(null);
   const scrimOpacity = useSharedValue(0);
@@ -102,7 +98,6 @@ export function SheetPanel({
 
   useEscapeKey(isActive ? onClose : undefined);
 
-  const paddingBottom = Math.max(SPACING.lg, keyboardHeight ? 0 : insets.bottom - SPACING.sm);
   const heading = (
     <View style={styles.heading}>
       <SheetTitle title={title} isActive={isActive} />
@@ -139,11 +134,11 @@ export function SheetPanel({
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           animationConfigs={ANIMATION_CONFIG}
-          topInset={insets.top + SPACING.xl}
-          bottomInset={keyboardHeight + SPACING.sm}
+          topInset={topInset}
+          bottomInset={bottomInset}
           onClose={onClose}
-          style={{ marginHorizontal: Math.max(SPACING.sm, (width - SIZES.maxNarrowWidth) / 2) }}
-          backgroundStyle={styles.background}
+          style={{ marginHorizontal }}
+          backgroundStyle={[styles.background, isDetached && styles.roundedBottom]}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
@@ -153,7 +148,10 @@ export function SheetPanel({
               {children}
             </View>
           ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              style={isDetached && styles.roundedBottom}
+            >
               <View style={[styles.content, { paddingBottom }]}>
                 {heading}
                 {children}
@@ -171,14 +169,15 @@ const useStyles = createStyles(({ colors, colorScheme, radii, sizes, spacing }) 
   noPointerEvents: { pointerEvents: 'none' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   background: {
-    borderRadius: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     borderWidth: colorScheme === 'dark' ? 1 : 0,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
   handleTarget: { alignItems: 'center', padding: 10 },
   handle: { width: 36, height: 5, borderRadius: 3, backgroundColor: colors.outline, opacity: 0.4 },
-  scroller: { borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
+  roundedBottom: { borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
   content: { gap: sizes.cardGap, paddingHorizontal: sizes.screenInset, paddingTop: spacing.sm },
   heading: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 }));

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme/createStyles';
 import { DURATIONS_MS, FLOATING_SHADOW, SIZES, SPACING } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -37,10 +38,21 @@ interface ToastMessageProps extends ToastOptions {
 
 export function ToastMessage({ message, tone, action, onHide }: ToastMessageProps): ReactNode {
   const styles = useStyles();
+  const { isTextCramped } = useLayout();
   return (
-    <Animated.View entering={FadeInDown.duration(DURATIONS_MS.entrance)} style={styles.toast}>
-      {tone && <Icon icon={tone === 'danger' ? CircleAlert : CircleCheck} color="onPrimary" />}
-      <Text role="alert" variant="callout" color="onPrimary" style={styles.message}>
+    <Animated.View
+      entering={FadeInDown.duration(DURATIONS_MS.entrance)}
+      style={[styles.toast, !isTextCramped && styles.columns]}
+    >
+      {tone && !isTextCramped && (
+        <Icon icon={tone === 'danger' ? CircleAlert : CircleCheck} color="onPrimary" />
+      )}
+      <Text
+        role="alert"
+        variant="callout"
+        color="onPrimary"
+        style={[styles.message, !isTextCramped && styles.messageColumn]}
+      >
         {message}
       </Text>
       {action && (
@@ -63,16 +75,15 @@ export function ToastMessage({ message, tone, action, onHide }: ToastMessageProp
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   positioner: { pointerEvents: 'box-none', paddingBottom: spacing.md },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     minHeight: 48,
     paddingHorizontal: 20,
     borderRadius: 24,
     backgroundColor: colors.primary,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { paddingVertical: spacing.md },
+  messageColumn: { flex: 1 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -29,7 +29,7 @@ export function BreakdownSummary({
     <Card>
       <View style={styles.block}>
         <View style={styles.headline}>
-          <AmountText variant={isCompact ? 'button' : 'flowTitle'} style={styles.figure}>
+          <AmountText variant={isCompact ? 'heading' : 'flowTitle'} style={styles.figure}>
             {text}
           </AmountText>
           {rating && <Badge {...rating.badge} />}

@@ -16,6 +16,7 @@ import { leaveProfile } from '../../state/sessionThunks';
 import { useOpenProfile, useProfiles } from '../../state/vaultHooks';
 import { createStyles } from '../../theme/createStyles';
 import { TEXT_STYLES } from '../../theme/typography';
+import { useLayout } from '../../theme/useLayout';
 
 const AVATAR_SIZE = 44;
 const AVATAR_GAP = 10;
@@ -29,6 +30,7 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const hasFamily = useProfiles().length > 1;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { fontScale } = useWindowDimensions();
+  const { isTextCramped } = useLayout();
   // The status sits beside the avatar but outside the button, so that it is read out separately.
   const statusOffset = Math.min(0, TEXT_STYLES.heading.lineHeight * fontScale - AVATAR_SIZE);
 
@@ -47,7 +49,7 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
           <Icon icon={ChevronDown} size={18} />
         </View>
       </Touchable>
-      <View style={[styles.status, { marginTop: statusOffset }]}>
+      <View style={[styles.status, { marginTop: statusOffset }, !isTextCramped && styles.indented]}>
         {isEmpty ? (
           <Text variant="secondary" color="textMuted">
             Nothing stored yet
@@ -77,7 +79,8 @@ export function HomeHeader({ isEmpty }: { isEmpty: boolean }): ReactNode {
 const useStyles = createStyles(({ spacing }) => ({
   header: { minHeight: AVATAR_SIZE },
   switcher: { flexDirection: 'row', alignItems: 'flex-start', gap: AVATAR_GAP },
-  status: { marginStart: AVATAR_SIZE + AVATAR_GAP, pointerEvents: 'box-none' },
+  status: { pointerEvents: 'box-none' },
+  indented: { marginStart: AVATAR_SIZE + AVATAR_GAP },
   nameLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 }));

@@ -3,21 +3,19 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '../../components/IconButton';
+import { Columns, MAX_COLUMNS_WIDTH } from '../../components/screens/Columns';
 import { TabScreen } from '../../components/screens/TabScreen';
 import { FeatureSlot } from '../../state/feature';
 import { useAppSelector } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { usePermission } from '../../state/vaultHooks';
 import { useLayout } from '../../theme/useLayout';
-import { Columns } from './Columns';
 import { FirstRecordPrompt } from './FirstRecordPrompt';
 import { HiddenNetWorthCard } from './HiddenNetWorthCard';
 import { HomeHeader } from './HomeHeader';
 import { RevealedOverview } from './RevealedOverview';
 import { ScopeSwitch } from './ScopeSwitch';
 import { useScopedSummaries } from './useNetWorth';
-
-const MAX_COLUMNS_WIDTH = 1080;
 
 function EmptyOverview(): ReactNode {
   return (

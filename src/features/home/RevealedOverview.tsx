@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
+import { Columns, useHasColumns } from '../../components/screens/Columns';
 import type { RecordSummary } from '../../core/records/record';
 import { FeatureSlot } from '../../state/feature';
 import { AllocationSection } from './AllocationSection';
-import { Columns } from './Columns';
 import { CountrySection } from './CountrySection';
 import { DamagedRecordsBanner } from './DamagedRecordsBanner';
 import { ExcludedBanner } from './ExcludedBanner';
@@ -18,6 +18,8 @@ export function RevealedOverview({
 }: {
   summaries: readonly RecordSummary[];
 }): ReactNode {
+  // The timeline heads the second column, as it does before the reveal.
+  const hasColumns = useHasColumns();
   return (
     <AsyncContent query={useNetWorth(summaries)} errorTitle="Net worth couldn’t be worked out">
       {(netWorth) => (
@@ -29,12 +31,13 @@ export function RevealedOverview({
               <DamagedRecordsBanner summaries={summaries} />
               <HealthCards netWorth={netWorth} />
               <FeatureSlot name="HomeNotices" />
-              <FeatureSlot name="HomeTimeline" areAmountsVisible />
+              {hasColumns && <AllocationSection netWorth={netWorth} />}
             </>
           }
           end={
             <>
-              <AllocationSection netWorth={netWorth} />
+              <FeatureSlot name="HomeTimeline" areAmountsVisible />
+              {!hasColumns && <AllocationSection netWorth={netWorth} />}
               <CountrySection netWorth={netWorth} />
               <RatesRow netWorth={netWorth} />
             </>

@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { useAppDispatch, useAppSelector, useSession } from '../../state/hooks';
 import { setScope } from '../../state/sessionSlice';
 import { useProfiles } from '../../state/vaultHooks';
+import { useLayout } from '../../theme/useLayout';
 
 /** Only the owner can read other profiles' records. */
 export function ScopeSwitch(): ReactNode {
@@ -12,9 +13,10 @@ export function ScopeSwitch(): ReactNode {
   const { isOwner } = useSession();
   const scope = useAppSelector((state) => state.session.scope);
   const hasFamily = useProfiles().length > 1;
+  const { isLargeText } = useLayout();
   if (!isOwner || !hasFamily) return null;
   return (
-    <ChipRow>
+    <ChipRow isWrapping={isLargeText}>
       <Chip
         label="Just me"
         isSelected={scope === 'profile'}

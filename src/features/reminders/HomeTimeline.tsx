@@ -7,16 +7,18 @@ import { Section } from '../../components/Section';
 import { listTimelineUntil } from '../../core/schedule/timeline';
 import type { SlotProps } from '../../state/feature';
 import { useAppNavigation } from '../../state/navigation';
+import { useLayout } from '../../theme/useLayout';
 import { NotificationsBanner } from './NotificationsBanner';
 import { TimelineRow } from './TimelineRow';
 import { UPCOMING_DAY_COUNT, useTimeline } from './useTimeline';
 
-const MAX_ROW_COUNT = 5;
+const MAX_ROW_COUNTS = { narrow: 5, wide: 8 };
 
 export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): ReactNode {
   const navigation = useAppNavigation();
   const { items, today } = useTimeline(listTimelineUntil, UPCOMING_DAY_COUNT);
-  const hiddenCount = items.length - MAX_ROW_COUNT;
+  const maxRowCount = MAX_ROW_COUNTS[useLayout().isWide ? 'wide' : 'narrow'];
+  const hiddenCount = items.length - maxRowCount;
   const openReminders = (): void => navigation.navigate('Tabs', { screen: 'Reminders' });
 
   return (
@@ -25,7 +27,7 @@ export function HomeTimeline({ areAmountsVisible }: SlotProps['HomeTimeline']): 
         heading={`Next ${UPCOMING_DAY_COUNT} days`}
         action={{ label: 'See all', onPress: openReminders }}
       >
-        {items.slice(0, MAX_ROW_COUNT).map((item) => (
+        {items.slice(0, maxRowCount).map((item) => (
           <TimelineRow
             key={item.id}
             item={item}

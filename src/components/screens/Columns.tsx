@@ -4,11 +4,18 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { useLayout } from '../../theme/useLayout';
 
+/** The `maxWidth` of a `TabScreen` that holds `Columns`. */
+export const MAX_COLUMNS_WIDTH = 1080;
+
+export function useHasColumns(): boolean {
+  const { isWide, isLargeText } = useLayout();
+  return isWide && !isLargeText;
+}
+
 /** Side by side on a wide screen; otherwise `start` above `end`. */
 export function Columns({ start, end }: { start: ReactNode; end: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { isWide, isLargeText } = useLayout();
-  const isSideBySide = isWide && !isLargeText;
+  const isSideBySide = useHasColumns();
   const columnStyle = [styles.stack, isSideBySide && styles.column];
   return (
     <View style={isSideBySide ? styles.row : styles.stack}>
