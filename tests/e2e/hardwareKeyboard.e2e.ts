@@ -64,6 +64,36 @@ testInPreview('Tab draws a focus ring on the next control', async ({ openDevice 
   assert.equal(outlineStyle, 'auto');
 });
 
+testInPreview('Escape closes a sheet whose input has the focus', async ({ openDevice }) => {
+  const device = await openDevice({ vault: 'sample' });
+  await device.pressButton('Reveal');
+  await waitForFocus(device, 'PIN');
+
+  await device.page.keyboard.press('Escape');
+
+  await device.getByRole('dialog').waitFor({ state: 'detached' });
+  await device.getByRole('button', 'Reveal').waitFor();
+});
+
+testInPreview('Tab never reaches a control behind a sheet', async ({ openDevice }) => {
+  const device = await openDevice({ vault: 'empty' });
+  await device.pressButton('Add first record');
+  await device.pressButton('Bank account');
+  await device.fillField('Title', 'Everyday account');
+  await device.pressButton('Close');
+  await device.waitForText('Keep editing');
+
+  const focusedNames = new Set<string | null>();
+  for (let pressCount = 0; pressCount < 10; pressCount++) {
+    await device.page.keyboard.press('Tab');
+    for (const control of await device.page.locator(':is(button, input, textarea):focus').all()) {
+      focusedNames.add((await control.getAttribute('aria-label')) ?? (await control.textContent()));
+    }
+  }
+
+  assert.deepEqual([...focusedNames].sort(), ['Discard', 'Dismiss', 'Keep editing']);
+});
+
 testInPreview('a window left open locks after five idle minutes', async ({ openDevice }) => {
   const device = await openDevice({ vault: 'sample' });
 

@@ -7,6 +7,7 @@ import type { DeviceControls } from '../../dev/previewProtocol';
 import { TEST_PIN } from '../../dev/testPin';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
+const MAX_SCROLL_STEP_COUNT = 100;
 
 export interface FilePayload {
   name: string;
@@ -84,6 +85,18 @@ export class DeviceDriver {
     await this.getByText(text)
       .last()
       .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
+  /** Scrolls a virtualised list, whose rows mount only near the viewport, until `target` exists. */
+  async scrollUntilMounted(target: Locator): Promise<void> {
+    const { width, height } = this.page.viewportSize()!;
+    await this.page.mouse.move(width / 2, height / 2);
+    for (let stepCount = 0; stepCount < MAX_SCROLL_STEP_COUNT; stepCount++) {
+      if ((await target.count()) > 0) return;
+      await this.page.mouse.wheel(0, height / 2);
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    throw new Error(`${String(target)} did not mount in ${MAX_SCROLL_STEP_COUNT} scroll steps`);
   }
 
   async enterPin(pin: string): Promise<void> {

@@ -94,6 +94,22 @@ export const scenarios: Scenarios = {
     await capture('home-family-breakdown');
   },
 
+  async damagedRecords({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'damaged' });
+    await revealNetWorth(device);
+    await device.scrollToText(/damaged records are left out/);
+    await capture('home-damaged');
+  },
+
+  async readOnly({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty', conditions: { isRooted: true } });
+    await device.waitForText('No records yet');
+    await capture('home-read-only');
+    await device.pressButton('Why?');
+    await device.waitForText('Got it');
+    await capture('home-read-only-reason');
+  },
+
   async extremeTotals({ openDevice, capture }) {
     const device = await openDevice({ vault: 'extremeTotals' });
     await switchProfile(device, 'Only debts');
@@ -110,6 +126,8 @@ export const scenarios: Scenarios = {
     await device.pressButton('Back');
     await switchProfile(device, 'Many countries');
     await capture('home-missing-rate');
+    await device.scrollToText('Show all 15');
+    await capture('home-countries-collapsed');
     await device.pressButton('Show all 15');
     await device.scrollToText('Exchange rates');
     await capture('home-15-countries');

@@ -2,6 +2,8 @@ import { TEST_PIN } from '../../../dev/testPin';
 import { fillRecoveryCode } from '../../browser/flows/emergencyKit';
 import type { Scenarios } from '../scenario';
 
+const LONG_WORK_TIMEOUT_MS = 120_000;
+
 /** Long work yields with a 0 ms timer. This holds those timers once a progress bar has advanced. */
 const HOLD_TIMERS_SCRIPT = `{
   const startTimer = window.setTimeout;
@@ -21,6 +23,7 @@ const HOLD_TIMERS_SCRIPT = `{
 export const scenarios: Scenarios = {
   async longWork({ openDevice, capture }) {
     const device = await openDevice({ vault: 'large' });
+    device.page.setDefaultTimeout(LONG_WORK_TIMEOUT_MS);
     async function captureProgress(name: string, startWork: () => Promise<void>): Promise<void> {
       await device.page.evaluate(HOLD_TIMERS_SCRIPT);
       await startWork();

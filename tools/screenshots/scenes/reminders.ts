@@ -36,6 +36,9 @@ export const scenarios: Scenarios = {
     await device.pressText(/^Last paid/);
     await device.waitForText(/^Paid /);
     await capture('reminders-payments');
+    await device.pressText('Paid Dec 14');
+    await device.waitForText('Mark unpaid');
+    await capture('reminders-mark-unpaid');
   },
 
   async overdueExpiry({ openDevice, capture }) {
@@ -43,9 +46,27 @@ export const scenarios: Scenarios = {
     await device.controls.moveClock(40 * DAY_MS);
     await device.enterPin(TEST_PIN);
     await device.pressTab('Reminders');
+    await device.waitForText('Overdue');
+    await capture('reminders-overdue');
+    await device.scrollUntilMounted(device.getByRole('button', /^Change, /));
     await device.pressButton(/^Change, /);
     await device.waitForText('Clear the date');
     await capture('reminders-change-date');
+  },
+
+  async longAmount({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty' });
+    await device.pressTab('Reminders');
+    await device.pressButton('Add a bill');
+    await device.fillField('Title', 'Bond');
+    await device.fillField('Amount', '9876543210987.65');
+    await device.fillField('Due date', '01/09/2027');
+    await device.pressButton('Save');
+    await device.scrollToText(/^\$[\d,.]+ due$/);
+    await capture('reminders-13-digits-record');
+    await device.pressButton('Back');
+    await device.waitForText('Overdue');
+    await capture('reminders-13-digits');
   },
 
   async empty({ openDevice, capture }) {
