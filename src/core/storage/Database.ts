@@ -78,6 +78,16 @@ export class Database implements SqlReader {
     });
   }
 
+  /**
+   * A transaction that fills a new database. A rollback journal copies only the pages that existed
+   * before it, whereas the write-ahead log would store every new page twice.
+   */
+  async runBulkTransaction(write: (transaction: Transaction) => Promise<void>): Promise<void> {
+    await this.setJournalMode('DELETE');
+    await this.runTransaction(write);
+    await this.setJournalMode('WAL');
+  }
+
   /** Waits for queued work. Later calls reject with `vaultLocked`. */
   close(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -92,6 +102,10 @@ export class Database implements SqlReader {
       if (this.isClosed) throw new VaultError('vaultLocked', 'database is closed');
       return operation();
     });
+  }
+
+  private setJournalMode(mode: 'DELETE' | 'WAL'): Promise<void> {
+    return this.runExclusive(() => this.connection.executeScript(`PRAGMA journal_mode = ${mode}`));
   }
 
   private async migrateSchema(): Promise<void> {

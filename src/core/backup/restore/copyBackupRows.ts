@@ -44,20 +44,15 @@ export async function copyBackupRows(
   onProgress: ProgressListener,
 ): Promise<void> {
   const { database, log } = vault;
-  // One transaction for each chunk keeps the write-ahead log small.
-  await readBackupChunks(
-    backup,
-    (chunk) => database.runTransaction((transaction) => insertChunk(transaction, vault, chunk)),
-    onProgress,
-  );
-  // The change sets have recreated a row for every file that a record ever held.
   const savedIds = [...backup.header.attachmentIds, ...backup.header.missingAttachmentIds];
-  await database.runTransaction((transaction) =>
-    transaction.executeStatement(
+  await database.runBulkTransaction(async (transaction) => {
+    await readBackupChunks(backup, (chunk) => insertChunk(transaction, vault, chunk), onProgress);
+    // The change sets have recreated a row for every file that a record ever held.
+    await transaction.executeStatement(
       'UPDATE attachments SET is_removed = 1 WHERE id NOT IN (SELECT value FROM json_each(?))',
       [[JSON.stringify(savedIds)]],
-    ),
-  );
+    );
+  });
   await log.index.loadEntities(database, log);
 }
 
