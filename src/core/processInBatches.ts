@@ -17,3 +17,20 @@ export async function processInBatches<Item>(
     onProgress?.(Math.min(offset + batchSize, items.length), items.length);
   }
 }
+
+/** Like `Array.prototype.map`, yielding between batches. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+  onProgress?: ProgressListener,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await processInBatches(
+    items,
+    (batch) => {
+      for (const item of batch) results.push(mapItem(item));
+    },
+    onProgress,
+  );
+  return results;
+}

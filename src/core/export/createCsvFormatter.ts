@@ -37,6 +37,14 @@ interface Column {
   getCell: (record: CsvRecord) => string;
 }
 
+/** Most cells are empty, and Papa Parse skips its quoting checks only for null. */
+type Cell = string | null;
+
+interface ColumnGroup {
+  headers: string[];
+  getCells: (record: CsvRecord) => Cell[];
+}
+
 function createTextColumn(
   column: CsvColumn,
   getText: (record: CsvRecord) => string | null,
@@ -53,21 +61,36 @@ function createFlagColumn(column: 'isLiability' | 'isLiquid' | 'isInvestment'): 
   return createTextColumn(column, (record) => (record[column] ? 'yes' : 'no'));
 }
 
-function listFieldColumns({ categories, includesSecrets }: CsvOptions): Column[] {
-  const categoriesByKey = new Map<string, Set<CategoryId>>();
+/** Visits a record's few fields instead of every column, of which there are over a hundred. */
+function createFieldColumns({ categories, includesSecrets }: CsvOptions): ColumnGroup {
+  const columnsByKey = new Map<string, { index: number; categories: Set<CategoryId> }>();
   for (const category of CATEGORY_IDS.filter((id) => categories.has(id))) {
     for (const { key, isSecret } of getTemplate(category).fields) {
       if (isSecret && !includesSecrets) continue;
-      categoriesByKey.set(key, (categoriesByKey.get(key) ?? new Set<CategoryId>()).add(category));
+      const column = columnsByKey.get(key) ?? { index: columnsByKey.size, categories: new Set() };
+      column.categories.add(category);
+      columnsByKey.set(key, column);
     }
   }
-  return [...categoriesByKey].map(([key, fieldCategories]) => ({
-    header: formatFieldKey(key),
-    getCell({ category, fields }) {
-      const value = fields[key];
-      return value && fieldCategories.has(category) ? escapeCell(value) : '';
+  return {
+    headers: [...columnsByKey.keys()].map(formatFieldKey),
+    getCells({ category, fields }) {
+      const cells = new Array<Cell>(columnsByKey.size).fill(null);
+      for (const key in fields) {
+        const column = columnsByKey.get(key);
+        if (column?.categories.has(category)) cells[column.index] = escapeCell(fields[key] ?? '');
+      }
+      return cells;
     },
-  }));
+  };
+}
+
+function groupColumns(optionalColumns: readonly (Column | false | undefined)[]): ColumnGroup {
+  const columns = optionalColumns.flatMap((column) => column || []);
+  return {
+    headers: columns.map(({ header }) => header),
+    getCells: (record) => columns.map(({ getCell }) => getCell(record) || null),
+  };
 }
 
 function encodeExtraFields(record: CsvRecord, { categories, includesSecrets }: CsvOptions): string {
@@ -81,9 +104,9 @@ function encodeExtraFields(record: CsvRecord, { categories, includesSecrets }: C
   return encodeCustomFields(fields.filter(({ isSecret }) => includesSecrets || !isSecret));
 }
 
-function listColumns(options: CsvOptions): Column[] {
+function listColumnGroups(options: CsvOptions): ColumnGroup[] {
   const { includesSecrets, profileNames } = options;
-  const columns = [
+  const leadingColumns = groupColumns([
     createTextColumn('title', ({ title }) => title),
     createTextColumn('category', ({ category }) => getTemplate(category).singularName),
     profileNames &&
@@ -95,7 +118,8 @@ function listColumns(options: CsvOptions): Column[] {
     createTextColumn('recurrence', ({ recurrence }) => (recurrence === 'none' ? '' : recurrence)),
     createTextColumn('country', ({ country }) => country),
     createTextColumn('tags', ({ tags }) => encodeTags(tags)),
-    ...listFieldColumns(options),
+  ]);
+  const trailingColumns = groupColumns([
     createTextColumn('customFields', (record) => encodeExtraFields(record, options)),
     includesSecrets && createTextColumn('totpSecret', ({ totpSecret }) => totpSecret),
     createFlagColumn('isLiability'),
@@ -104,22 +128,21 @@ function listColumns(options: CsvOptions): Column[] {
     createTextColumn('anchorDay', ({ anchorDay }) => String(anchorDay ?? '')),
     createTextColumn('reminderOffsetsDays', (record) => record.reminderOffsetsDays.join(' ')),
     createTextColumn('version', () => CSV_FORMAT_VERSION),
-  ];
-  return columns.flatMap((column) => column || []);
+  ]);
+  return [leadingColumns, createFieldColumns(options), trailingColumns];
 }
 
-function formatRows(rows: string[][]): string {
-  // Most cells are empty, and Papa Parse skips its quoting checks only for null.
-  const sparseRows = rows.map((cells) => cells.map((cell) => cell || null));
-  return Papa.unparse(sparseRows, { newline: NEWLINE }) + NEWLINE;
+function formatRows(rows: Cell[][]): string {
+  return Papa.unparse(rows, { newline: NEWLINE }) + NEWLINE;
 }
 
 /** The file is `header` followed by the text of each batch of records. */
 export function createCsvFormatter(options: CsvOptions): CsvFormatter {
-  const columns = listColumns(options);
+  const groups = listColumnGroups(options);
+  const getRow = (record: CsvRecord): Cell[] =>
+    ([] as Cell[]).concat(...groups.map(({ getCells }) => getCells(record)));
   return {
-    header: BYTE_ORDER_MARK + formatRows([columns.map(({ header }) => header)]),
-    formatRecords: (records) =>
-      formatRows(records.map((record) => columns.map(({ getCell }) => getCell(record)))),
+    header: BYTE_ORDER_MARK + formatRows([groups.flatMap(({ headers }) => headers)]),
+    formatRecords: (records) => formatRows(records.map(getRow)),
   };
 }

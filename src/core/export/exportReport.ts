@@ -11,8 +11,9 @@ import {
   type CategoryGroupId,
   type CategoryId,
 } from '../records/categories';
-import { listScopeLogs, readAllRecords, type RecordScope } from '../records/readRecords';
+import { listScopeLogs, type RecordScope } from '../records/readRecords';
 import type { VaultRecord } from '../records/record';
+import { forEachRecordBatch } from '../records/recordBatches';
 import { getVaultSettings } from '../vault/vaultSettings';
 import {
   getExportSource,
@@ -21,6 +22,9 @@ import {
   type ExportSource,
 } from './exportSource';
 import { sharePlaintextFile } from './sharePlaintextFile';
+
+/** About 1,300 pages. The whole report is one string and one web view, so memory bounds it. */
+export const MAX_LISTED_RECORD_COUNT = 5000;
 
 interface ReportMoney {
   netWorth: NetWorth;
@@ -80,11 +84,12 @@ export async function exportReport(
 ): Promise<ExportResult> {
   const { printer, device } = session.vault.services;
   const source = getExportSource(session, scope);
-  const { records, unreadableCount } = listsRecords
-    ? await readAllRecords(session, scope)
-    : { records: [], unreadableCount: source.summaries.filter((item) => item.isUnreadable).length };
-  const recordCount = listsRecords ? records.length : source.summaries.length - unreadableCount;
-  const result = { recordCount, unreadableCount };
+  const { summaries } = source;
+  const records: VaultRecord[] = [];
+  const { unreadableCount } = listsRecords
+    ? await forEachRecordBatch(session, summaries, (batch) => void records.push(...batch))
+    : { unreadableCount: summaries.filter(({ isUnreadable }) => isUnreadable).length };
+  const result = { recordCount: summaries.length - unreadableCount, unreadableCount };
   const money = await readMoney(session, scope, source);
   const { locale } = device.getInfo();
   const page = await renderHtml({

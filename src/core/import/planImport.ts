@@ -4,7 +4,7 @@ import { listSummaries } from '../records/readRecords';
 import type { RecordSummary } from '../records/record';
 import { summarizeRecord } from '../records/summarizeRecord';
 import { normalizeText } from '../text/normalizeText';
-import { processInBatches } from '../processInBatches';
+import { mapInBatches, processInBatches } from '../processInBatches';
 import type { ProgressListener } from '../progress';
 import type { ImportedRow } from './types';
 
@@ -61,11 +61,5 @@ export async function planImport(
     return { summary, duplicate: match && { location, ...match }, isSkippedByDefault, ...row };
   }
 
-  const candidates: ImportCandidate[] = [];
-  await processInBatches(
-    rows,
-    (batch) => void candidates.push(...batch.map(createCandidate)),
-    onProgress,
-  );
-  return candidates;
+  return mapInBatches(rows, createCandidate, onProgress);
 }

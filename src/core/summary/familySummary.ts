@@ -4,7 +4,7 @@ import { DecimalSum } from '../money/DecimalSum';
 import { formatMoney } from '../money/formatMoney';
 import type { VaultRecord } from '../records/record';
 import { sortByTitle } from '../records/search';
-import { processInBatches } from '../processInBatches';
+import { mapInBatches } from '../processInBatches';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { Detail } from './recordDetails';
 import { createSummaryEntry, type SummaryEntry, type SummaryOptions } from './summaryEntry';
@@ -139,9 +139,6 @@ export async function createFamilySummary(
   records: readonly VaultRecord[],
   options: SummaryOptions,
 ): Promise<FamilySummary> {
-  const listings: SummaryListing[] = [];
-  await processInBatches(records, (batch) => {
-    listings.push(...batch.flatMap((record) => createListings(record, options)));
-  });
-  return groupListings(listings, options.locale);
+  const listings = await mapInBatches(records, (record) => createListings(record, options));
+  return groupListings(listings.flat(), options.locale);
 }

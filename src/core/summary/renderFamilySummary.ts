@@ -3,9 +3,9 @@ import type { FamilySummary, SummarySection } from './familySummary';
 import { renderEntry, renderSection } from './renderReport';
 import type { SummaryEntry } from './summaryEntry';
 
-function renderSummaryEntry({ phone, details, ...entry }: SummaryEntry): SafeHtml {
+function renderSummaryEntry({ title, subtitle, amount, phone, details }: SummaryEntry): SafeHtml {
   const phoneDetails = phone ? [{ label: 'Phone', text: phone }] : [];
-  return renderEntry({ ...entry, details: [...phoneDetails, ...details] });
+  return renderEntry({ title, subtitle, amount, details: [...phoneDetails, ...details] });
 }
 
 function renderSummarySection({ title, advice, totals, entries }: SummarySection): SafeHtml {

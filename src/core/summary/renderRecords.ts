@@ -1,5 +1,7 @@
+import { groupBy } from '../collections';
 import { getCountryName } from '../money/countries';
 import { formatMoney } from '../money/formatMoney';
+import { mapInBatches } from '../processInBatches';
 import { CATEGORY_IDS } from '../records/categories';
 import {
   listExtraFields,
@@ -13,7 +15,7 @@ import { sortByTitle } from '../records/search';
 import { getTemplate } from '../records/templates';
 import { html, type SafeHtml } from '../text/escapeHtml';
 import { formatCount } from '../text/formatCount';
-import { processInBatches } from '../processInBatches';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { describeWithoutSecret, findProfileLabel } from './recordDetails';
 import { renderEntry, renderSection, type ReportDetail } from './renderReport';
 import type { SummaryOptions } from './summaryEntry';
@@ -75,22 +77,17 @@ export async function renderRecords(
   records: readonly VaultRecord[],
   options: RecordsOptions,
 ): Promise<SafeHtml> {
-  const sortedRecords = sortByTitle(records);
+  const recordsByCategory = groupBy(records, ({ category }) => category);
   const sections: SafeHtml[] = [];
-  for (const categoryId of CATEGORY_IDS) {
-    const entries: SafeHtml[] = [];
-    await processInBatches(
-      sortedRecords.filter(({ category }) => category === categoryId),
-      (batch) => void entries.push(...batch.map((record) => renderRecord(record, options))),
+  for (const category of CATEGORY_IDS) {
+    const categoryRecords = recordsByCategory.get(category);
+    if (!categoryRecords) continue;
+    await yieldToEventLoop();
+    const entries = await mapInBatches(sortByTitle(categoryRecords), (record) =>
+      renderRecord(record, options),
     );
-    if (entries.length === 0) continue;
-    sections.push(
-      renderSection(
-        getTemplate(categoryId).pluralName,
-        formatCount(entries.length, 'record'),
-        entries,
-      ),
-    );
+    const note = formatCount(entries.length, 'record');
+    sections.push(renderSection(getTemplate(category).pluralName, note, entries));
   }
   return html`${sections}`;
 }

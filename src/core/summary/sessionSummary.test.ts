@@ -3,14 +3,14 @@ import { listSummaries } from '../records/readRecords';
 import { readFamilySummary } from './sessionSummary';
 
 test('progress is reported after each batch of records', async () => {
-  const { session } = await createTestVault({ records: Array(300).fill({}) });
+  const { session } = await createTestVault({ records: Array(150).fill({}) });
   const onProgress = jest.fn();
 
   await readFamilySummary(session, onProgress);
 
   expect(onProgress.mock.calls).toEqual([
-    [250, 300],
-    [300, 300],
+    [100, 150],
+    [150, 150],
   ]);
 });
 

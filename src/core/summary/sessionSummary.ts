@@ -1,11 +1,10 @@
 import { recordAuditEvent } from '../audit/auditLog';
 import { getProfile, listProfiles } from '../profiles/profile';
 import { assertPermission, type Session } from '../profiles/session';
-import { decodeRecord } from '../records/recordRegisters';
+import { listSummaries } from '../records/readRecords';
+import { forEachRecordBatch } from '../records/recordBatches';
 import { toCalendarDate } from '../schedule/calendarDate';
 import { formatLongDate } from '../schedule/formatDate';
-import { readEntities } from '../storage/readEntities';
-import { processInBatches } from '../processInBatches';
 import type { ProgressListener } from '../progress';
 import {
   createListings,
@@ -21,32 +20,21 @@ import { renderReport } from './renderReport';
  * decrypted records at a time.
  */
 export async function readFamilySummary(
-  { vault, profileLogs }: Session,
+  session: Session,
   onProgress?: ProgressListener,
 ): Promise<{ summary: FamilySummary; unreadableCount: number }> {
+  const { vault, profileLogs } = session;
   const profiles = listProfiles(vault).filter(({ id }) => profileLogs.has(id));
   const { locale } = vault.services.device.getInfo();
-  const rows = await vault.database.selectRows<{ id: string; logId: string }>(
-    `SELECT id, log_id AS logId FROM entities
-     WHERE collection = 'record' AND log_id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify([...profileLogs.keys()])],
-  );
   const listings: SummaryListing[] = [];
-  let unreadableCount = 0;
-
-  async function addListings(batch: typeof rows): Promise<void> {
-    for (const log of profileLogs.values()) {
-      const ids = batch.filter(({ logId }) => logId === log.id).map(({ id }) => id);
-      if (ids.length === 0) continue;
-      for (const [id, entity] of await readEntities(vault.database, log, ids)) {
-        const record = entity?.registers.category ? decodeRecord(id, log.id, entity) : null;
-        if (record) listings.push(...createListings(record, { profiles, locale }));
-        else unreadableCount++;
-      }
-    }
-  }
-
-  await processInBatches(rows, addListings, onProgress);
+  const { unreadableCount } = await forEachRecordBatch(
+    session,
+    listSummaries(session, 'family'),
+    (records) => {
+      listings.push(...records.flatMap((record) => createListings(record, { profiles, locale })));
+    },
+    onProgress,
+  );
   return { summary: await groupListings(listings, locale), unreadableCount };
 }
 
