@@ -24,7 +24,7 @@ const MESSAGES: Record<string, (details: ErrorDetails) => string> = {
     `The code has ${expectedLength} characters, and you entered ${length}.`,
   recoveryCodeTypo: ({ groupNumber }) => describeTypo(Number(groupNumber)),
   wrongRecoveryCode: ({ kitId }) =>
-    `That code belongs to a different kit. This backup opens with kit ${kitId}: look for that id at the top of the page.`,
+    `That code belongs to a different kit. This backup opens with kit ${kitId}: look for that at the top of the printed page.`,
   promptCancelled: () => 'Cancelled. Nothing was written.',
   outputNotEmpty: () =>
     'The output directory isn’t empty. Name a new one, so that nothing is overwritten.',

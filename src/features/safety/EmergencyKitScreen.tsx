@@ -38,7 +38,7 @@ function KitDetails(facts: SafetyFacts): ReactNode {
           icon={LifeBuoy}
           tone={isConfirmed || isTested ? 'brand' : 'warning'}
           title={`Kit ${kitId}`}
-          message={`${isConfirmed ? `Saved on ${formatDate(confirmedKit.confirmedAt)}. ` : ''}The page that you keep must show this id.`}
+          message={`${isConfirmed ? `Saved on ${formatDate(confirmedKit.confirmedAt)}. ` : ''}The page that you keep must say Kit ${kitId}.`}
         />
         {backup.location && (
           <Row

@@ -56,7 +56,7 @@ export function KitCodeStep({ kit, onSaved, ...flowProps }: KitCodeStepProps): R
         tone="warning"
         icon={Eye}
         title="You will see it only once."
-        message="Anyone who has it can open your vault, so keep it somewhere safe."
+        message="Anyone who has it can open your vault, so keep it safe."
       />
       <Text variant="secondary" color="textMuted" isCentered>
         Copying it by hand? Write “Kinfolio kit {kit.kitId}” above it.

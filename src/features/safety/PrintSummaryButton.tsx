@@ -40,7 +40,7 @@ export function PrintSummaryButton({ summary, revealAmounts }: PrintSummaryButto
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Print the family summary?"
-        message="Anyone who sees the pages can read the names and amounts. They hold no passwords, PINs or full account numbers."
+        message="Anyone who sees it can read the names and amounts. It holds no passwords, PINs or full account numbers."
         confirmLabel="Print"
         error={error}
         onConfirm={printSummary}

@@ -35,7 +35,7 @@ export function ReplaceKitIntro({ onBegin, onCancelReplacement }: ReplaceKitIntr
       icon: Printer,
       accent: 'indigo',
       title: 'Print a new kit',
-      subtitle: 'It has a new id and a new code.',
+      subtitle: 'It has a new code, and a new name at the top.',
     },
     {
       icon: ShieldCheck,

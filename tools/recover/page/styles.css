@@ -70,6 +70,9 @@ dd button {
   min-height: 32px;
   padding: 0 0.9em;
 }
+::placeholder {
+  color: var(--muted);
+}
 textarea {
   padding: 0.6em 0.8em;
   border-radius: 14px;
@@ -177,6 +180,19 @@ nav input {
   }
 }
 
+@media screen and (max-width: 36em) {
+  body {
+    padding: 1rem;
+  }
+  .actions button,
+  nav button {
+    flex: 1 1 auto;
+  }
+  .switch,
+  nav input {
+    flex-basis: 100%;
+  }
+}
 @media screen and (min-width: 48em) {
   nav {
     position: sticky;

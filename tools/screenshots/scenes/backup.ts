@@ -7,6 +7,7 @@ import {
   createVaultUntilKit,
   fillRecoveryCode,
 } from '../../browser/flows/emergencyKit';
+import { choosePin } from '../../browser/flows/profiles';
 import type { Scenarios } from '../scenario';
 
 async function openBackups(device: DeviceDriver): Promise<void> {
@@ -123,5 +124,11 @@ export const scenarios: Scenarios = {
     await device.showQrCodeToCamera(`KINFOLIO-KIT:${file.name.split('-')[1]}:${code}`);
     await device.waitForText('What it holds');
     await capture('restore-review', device);
+    await device.pressButton('Restore this backup');
+    await device.waitForText('Choose a new PIN');
+    await capture('restore-new-pin', device);
+    await choosePin(device, 'Choose a new PIN', TEST_PIN);
+    await device.waitForText('Who to call');
+    await capture('restore-done', device);
   },
 };

@@ -1,10 +1,12 @@
 import { TEST_PIN } from '../../../dev/testPin';
+import { DAY_MS } from '../../../src/core/durations';
 import type { DeviceDriver } from '../../browser/DeviceDriver';
 import {
   confirmDisplayedKit,
   createVaultUntilKit,
   fillRecoveryCode,
 } from '../../browser/flows/emergencyKit';
+import { openSettings, switchProfile } from '../../browser/flows/profiles';
 import type { Scenarios } from '../scenario';
 
 async function chooseOffDeviceDirectory(device: DeviceDriver): Promise<void> {
@@ -72,6 +74,76 @@ export const scenarios: Scenarios = {
     await confirmDisplayedKit(device);
     await device.waitForText('You can destroy the old kit');
     await capture('safety-replaced');
+  },
+
+  async testChosenFile({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'damaged' });
+    await device.pressTab('Safety');
+    await device.pressText('Backup and export');
+    const backup = await device.getSharedFile(() => device.pressText('Save a copy'));
+    await device.controls.moveClock(90 * DAY_MS);
+    await device.unlockVault();
+    await device.pressTab('Safety');
+    await device.pressText('Test your recovery code');
+    const pickFile = (): Promise<void> => device.pressText('Test another file');
+    await device.chooseFile({ ...backup, buffer: Buffer.from('Shopping list') }, pickFile);
+    await device.waitForText(/isn’t a Kinfolio backup/);
+    await capture('safety-test-not-a-backup');
+    const name = `Copy of the family backup for the solicitor ${backup.name}`;
+    await device.chooseFile({ ...backup, name }, pickFile);
+    await device.waitForText('The file that you chose');
+    await capture('safety-test-chosen-file');
+    await fillRecoveryCode(device, (await device.controls.getState()).recoveryCode!);
+    await device.pressButton('Run the test');
+    await device.waitForText(/^Your kit works, but/);
+    await capture('safety-test-warnings');
+  },
+
+  async unfinishedReplacement({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.pressTab('Safety');
+    await device.pressText('Emergency Kit');
+    await device.pressText('Replace the recovery code');
+    await device.pressButton('Make a new code');
+    await device.enterPin(TEST_PIN);
+    await device.waitForText('Your new Emergency Kit');
+    await device.restartApp();
+    await device.unlockVault();
+    await device.waitForText(/doesn’t work yet/);
+    await capture('safety-home-pending-kit');
+    await device.pressButton('Finish');
+    await device.waitForText(/^You started kit/);
+    await capture('safety-replace-resume');
+    await device.pressButton('Continue');
+    await device.enterPin(TEST_PIN);
+    await confirmDisplayedKit(device);
+    await device.waitForText('Keep the old kit until these are done');
+    await capture('safety-replaced-keep-old-kit');
+  },
+
+  async member({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'family' });
+    await openSettings(device);
+    await switchProfile(device, 0);
+    await device.pressText('Ravi');
+    await device.pressTab('Safety');
+    await device.waitForText('Ask the vault’s owner');
+    await capture('safety-member');
+    await device.pressText('Backup and export');
+    await device.pressText(/^Today at/);
+    await device.waitForText('Only the owner can restore');
+    await capture('restore-member');
+  },
+
+  async summaryWithLongAmounts({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'extremeTotals' });
+    await device.pressTab('Safety');
+    await device.pressText('Family summary');
+    await device.pressButton('Show amounts');
+    await device.enterPin(TEST_PIN);
+    await device.pressButton('Accounts');
+    await device.waitForText(/^Accounts and debts/);
+    await capture('safety-summary-long-amounts');
   },
 
   async summary({ openDevice, capture }) {

@@ -74,6 +74,21 @@ export const scenarios: Scenarios = {
     await capture('import-free-limit');
   },
 
+  async unavailable({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty', conditions: { isRooted: true } });
+    await device.pressTab('Safety');
+    await device.pressText('Backup and export');
+    await device.waitForText('Nothing stored yet');
+    await capture('backups-empty');
+    await device.pressText('Export a spreadsheet');
+    await device.waitForText('Nothing to export yet');
+    await capture('export-empty');
+    await device.pressButton('Back');
+    await device.pressText('Import');
+    await device.waitForText('Records can’t be added here');
+    await capture('import-read-only');
+  },
+
   async exports({ openDevice, capture }) {
     const device = await openDevice({ vault: 'family' });
     await device.pressTab('Safety');
