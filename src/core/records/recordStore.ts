@@ -23,7 +23,7 @@ import {
   type EntityWrite,
 } from '../storage/writeEntities';
 import type { ProgressListener } from '../progress';
-import { getRecordLog, readRecordEntity } from './readRecords';
+import { findSummary, getRecordLog, readRecordEntity } from './readRecords';
 import type { Attachment, RecordValues, VaultRecord } from './record';
 import { decodeRecord, diffRegisters, parseRegisterName } from './recordRegisters';
 import { assertValidRecord } from './validation/assertValidRecord';
@@ -184,16 +184,40 @@ export function restoreRecords(session: Session, recordIds: readonly string[]): 
   return writeRecords(session, (writer) => writer.setTrashed(recordIds, false));
 }
 
-/** Deletes records for good, with their history and files. */
-export async function purgeRecords(session: Session, recordIds: readonly string[]): Promise<void> {
-  await writeRecords(session, async (_writer, transaction) => {
+/** Resolves to the ids that `selectIds` returned inside the transaction. */
+async function purgeSelectedRecords(
+  session: Session,
+  selectIds: () => readonly string[],
+): Promise<readonly string[]> {
+  const purgedIds = await writeRecords(session, async (_writer, transaction) => {
+    const recordIds = selectIds();
     for (const [log, ids] of groupByLog(session, recordIds)) {
       await purgeEntities(transaction, log, 'record', ids);
-      const purgedIds = new Set(ids);
-      await storeConflicts(transaction, log, [], ({ recordId }) => purgedIds.has(recordId));
+      const idSet = new Set(ids);
+      await storeConflicts(transaction, log, [], ({ recordId }) => idSet.has(recordId));
     }
+    return recordIds;
   });
   await deleteRemovedAttachmentFiles(session.vault);
+  return purgedIds;
+}
+
+/** Deletes records for good, with their history and files, and resolves to their ids. */
+export function purgeRecords(
+  session: Session,
+  recordIds: readonly string[],
+): Promise<readonly string[]> {
+  return purgeSelectedRecords(session, () => recordIds);
+}
+
+/** Like `purgeRecords`, but skips a record that has left Trash, as when sync restored it. */
+export function purgeTrashedRecords(
+  session: Session,
+  recordIds: readonly string[],
+): Promise<readonly string[]> {
+  return purgeSelectedRecords(session, () =>
+    recordIds.filter((id) => findSummary(session, id)?.deletedAt !== undefined),
+  );
 }
 
 /** Rebuilds a damaged row from its history. It changes no value, so it needs no permission. */

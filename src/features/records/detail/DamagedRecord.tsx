@@ -62,6 +62,7 @@ export function DamagedRecord({
       )}
       <PurgeSheet
         records={isPurgeSheetOpen ? [summary] : []}
+        isDamaged
         onClose={() => setIsPurgeSheetOpen(false)}
         onPurged={onPurged}
       />

@@ -62,3 +62,15 @@ test('a record whose history is damaged too points to the backups', async () => 
 
   expect(await screen.findByRole('button', { name: 'Open backups' })).toBeOnTheScreen();
 });
+
+test('a record that cannot be repaired is deleted for good', async () => {
+  await renderDamagedVault([DAMAGE_ROW, DAMAGE_HISTORY, DROP_INDEX]);
+  await openDamagedRecord();
+  await pressButton('Repair record');
+
+  await pressButton('Delete for good');
+  await screen.findByText(/for good\?$/);
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Unreadable record deleted for good')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useToast } from '../../../components/toast/useToast';
-import { purgeRecords } from '../../../core/records/recordStore';
+import { purgeRecords, purgeTrashedRecords } from '../../../core/records/recordStore';
 import { useSession } from '../../../state/hooks';
 import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { useOtherProfileName } from '../recordHooks';
@@ -10,29 +10,37 @@ import { formatRecordNames, type NamedRecords } from './useTrashActions';
 interface PurgeSheetProps {
   /** The sheet is open while this is not empty. */
   records: NamedRecords;
+  /** A damaged record cannot be moved to Trash, so it is deleted from outside it. */
+  isDamaged?: boolean;
   onClose: () => void;
   onPurged?: () => void;
 }
 
-export function PurgeSheet({ records, onClose, onPurged }: PurgeSheetProps): ReactNode {
+export function PurgeSheet({ records, isDamaged, onClose, onPurged }: PurgeSheetProps): ReactNode {
   const session = useSession();
   const { showToast } = useToast();
   const getOtherProfileName = useOtherProfileName();
   const profileNames = [...new Set(records.flatMap((record) => getOtherProfileName(record) ?? []))];
   const profileNote =
     profileNames.length > 0 ? `This erases records of ${profileNames.join(' and ')}. ` : '';
-  const names = formatRecordNames(records);
   const subject =
     records.length === 1
       ? 'The record, its history and its files'
       : 'The records, their history and their files';
 
   async function purgeSelection(): Promise<void> {
-    await purgeRecords(
-      session,
-      records.map(({ id }) => id),
+    const deleteForGood = isDamaged ? purgeRecords : purgeTrashedRecords;
+    const purgedIds = new Set(
+      await deleteForGood(
+        session,
+        records.map(({ id }) => id),
+      ),
     );
-    showToast({ message: `${names} deleted for good` });
+    const purgedRecords = records.filter(({ id }) => purgedIds.has(id));
+    if (purgedRecords.length === 0) {
+      return showToast({ message: 'Nothing was deleted. Trash changed on another device.' });
+    }
+    showToast({ message: `${formatRecordNames(purgedRecords)} deleted for good` });
     onPurged?.();
   }
 
@@ -40,7 +48,7 @@ export function PurgeSheet({ records, onClose, onPurged }: PurgeSheetProps): Rea
     <ConfirmTaskSheet
       isOpen={records.length > 0}
       onClose={onClose}
-      title={`Delete ${names} for good?`}
+      title={`Delete ${formatRecordNames(records)} for good?`}
       message={`${profileNote}${subject} are erased here and on paired devices. This can’t be undone. Backups that you already made keep their copies.`}
       confirmLabel="Delete for good"
       isDestructive
