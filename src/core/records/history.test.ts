@@ -6,6 +6,14 @@ import { getRecord } from './readRecords';
 import type { VaultRecord } from './record';
 import { patchRecord } from './recordStore';
 
+const PAYMENT = {
+  dueDate: '2027-01-31',
+  paidOn: '2027-01-30',
+  amount: '250',
+  currency: 'USD',
+  isPaid: true,
+};
+
 async function createEditedRecord(record: TestRecord, ...edits: Partial<VaultRecord>[]) {
   const { session, recordIds } = await createTestVault({ records: [record] });
   const recordId = recordIds[0]!;
@@ -55,22 +63,26 @@ describe('readRecordHistory', () => {
   });
 
   test('describes a payment', async () => {
-    const payment = {
-      dueDate: '2027-01-31',
-      paidOn: '2027-01-30',
-      amount: '250',
-      currency: 'USD',
-      isPaid: true,
-    };
-
     const { changes } = await createEditedRecord(
       {},
-      { payments: [payment], dueDate: '2027-02-28' },
+      { payments: [PAYMENT], dueDate: '2027-02-28' },
     );
 
     expect(changes).toMatchObject([
       { label: 'Payment due Jan 31, 2027', newValue: { text: 'Paid $250.00 on Jan 30, 2027' } },
     ]);
+  });
+
+  test('does not offer to put back an unpaid payment, which would skip its due date', async () => {
+    const unpaid = { ...PAYMENT, isPaid: false };
+
+    const { changes } = await createEditedRecord(
+      { dueDate: '2027-01-31', recurrence: 'monthly' },
+      { payments: [unpaid] },
+      { payments: [PAYMENT], dueDate: '2027-02-28' },
+    );
+
+    expect(changes[0]!.oldValue).toEqual({ text: 'Not paid', registers: null });
   });
 
   test('masks the earlier values of a custom field that later became secret', async () => {

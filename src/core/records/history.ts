@@ -91,12 +91,14 @@ function getRestorableRegisters(
   { registers }: Entity,
 ): FieldValues | null {
   const getCurrentValue = (registerName: string): unknown => registers[registerName]?.[0] ?? null;
-  // A removed attachment's file is erased, and the schedule skips a due date that has been paid.
-  if (name === 'deletedAt' || name.startsWith('attachment.')) return null;
-  if (
-    name === 'dueDate' &&
-    (getCurrentValue(`payment.${state.dueDate as string}`) as Payment | null)?.isPaid
-  ) {
+  const isPaid = (payment: unknown): boolean => (payment as Payment | null)?.isPaid === true;
+  const { kind } = parseRegisterName(name);
+  // A removed attachment's file is erased.
+  if (name === 'deletedAt' || kind === 'attachment') return null;
+  // The due date would stay past the unpaid occurrence; only `undoPayment` moves it back.
+  if (kind === 'payment' && !isPaid(state[name])) return null;
+  // The schedule skips a due date that has been paid.
+  if (name === 'dueDate' && isPaid(getCurrentValue(`payment.${state.dueDate as string}`))) {
     return null;
   }
   const dependencyName = DEPENDENCY_BY_REGISTER[name];
