@@ -98,9 +98,11 @@ export function listTemplateFields(
 /** Custom fields, then keys that the template lacks, which sync can merge in and may be secrets. */
 export function listExtraFields({ category, fields, customFields }: RecordValues): DisplayField[] {
   return [
-    ...customFields.map(({ id, label, value, isSecret }) =>
-      describeFreeText(`custom.${id}`, label, value, isSecret),
-    ),
+    ...customFields
+      .filter(({ value }) => value !== '')
+      .map(({ id, label, value, isSecret }) =>
+        describeFreeText(`custom.${id}`, label, value, isSecret),
+      ),
     ...Object.entries(fields)
       .filter(([key]) => !getFieldDefinition(category, key))
       .map(([key, value]) => describeFreeText(`field.${key}`, formatFieldKey(key), value, true)),

@@ -61,6 +61,12 @@ test('a field that the template lacks is masked', async () => {
   expect(screen.queryByText('737')).toBeNull();
 });
 
+test('an empty secret is not shown as a hidden value', async () => {
+  await renderLogin({ customFields: [{ id: 'a', label: 'Safe word', value: '', isSecret: true }] });
+
+  expect(screen.queryByText('Safe word')).toBeNull();
+});
+
 test('the background masks secrets and requires authentication again', async () => {
   const { services } = await renderLogin();
   await revealPassword();
