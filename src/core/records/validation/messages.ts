@@ -74,6 +74,7 @@ const MESSAGES: Record<string, Message> = {
   totpSecretInvalid: 'A setup key has only the letters A to Z and the digits 2 to 7.',
   totpSecretTooShort:
     'This is too short for a setup key. Enter the long key that the site shows, not a 6-digit code.',
+  totpQrCodeInvalid: 'This QR code isn’t for two-factor setup.',
   totpUriInvalid: 'This link isn’t for two-factor setup. Use the setup key or its QR code.',
   totpKindUnsupported: ({ kind }) =>
     `${kind} keys aren’t supported. Kinfolio makes standard time-based (TOTP) codes.`,

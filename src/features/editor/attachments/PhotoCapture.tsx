@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { CameraScreen } from '../../../components/CameraScreen';
+import { useCameraPermission } from '../../../components/useCameraPermission';
 import type { TemporaryFile } from '../../../core/services/fileSystem';
-import { useCameraPermission } from '../../../state/useCameraPermission';
+import { useServices } from '../../../state/hooks';
 
 interface PhotoCaptureProps {
   /** The receiver deletes `photo`. */
@@ -14,7 +15,7 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactNode {
   return (
     <CameraScreen
       {...props}
-      {...useCameraPermission()}
+      {...useCameraPermission(useServices())}
       title="Take a photo"
       exitLabel="Go back"
       alternativeHint="Without it, go back and choose a photo or file."

@@ -2,49 +2,19 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { describeInputError } from '../../../components/describeInputError';
 import { IconButton } from '../../../components/IconButton';
-import { QrScanner } from '../../../components/QrScanner';
+import { QrScanStep } from '../../../components/QrScanStep';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useToast } from '../../../components/toast/useToast';
+import { ValidationError } from '../../../core/errors';
 import { parseTotpConfig } from '../../../core/totp/parseTotpConfig';
 import { useServices } from '../../../state/hooks';
-import { useCameraPermission } from '../../../state/useCameraPermission';
 import { InputField, type InputFieldProps } from './InputField';
 
-function TotpScanner({ onScan }: { onScan: (uri: string) => void }): ReactNode {
-  const { permission, openSettings } = useCameraPermission();
-  const [error, setError] = useState<string>();
-
-  function handleScan(text: string): void {
-    // Any word of a QR code could pass as a base32 key, so only a URI is accepted.
-    if (!/^otpauth/i.test(text.trim())) return setError('This QR code isn’t for two-factor setup.');
-    try {
-      parseTotpConfig(text);
-      onScan(text);
-    } catch (scanError) {
-      setError(describeInputError(scanError));
-    }
-  }
-
-  return (
-    <>
-      <QrScanner
-        permission={permission}
-        onOpenSettings={openSettings}
-        onScan={handleScan}
-        hint="Point the camera at the QR code on the site’s two-factor setup page."
-        alternativeHint="You can type or paste the setup key instead."
-      />
-      {error ? <Banner tone="danger" message={error} /> : null}
-    </>
-  );
-}
-
 export function TotpField({ form, input }: InputFieldProps): ReactNode {
-  const { clipboard } = useServices();
+  const services = useServices();
   const { showToast } = useToast();
   const [isScanning, setIsScanning] = useState(false);
 
@@ -54,8 +24,17 @@ export function TotpField({ form, input }: InputFieldProps): ReactNode {
     form.finishTyping();
   }
 
+  function acceptQrCode(text: string): void {
+    // Any alphabetic text could pass as a base32 key, so only a URI is accepted.
+    if (!/^otpauth/i.test(text.trim())) {
+      throw new ValidationError('totpQrCodeInvalid', 'text must be an otpauth URI');
+    }
+    parseTotpConfig(text);
+    setKey(text);
+  }
+
   async function pasteKey(): Promise<void> {
-    const text = await clipboard.getText().catch(() => '');
+    const text = await services.clipboard.getText().catch(() => '');
     if (text.trim()) setKey(text);
     else showToast({ message: 'Nothing to paste. Copy the setup key first.' });
   }
@@ -86,7 +65,13 @@ export function TotpField({ form, input }: InputFieldProps): ReactNode {
         }
       />
       <Sheet isOpen={isScanning} onClose={() => setIsScanning(false)} title="Scan QR code">
-        <TotpScanner onScan={setKey} />
+        <QrScanStep
+          services={services}
+          hint="Point the camera at the QR code on the site’s two-factor setup page."
+          alternativeHint="You can type or paste the setup key instead."
+          onScan={acceptQrCode}
+          describeRefusal={describeInputError}
+        />
         <Button label="Cancel" variant="text" onPress={() => setIsScanning(false)} />
       </Sheet>
     </>
