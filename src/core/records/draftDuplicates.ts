@@ -16,9 +16,10 @@ import { summarizeRecord } from './summarizeRecord';
 /** Ignores the title and numbers that `base` already had, so that "Keep both" is asked once. */
 export function findIntroducedDuplicate(
   session: Session,
-  { recordId, base, edited }: RecordEdit,
+  { recordId, profileId, base, edited }: RecordEdit,
 ): DuplicateMatch | null {
-  const log = recordId === null ? getProfileLog(session) : getRecordLog(session, recordId);
+  const log =
+    recordId === null ? getProfileLog(session, profileId) : getRecordLog(session, recordId);
   const baseHashes = summarizeRecord(log, '', base).numberHashes ?? [];
   const candidate = summarizeRecord(log, recordId ?? '', edited);
   const match = findDuplicate(log.index.getActiveSummaries(), {

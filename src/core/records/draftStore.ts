@@ -14,6 +14,8 @@ export interface Draft {
   recordId: string | null;
   /** The category that the editor opened with. */
   category: CategoryId;
+  /** The currency that the editor opened with. Absent in drafts of earlier versions. */
+  currency?: string | null;
   /** Its values are not validated. */
   changes: DraftChanges;
   /** What was to happen to each added file's unencrypted original, by attachment id. */

@@ -1,4 +1,4 @@
-import { storeTestAttachment } from '../../../tests/support/createFamilyVault';
+import { createFamilyVault, storeTestAttachment } from '../../../tests/support/createFamilyVault';
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
 import { failEachWrite } from '../../../tests/support/failEachWrite';
 import { hasAttachmentFile } from '../attachments/attachmentStore';
@@ -8,7 +8,8 @@ import { mergeIntoRecord } from './draftDuplicates';
 import { deleteOrphanedAttachments, listDrafts, writeDraft } from './draftStore';
 import { getRecord, readAllRecords } from './readRecords';
 import { getRecordValues } from './recordRegisters';
-import { saveDraft, type RecordEdit } from './saveDraft';
+import { purgeRecords } from './recordStore';
+import { convertToNewRecord, saveDraft, type RecordEdit } from './saveDraft';
 
 /** A vault with one record, and a stored draft that adds a file. */
 async function createVaultWithDraft() {
@@ -66,4 +67,42 @@ test('a refused save keeps the draft', async () => {
 
   await expect(saving).rejects.toMatchObject({ code: 'titleRequired' });
   expect(await listDrafts(session)).toHaveLength(1);
+});
+
+describe('convertToNewRecord', () => {
+  /** The owner renames Ravi's record and adds a file, while the record is deleted for good. */
+  async function editDeletedRecord() {
+    const { session, memberId, memberRecordId } = await createFamilyVault();
+    const base = getRecordValues(await getRecord(session, memberRecordId));
+    const addedFile = await storeTestAttachment(session);
+    const edited = { ...base, title: 'Renamed', attachments: [...base.attachments, addedFile] };
+    await purgeRecords(session, [memberRecordId]);
+    const edit = { draftId: 'draft', recordId: memberRecordId, profileId: memberId, base, edited };
+    return { session, edit, addedFile };
+  }
+
+  async function saveAsNewRecord(session: Session, edit: RecordEdit) {
+    return getRecord(session, await saveDraft(session, convertToNewRecord(session, edit)));
+  }
+
+  test('keeps the added file and drops the erased one', async () => {
+    const { session, edit, addedFile } = await editDeletedRecord();
+    expect(edit.base.attachments).toHaveLength(1);
+
+    expect((await saveAsNewRecord(session, edit)).attachments).toEqual([addedFile]);
+  });
+
+  test('saves in the profile of the deleted record', async () => {
+    const { session, edit } = await editDeletedRecord();
+
+    expect((await saveAsNewRecord(session, edit)).profileId).toBe(edit.profileId);
+  });
+
+  test('saves in the open profile when the record’s profile is deleted too', async () => {
+    const { session, edit } = await editDeletedRecord();
+
+    const record = await saveAsNewRecord(session, { ...edit, profileId: 'deletedProfile' });
+
+    expect(record.profileId).toBe(session.profileId);
+  });
 });

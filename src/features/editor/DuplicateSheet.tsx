@@ -36,7 +36,7 @@ export function DuplicateSheet({ saver }: { saver: RecordSaver }): ReactNode {
   return (
     <Sheet
       isOpen={duplicate !== null}
-      onClose={saver.cancelDuplicate}
+      onClose={saver.cancelSave}
       isDismissible={!isSaving}
       title="Possible duplicate"
       message={`You already have a record with this ${sharedValue}.`}
@@ -60,12 +60,7 @@ export function DuplicateSheet({ saver }: { saver: RecordSaver }): ReactNode {
             isDisabled={isSaving}
             onPress={() => saver.keepBoth(duplicate)}
           />
-          <Button
-            label="Cancel"
-            variant="text"
-            isDisabled={isSaving}
-            onPress={saver.cancelDuplicate}
-          />
+          <Button label="Cancel" variant="text" isDisabled={isSaving} onPress={saver.cancelSave} />
         </>
       )}
     </Sheet>

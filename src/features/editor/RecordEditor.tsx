@@ -5,9 +5,7 @@ import { useHaptics } from '../../components/componentContext';
 import { describeInputError } from '../../components/describeInputError';
 import { FormScreen } from '../../components/screens/FormScreen';
 import type { ScrollController } from '../../components/screens/ScreenFrame';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { hasErrorCode } from '../../core/errors';
-import { FREE_LIMITS } from '../../core/profiles/freeLimits';
 import { diffDraft } from '../../core/records/draftChanges';
 import type { RecordValues } from '../../core/records/record';
 import { getTemplate } from '../../core/records/templates';
@@ -20,12 +18,14 @@ import { PhotoCapture } from './attachments/PhotoCapture';
 import { SavedAttachments } from './attachments/SavedAttachments';
 import { getOriginalChoices } from './attachments/originalFiles';
 import { useAttachments } from './attachments/useAttachments';
+import { DeletedRecordSheet } from './DeletedRecordSheet';
 import { useStoredDraft } from './drafts/useStoredDraft';
 import { DuplicateSheet } from './DuplicateSheet';
 import { FormSections } from './fields/FormSections';
 import { updateAnchorDay } from './form/recordForm';
 import { ScrollRequestContext, type ScrollRequest } from './form/ScrollTarget';
 import { useRecordForm } from './form/useRecordForm';
+import { FreeLimitSheet } from './FreeLimitSheet';
 import type { EditorSource } from './loadEditorSource';
 import { useRecordSaver } from './useRecordSaver';
 
@@ -35,7 +35,7 @@ function getScreenTitle({ category }: RecordValues, isNew: boolean): string {
 }
 
 export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
-  const { draftId, recordId, base, initialValues, resumedDraft } = source;
+  const { draftId, recordId, profileId, base, initialValues, resumedDraft } = source;
   const navigation = useAppNavigation();
   const haptics = useHaptics();
   const [Scanner] = useSlotComponents('RecordScanner');
@@ -52,6 +52,7 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
       id: draftId,
       recordId,
       category: base.category,
+      currency: base.currency,
       originalChoices: getOriginalChoices(attachments.originals),
     },
     changes,
@@ -73,7 +74,7 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
     const [name] = form.validateInputs().keys();
     if (name === undefined) {
       const edited = updateAnchorDay(base, form.values);
-      return saver.saveEdit({ draftId, recordId, base, edited });
+      return saver.saveEdit({ draftId, recordId, profileId, base, edited });
     }
     haptics.playFeedback('warning');
     setScrollRequest({ name, scrollToView: (view) => scrollRef.current?.scrollToView(view) });
@@ -140,18 +141,8 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
         </View>
       )}
       <DuplicateSheet saver={saver} />
-      <ConfirmSheet
-        isOpen={isAtFreeLimit}
-        onClose={saver.clearError}
-        title="You’ve reached the free limit"
-        message={`The free version holds ${FREE_LIMITS.records} records. Unlock Kinfolio once to add as many as you like. What you entered stays here.`}
-        confirmLabel="Unlock Kinfolio"
-        cancelLabel="Not now"
-        onConfirm={() => {
-          saver.clearError();
-          navigation.navigate('Purchase');
-        }}
-      />
+      <DeletedRecordSheet saver={saver} />
+      <FreeLimitSheet saver={saver} />
     </>
   );
 }

@@ -17,6 +17,7 @@ export interface EditorSource {
   draftId: string;
   /** Null for a new record. */
   recordId: string | null;
+  profileId: string;
   /** What Save compares against. */
   base: RecordValues;
   initialValues: RecordValues;
@@ -36,12 +37,15 @@ async function loadDraftSource(session: Session, draftId: string): Promise<Edito
   if (!draft) throw new VaultError('notFound', `draft ${draftId} does not exist`);
   // The changes to a record that was deleted for good become a new record.
   const recordId = draft.recordId && findSummary(session, draft.recordId) ? draft.recordId : null;
-  const { base } = await loadEditorSource(
+  const source = await loadEditorSource(
     session,
     recordId ? { recordId } : { category: draft.category },
   );
+  // A blank record has the current preferred currency, which would relabel the draft's amounts.
+  const base =
+    recordId || !draft.currency ? source.base : { ...source.base, currency: draft.currency };
   const initialValues = applyDraft(base, draft.changes);
-  return { draftId, recordId, base, initialValues, resumedDraft: draft };
+  return { ...source, draftId, base, initialValues, resumedDraft: draft };
 }
 
 export async function loadEditorSource(
@@ -52,8 +56,9 @@ export async function loadEditorSource(
   const draftId = createId(session.vault.services.crypto);
   if ('category' in target) {
     const base = createBlankValues(session, target.category);
-    return { draftId, recordId: null, base, initialValues: base };
+    return { draftId, recordId: null, profileId: session.profileId, base, initialValues: base };
   }
-  const base = getRecordValues(await getRecord(session, target.recordId));
-  return { draftId, recordId: target.recordId, base, initialValues: base };
+  const record = await getRecord(session, target.recordId);
+  const base = getRecordValues(record);
+  return { draftId, recordId: record.id, profileId: record.profileId, base, initialValues: base };
 }

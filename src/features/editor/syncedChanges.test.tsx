@@ -10,26 +10,64 @@ import {
   saveRecord,
 } from '../../../tests/support/editorActions';
 import { launchAndUnlockApp } from '../../../tests/support/renderApp';
-import { patchRecord, writeRecords } from '../../core/records/recordStore';
+import type { Session } from '../../core/profiles/session';
+import { patchRecord, purgeRecords, writeRecords } from '../../core/records/recordStore';
 import * as runtimeModule from '../../state/runtime';
 
-test('notes that arrive while the title is being edited survive the save', async () => {
+/** Renames "Savings" in the editor, while the other device makes a change and syncs. */
+async function editDuringRemoteChange(
+  changeRecord: (session: Session, recordId: string) => Promise<unknown>,
+) {
   const { first, second, recordIds } = await createPairedVaults({
-    records: [{ title: 'Savings' }],
+    records: [{ title: 'Savings', fields: { institution: 'Harbour Bank' } }],
   });
   const createRuntime = jest.spyOn(runtimeModule, 'createRuntime');
   await launchAndUnlockApp(first.services);
   const { vault } = createRuntime.mock.results.at(-1)!.value;
   await openRecordEditor('Savings');
   await typeInField('Title', 'Rainy day');
-
-  await patchRecord(second.session, recordIds[0]!, { fields: { notes: 'From the tablet' } });
+  await changeRecord(second.session, recordIds[0]!);
   await act(() => syncVaults(second.vault, vault));
+  return first.services;
+}
+
+test('notes that arrive while the title is being edited survive the save', async () => {
+  const services = await editDuringRemoteChange((session, recordId) =>
+    patchRecord(session, recordId, { fields: { notes: 'From the tablet' } }),
+  );
+
   await saveRecord();
 
-  expect(await readStoredRecords(first.services)).toMatchObject([
+  expect(await readStoredRecords(services)).toMatchObject([
     { title: 'Rainy day', fields: { notes: 'From the tablet' } },
   ]);
+});
+
+describe('a record that is deleted for good while it is being edited', () => {
+  async function saveDeletedRecord() {
+    const services = await editDuringRemoteChange((session, id) => purgeRecords(session, [id]));
+    await pressButton('Save');
+    await screen.findByText('This record was deleted');
+    return services;
+  }
+
+  test('is saved as a new record, with its unchanged values too', async () => {
+    const services = await saveDeletedRecord();
+
+    await saveRecord('Save as new record');
+
+    expect(await readStoredRecords(services)).toMatchObject([
+      { title: 'Rainy day', fields: { institution: 'Harbour Bank' } },
+    ]);
+  });
+
+  test('stays in the form after "Keep editing"', async () => {
+    await saveDeletedRecord();
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Rainy day');
+  });
 });
 
 /** Writes fields without validation, as a merge with a concurrent category change does. */

@@ -4,8 +4,8 @@ import { createId } from '../../core/crypto/identifiers';
 import { findIntroducedDuplicate, mergeIntoRecord } from '../../core/records/draftDuplicates';
 import type { DuplicateMatch } from '../../core/records/duplicates';
 import { mergeRecordValues, type MergeChange } from '../../core/records/mergeRecordValues';
-import { getRecord } from '../../core/records/readRecords';
-import { saveDraft, type RecordEdit } from '../../core/records/saveDraft';
+import { findSummary, getRecord } from '../../core/records/readRecords';
+import { convertToNewRecord, saveDraft, type RecordEdit } from '../../core/records/saveDraft';
 import { useServices, useSession } from '../../state/hooks';
 import type { StoredDraft } from './drafts/useStoredDraft';
 
@@ -20,11 +20,15 @@ export interface RecordSaver {
   error: unknown;
   clearError: () => void;
   duplicate: Duplicate | null;
-  /** Saves, or sets `duplicate` and waits for one of the three answers below. */
+  /** The edit of a record that sync deleted for good while the editor was open. */
+  deletedRecordEdit: RecordEdit | null;
+  /** Saves, or sets `duplicate` or `deletedRecordEdit` for the user to decide. */
   saveEdit: (edit: RecordEdit) => Promise<void>;
   mergeDuplicate: (duplicate: Duplicate) => Promise<void>;
   keepBoth: (duplicate: Duplicate) => Promise<void>;
-  cancelDuplicate: () => void;
+  saveAsNewRecord: (edit: RecordEdit) => Promise<void>;
+  /** Returns to the form from `duplicate` or `deletedRecordEdit`. */
+  cancelSave: () => void;
 }
 
 export function useRecordSaver(
@@ -36,6 +40,7 @@ export function useRecordSaver(
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
+  const [deletedRecordEdit, setDeletedRecordEdit] = useState<RecordEdit | null>(null);
   // Stays set after a save, because Save can still be pressed while the screen slides away.
   const isBlockedRef = useRef(false);
 
@@ -57,26 +62,37 @@ export function useRecordSaver(
     onSaved(savedId);
   }
 
+  function saveEdit(edit: RecordEdit): Promise<void> {
+    return runStep(async () => {
+      const isDeleted = edit.recordId !== null && !findSummary(session, edit.recordId);
+      setDeletedRecordEdit(isDeleted ? edit : null);
+      if (isDeleted) return null;
+      const match = findIntroducedDuplicate(session, edit);
+      if (!match) return finishDraft(() => saveDraft(session, edit));
+      const existing = await getRecord(session, match.summary.id);
+      const { changes } = mergeRecordValues(existing, edit.edited, () => createId(crypto));
+      setDuplicate({ ...match, edit, changes });
+      return null;
+    });
+  }
+
   return {
     isSaving,
     error,
     clearError: () => setError(null),
     duplicate,
-    saveEdit: (edit) =>
-      runStep(async () => {
-        const match = findIntroducedDuplicate(session, edit);
-        if (!match) return finishDraft(() => saveDraft(session, edit));
-        const existing = await getRecord(session, match.summary.id);
-        const { changes } = mergeRecordValues(existing, edit.edited, () => createId(crypto));
-        setDuplicate({ ...match, edit, changes });
-        return null;
-      }),
+    deletedRecordEdit,
+    saveEdit,
     mergeDuplicate: ({ summary, edit }) =>
       runStep(async () => {
         await finishDraft(() => mergeIntoRecord(session, summary.id, edit));
         return summary.id;
       }),
     keepBoth: ({ edit }) => runStep(() => finishDraft(() => saveDraft(session, edit))),
-    cancelDuplicate: () => setDuplicate(null),
+    saveAsNewRecord: (edit) => saveEdit(convertToNewRecord(session, edit)),
+    cancelSave() {
+      setDuplicate(null);
+      setDeletedRecordEdit(null);
+    },
   };
 }

@@ -58,10 +58,15 @@ export function DraftOffer(): ReactNode {
     navigation.navigate('ResumeDraft', { draftId: id });
   }
 
+  function offerNextDraft(): void {
+    setError(undefined);
+    setDrafts(otherDrafts);
+  }
+
   async function discardDraft({ id }: Draft): Promise<void> {
     try {
       await deleteDraft(session, id);
-      setDrafts(otherDrafts);
+      offerNextDraft();
     } catch (deleteError) {
       setError(describeError(deleteError));
     }
@@ -79,7 +84,7 @@ export function DraftOffer(): ReactNode {
           <Card>{renderDraftRow(session, draft)}</Card>
           {error ? <Banner tone="danger" message={error} /> : null}
           <Button label="Continue editing" onPress={() => resumeDraft(draft)} />
-          <Button label="Not now" variant="outlined" onPress={() => setDrafts(otherDrafts)} />
+          <Button label="Not now" variant="outlined" onPress={offerNextDraft} />
           <Button label="Discard draft" variant="dangerText" onPress={() => discardDraft(draft)} />
         </>
       )}

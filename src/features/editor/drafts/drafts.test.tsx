@@ -25,6 +25,7 @@ import { hasAttachmentFile } from '../../../core/attachments/attachmentStore';
 import { listDrafts } from '../../../core/records/draftStore';
 import { purgeRecords } from '../../../core/records/recordStore';
 import { DEFAULT_DEVICE_SETTINGS, writeDeviceSettings } from '../../../core/vault/deviceSettings';
+import { setPreferredCurrency } from '../../../core/vault/vaultSettings';
 
 const STATEMENT = createPdfFile('Statement', []);
 
@@ -216,4 +217,18 @@ test('the draft of a record that was deleted for good opens as a new record', as
 
   expect(await screen.findByText('New bank account')).toBeOnTheScreen();
   expect(screen.getByLabelText('Bank')).toHaveDisplayValue('Harbour Bank');
+});
+
+test('the amount of a resumed draft keeps its currency after the preferred one changed', async () => {
+  const services = await startDraft();
+  await typeInField('Balance', '100');
+  await lockApp(services);
+  await setPreferredCurrency(await reopenTestVault(services), 'EUR');
+
+  await renderApp(services);
+  await enterPin();
+  await pressButton('Continue editing');
+  await saveRecord();
+
+  expect(await readStoredRecords(services)).toMatchObject([{ value: '100', currency: 'USD' }]);
 });
