@@ -1,5 +1,6 @@
 import initSqlJs, { type Database } from 'sql.js';
 
+import { concatBytes } from '../../src/core/encoding';
 import type {
   DatabaseConnection,
   DatabaseDriver,
@@ -10,8 +11,38 @@ import type { BrowserFileSystem } from './BrowserFileSystem';
 /** `Database.export` reopens the connection, which resets these. */
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
 
+/** Chromium limits one IndexedDB value to 133 MB, so a larger database takes several files. */
+const MAX_PART_BYTES = 64 * 1024 * 1024;
+
+/** sql.js can only export the whole database, which past this size would stall every save. */
+const MAX_BYTES_STORED_AT_COMMIT = 12 * 1024 * 1024;
+
 /** `commit` stores the file after each write outside a transaction; `close` only when it closes. */
 type PersistenceMode = 'commit' | 'close';
+
+function getPartPath(path: string, partIndex: number): string {
+  return partIndex === 0 ? path : `${path}.${partIndex}`;
+}
+
+/** Every part but the last is full. The last may be empty. */
+async function writeParts(
+  fileSystem: BrowserFileSystem,
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  for (let offset = 0; offset <= bytes.length; offset += MAX_PART_BYTES) {
+    const partPath = getPartPath(path, offset / MAX_PART_BYTES);
+    await fileSystem.writeFile(partPath, bytes.slice(offset, offset + MAX_PART_BYTES));
+  }
+}
+
+function readParts(fileSystem: BrowserFileSystem, path: string): Uint8Array {
+  const parts = [fileSystem.readFile(path)];
+  while (parts.at(-1)?.length === MAX_PART_BYTES) {
+    parts.push(fileSystem.readFile(getPartPath(path, parts.length)));
+  }
+  return concatBytes(parts);
+}
 
 class SqlJsConnection implements DatabaseConnection {
   private storedChangeMarker: string;
@@ -88,11 +119,14 @@ class SqlJsConnection implements DatabaseConnection {
     const bytes = this.database.export();
     this.database.run(pragmaStatements.join(';'));
     this.storedChangeMarker = this.getChangeMarker();
-    await this.fileSystem.writeFile(this.path, bytes);
+    await writeParts(this.fileSystem, this.path, bytes);
   }
 }
 
-/** SQLite in memory, saved as one file of the preview's file system. */
+/**
+ * SQLite in memory, stored in the preview's file system. A large database is stored only when the
+ * vault locks, so reloading the page before that loses its latest changes.
+ */
 export class SqlJsDatabaseDriver implements DatabaseDriver {
   constructor(
     private readonly fileSystem: BrowserFileSystem,
@@ -104,7 +138,8 @@ export class SqlJsDatabaseDriver implements DatabaseDriver {
     if (!(await this.fileSystem.exists(path))) {
       await this.fileSystem.writeFile(path, new Uint8Array());
     }
-    const database = new sqlJs.Database(this.fileSystem.readFile(path).slice());
-    return new SqlJsConnection(database, path, this.fileSystem, this.persistenceMode);
+    const bytes = readParts(this.fileSystem, path);
+    const mode = bytes.length > MAX_BYTES_STORED_AT_COMMIT ? 'close' : this.persistenceMode;
+    return new SqlJsConnection(new sqlJs.Database(bytes), path, this.fileSystem, mode);
   }
 }
