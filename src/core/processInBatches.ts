@@ -1,3 +1,4 @@
+import type { Computation } from './computation';
 import type { ProgressListener } from './progress';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
@@ -33,4 +34,14 @@ export async function mapInBatches<Item, Result>(
     onProgress,
   );
   return results;
+}
+
+/** Yields after every step, so it suits steps of about a frame. `runInSlices` suits shorter ones. */
+export async function runWithYields<Result>(computation: Computation<Result>): Promise<Result> {
+  let step = computation.next();
+  while (!step.done) {
+    await yieldToEventLoop();
+    step = computation.next();
+  }
+  return step.value;
 }

@@ -1,7 +1,10 @@
+import type { Computation } from '../computation';
 import { createFileTooLargeError, ValidationError } from '../errors';
 import { MAX_IMPORT_BYTES } from './limits';
 
 const SIGNATURE_LENGTH = 64;
+/** The phone's `TextDecoder` is JavaScript, and would block for seconds on a whole file. */
+const BYTES_PER_STEP = 128 * 1024;
 
 /** Matched against the first bytes, read as Latin-1. */
 const FILE_SIGNATURES = [
@@ -14,15 +17,24 @@ const FILE_SIGNATURES = [
 ];
 
 /** Returns the text without its byte order mark, or throws an error that names the file's type. */
-export function decodeCsvText(bytes: Uint8Array): string {
+export function* decodeCsvTextInSteps(bytes: Uint8Array): Computation<string> {
   if (bytes.length > MAX_IMPORT_BYTES) {
     throw createFileTooLargeError(bytes.length, MAX_IMPORT_BYTES);
   }
   const prefix = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   const signature = FILE_SIGNATURES.find(({ pattern }) => pattern.test(prefix));
   if (signature) throw new ValidationError(signature.errorCode, 'bytes are not CSV in UTF-8');
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    for (let offset = 0; offset < bytes.length; offset += BYTES_PER_STEP) {
+      if (offset > 0) yield;
+      const endOffset = offset + BYTES_PER_STEP;
+      parts.push(
+        decoder.decode(bytes.subarray(offset, endOffset), { stream: endOffset < bytes.length }),
+      );
+    }
+    return parts.join('');
   } catch {
     throw new ValidationError('notUtf8', 'bytes are not valid UTF-8');
   }

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 
+import type { Computation } from '../computation';
 import { ValidationError } from '../errors';
+import type { ProgressListener } from '../progress';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './findHeaderRow';
 import { MAX_IMPORT_ROW_COUNT } from './limits';
 import type { CsvRow } from './types';
@@ -10,7 +12,8 @@ const SAMPLE_LENGTH = 32_768;
 /** A spreadsheet can save its whole grid as empty rows. This is the height of Excel's. */
 const MAX_ROW_NUMBER = 1_048_576;
 const MAX_FILLED_ROW_COUNT = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
-const BATCH_ROW_COUNT = 1000;
+/** Characters per step. A slice of the whole remainder would be a copy on Hermes. */
+const WINDOW_LENGTH = 32_768;
 /** Excel's delimiter declaration. */
 const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?(\r\n|\r|\n)/i;
 
@@ -19,13 +22,6 @@ interface Dialect {
   newline: '\r' | '\n';
   /** The header has a space after every delimiter, as in a file that was typed by hand. */
   isPadded: boolean;
-}
-
-interface RowBatch {
-  rows: CsvRow[];
-  /** In characters, this batch included. */
-  parsedLength: number;
-  totalLength: number;
 }
 
 export function isBlank(text: string): boolean {
@@ -67,20 +63,24 @@ function removePadding(text: string, delimiter: string): string {
   return text.replace(new RegExp(`("[^"]*")|([${delimiter}]) `, 'g'), '$1$2');
 }
 
-/** Parses the next rows of `text`, and returns them with the number of characters consumed. */
-function parseBatch(
+/**
+ * Returns the rows of `text` and the number of characters that they take. Unless `isEndOfFile`, the
+ * last row may be cut short and is left out.
+ */
+function parseWindow(
   text: string,
   { delimiter, newline }: Dialect,
-  firstRowNumber: number,
+  { firstRowNumber, isEndOfFile }: { firstRowNumber: number; isEndOfFile: boolean },
 ): { rows: CsvRow[]; length: number } {
   const rows: CsvRow[] = [];
-  let length = text.length;
-  Papa.parse<string[]>(text, {
+  let length = 0;
+  // The empty first row keeps Papa Parse from dropping a byte order mark that starts `text`.
+  Papa.parse<string[]>(newline + text, {
     delimiter,
     newline,
-    // Fast mode splits the whole text before the first step.
-    fastMode: false,
-    step({ data: cells, errors, meta }, parser) {
+    step({ data: cells, errors, meta }) {
+      const rowEnd = meta.cursor - newline.length;
+      if (rowEnd === 0 || (rowEnd >= text.length && !isEndOfFile)) return;
       const rowNumber = firstRowNumber + rows.length;
       if (errors.length > 0) {
         throw new ValidationError('unbalancedQuote', `row ${rowNumber} has an unbalanced quote`, {
@@ -90,30 +90,39 @@ function parseBatch(
       const lastCell = cells.at(-1);
       if (lastCell?.endsWith('\r')) cells[cells.length - 1] = lastCell.slice(0, -1);
       rows.push({ rowNumber, cells });
-      // Papa Parse drops a byte order mark that starts its input, which would shift `meta.cursor`.
-      if (rows.length < BATCH_ROW_COUNT || text[meta.cursor] === Papa.BYTE_ORDER_MARK) return;
-      length = meta.cursor;
-      parser.abort();
+      length = rowEnd;
     },
   });
-  return { rows, length };
+  return { rows, length: isEndOfFile ? text.length : length };
 }
 
-/** Yields the non-empty rows in batches, and throws at the first batch past the row limit. */
-export function* parseCsvRows(text: string): Generator<RowBatch> {
+/** Returns the non-empty rows, and throws at the first step past the row limit. */
+export function* parseCsvRowsInSteps(
+  text: string,
+  onProgress?: ProgressListener,
+): Computation<CsvRow[]> {
   const rawBody = text.replace(DELIMITER_LINE_PATTERN, '').replace(/^\ufeff+/, '');
   const dialect = detectDialect(rawBody.slice(0, SAMPLE_LENGTH));
   const body = dialect.isPadded ? removePadding(rawBody, dialect.delimiter) : rawBody;
-  let [offset, rowCount, filledRowCount] = [0, 0, 0];
-  while (offset < body.length) {
-    const batch = parseBatch(body.slice(offset), dialect, rowCount + 1);
-    const rows = batch.rows.filter(({ cells }) => !cells.every(isBlank));
-    offset += batch.length;
-    rowCount += batch.rows.length;
-    filledRowCount += rows.length;
-    if (filledRowCount > MAX_FILLED_ROW_COUNT || rowCount > MAX_ROW_NUMBER + 1) {
+  const filledRows: CsvRow[] = [];
+  let rowCount = 0;
+  let windowLength = WINDOW_LENGTH;
+  for (let offset = 0; offset < body.length;) {
+    yield;
+    const endOffset = offset + windowLength;
+    const { rows, length } = parseWindow(body.slice(offset, endOffset), dialect, {
+      firstRowNumber: rowCount + 1,
+      isEndOfFile: endOffset >= body.length,
+    });
+    // The window grows until it holds one whole row.
+    windowLength = rows.length === 0 ? windowLength * 2 : WINDOW_LENGTH;
+    offset += length;
+    rowCount += rows.length;
+    for (const row of rows) if (!row.cells.every(isBlank)) filledRows.push(row);
+    if (filledRows.length > MAX_FILLED_ROW_COUNT || rowCount > MAX_ROW_NUMBER + 1) {
       throw createRowLimitError();
     }
-    yield { rows, parsedLength: offset, totalLength: body.length };
+    onProgress?.(offset, body.length);
   }
+  return filledRows;
 }

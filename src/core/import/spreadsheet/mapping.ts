@@ -1,5 +1,6 @@
 import type { CategoryId } from '../../records/categories';
 import type { FieldType } from '../../records/templates/types';
+import { memoizeByKey } from '../../text/memoizeByKey';
 import { normalizeText } from '../../text/normalizeText';
 import { isSecretName, listFieldsByName } from '../names';
 import type { CsvTable } from '../types';
@@ -137,10 +138,11 @@ export function setColumnTarget(
 export function listTypeNames({ rows }: CsvTable, targets: readonly ColumnTarget[]): TypeName[] {
   const [typeIndex, titleIndex] = [targets.indexOf('category'), targets.indexOf('title')];
   const typeNames = new Map<string, TypeName>();
+  const normalizeName = memoizeByKey(normalizeText);
   for (const { cells } of rows) {
     const name = cells[typeIndex]?.trim();
     if (!name) continue;
-    const key = normalizeText(name);
+    const key = normalizeName(name);
     const typeName = typeNames.get(key);
     if (typeName) typeName.rowCount += 1;
     else typeNames.set(key, { key, name, rowCount: 1, firstTitle: cells[titleIndex] ?? '' });
