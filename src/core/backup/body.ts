@@ -1,6 +1,6 @@
 import type { ByteSink, ByteSource } from '../crypto/chunkedEncryption';
 import { encryptBytes, tryDecryptBytes, type Cipher } from '../crypto/encryption';
-import { concatBytes, decodeJson, encodeHex, encodeJson } from '../encoding';
+import { concatBytes, encodeHex, encodeJson } from '../encoding';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import type { KeySlotRow } from '../storage/KeySlotTable';
 import type { ChangeSetRow, EntityRow } from '../storage/rowEncryption';
@@ -56,10 +56,11 @@ function encodeChunk(chunk: BodyChunk): Uint8Array {
   return concatBytes([encodeLength(json.length), json, ...bodies]);
 }
 
-function decodeChunk(plaintext: Uint8Array): BodyChunk {
+function decodeChunk({ crypto }: Cipher, plaintext: Uint8Array): BodyChunk {
   try {
     let offset = LENGTH_PREFIX_SIZE + decodeLength(plaintext);
-    const chunk = decodeJson<{ rows: StoredRow[] }>(plaintext.subarray(LENGTH_PREFIX_SIZE, offset));
+    const json = crypto.decodePlaintext(plaintext.subarray(LENGTH_PREFIX_SIZE, offset));
+    const chunk = JSON.parse(json) as { rows: StoredRow[] };
     for (const row of chunk.rows) {
       if (typeof row.body === 'number') row.body = plaintext.subarray(offset, (offset += row.body));
     }
@@ -114,7 +115,7 @@ export async function readBody(
     offset += LENGTH_PREFIX_SIZE + length;
     onProgress?.(offset, source.size);
 
-    const chunk = decodeChunk(plaintext);
+    const chunk = decodeChunk(cipher, plaintext);
     if (chunk.type === 'end' || (await visitChunk(chunk)) === 'stop') return;
     if (length >= MIN_BYTES_BEFORE_YIELD) await yieldToEventLoop();
   }
