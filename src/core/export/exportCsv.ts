@@ -1,9 +1,11 @@
+import { sortByKeyInSteps } from '../collections';
+import { runInSlices, type Computation } from '../computation';
 import { encodeUtf8 } from '../encoding';
 import type { Session } from '../profiles/session';
 import { CATEGORY_IDS } from '../records/categories';
 import type { RecordSummary } from '../records/record';
 import { forEachRecordBatch } from '../records/recordBatches';
-import { sortByTitle } from '../records/search';
+import { sortByTitleInSteps } from '../records/search';
 import { writeFileWith } from '../storage/files';
 import { createTemporaryPath } from '../storage/temporaryFiles';
 import type { ProgressListener } from '../progress';
@@ -11,10 +13,12 @@ import { createCsvFormatter } from './createCsvFormatter';
 import { getExportSource, type ExportOptions, type ExportResult } from './exportSource';
 import { sharePlaintextFile } from './sharePlaintextFile';
 
-function sortByCategoryAndTitle(summaries: readonly RecordSummary[]): RecordSummary[] {
-  const summariesByTitle = sortByTitle(summaries);
-  return CATEGORY_IDS.flatMap((categoryId) =>
-    summariesByTitle.filter(({ category }) => category === categoryId),
+function* sortByCategoryAndTitleInSteps(
+  summaries: readonly RecordSummary[],
+): Computation<RecordSummary[]> {
+  const summariesByTitle = yield* sortByTitleInSteps(summaries);
+  return yield* sortByKeyInSteps(summariesByTitle, ({ category }) =>
+    CATEGORY_IDS.indexOf(category),
   );
 }
 
@@ -24,7 +28,8 @@ export async function exportCsv(
   { scope, includesSecrets }: ExportOptions,
   onProgress?: ProgressListener,
 ): Promise<ExportResult> {
-  const { crypto, fileSystem } = session.vault.services;
+  const { services } = session.vault;
+  const { crypto, fileSystem } = services;
   const { summaries, profiles, today } = getExportSource(session, scope);
   const { header, formatRecords } = createCsvFormatter({
     categories: new Set(summaries.map(({ category }) => category)),
@@ -34,7 +39,7 @@ export async function exportCsv(
   });
 
   const path = createTemporaryPath(crypto, `Kinfolio records ${today}.csv`);
-  const sortedSummaries = sortByCategoryAndTitle(summaries);
+  const sortedSummaries = await runInSlices(sortByCategoryAndTitleInSteps(summaries), services);
   const { unreadableCount } = await writeFileWith(fileSystem, path, async (sink) => {
     await sink(encodeUtf8(header));
     return forEachRecordBatch(

@@ -1,8 +1,9 @@
 import type Big from 'big.js';
 
-import { computeNetWorth, type NetWorth } from '../money/computeNetWorth';
+import { filterInSteps, runInSlices, type Computation } from '../computation';
+import { computeNetWorthInSteps, type NetWorth } from '../money/computeNetWorth';
 import { computeTrend, type TrendPoint } from '../money/computeTrend';
-import { createConverter } from '../money/converter';
+import { createConverter, type Rates } from '../money/converter';
 import { readRates } from '../money/rateStore';
 import { readSnapshots } from '../money/snapshots';
 import type { Session } from '../profiles/session';
@@ -12,7 +13,7 @@ import {
   type CategoryId,
 } from '../records/categories';
 import { listScopeLogs, type RecordScope } from '../records/readRecords';
-import type { VaultRecord } from '../records/record';
+import type { RecordSummary, VaultRecord } from '../records/record';
 import { forEachRecordBatch } from '../records/recordBatches';
 import { getVaultSettings } from '../vault/vaultSettings';
 import {
@@ -47,6 +48,23 @@ export interface ReportData extends ExportSource, ExportResult, ReportMoney {
   locale: string;
 }
 
+function* computeTotalsInSteps(
+  summaries: readonly RecordSummary[],
+  rates: Rates,
+  currency: string,
+): Computation<Pick<ReportMoney, 'netWorth' | 'groupTotals'>> {
+  const groupTotals: ReportMoney['groupTotals'] = [];
+  for (const group of Object.keys(CATEGORY_IDS_BY_GROUP) as CategoryGroupId[]) {
+    const categories: readonly CategoryId[] = CATEGORY_IDS_BY_GROUP[group];
+    const members = yield* filterInSteps(summaries, ({ category }) =>
+      categories.includes(category),
+    );
+    const { total } = yield* computeNetWorthInSteps(members, rates, currency);
+    if (!total.eq(0)) groupTotals.push({ group, amount: total });
+  }
+  return { netWorth: yield* computeNetWorthInSteps(summaries, rates, currency), groupTotals };
+}
+
 async function readMoney(
   session: Session,
   scope: RecordScope,
@@ -56,12 +74,10 @@ async function readMoney(
   const { preferredCurrency } = getVaultSettings(vault);
   const rates = await readRates(vault);
   const converter = createConverter(rates, preferredCurrency);
-  const netWorth = computeNetWorth(summaries, rates, preferredCurrency);
-  const groupTotals = (Object.keys(CATEGORY_IDS_BY_GROUP) as CategoryGroupId[]).map((group) => {
-    const categories: readonly CategoryId[] = CATEGORY_IDS_BY_GROUP[group];
-    const members = summaries.filter(({ category }) => categories.includes(category));
-    return { group, amount: computeNetWorth(members, rates, preferredCurrency).total };
-  });
+  const { netWorth, groupTotals } = await runInSlices(
+    computeTotalsInSteps(summaries, rates, preferredCurrency),
+    vault.services,
+  );
   const snapshotLists = await Promise.all(
     listScopeLogs(session, scope).map((log) => readSnapshots(vault.database, log, today)),
   );
@@ -70,7 +86,7 @@ async function readMoney(
   );
   return {
     netWorth,
-    groupTotals: groupTotals.filter(({ amount }) => !amount.eq(0)),
+    groupTotals,
     trend: computeTrend(snapshotLists, converter, { date: today, amount: netWorth.total }),
     ratesUpdatedAt: rateTimes.length > 0 ? Math.min(...rateTimes) : null,
   };

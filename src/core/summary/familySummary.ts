@@ -1,9 +1,10 @@
-import { groupBy } from '../collections';
+import { groupBy, sortByKeyInSteps } from '../collections';
+import { filterInSteps, forEachInSteps, runToCompletion, type Computation } from '../computation';
 import { getCountryName } from '../money/countries';
 import { DecimalSum } from '../money/DecimalSum';
 import { formatMoney } from '../money/formatMoney';
 import type { VaultRecord } from '../records/record';
-import { sortByTitle } from '../records/search';
+import { sortByTitleInSteps } from '../records/search';
 import { mapInBatches } from '../processInBatches';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { Detail } from './recordDetails';
@@ -54,54 +55,49 @@ function groupByCountry(title: string, listings: readonly SummaryListing[]): Lis
     .sort((left, right) => getRank(right) - getRank(left));
 }
 
-function describeTotal(
-  label: string,
+function* describeTotalsInSteps(
   listings: readonly SummaryListing[],
   locale: string,
-): Detail[] {
-  const sums = new Map<string, DecimalSum>();
-  for (const { currency, value } of listings) {
-    if (currency === null || value === null) continue;
+): Computation<Detail[]> {
+  const sumsByLabel = { Owned: new Map<string, DecimalSum>(), Owed: new Map<string, DecimalSum>() };
+  yield* forEachInSteps(listings, ({ currency, value, isLiability }) => {
+    if (currency === null || value === null) return;
+    const sums = isLiability ? sumsByLabel.Owed : sumsByLabel.Owned;
     const sum = sums.get(currency) ?? new DecimalSum();
     sum.addAmount(value);
     sums.set(currency, sum);
-  }
-  const amounts = [...sums].map(([currency, sum]) => formatMoney(sum.getTotal(), currency, locale));
-  return amounts.length > 0 ? [{ label, text: amounts.join(' + ') }] : [];
+  });
+  return Object.entries(sumsByLabel).flatMap(([label, sums]) => {
+    const amounts = [...sums].map(([currency, sum]) =>
+      formatMoney(sum.getTotal(), currency, locale),
+    );
+    return amounts.length > 0 ? [{ label, text: amounts.join(' + ') }] : [];
+  });
 }
 
-function describeTotals(listings: readonly SummaryListing[], locale: string): Detail[] {
-  const assets = listings.filter(({ isLiability }) => !isLiability);
-  const debts = listings.filter(({ isLiability }) => isLiability);
-  return [...describeTotal('Owned', assets, locale), ...describeTotal('Owed', debts, locale)];
-}
-
-function createSections(
+function* createSectionsInSteps(
   { id, title, advice, emptyText }: SectionDefinition,
   allListings: readonly SummaryListing[],
   locale: string,
-): SummarySection[] {
-  const matches = sortByTitle(allListings.filter(({ sectionId }) => sectionId === id));
+): Computation<SummarySection[]> {
+  const matches = yield* filterInSteps(allListings, ({ sectionId }) => sectionId === id);
   if (matches.length === 0) {
     return emptyText
       ? [{ id, title, advice: emptyText, country: null, totals: [], entries: [] }]
       : [];
   }
-  const ordered = [
-    ...matches.filter(({ isUrgent }) => isUrgent),
-    ...matches.filter(({ isUrgent }) => !isUrgent),
-  ];
+  const matchesByTitle = yield* sortByTitleInSteps(matches);
+  const ordered = yield* sortByKeyInSteps(matchesByTitle, ({ isUrgent }) => (isUrgent ? 0 : 1));
   const groups =
     id === 'accounts'
       ? groupByCountry(title, ordered)
       : [{ title, country: null, listings: ordered }];
-  return groups.map(({ listings, ...heading }) => ({
-    ...heading,
-    id,
-    advice,
-    totals: id === 'accounts' ? describeTotals(listings, locale) : [],
-    entries: listings.map(({ entry }) => entry),
-  }));
+  const sections: SummarySection[] = [];
+  for (const { listings, ...heading } of groups) {
+    const totals = id === 'accounts' ? yield* describeTotalsInSteps(listings, locale) : [];
+    sections.push({ ...heading, id, advice, totals, entries: listings.map(({ entry }) => entry) });
+  }
+  return sections;
 }
 
 /** One listing for each section that includes `record`, and none for a record in Trash. */
@@ -122,14 +118,18 @@ export function createListings(record: VaultRecord, options: SummaryOptions): Su
   );
 }
 
+/** `runComputation` runs the sorting of one section. */
 export async function groupListings(
   listings: readonly SummaryListing[],
   locale: string,
+  runComputation: (
+    computation: Computation<SummarySection[]>,
+  ) => SummarySection[] | Promise<SummarySection[]>,
 ): Promise<FamilySummary> {
   const summary: FamilySummary = [];
   for (const definition of SECTION_DEFINITIONS) {
-    summary.push(...createSections(definition, listings, locale));
     await yieldToEventLoop();
+    summary.push(...(await runComputation(createSectionsInSteps(definition, listings, locale))));
   }
   return summary;
 }
@@ -140,5 +140,5 @@ export async function createFamilySummary(
   options: SummaryOptions,
 ): Promise<FamilySummary> {
   const listings = await mapInBatches(records, (record) => createListings(record, options));
-  return groupListings(listings.flat(), options.locale);
+  return groupListings(listings.flat(), options.locale, runToCompletion);
 }

@@ -1,4 +1,5 @@
 import { recordAuditEvent } from '../audit/auditLog';
+import { runInSlices } from '../computation';
 import { getProfile, listProfiles } from '../profiles/profile';
 import { assertPermission, type Session } from '../profiles/session';
 import { listSummaries } from '../records/readRecords';
@@ -35,7 +36,10 @@ export async function readFamilySummary(
     },
     onProgress,
   );
-  return { summary: await groupListings(listings, locale), unreadableCount };
+  const summary = await groupListings(listings, locale, (computation) =>
+    runInSlices(computation, vault.services),
+  );
+  return { summary, unreadableCount };
 }
 
 export async function printFamilySummary(session: Session, summary: FamilySummary): Promise<void> {
