@@ -12,14 +12,25 @@ import { encryptPage, tryDecryptPage, type SummaryPage as Page } from './summary
 const PAGE_COUNT = 128;
 /** A larger batch of decrypted records outlives minor collections, which raises peak memory. */
 const REBUILD_BATCH_SIZE = 50;
-/** This much decrypts and parses within a frame without a JIT. */
-const MAX_BYTES_BEFORE_YIELD = 1024 * 1024;
+/** This many summaries are read or written within a frame without a JIT. */
+const MAX_SUMMARIES_BEFORE_YIELD = 1500;
 
 /** Summaries to store by record id, where null removes one, grouped by page index. */
 type PageEdits = Map<number, Map<string, RecordSummary | null>>;
 
 function getPageIndex(recordId: string): number {
   return parseInt(recordId.slice(0, 2), 16) % PAGE_COUNT;
+}
+
+/** Returns a function that counts processed summaries, and yields after a frame's worth. */
+function createYielder(): (summaryCount: number) => Promise<void> {
+  let countSinceYield = 0;
+  return async (summaryCount) => {
+    countSinceYield += summaryCount;
+    if (countSinceYield < MAX_SUMMARIES_BEFORE_YIELD) return;
+    countSinceYield = 0;
+    await yieldToEventLoop();
+  };
 }
 
 /**
@@ -44,16 +55,12 @@ export class SummaryIndex implements EntityIndex {
       [this.profile.id],
     );
     const damagedIndexes = new Set<number>();
-    let bytesSinceYield = 0;
+    const yieldIfDue = createYielder();
     for (const { pageIndex, body } of rows) {
-      if (bytesSinceYield >= MAX_BYTES_BEFORE_YIELD) {
-        await yieldToEventLoop();
-        bytesSinceYield = 0;
-      }
-      bytesSinceYield += body.length;
       const page = tryDecryptPage(this.profile, pageIndex, body);
       if (page) this.setPage(pageIndex, page);
       else damagedIndexes.add(pageIndex);
+      await yieldIfDue(page?.length ?? 0);
     }
     if (rows.length > 0 && damagedIndexes.size === 0) return;
 
@@ -128,18 +135,19 @@ export class SummaryIndex implements EntityIndex {
     const uncommitted = this.uncommittedPages.get(transaction) ?? new Map<number, Page>();
     this.uncommittedPages.set(transaction, uncommitted);
 
-    const parameterLists = [...edits].map(([pageIndex, summaries]) => {
+    const yieldIfDue = createYielder();
+    for (const [pageIndex, summaries] of edits) {
       const current = uncommitted.get(pageIndex) ?? this.pages[pageIndex] ?? [];
       const page = current.filter(({ id }) => !summaries.has(id));
       for (const summary of summaries.values()) if (summary) page.push(summary);
       uncommitted.set(pageIndex, page);
-      return [this.profile.id, pageIndex, encryptPage(this.profile, pageIndex, page)];
-    });
-    await transaction.executeStatement(
-      `INSERT INTO summary_pages VALUES (?, ?, ?)
-       ON CONFLICT (log_id, page_index) DO UPDATE SET body = excluded.body`,
-      parameterLists,
-    );
+      await transaction.executeStatement(
+        `INSERT INTO summary_pages VALUES (?, ?, ?)
+         ON CONFLICT (log_id, page_index) DO UPDATE SET body = excluded.body`,
+        [[this.profile.id, pageIndex, encryptPage(this.profile, pageIndex, page)]],
+      );
+      await yieldIfDue(page.length);
+    }
     transaction.runAfterCommit(() => {
       for (const [pageIndex, page] of uncommitted) this.setPage(pageIndex, page);
     });
