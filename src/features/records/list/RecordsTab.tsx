@@ -9,6 +9,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
+import { MAX_COLUMNS_WIDTH } from '../../../components/screens/Columns';
 import { TabBarClearance } from '../../../components/screens/TabBarClearance';
 import { TabScreen } from '../../../components/screens/TabScreen';
 import { forEachInSteps, type Computation } from '../../../core/computation';
@@ -67,6 +68,7 @@ function CategoryOverview({ onSelect }: { onSelect: (category: CategoryId) => vo
   return (
     <TabScreen
       title="Records"
+      maxWidth={MAX_COLUMNS_WIDTH}
       subtitle={data && !isPending ? describeCounts(data) : 'Updating…'}
       actions={
         canEdit && (
