@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { sortByKey } from '../collections';
 import { runInSlices } from '../computation';
 import { listProfiles } from '../profiles/profile';
-import type { Session } from '../profiles/session';
+import { assertSessionActive, type Session } from '../profiles/session';
 import type { ScheduledNotification } from '../services/notifier';
 import { areValuesEqual } from '../storage/entity';
 import { readLocalSecret, writeLocalSecret } from '../storage/localData';
@@ -77,6 +77,8 @@ export function scheduleReminders(session: Session): Promise<number> {
       session,
       stored?.remindersByProfileId ?? {},
     );
+    // The vault can lock, or be erased, between the slices of a large profile.
+    assertSessionActive(session);
     const reminders = Object.values(remindersByProfileId).flat();
     const notifications = selectNotifications(reminders, clock.getTimeMs());
     const table = { remindersByProfileId, scheduledIds: notifications.map(({ id }) => id) };
