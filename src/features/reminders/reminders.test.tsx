@@ -67,6 +67,23 @@ test('an overdue item that does not recur can have its date changed', async () =
   expect(await screen.findByText('Payment · in 3 days')).toBeOnTheScreen();
 });
 
+test('a tap outside the sheet keeps a typed date', async () => {
+  await openReminders({ ...LATE_BILL, recurrence: 'none' });
+  await pressButton('Change, Water');
+  await typeInField('New date', '3/18/2027');
+  await pressButton('Dismiss');
+  expect(screen.getByDisplayValue('3/18/2027')).toBeOnTheScreen();
+});
+
+test('a tap outside the sheet keeps a typed interval', async () => {
+  await openReminders(BILL);
+  await pressButton('Reminder times');
+  fireEvent.press(await screen.findByText('7 days before, 1 day before'));
+  await typeInField('Another number of days', '45');
+  await pressButton('Dismiss');
+  expect(screen.getByDisplayValue('45')).toBeOnTheScreen();
+});
+
 test('changing the intervals of an item reschedules its reminders', async () => {
   const { services } = await openReminders(BILL);
   await waitForScheduledCount(services, 2);

@@ -65,7 +65,7 @@ export const scenarios: Scenarios = {
     await device.scrollToText(/^\$[\d,.]+ due$/);
     await capture('reminders-13-digits-record');
     await device.pressButton('Back');
-    await device.waitForText('Overdue');
+    await device.scrollToText(/due in the next 30 days$/);
     await capture('reminders-13-digits');
   },
 
