@@ -1,6 +1,6 @@
 import { runToCompletion } from '../computation';
 import { createConverter } from '../money/converter';
-import { sumAmountsDue } from './sumAmountsDue';
+import { sumAmountsDueInSteps } from './sumAmountsDue';
 import { listTimelineInSteps } from './timeline';
 
 const TODAY = '2027-01-11';
@@ -73,9 +73,8 @@ test('the amount due converts currencies and flags one without a rate', () => {
       currency,
     })),
   );
-  const { total, isComplete } = sumAmountsDue(
-    items,
-    createConverter({ table, manualRates: [] }, 'USD'),
+  const { total, isComplete } = runToCompletion(
+    sumAmountsDueInSteps(items, createConverter({ table, manualRates: [] }, 'USD')),
   );
   expect([total.toString(), isComplete]).toEqual(['210', false]);
 });

@@ -101,5 +101,3 @@ export function hasTimelineDateUntil(
 export function hasTimelineDate({ dueDate, timelineDates }: RecordSummary): boolean {
   return dueDate !== undefined || timelineDates !== undefined;
 }
-
-export { listTimelineInSteps as listTimeline, listTimelineUntilInSteps as listTimelineUntil };

@@ -1,18 +1,21 @@
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 
 import { useLocale } from '../../components/componentContext';
 import { EmptyState } from '../../components/EmptyState';
+import { PendingContent } from '../../components/PendingContent';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
+import { Skeleton } from '../../components/Skeleton';
 import { useAppSelector } from '../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../state/navigation';
+import { useComputation } from '../../state/useComputation';
 import { useConverter } from '../../state/useRates';
 import { useProfiles } from '../../state/vaultHooks';
 import { BreakdownRow } from './BreakdownRow';
 import { BreakdownSummary } from './BreakdownSummary';
 import { createBreakdown } from './createBreakdown';
-import { listBreakdownItems, type BreakdownItem } from './listBreakdownItems';
+import { listBreakdownItemsInSteps, type BreakdownItem } from './listBreakdownItems';
 import { useNetWorth, useScopedSummaries } from './useNetWorth';
 
 export function BreakdownScreen({ route }: ScreenProps<'Breakdown'>): ReactNode {
@@ -30,11 +33,15 @@ export function BreakdownScreen({ route }: ScreenProps<'Breakdown'>): ReactNode 
     () => netWorth && createBreakdown(figure, netWorth, locale),
     [figure, netWorth, locale],
   );
-  const items = useMemo(
-    () =>
-      breakdown && converter ? listBreakdownItems(summaries, breakdown.sections, converter) : [],
+  const listItems = useCallback(
+    function* () {
+      if (!breakdown || !converter) return [];
+      return yield* listBreakdownItemsInSteps(summaries, breakdown.sections, converter);
+    },
     [summaries, breakdown, converter],
   );
+  const { data: items = [], isPending: areItemsPending } = useComputation(listItems);
+  const isPending = query.isPending || areItemsPending;
 
   function renderRow(item: BreakdownItem): ReactNode {
     const profile = isFamilyScope ? profiles.find(({ id }) => id === item.summary.profileId) : null;
@@ -57,17 +64,23 @@ export function BreakdownScreen({ route }: ScreenProps<'Breakdown'>): ReactNode 
           getSectionLabel={({ sectionLabel }) => sectionLabel}
           renderRow={renderRow}
           empty={
-            <EmptyState
-              icon={Inbox}
-              title="No records here"
-              message="Records that count towards this figure will be listed here."
-            />
+            isPending ? (
+              <Skeleton />
+            ) : (
+              <EmptyState
+                icon={Inbox}
+                title="No records here"
+                message="Records that count towards this figure will be listed here."
+              />
+            )
           }
         />
       }
     >
       {breakdown && netWorth && (
-        <BreakdownSummary breakdown={breakdown} currency={netWorth.currency} />
+        <PendingContent isPending={query.isPending}>
+          <BreakdownSummary breakdown={breakdown} currency={netWorth.currency} />
+        </PendingContent>
       )}
     </DetailScreen>
   );

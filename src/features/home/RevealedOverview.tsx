@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
+import { PendingContent } from '../../components/PendingContent';
 import { Columns, useHasColumns } from '../../components/screens/Columns';
 import type { RecordSummary } from '../../core/records/record';
 import { FeatureSlot } from '../../state/feature';
@@ -20,29 +21,32 @@ export function RevealedOverview({
 }): ReactNode {
   // The timeline heads the second column, as it does before the reveal.
   const hasColumns = useHasColumns();
+  const query = useNetWorth(summaries);
   return (
-    <AsyncContent query={useNetWorth(summaries)} errorTitle="Net worth couldn’t be worked out">
+    <AsyncContent query={query} errorTitle="Net worth couldn’t be worked out">
       {(netWorth) => (
-        <Columns
-          start={
-            <>
-              <NetWorthCard netWorth={netWorth} />
-              <ExcludedBanner netWorth={netWorth} />
-              <DamagedRecordsBanner summaries={summaries} />
-              <HealthCards netWorth={netWorth} />
-              <FeatureSlot name="HomeNotices" />
-              {hasColumns && <AllocationSection netWorth={netWorth} />}
-            </>
-          }
-          end={
-            <>
-              <FeatureSlot name="HomeTimeline" areAmountsVisible />
-              {!hasColumns && <AllocationSection netWorth={netWorth} />}
-              <CountrySection netWorth={netWorth} />
-              <RatesRow netWorth={netWorth} />
-            </>
-          }
-        />
+        <PendingContent isPending={query.isPending}>
+          <Columns
+            start={
+              <>
+                <NetWorthCard netWorth={netWorth} />
+                <ExcludedBanner netWorth={netWorth} />
+                <DamagedRecordsBanner summaries={summaries} />
+                <HealthCards netWorth={netWorth} />
+                <FeatureSlot name="HomeNotices" />
+                {hasColumns && <AllocationSection netWorth={netWorth} />}
+              </>
+            }
+            end={
+              <>
+                <FeatureSlot name="HomeTimeline" areAmountsVisible />
+                {!hasColumns && <AllocationSection netWorth={netWorth} />}
+                <CountrySection netWorth={netWorth} />
+                <RatesRow netWorth={netWorth} />
+              </>
+            }
+          />
+        </PendingContent>
       )}
     </AsyncContent>
   );

@@ -1,3 +1,5 @@
+import { sortByKeyInSteps } from '../../core/collections';
+import { forEachInSteps, type Computation } from '../../core/computation';
 import type { Converter } from '../../core/money/converter';
 import { isInFigure } from '../../core/money/figures';
 import { hasRecurringPayment, PAYMENTS_PER_YEAR } from '../../core/money/subtotals';
@@ -15,43 +17,43 @@ export interface BreakdownItem {
   isBill: boolean;
 }
 
-function estimateAmount(
-  { value, paymentAmount, recurrence }: RecordSummary,
-  isBill: boolean,
-): number {
+function estimateAmount({ summary, isBill }: BreakdownItem): number {
+  const { value, paymentAmount, recurrence } = summary;
   return isBill && recurrence
     ? Number(paymentAmount) * PAYMENTS_PER_YEAR[recurrence]
     : Number(value);
 }
 
+function isInSection(summary: RecordSummary, { source }: BreakdownSection): boolean {
+  if (source === 'bills') return hasRecurringPayment(summary);
+  return source.every((figure) => isInFigure(summary, figure));
+}
+
 /** The records without a rate, then each section's, largest first. Floats only decide the order. */
-export function listBreakdownItems(
+export function* listBreakdownItemsInSteps(
   summaries: readonly RecordSummary[],
   sections: readonly BreakdownSection[],
   converter: Converter,
-): BreakdownItem[] {
-  const getPrice = memoizeByKey(
-    (currency) => converter.getRate(currency)?.price.toNumber() ?? null,
-  );
+): Computation<BreakdownItem[]> {
+  const getPrice = memoizeByKey((currency) => converter.getRate(currency)?.price.toNumber() ?? 0);
+  const getSortKey = (item: BreakdownItem): number =>
+    -estimateAmount(item) * getPrice(item.summary.currency ?? '');
   const excludedItems: BreakdownItem[] = [];
-  const countedItems = sections.flatMap(({ label, source }) => {
-    const isBill = source === 'bills';
-    const items: (BreakdownItem & { sortValue: number })[] = [];
-    for (const summary of summaries) {
-      const isIncluded = isBill
-        ? hasRecurringPayment(summary)
-        : source.every((figure) => isInFigure(summary, figure));
-      if (!isIncluded || !summary.currency) continue;
-      const key = label + summary.id;
-      const price = getPrice(summary.currency);
-      if (price === null) {
-        excludedItems.push({ key, sectionLabel: EXCLUDED_SECTION_LABEL, summary, isBill });
-      } else {
-        const sortValue = estimateAmount(summary, isBill) * price;
-        items.push({ key, sectionLabel: label, summary, isBill, sortValue });
-      }
-    }
-    return items.sort((left, right) => right.sortValue - left.sortValue);
-  });
-  return [...excludedItems, ...countedItems];
+  const itemLists: BreakdownItem[][] = [];
+  for (const section of sections) {
+    const { label, source } = section;
+    const items: BreakdownItem[] = [];
+    yield* forEachInSteps(summaries, (summary) => {
+      if (!summary.currency || !isInSection(summary, section)) return;
+      const hasRate = converter.getRate(summary.currency) !== null;
+      (hasRate ? items : excludedItems).push({
+        key: label + summary.id,
+        sectionLabel: hasRate ? label : EXCLUDED_SECTION_LABEL,
+        summary,
+        isBill: source === 'bills',
+      });
+    });
+    itemLists.push(yield* sortByKeyInSteps(items, getSortKey));
+  }
+  return excludedItems.concat(...itemLists);
 }
