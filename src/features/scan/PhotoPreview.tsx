@@ -3,15 +3,17 @@ import { View } from 'react-native';
 
 import { useNativeViews } from '../../components/componentContext';
 import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 
 /** Shows nothing if the image cannot be drawn, since its text is usable without it. */
 export function PhotoPreview({ path }: { path: string }): ReactNode {
   const styles = useStyles();
+  const { isWide } = useLayout();
   const { ImageView } = useNativeViews();
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return null;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isWide && styles.tallFrame]}>
       <ImageView path={path} accessibilityLabel="Your photo" onError={() => setHasFailed(true)} />
     </View>
   );
@@ -24,4 +26,5 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceVariant,
   },
+  tallFrame: { height: 320 },
 }));

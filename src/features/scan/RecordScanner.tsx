@@ -53,7 +53,7 @@ export function RecordScanner({
           error={state.error}
           guide={<FrameGuide category={values.category} />}
           alternative={choosePhotoAction}
-          alternativeHint="Without it, choose a photo or type the details in."
+          alternativeHint="Choose a photo or type the details instead."
           exitLabel={MANUAL_ENTRY_LABEL}
           onCapture={(file) => void scanPhoto({ file, source: 'camera' })}
           onClose={onClose}

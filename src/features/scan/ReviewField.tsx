@@ -108,6 +108,8 @@ export function ReviewField({
   return (
     <TextField
       {...frameProps}
+      // A secret stays readable for comparison with the photo; `isMono` disables keyboard learning.
+      isMono={field.isSecret}
       {...KEYBOARD_PROPS[field.type]}
       value={text}
       onChangeText={(newText) =>

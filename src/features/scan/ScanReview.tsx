@@ -26,12 +26,11 @@ interface ScanReviewProps {
   onClose: () => void;
 }
 
-function describePhotoHandling({ source, file }: ScannedPhoto): string {
-  if (source === 'camera') return 'The photo is attached encrypted, and no other copy is kept.';
-  return file.deleteOriginal
-    ? 'The photo is attached encrypted. You can then have the original deleted.'
-    : 'The photo is attached encrypted. The original stays in your photos until you delete it.';
-}
+const PHOTO_NOTES: Record<ScannedPhoto['source'], string> = {
+  camera: 'The photo is attached encrypted. No other copy stays.',
+  library:
+    'The photo is attached encrypted. The original stays in your photos until you delete it.',
+};
 
 export function ScanReview(props: ScanReviewProps): ReactNode {
   const { photo, lines, values, onConfirm, onRetake, onClose } = props;
@@ -85,10 +84,10 @@ export function ScanReview(props: ScanReviewProps): ReactNode {
           <Banner
             tone="brand"
             title="No fields recognised."
-            message={`Tap the lines below to fill them in. ${describePhotoHandling(photo)}`}
+            message={`Tap the lines below to fill them in. ${PHOTO_NOTES[photo.source]}`}
           />
         ) : (
-          <Section label="Ticked fields go into the record" footer={describePhotoHandling(photo)}>
+          <Section label="Ticked fields go into the record" footer={PHOTO_NOTES[photo.source]}>
             {items.map((item) => (
               <ReviewField
                 key={item.field.key}
