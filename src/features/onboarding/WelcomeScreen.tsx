@@ -38,7 +38,7 @@ const RESTORE_FACTS = [
   {
     icon: Archive,
     accent: 'teal',
-    title: 'Its backups were kept',
+    title: 'Any backups were kept',
     subtitle: 'Both those in the app and those you saved.',
   },
   {

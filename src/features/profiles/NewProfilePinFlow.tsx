@@ -23,7 +23,7 @@ export function NewProfilePinFlow({ profile, onBack, onDone }: NewProfilePinFlow
   return (
     <NewPinFlow
       title={isOwnProfile ? 'Choose your profile PIN' : `Choose ${profile.name}’s PIN`}
-      message="It opens only this profile. Don’t reuse the vault’s PIN, which others may know."
+      message="It opens this profile on every device. Don’t reuse the vault’s PIN, which others may know."
       onBack={onBack}
       onChoose={savePin}
     />

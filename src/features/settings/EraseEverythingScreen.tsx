@@ -51,7 +51,7 @@ export function EraseEverythingScreen(): ReactNode {
             onPress={confirmErase}
           />
           <Button
-            label="Save a backup first"
+            label="Save a backup elsewhere first"
             variant="text"
             isDisabled={isErasing}
             onPress={() => navigation.navigate('Backups')}

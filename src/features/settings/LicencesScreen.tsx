@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
@@ -43,9 +44,11 @@ export function LicencesScreen(): ReactNode {
         title={openLicence?.name ?? ''}
         message={openLicence?.identifier}
       >
-        <Text variant="secondary" color="textBody">
-          {unwrapLicenceText(openLicence?.text ?? 'This package includes no licence text.')}
-        </Text>
+        <Card isPadded>
+          <Text variant="secondary" color="textBody">
+            {unwrapLicenceText(openLicence?.text ?? 'This package includes no licence text.')}
+          </Text>
+        </Card>
         <Button label="Done" onPress={() => setOpenLicence(null)} />
       </Sheet>
     </>

@@ -71,11 +71,13 @@ export function PurchaseScreen(): ReactNode {
 
   if (query.data?.isUnlocked) {
     return (
+      // The key discards the offer's scroll offset.
       <FlowScreen
+        key="unlocked"
         onBack={navigation.goBack}
         status={{ icon: BadgeCheck, tone: 'success' }}
         title="Kinfolio is unlocked"
-        message="Thank you. It’s yours to keep, with nothing to renew."
+        message="Thank you. There is nothing to renew."
         footer={<Button label="Done" onPress={navigation.goBack} />}
       >
         <BenefitsCard />

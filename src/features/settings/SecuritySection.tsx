@@ -82,7 +82,7 @@ export function SecuritySection(): ReactNode {
       <ChoiceSettingRow
         leading={<IconTile icon={Timer} accent="blue" />}
         title="Auto-lock"
-        message="How soon the vault locks once you leave Kinfolio. It always locks when the screen turns off."
+        message="How soon the vault locks after you leave Kinfolio. Turning the screen off always locks it at once."
         options={AUTO_LOCK_OPTIONS}
         value={autoLockSeconds}
         onChange={changeAutoLock}

@@ -21,6 +21,12 @@ import { MoneySection } from './MoneySection';
 import { ProfileSection } from './ProfileSection';
 import { SecuritySection } from './SecuritySection';
 
+function describeFreeUsage(recordCount: number): string {
+  const limit = FREE_LIMITS.records;
+  if (recordCount > limit) return `All ${limit} free records used`;
+  return `${recordCount} of ${limit} free records used`;
+}
+
 function PurchaseRow(): ReactNode {
   const navigation = useAppNavigation();
   const status = usePurchaseStatus().data;
@@ -29,7 +35,7 @@ function PurchaseRow(): ReactNode {
     <Row
       leading={<IconTile icon={Sparkles} accent="indigo" />}
       title={isFree ? 'Unlock Kinfolio' : 'Purchase'}
-      subtitle={isFree && `${status.recordCount} of ${FREE_LIMITS.records} free records used`}
+      subtitle={isFree && describeFreeUsage(status.recordCount)}
       trailingSubtext={status?.isUnlocked ? 'Unlocked' : undefined}
       hasChevron
       onPress={() => navigation.navigate('Purchase')}

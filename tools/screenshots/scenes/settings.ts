@@ -1,3 +1,4 @@
+import { TEST_PIN } from '../../../dev/testPin';
 import { openSettings } from '../../browser/flows/profiles';
 import type { Scenarios } from '../scenario';
 
@@ -10,6 +11,11 @@ export const scenarios: Scenarios = {
     await device.waitForText('Immediately');
     await capture('settings-auto-lock');
     await device.getByRole('radio', 'After 1 minute').click();
+    await device.pressText('Change PIN');
+    await device.enterPin(TEST_PIN);
+    await device.waitForText('Choose a new PIN');
+    await capture('settings-change-pin');
+    await device.pressButton('Back');
     await device.pressText('Activity log');
     await device.waitForText('Ravi’s profile added');
     await capture('settings-activity-log');
