@@ -31,7 +31,9 @@ export function createDirectory(path: string): void {
 
 /** Returns the file or directory at `uri`, or null when nothing is there. */
 export function findEntry(uri: string): File | Directory | null {
-  const { exists, isDirectory } = Paths.info(uri);
-  if (!exists) return null;
-  return isDirectory ? new Directory(uri) : new File(uri);
+  // On iOS, Paths.info parses the decoded path as a URL, and reports a parse failure as absence.
+  const file = new File(uri);
+  if (file.exists) return file;
+  const directory = new Directory(uri);
+  return directory.exists ? directory : null;
 }

@@ -187,8 +187,4 @@ export const Paths = {
     return fakeDisk.availableBytes;
   },
   extname: path.extname,
-  info(uri: string) {
-    const stats = fs.statSync(toPath(uri), { throwIfNoEntry: false });
-    return { exists: stats !== undefined, isDirectory: stats?.isDirectory() ?? null };
-  },
 };
