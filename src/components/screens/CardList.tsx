@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
@@ -8,7 +8,12 @@ import { AsyncContent, type Query } from '../AsyncContent';
 import { SectionHeader } from '../Section';
 import { ListFrameContext } from './ScreenFrame';
 
-interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'> {
+/** FlashList lays out every item whenever `data` changes, so it gets a long list a page at a time. */
+const PAGE_ITEM_COUNT = 500;
+/** In screen heights. */
+const NEXT_PAGE_DISTANCE = 10;
+
+interface CardListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Rows are recycled, so they keep no state of their own. */
@@ -36,10 +41,11 @@ export function CardList<Item>({
   loading,
   empty,
   footer,
-  ...listProps
 }: CardListProps<Item>): ReactNode {
   const styles = useStyles();
   const { header, paddingBottom } = useContext(ListFrameContext);
+  const [itemLimit, setItemLimit] = useState(PAGE_ITEM_COUNT);
+  const pagedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const label = getSectionLabel?.(item);
@@ -67,8 +73,9 @@ export function CardList<Item>({
 
   return (
     <FlashList
-      {...listProps}
-      data={query?.error ? [] : items}
+      data={query?.error ? [] : pagedItems}
+      onEndReached={() => items.length > itemLimit && setItemLimit(itemLimit + PAGE_ITEM_COUNT)}
+      onEndReachedThreshold={NEXT_PAGE_DISTANCE}
       keyExtractor={getKey}
       renderItem={renderItem}
       ListHeaderComponent={<>{header}</>}
