@@ -1,16 +1,20 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 
 import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CategoryIcon } from '../../components/CategoryIcon';
 import { useLocale } from '../../components/componentContext';
 import { EmptyState } from '../../components/EmptyState';
 import { ValueField } from '../../components/fields/ValueField';
+import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { CardList } from '../../components/screens/CardList';
 import { DetailScreen } from '../../components/screens/DetailScreen';
 import { ConfirmTaskSheet } from '../../components/sheets/ConfirmTaskSheet';
+import { findSummary } from '../../core/records/readRecords';
 import { getShareStatus, revokeShare, type SentShare } from '../../core/sharing/sentShares';
 import { formatCount } from '../../core/text/formatCount';
 import { useSession } from '../../state/hooks';
@@ -37,6 +41,17 @@ function describeContents({ includesSecrets, attachmentCount }: SentShare): stri
   return `${includesSecrets ? 'Secrets' : 'No secrets'}, ${files}`;
 }
 
+/** The record may have been deleted since, and the audit trail keeps only its title. */
+function SentRecordRow({ id, title }: SentShare['records'][number]): ReactNode {
+  const category = findSummary(useSession(), id)?.category;
+  const icon = category ? (
+    <CategoryIcon category={category} />
+  ) : (
+    <IconTile icon={FileText} accent="gray" />
+  );
+  return <Row leading={icon} title={title} maxLineCount={2} />;
+}
+
 function SentShareDetail({ share }: { share: SentShare }): ReactNode {
   const navigation = useAppNavigation();
   const locale = useLocale();
@@ -59,7 +74,7 @@ function SentShareDetail({ share }: { share: SentShare }): ReactNode {
             items={share.records}
             getKey={({ id }) => id}
             getSectionLabel={() => formatCount(share.records.length, 'record')}
-            renderRow={({ title }) => <Row title={title} maxLineCount={2} />}
+            renderRow={(record) => <SentRecordRow {...record} />}
             footer={status !== 'expired' && <Note text={`${REVOCATION_NOTE} ${FILE_NOTE}`} />}
           />
         }

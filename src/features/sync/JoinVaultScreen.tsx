@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { BenefitList } from '../../components/BenefitList';
 import { BiometricsStep } from '../../components/BiometricsStep';
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
@@ -14,13 +15,14 @@ import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
-import { PairingFacts } from './PairingFacts';
+import { PAIRING_FACTS } from './pairingFacts';
 import { PairingFlow } from './PairingFlow';
 import { INPUT_MESSAGES } from './syncText';
+import { WaitingStep } from './WaitingStep';
 
 /** Every question comes before the code, so that the owner never waits with a connection open. */
 type Step =
-  | { name: 'deviceName' | 'pin' }
+  | { name: 'deviceName' | 'pin' | 'opening' }
   | { name: 'biometrics'; pin: string; type: BiometricType }
   | { name: 'pairing'; pin: string; usesBiometrics: boolean };
 
@@ -58,6 +60,11 @@ export function JoinVaultScreen(): ReactNode {
       />
     );
   }
+  if (step.name === 'opening') {
+    return (
+      <WaitingStep title="Opening the vault" message="The first time takes a little longer." />
+    );
+  }
   if (step.name === 'pairing') {
     return (
       <PairingFlow
@@ -68,6 +75,7 @@ export function JoinVaultScreen(): ReactNode {
           await dispatch(
             unlockApp(async () => {
               const vault = await joinVault(link, step.pin, onProgress);
+              setStep({ name: 'opening' });
               // A cancelled system prompt leaves biometrics off, and the device is paired regardless.
               if (step.usesBiometrics)
                 await dispatch(enableBiometricUnlock(vault)).catch(() => undefined);
@@ -98,7 +106,7 @@ export function JoinVaultScreen(): ReactNode {
         }}
         onSubmitEditing={submitName}
       />
-      <PairingFacts />
+      <BenefitList benefits={PAIRING_FACTS} />
     </FlowScreen>
   );
 }

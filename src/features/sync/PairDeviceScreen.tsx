@@ -4,6 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { BenefitList } from '../../components/BenefitList';
 import { Button } from '../../components/Button';
 import { NewPinFlow } from '../../components/NewPinFlow';
 import { FlowScreen } from '../../components/screens/FlowScreen';
@@ -15,7 +16,7 @@ import { authenticateUser } from '../../state/authentication';
 import { useAppDispatch, useSession } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { useOpenProfile, useProfiles } from '../../state/vaultHooks';
-import { PairingFacts } from './PairingFacts';
+import { PAIRING_FACTS } from './pairingFacts';
 import { PairingFlow, type PairingMode } from './PairingFlow';
 
 type Step =
@@ -120,7 +121,7 @@ export function PairDeviceScreen(): ReactNode {
       <ProfileAccessNotice
         onSetOwnerPin={() => openProtectedStep({ name: 'ownerPin' }, 'set a profile PIN')}
       />
-      <PairingFacts />
+      <BenefitList benefits={PAIRING_FACTS} />
     </FlowScreen>
   );
 }

@@ -1,7 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { describeError } from '../../components/describeError';
@@ -10,10 +9,10 @@ import { FlowScreen } from '../../components/screens/FlowScreen';
 import { ValidationError } from '../../core/errors';
 import { parsePairingCode } from '../../core/sync/pairingCode';
 import { cancelPairing, connectWithPairingCode } from '../../core/sync/pairingLink';
-import { useTheme } from '../../theme/ThemeProvider';
 import type { CodeStepProps } from './codeStep';
 import { INPUT_MESSAGES } from './syncText';
 import { TextInputSheet } from './TextInputSheet';
+import { WaitingStep } from './WaitingStep';
 
 export function ScanCodeStep({
   device,
@@ -22,7 +21,6 @@ export function ScanCodeStep({
   onSwitch,
   onBack,
 }: CodeStepProps): ReactNode {
-  const { colors } = useTheme();
   const [isConnecting, setIsConnecting] = useState(false);
   const [isPasting, setIsPasting] = useState(false);
   // The camera keeps scanning behind the paste sheet, so both can submit a code.
@@ -56,14 +54,11 @@ export function ScanCodeStep({
 
   if (isConnecting) {
     return (
-      <FlowScreen
-        isCentered
+      <WaitingStep
         title="Connecting"
         message="Keep Kinfolio open on both devices."
         onBack={onBack}
-      >
-        <ActivityIndicator aria-label="Connecting" color={colors.brand} />
-      </FlowScreen>
+      />
     );
   }
   return (

@@ -3,12 +3,15 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useKeepAwake } from '../../components/componentContext';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { Text } from '../../components/Text';
+import { useTitleVariant } from '../../components/useTitleVariant';
 import { cancelPairing, type PairingLink } from '../../core/sync/pairingLink';
 import type { SyncProgress, SyncProgressListener } from '../../core/sync/syncProgress';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useLayout } from '../../theme/useLayout';
 import { DeviceIcon } from './DeviceIcon';
 import { SyncProgressBar } from './SyncProgressBar';
 import { describeProgress } from './syncText';
@@ -24,10 +27,11 @@ export interface VerifyStepProps {
 
 function VerificationDigits({ code }: { code: string }): ReactNode {
   const styles = useStyles();
+  const variant = useTitleVariant('display');
   return (
     <Card isPadded>
       <Text
-        variant="display"
+        variant={variant}
         isCentered
         isTabular
         aria-label={`Verification code ${[...code].join(' ')}`}
@@ -49,6 +53,7 @@ export function VerifyStep({
 }: VerifyStepProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isTextCramped } = useLayout();
   const peerName = link.peer.deviceName;
   const [needsConfirmation, setNeedsConfirmation] = useState(
     link.endpoint.session?.isOwner === true,
@@ -57,6 +62,7 @@ export function VerifyStep({
   const runPairing = useEffectEvent(() => finishPairing(link, setProgress));
   const reportError = useEffectEvent(onError);
 
+  useKeepAwake();
   useEffect(() => () => void cancelPairing(link), [link]);
 
   useEffect(() => {
@@ -68,7 +74,8 @@ export function VerifyStep({
     };
   }, [link, needsConfirmation]);
 
-  const picture = <DeviceIcon name={peerName} size={72} />;
+  // Without the picture, enlarged text leaves all six digits in view.
+  const picture = !isTextCramped && <DeviceIcon name={peerName} size={72} />;
   const cancelButton = <Button label="Cancel" variant="text" onPress={onCancel} />;
 
   if (progress) {

@@ -75,6 +75,15 @@ test('a new device still joins when the biometric prompt is cancelled', async ()
   expect(await joining.screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
+test('both screens stay on while the digits are compared', async () => {
+  const { owner, joining } = await scanOwnersCode();
+  await joining.screen.findByText(/^Confirm on/);
+
+  for (const { services } of [owner, joining]) {
+    expect(services.appLifecycle.isScreenKeptAwake).toBe(true);
+  }
+});
+
 test('both devices stop when the owner says that the digits differ', async () => {
   const { owner, joining } = await scanOwnersCode();
 

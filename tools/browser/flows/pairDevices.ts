@@ -78,6 +78,15 @@ export async function openBankAccount(device: DeviceDriver, title: string): Prom
   await device.waitForText('History');
 }
 
+async function closeBankAccount(device: DeviceDriver): Promise<void> {
+  // A wide layout shows the record beside its list, so one Back closes both.
+  if (!(await device.getField('Search bank accounts').isVisible())) {
+    await device.pressButton('Back');
+    await device.getField('Search bank accounts').waitFor();
+  }
+  await device.pressButton('Back');
+}
+
 /** Starts and ends on the tabs. */
 export async function editBankAccount(
   device: DeviceDriver,
@@ -89,7 +98,5 @@ export async function editBankAccount(
   for (const [label, text] of Object.entries(textsByLabel)) await device.fillField(label, text);
   await device.pressButton('Save');
   await device.waitForText('History');
-  await device.pressButton('Back');
-  await device.getField('Search bank accounts').waitFor();
-  await device.pressButton('Back');
+  await closeBankAccount(device);
 }

@@ -162,6 +162,13 @@ export const scenarios: Scenarios = {
     await capture('sync-device-rename');
   },
 
+  async readOnly({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample', conditions: { isRooted: true } });
+    await openSyncScreen(device);
+    await device.waitForText('No other devices yet');
+    await capture('sync-read-only');
+  },
+
   async failures({ openDevicePair, capture }) {
     const [first, second] = await openDevicePair({ vault: 'empty' }, { vault: 'empty' });
     for (const device of [first, second]) {

@@ -43,7 +43,7 @@ function ShareQrCode({ text, isHidden }: { text: string; isHidden: boolean }): R
         <View style={styles.cover}>
           <Icon icon={QrCodeIcon} size={40} color="textMuted" />
           <Text color="textBody" isCentered>
-            The QR code is hidden while the passcode shows.
+            Hide the passcode to show the code.
           </Text>
         </View>
       )}
@@ -85,7 +85,9 @@ export function ShareResult({ createdShare, onClose }: ShareResultProps): ReactN
         <>
           <ShareQrCode text={qrText} isHidden={isPasscodeRevealed} />
           <Text color="textBody" isCentered style={styles.instruction}>
-            Scan this in Kinfolio on the other device, then tell them the passcode.
+            {isPasscodeRevealed
+              ? 'Tell them the passcode once they have scanned the code on the other device.'
+              : 'Scan this in Kinfolio on the other device, then tell them the passcode.'}
           </Text>
         </>
       ) : (

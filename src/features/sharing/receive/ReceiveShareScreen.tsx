@@ -1,9 +1,12 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
 import FileLock from 'lucide-react-native/icons/file-lock';
-import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { BenefitList } from '../../../components/BenefitList';
 import { Button } from '../../../components/Button';
 import { QrScanStep } from '../../../components/QrScanStep';
 import { FlowScreen } from '../../../components/screens/FlowScreen';
@@ -17,6 +20,27 @@ import { useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation } from '../../../state/navigation';
 import { describeShareError } from '../describeShares';
 import { PasscodeStep } from './PasscodeStep';
+
+const RECEIVING_FACTS = [
+  {
+    icon: KeyRound,
+    accent: 'rose',
+    title: 'You’ll need their passcode',
+    subtitle: 'They give it to you separately.',
+  },
+  {
+    icon: Eye,
+    accent: 'indigo',
+    title: 'The copy is read-only',
+    subtitle: 'It stays out of your totals and backups.',
+  },
+  {
+    icon: Clock,
+    accent: 'teal',
+    title: 'It ends by itself',
+    subtitle: 'Kinfolio deletes it when access ends.',
+  },
+] as const;
 
 export function ReceiveShareScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -65,12 +89,11 @@ export function ReceiveShareScreen(): ReactNode {
   return (
     <FlowScreen
       onBack={isScanning ? () => showSourceStep({ isScanning: false }) : navigation.goBack}
-      status={isScanning ? undefined : { icon: Inbox, tone: 'brand' }}
       title={isScanning ? 'Scan the share' : 'Receive a share'}
       message={
         isScanning
           ? undefined
-          : 'Scan the QR code on the sender’s device, or choose the file they sent. You’ll also need their passcode.'
+          : 'Scan the QR code on the sender’s device, or choose the file they sent.'
       }
       footer={
         <>
@@ -91,14 +114,16 @@ export function ReceiveShareScreen(): ReactNode {
       }
     >
       {error !== undefined && <Banner tone="danger" message={describeShareError(error)} />}
-      {isScanning && (
+      {isScanning ? (
         <QrScanStep
           services={services}
-          hint="Point the camera at the QR code on the sender’s screen."
+          hint="Point the camera at the sender’s QR code."
           alternativeHint="The sender can also send the share as a file."
           onScan={openQrText}
           describeRefusal={describeShareError}
         />
+      ) : (
+        <BenefitList benefits={RECEIVING_FACTS} />
       )}
     </FlowScreen>
   );
