@@ -4,7 +4,7 @@ import type { Detail } from './recordDetails';
 
 /** Styles the output of `renderFamilySummary`, `renderRecords` and `renderReportHeader`. */
 export const REPORT_STYLES = `
-@page { margin: 14mm; }
+@page { margin: 14mm; @bottom-right { content: counter(page) ' of ' counter(pages); color: #66625b; font: 8pt ${SANS_FONTS}; } }
 :root { --text: #1c1b19; --muted: #66625b; --border: #d6d2c9; }
 * { box-sizing: border-box; margin: 0; }
 body { max-width: 52rem; margin: 0 auto; padding: 1.5rem; color: var(--text); font: 15px/1.45 ${SANS_FONTS}; overflow-wrap: anywhere; }
@@ -23,7 +23,14 @@ h3 { font-size: 1.05em; }
 dl { display: grid; grid-template-columns: minmax(0, min(15em, 40%)) minmax(0, 1fr); gap: 0.15em 1em; margin-top: 0.35em; }
 dd { white-space: pre-wrap; unicode-bidi: plaintext; text-align: left; }
 .secret { font-family: ${MONO_FONTS}; }
-@media print { body { max-width: none; padding: 0; font-size: 10pt; } }
+@media print {
+  body { max-width: none; padding: 0; font-size: 10pt; }
+  .report-section { margin-top: 1.3em; }
+  .entry { padding: 0.55em 0; }
+  .entry > header h3, .amount b { display: inline; margin-right: 0.4em; }
+  .entry > header div > p { display: inline; }
+  dl { grid-template-columns: repeat(2, minmax(0, 13.5em) minmax(0, 1fr)); font-size: 0.88em; }
+}
 `;
 
 export interface ReportHeader {

@@ -1,18 +1,11 @@
-import { SANS_FONTS } from '../../../core/text/htmlDocument';
 import { NET_WORTH_COLORS } from '../../../theme/colors';
 
 /** Extends `REPORT_STYLES`. Fills are SVG or borders, because printing can drop CSS backgrounds. */
 export const FULL_REPORT_STYLES = `
-@page { @bottom-right { content: counter(page) ' of ' counter(pages); color: #66625b; font: 8pt ${SANS_FONTS}; } }
 :root { --brand: ${NET_WORTH_COLORS.gradientStart}; }
 .part + .part { break-before: page; }
 .part-heading { display: flex; align-items: baseline; justify-content: space-between; gap: 1em; padding-bottom: 0.4em; border-bottom: 2px solid var(--brand); break-after: avoid; }
 .part-heading h2 { font-size: 1.7em; letter-spacing: -0.02em; color: var(--brand); }
-.part .report-section { margin-top: 1.3em; }
-.part .entry { padding: 0.55em 0; }
-.part dl { grid-template-columns: repeat(2, minmax(0, 12.5em) minmax(0, 1fr)); font-size: 0.88em; }
-.part .entry > header h3, .part .entry > header .amount b { display: inline; margin-right: 0.4em; }
-.part .entry > header div > p { display: inline; }
 .secrets-warning { margin-bottom: 1em; padding: 0.6em 1em; border: 1.5px solid #b52f26; border-radius: 0.8em; color: #b52f26; font-weight: 600; }
 .hero { display: block; width: 100%; margin-top: 1em; }
 .figures { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 0.8em; margin-top: 0.9em; }
