@@ -44,7 +44,7 @@ function KitDetails(facts: SafetyFacts): ReactNode {
           <Row
             title={backup.location.name}
             subtitle="Write this folder on the kit, under “Where the backup is”, with how to get into it."
-            leading={<IconTile icon={Folder} accent="indigo" />}
+            leading={<IconTile icon={Folder} accent="blue" />}
           />
         )}
       </Card>

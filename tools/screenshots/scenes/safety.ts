@@ -127,7 +127,7 @@ export const scenarios: Scenarios = {
     await switchProfile(device, 0);
     await device.pressText('Ravi');
     await device.pressTab('Safety');
-    await device.waitForText('Ask the vault’s owner');
+    await device.waitForText('Backed up');
     await capture('safety-member');
     await device.pressText('Backup and export');
     await device.pressText(/^Today at/);
