@@ -164,7 +164,7 @@ export function BackupLocationScreen({ route }: ScreenProps<'BackupLocation'>): 
       message={
         location
           ? 'Kinfolio keeps encrypted backups in this folder, for your recovery code to open.'
-          : 'Lose this device and its backups go with it. Your recovery code needs one that survives.'
+          : 'Lose this device and its backups go with it. The recovery code is no use without one.'
       }
       footer={footer}
     >

@@ -1,9 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,7 +14,6 @@ import { IconTile } from '../../components/IconTile';
 import { ProgressRow } from '../../components/ProgressRow';
 import { Row } from '../../components/Row';
 import { DetailScreen } from '../../components/screens/DetailScreen';
-import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { StatusHeader } from '../../components/StatusHeader';
 import { useErrorToast } from '../../components/toast/useErrorToast';
@@ -27,47 +23,14 @@ import { createManualBackup, shareBackup } from '../../core/backup/runBackups';
 import { formatTimeAgo } from '../../core/schedule/formatDate';
 import { useBackupBanner, useBackupStatus } from '../../state/backupHooks';
 import { useSession } from '../../state/hooks';
-import { useAppNavigation, type RouteTarget } from '../../state/navigation';
+import { useAppNavigation } from '../../state/navigation';
 import { useNow } from '../../state/useNow';
 import { useProgress } from '../../state/useProgress';
 import { BackupList } from './BackupList';
-import { describeBackupStatus } from './describeBackups';
+import { describeBackupStatus, describeLocation, describeSchedule } from './describeBackups';
+import { TransferSection } from './TransferSection';
 
 const STATUS_ICONS = { success: Check, neutral: Archive, danger: TriangleAlert };
-
-const TRANSFER_ROWS = [
-  {
-    icon: FileSpreadsheet,
-    accent: 'teal',
-    title: 'Export a spreadsheet',
-    subtitle: 'Your records as a CSV file',
-    route: { name: 'Export', params: { format: 'csv' } } satisfies RouteTarget,
-  },
-  {
-    icon: FileText,
-    accent: 'rose',
-    title: 'Export a report',
-    subtitle: 'A PDF to print or file away',
-    route: { name: 'Export', params: { format: 'pdf' } } satisfies RouteTarget,
-  },
-  {
-    icon: FileInput,
-    accent: 'gray',
-    title: 'Import',
-    subtitle: 'From a spreadsheet or password app',
-    route: { name: 'Import' } satisfies RouteTarget,
-  },
-] as const;
-
-function describeLocation(
-  { location, outsideCopy, failures }: BackupStatus,
-  nowMs: number,
-): string {
-  if (!location) return 'Not chosen yet';
-  if (failures.location) return `${location.name} · not working`;
-  if (!outsideCopy) return `${location.name} · no copy yet`;
-  return `${location.name} · checked ${formatTimeAgo(outsideCopy.createdAt, nowMs)}`;
-}
 
 function StatusSummary({ status, nowMs }: { status: BackupStatus; nowMs: number }): ReactNode {
   const { text, tone } = describeBackupStatus(status, nowMs);
@@ -76,29 +39,8 @@ function StatusSummary({ status, nowMs }: { status: BackupStatus; nowMs: number 
       icon={STATUS_ICONS[tone]}
       tone={tone}
       title={text}
-      message={
-        status.failures.backup && status.lastBackup
-          ? `The last good one was made ${formatTimeAgo(status.lastBackup.createdAt, nowMs)}.`
-          : 'Every day, and soon after each change.'
-      }
+      message={describeSchedule(status, nowMs)}
     />
-  );
-}
-
-function TransferSection(): ReactNode {
-  const navigation = useAppNavigation();
-  return (
-    <Section label="Export and import" footer="Unlike a backup, an exported file isn’t encrypted.">
-      {TRANSFER_ROWS.map(({ icon, accent, route, ...text }) => (
-        <Row
-          key={text.title}
-          {...text}
-          hasChevron
-          leading={<IconTile icon={icon} accent={accent} />}
-          onPress={() => navigation.dispatch({ type: 'NAVIGATE', payload: route })}
-        />
-      ))}
-    </Section>
   );
 }
 

@@ -23,3 +23,25 @@ export function formatBackupTime(timeMs: number, nowMs: number, locale: string):
   const day = ['Today', 'Yesterday'][getDaysBetween(date, today)];
   return `${day ?? formatShortDate(date, locale, today)} at ${formatTime(timeMs, locale)}`;
 }
+
+export function describeLocation(
+  { location, outsideCopy, failures }: BackupStatus,
+  nowMs: number,
+): string {
+  if (!location) return 'Not chosen yet';
+  if (failures.location) return `${location.name} · not working`;
+  if (!outsideCopy) return `${location.name} · no copy yet`;
+  return `${location.name} · checked ${formatTimeAgo(outsideCopy.createdAt, nowMs)}`;
+}
+
+export function describeSchedule(
+  { lastBackup, failures, storedRecordCount }: BackupStatus,
+  nowMs: number,
+): string {
+  if (lastBackup && failures.backup) {
+    return `The last good one was made ${formatTimeAgo(lastBackup.createdAt, nowMs)}.`;
+  }
+  return !lastBackup && storedRecordCount === 0
+    ? 'Backups start with your first record.'
+    : 'Every day, and soon after each change.';
+}

@@ -147,7 +147,7 @@ export function SessionRestoreScreen({ route }: ScreenProps<'Restore'>): ReactNo
     );
   }
   return (
-    <DetailScreen onBack={navigation.goBack}>
+    <DetailScreen title="Restore" onBack={navigation.goBack}>
       <EmptyState
         icon={Lock}
         title="Only the owner can restore"

@@ -1,4 +1,3 @@
-import FileOutput from 'lucide-react-native/icons/file-output';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +6,6 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { describeError } from '../../../components/describeError';
-import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/IconTile';
 import { ProgressRow } from '../../../components/ProgressRow';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
@@ -15,7 +13,7 @@ import { Section } from '../../../components/Section';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { exportCsv } from '../../../core/export/exportCsv';
-import { exportReport } from '../../../core/export/exportReport';
+import { exportReport, MAX_LISTED_RECORD_COUNT } from '../../../core/export/exportReport';
 import type { ExportResult } from '../../../core/export/exportSource';
 import type { RecordScope } from '../../../core/records/readRecords';
 import { formatCount } from '../../../core/text/formatCount';
@@ -29,9 +27,6 @@ import { useTask, type StageStarter } from '../useTask';
 import { FORMAT_TEXTS, type ExportFormat } from './formatTexts';
 import { ReportPartsSection } from './ReportPartsSection';
 import { ScopeSection } from './ScopeSection';
-
-/** About 1,300 pages. The whole report is one string and one web view, so memory bounds it. */
-const MAX_LISTED_RECORD_COUNT = 5000;
 
 /** The share sheet does not say whether the user saved or sent the file. */
 function ResultBanner({ recordCount, unreadableCount }: ExportResult): ReactNode {
@@ -59,7 +54,6 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const [result, setResult] = useState<ExportResult | null>(null);
   const recordCount = useSummaries(scope).length;
-  const hasAnyRecord = useSummaries('family').length > 0;
 
   const texts = FORMAT_TEXTS[format];
   const canHoldSecrets = parts.includes('records');
@@ -77,18 +71,6 @@ export function ExportForm({ format }: { format: ExportFormat }): ReactNode {
       format === 'csv'
         ? await exportCsv(session, options, onProgress)
         : await exportReport(session, options, (data) => renderFullReport(data, parts, onProgress)),
-    );
-  }
-
-  if (!hasAnyRecord) {
-    return (
-      <DetailScreen title={texts.title} onBack={navigation.goBack}>
-        <EmptyState
-          icon={FileOutput}
-          title="Nothing to export yet"
-          message="Add a record first, then export it from here."
-        />
-      </DetailScreen>
     );
   }
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterPin, openTab, pressButton } from '../../../../tests/support/appActions';
+import { enterPin, openTab, pressButton, pressSwitch } from '../../../../tests/support/appActions';
 import { renderUnlockedApp } from '../../../../tests/support/renderApp';
 import { decodeUtf8 } from '../../../core/encoding';
 
@@ -20,7 +20,12 @@ test('nothing is shared until the confirmation and the PIN', async () => {
   await pressButton('Export unencrypted');
   await screen.findByText(/export your records/);
   expect(shareSheet.sharedFiles).toEqual([]);
+});
 
+test('secrets are left out by default', async () => {
+  const shareSheet = await openExport(CSV_ROW);
+  await pressButton('Export CSV');
+  await pressButton('Export unencrypted');
   await enterPin();
   await screen.findByText(/1 record exported/);
   expect(decodeUtf8(shareSheet.sharedFiles[0]!.bytes)).not.toContain('hunter-two');
@@ -28,8 +33,7 @@ test('nothing is shared until the confirmation and the PIN', async () => {
 
 test('secrets are included when the switch is on', async () => {
   const shareSheet = await openExport(CSV_ROW);
-  const toggle = await screen.findByRole('switch', { name: /Include secrets/ });
-  await act(async () => fireEvent.press(toggle));
+  await pressSwitch(/Include secrets/);
   await pressButton('Export CSV');
   await pressButton('Export with secrets');
   await enterPin();

@@ -1,6 +1,6 @@
-import BookUser from 'lucide-react-native/icons/book-user';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 
 import { ChoiceRow } from '../../../components/ChoiceRow';
@@ -10,7 +10,7 @@ import { REPORT_PART_TEXTS, REPORT_PARTS, type ReportPart } from '../report/repo
 
 const PART_ICONS: Record<ReportPart, ReactNode> = {
   netWorth: <IconTile icon={ChartPie} accent="indigo" />,
-  summary: <IconTile icon={BookUser} accent="rose" />,
+  summary: <IconTile icon={ScrollText} accent="purple" />,
   records: <IconTile icon={LayoutGrid} accent="gold" />,
 };
 
