@@ -1,10 +1,11 @@
 import { getAttachmentDirectory } from '../attachments/attachmentCleanup';
+import { getAttachmentPath } from '../attachments/attachmentStore';
 import { createProgressCounter, sumSizes, type ProgressListener } from '../progress';
 import type { AttachmentRow } from '../storage/attachmentTable';
 import { readFileSizes, removeQuietly, writeFileWith } from '../storage/files';
 import type { Vault } from '../vault/vault';
 import { BackupError } from './BackupError';
-import { hashSource, openFileSource } from './byteSources';
+import { hashFile } from './byteSources';
 import { getPoolDirectory } from './localBackups';
 
 interface PoolContents {
@@ -15,30 +16,24 @@ interface PoolContents {
 
 type AddProgress = (byteCount: number) => void;
 
-async function hashFile({ services }: Vault, path: string): Promise<string> {
-  return hashSource(services.crypto, await openFileSource(services.fileSystem, path));
-}
-
 /** Returns false when the vault's own file is damaged, which must not block every backup. */
 async function copyToPool(
   vault: Vault,
   { id, hash }: AttachmentRow,
   addProgress: AddProgress,
 ): Promise<boolean> {
-  const { fileSystem, crypto } = vault.services;
+  const { fileSystem } = vault.services;
   const path = `${getPoolDirectory(vault.vaultId)}/${id}`;
   const partialPath = `${path}.partial`;
-  const source = await openFileSource(fileSystem, `${getAttachmentDirectory(vault)}/${id}`);
   try {
-    let sourceHash = '';
-    await writeFileWith(fileSystem, partialPath, async (sink) => {
-      sourceHash = await hashSource(crypto, source, (bytes) => {
+    const sourceHash = await writeFileWith(fileSystem, partialPath, (sink) =>
+      hashFile(vault.services, getAttachmentPath(vault, id), (bytes) => {
         addProgress(bytes.length);
         return sink(bytes);
-      });
-    });
+      }),
+    );
     if (sourceHash !== hash) return false;
-    if ((await hashFile(vault, partialPath)) !== hash) {
+    if ((await hashFile(vault.services, partialPath)) !== hash) {
       throw new BackupError(
         'verificationFailed',
         `copy of attachment ${id} does not match its hash`,
@@ -72,7 +67,7 @@ export async function fillAttachmentPool(
     const { id, size, hash } = row;
     const isPooled =
       poolSizes.get(id) === size &&
-      (!verifiesPool || (await hashFile(vault, `${poolDirectory}/${id}`)) === hash);
+      (!verifiesPool || (await hashFile(vault.services, `${poolDirectory}/${id}`)) === hash);
     if (isPooled) addProgress(size);
     if (isPooled || (vaultSizes.get(id) === size && (await copyToPool(vault, row, addProgress)))) {
       pooledIds.add(id);

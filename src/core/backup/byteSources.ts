@@ -1,5 +1,6 @@
 import type { ByteSink, ByteSource } from '../crypto/chunkedEncryption';
 import { encodeHex } from '../encoding';
+import type { Services } from '../services';
 import type { CryptoProvider } from '../services/cryptoProvider';
 import type { FileSystem } from '../services/fileSystem';
 import { readFileWith } from '../storage/files';
@@ -64,4 +65,12 @@ export async function hashSource(
     return sink?.(bytes);
   });
   return encodeHex(hasher.digest());
+}
+
+export async function hashFile(
+  { crypto, fileSystem }: Pick<Services, 'crypto' | 'fileSystem'>,
+  path: string,
+  sink?: ByteSink,
+): Promise<string> {
+  return hashSource(crypto, await openFileSource(fileSystem, path), sink);
 }

@@ -25,8 +25,8 @@ export async function callLocation<Result>(operation: () => Promise<Result>): Pr
 /** Writing over an existing name would destroy a good copy before the new one is verified. */
 function findUnusedName(name: string, usedNames: readonly string[]): string {
   let candidate = name;
-  for (let number = 2; usedNames.includes(candidate); number++) {
-    candidate = name.replace(/\.tar$/, `-${number}.tar`);
+  for (let suffix = 2; usedNames.includes(candidate); suffix++) {
+    candidate = name.replace(/\.tar$/, `-${suffix}.tar`);
   }
   return candidate;
 }

@@ -102,7 +102,9 @@ test('pruning keeps the 7 that were written last, whatever their dates', async (
     await createManualBackup(vault);
   }
 
-  expect(await listBackups(vault)).toEqual([9, 8, 7, 6, 5, 4, 3].map((n) => `${n} manual`));
+  expect(await listBackups(vault)).toEqual(
+    [9, 8, 7, 6, 5, 4, 3].map((sequence) => `${sequence} manual`),
+  );
 });
 
 test('a full disk keeps the old backups and their date, and is reported', async () => {

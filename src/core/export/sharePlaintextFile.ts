@@ -1,6 +1,6 @@
 import { recordAuditEvent, type AuditEventType } from '../audit/auditLog';
 import { MINUTE_MS } from '../durations';
-import { getProfileLog, type Session } from '../profiles/session';
+import { assertSessionActive, type Session } from '../profiles/session';
 import type { TemporaryFile } from '../services/fileSystem';
 import { removeQuietly } from '../storage/files';
 
@@ -17,8 +17,8 @@ export async function sharePlaintextFile(
   const { vault } = session;
   const { clock, fileSystem, shareSheet } = vault.services;
   try {
-    // Throws if the profile closed while the file was being written.
-    getProfileLog(session);
+    // The profile may have closed while the file was being written.
+    assertSessionActive(session);
     // The event comes first, because the vault may lock while the share sheet is open.
     await recordAuditEvent(vault, eventType, subjectId);
     await shareSheet.shareFile(path, mimeType);

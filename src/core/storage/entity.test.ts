@@ -46,10 +46,12 @@ test('a tie goes to the higher device id', () => {
 });
 
 test('an edit made after seeing another wins even when its clock is behind', () => {
-  const { entity: ahead } = mergeChangeSets(base, [
+  const { entity: futureEntity } = mergeChangeSets(base, [
     createChangeSet('b', 9e9, { value: '100' }, base),
   ]);
-  const { entity } = mergeChangeSets(ahead, [createChangeSet('a', 10, { value: '200' }, ahead)]);
+  const { entity } = mergeChangeSets(futureEntity, [
+    createChangeSet('a', 10, { value: '200' }, futureEntity),
+  ]);
   expect(getFieldValues(entity).value).toBe('200');
 });
 

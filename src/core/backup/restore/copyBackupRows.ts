@@ -7,7 +7,7 @@ import { writeFileWith } from '../../storage/files';
 import type { Vault } from '../../vault/vault';
 import { BackupError } from '../BackupError';
 import type { BodyChunk } from '../body';
-import { hashSource, openFileSource } from '../byteSources';
+import { hashFile } from '../byteSources';
 import {
   copyBackupAttachment,
   readBackupChunks,
@@ -61,7 +61,7 @@ export async function copyBackupAttachments(
   vault: Vault,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { fileSystem, crypto } = vault.services;
+  const { fileSystem } = vault.services;
   const { attachments } = await readBackupTables(backup);
   const addProgress = createProgressCounter(onProgress, sumSizes(attachments));
   for (const row of attachments) {
@@ -72,7 +72,7 @@ export async function copyBackupAttachments(
         return sink(bytes);
       }),
     );
-    if ((await hashSource(crypto, await openFileSource(fileSystem, path))) !== row.hash) {
+    if ((await hashFile(vault.services, path)) !== row.hash) {
       throw new BackupError('verificationFailed', `attachment ${row.id} does not read back`);
     }
   }

@@ -94,17 +94,20 @@ async function readNewerVaultState(
   for (const candidate of backups) {
     if (!candidate.header) continue;
     const { kitId } = candidate.header.recoverySlot;
-    const later = tryOpenBackup(services, await readLocalBackup(services, candidate), access);
-    if (!later) {
+    const laterBackup = tryOpenBackup(services, await readLocalBackup(services, candidate), access);
+    if (!laterBackup) {
       const isLaterKit = isEnteredKitListed || candidate.header.createdAt > header.createdAt;
       return { retainedState: null, replacingKitId: isLaterKit ? kitId : null };
     }
     try {
-      return { retainedState: await readRetainedStateFromBackup(later), replacingKitId: null };
+      return {
+        retainedState: await readRetainedStateFromBackup(laterBackup),
+        replacingKitId: null,
+      };
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;
     } finally {
-      later.keys.backupKey.fill(0);
+      laterBackup.keys.backupKey.fill(0);
     }
   }
   return { retainedState: null, replacingKitId: null };

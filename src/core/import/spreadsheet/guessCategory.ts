@@ -7,85 +7,91 @@ import { foldName } from '../names';
 /** Longer text is prose, in which a keyword means little. */
 const MAX_GUESSED_TEXT_LENGTH = 200;
 
-function matchWords(alternatives: string): RegExp {
+function createWordPattern(alternatives: string): RegExp {
   return new RegExp(`\\b(?:${alternatives})s?\\b`);
 }
 
-const INSURANCE_PATTERN = matchWords(
+const INSURANCE_PATTERN = createWordPattern(
   'insurance|assurance|policy|policies|seguro|(term|whole|universal) life|life cover|term plan|lic|ulip|mediclaim|\\w*versicherung(en)?',
 );
 
 const INSURANCE_RULES: [CategoryId, RegExp][] = [
   [
     'healthInsurance',
-    matchWords('health|medical|dental|vision|mediclaim|\\w*kranken\\w*|zahn\\w*'),
+    createWordPattern('health|medical|dental|vision|mediclaim|\\w*kranken\\w*|zahn\\w*'),
   ],
-  ['autoInsurance', matchWords('auto|car|motor|vehicle|bike|kfz\\w*')],
+  ['autoInsurance', createWordPattern('auto|car|motor|vehicle|bike|kfz\\w*')],
   [
     'homeInsurance',
-    matchWords(
+    createWordPattern(
       'home|house|homeowner|renter|content|building|property|haus\\w*|\\w*gebaude\\w*|\\w*haftpflicht\\w*',
     ),
   ],
-  ['travelInsurance', matchWords('travel|trip|reise\\w*')],
+  ['travelInsurance', createWordPattern('travel|trip|reise\\w*')],
 ];
 
 /** The first match wins, so "car loan" is a loan and "property tax" is a bill. */
 const RULES: [CategoryId, RegExp][] = [
-  ['idCard', matchWords("id|identity|passport|driv(er'?s?|ing) licen[cs]e|aadhaar|pan card")],
-  ['creditCard', matchWords('credit ?card|visa|mastercard|amex|barclaycard|kreditkarte')],
+  [
+    'idCard',
+    createWordPattern("id|identity|passport|driv(er'?s?|ing) licen[cs]e|aadhaar|pan card"),
+  ],
+  ['creditCard', createWordPattern('credit ?card|visa|mastercard|amex|barclaycard|kreditkarte')],
   [
     'loan',
-    matchWords(
+    createWordPattern(
       'loan|mortgage|debt|heloc|liabilit(y|ie)|line of credit|(credit|equity) line|(car|auto|vehicle) financ(e|ing)|\\w*(kredit|darlehen|finanzierung)|hypothek',
     ),
   ],
   [
     'retirement',
-    matchWords(
+    createWordPattern(
       'retirement|pension|40[13] ?\\(?[kb]|ira|roth|sipp|super(annuation)?|[ep]pf|nps|rrsp|annuity|\\w*rente|riester|altersvorsorge',
     ),
   ],
-  ['crypto', matchWords('crypto(currency)?|bitcoin|btc|ethereum|eth')],
+  ['crypto', createWordPattern('crypto(currency)?|bitcoin|btc|ethereum|eth')],
   [
     'investment',
-    matchWords(
+    createWordPattern(
       'investment|brokerage|stock|share|etf|(mutual|index) fund|bond|529|portfolio|(s&s|lifetime) isa|sip|demat|\\w*(depot|fonds)|aktien|(?<!home )equit(y|ie)',
     ),
   ],
-  ['safeDepositBox', matchWords('(safe|safety|deposit) box|safe deposit|locker')],
+  ['safeDepositBox', createWordPattern('(safe|safety|deposit) box|safe deposit|locker')],
   [
     'bankAccount',
-    matchWords(
+    createWordPattern(
       'checking|chequing|current account|saving|cash|deposit|cd|fd|money market|isa|hsa|hysa|\\w*konto|tagesgeld|festgeld|sparbuch|bauspar\\w*',
     ),
   ],
-  ['subscription', matchWords('subscription|membership|streaming|abo')],
+  ['subscription', createWordPattern('subscription|membership|streaming|abo')],
   [
     'bill',
-    matchWords(
+    createWordPattern(
       'bill|utilit(y|ie)|electric(ity)?|gas|water|internet|broadband|phone|mobile|rent|(council|property) tax|expense|tuition|tv licen[cs]e|rechnung|strom|miete',
     ),
   ],
-  ['taxRecord', matchWords('tax|taxe')],
+  ['taxRecord', createWordPattern('tax|taxe')],
   [
     'legalDocument',
-    matchWords('legal|will|trust|deed|power of attorney|certificate|contract|document'),
+    createWordPattern('legal|will|trust|deed|power of attorney|certificate|contract|document'),
   ],
-  ['creditCard', matchWords('(?<!debit )card|credit')],
-  ['bankAccount', matchWords('bank(ing)?|current|debit card')],
-  ['vehicle', matchWords('vehicle|car|auto|truck|motorcycle|boat')],
+  ['creditCard', createWordPattern('(?<!debit )card|credit')],
+  ['bankAccount', createWordPattern('bank(ing)?|current|debit card')],
+  ['vehicle', createWordPattern('vehicle|car|auto|truck|motorcycle|boat')],
   [
     'property',
-    matchWords(
+    createWordPattern(
       'propert(y|ie)|real estate|house|home|apartment|flat|condo|land|plot|immobilie|\\w*(haus|wohnung)',
     ),
   ],
-  ['collectible', matchWords('collect[ia]ble|jewell?e?ry|gold|silver|art|watch|antique|valuable')],
-  ['businessRecord', matchWords('business|company|llc')],
-  ['digitalAccount', matchWords('login|password|email|online|website|digital|social')],
-  ['beneficiary', matchWords('beneficiar(y|ie)|heir|nominee')],
-  ['contact', matchWords('contact|doctor|lawyer|solicitor|accountant|advis[eo]r')],
+  [
+    'collectible',
+    createWordPattern('collect[ia]ble|jewell?e?ry|gold|silver|art|watch|antique|valuable'),
+  ],
+  ['businessRecord', createWordPattern('business|company|llc')],
+  ['digitalAccount', createWordPattern('login|password|email|online|website|digital|social')],
+  ['beneficiary', createWordPattern('beneficiar(y|ie)|heir|nominee')],
+  ['contact', createWordPattern('contact|doctor|lawyer|solicitor|accountant|advis[eo]r')],
 ];
 
 const CATEGORIES_BY_NAME = new Map(
