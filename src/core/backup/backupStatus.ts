@@ -31,15 +31,18 @@ export async function readBackupStatus(vault: Vault): Promise<BackupStatus> {
   const { header, size = 0 } = backups.find((backup) => backup.header) ?? {};
   const [copy] = location?.copies ?? [];
   const kitId = getCurrentKitId(vault);
+  const storedRecordCount = await countStoredRecords(database);
   return {
-    storedRecordCount: await countStoredRecords(database),
+    storedRecordCount,
     backupCount: backups.length,
     lastBackup: header
       ? { createdAt: header.createdAt, size, isCurrentKit: header.recoverySlot.kitId === kitId }
       : null,
     location: location && { name: location.directory.name, isOffDevice: location.isOffDevice },
     outsideCopy: copy ? { createdAt: copy.createdAt, isCurrentKit: copy.kitId === kitId } : null,
-    uncopiedChangeCount: (await readChangesSince(database, copy?.marker ?? null)).changeCount,
+    uncopiedChangeCount: copy
+      ? (await readChangesSince(database, copy.marker)).changeCount
+      : storedRecordCount,
     lastSharedAt,
     failures: await readFailures(vault),
   };

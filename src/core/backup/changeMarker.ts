@@ -74,7 +74,7 @@ export async function isMarkerOutdated(vault: Vault, marker: ChangeMarker): Prom
 export async function countStoredRecords(reader: SqlReader): Promise<number> {
   const [row] = await reader.selectRows<{ recordCount: number }>(
     `SELECT (SELECT COUNT(*) FROM entities WHERE collection = 'record')
-       + (SELECT COUNT(DISTINCT entity_id) FROM change_sets
+       + (SELECT COUNT(DISTINCT entity_id) FROM change_sets INDEXED BY pending_change_sets
           WHERE is_pending = 1 AND collection = 'record'
             AND entity_id NOT IN (SELECT id FROM entities)) AS recordCount`,
   );
