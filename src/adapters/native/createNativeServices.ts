@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 
 import type { Services } from '../../core/services';
+import { skipYieldsInBackground } from '../../core/yieldToEventLoop';
 import { createHttpRateSource } from '../http/createHttpRateSource';
 import { createAppLifecycle } from './appLifecycle';
 import { biometrics } from './biometrics';
@@ -27,8 +28,10 @@ import { createTransport } from './transport';
 /** Call once, before the first render: some adapters register process-wide handlers. */
 export function createNativeServices(): Services {
   const defaultUrlTemplate = device.getInfo().defaultRateUrl;
+  const appLifecycle = createAppLifecycle();
+  skipYieldsInBackground(appLifecycle);
   return {
-    appLifecycle: createAppLifecycle(),
+    appLifecycle,
     biometrics,
     cameraPermission,
     clipboard: createClipboard(clock),
