@@ -1,6 +1,6 @@
 import { createFileTooLargeError } from '../../src/core/errors';
 import type { FilePicker, PickedFile, PickOptions } from '../../src/core/services/filePicker';
-import type { FileSystem } from '../../src/core/services/fileSystem';
+import type { FileSystem, TemporaryFile } from '../../src/core/services/fileSystem';
 import { writeTemporaryFile, type FileContents } from './fileContents';
 
 export class FakeFilePicker implements FilePicker {
@@ -16,19 +16,23 @@ export class FakeFilePicker implements FilePicker {
     this.queuedFiles.push(file);
   }
 
-  async pickDocument({ maxBytes = Infinity }: PickOptions = {}): Promise<PickedFile | null> {
-    const file = this.queuedFiles.shift();
-    if (!file) return null;
-    if (file.bytes.length > maxBytes) {
-      throw createFileTooLargeError(file.bytes.length, maxBytes);
-    }
-    const copy = await writeTemporaryFile(this.fileSystem, file);
-    if (this.originalDeletion === 'unsupported') return copy;
-    return { ...copy, deleteOriginal: async () => this.deleteOriginal(file.name) };
+  async pickDocument(options?: PickOptions): Promise<PickedFile | null> {
+    const copy = await this.copyQueuedFile(options);
+    if (!copy || this.originalDeletion === 'unsupported') return copy;
+    return { ...copy, deleteOriginal: async () => this.deleteOriginal(copy.name) };
   }
 
-  pickPhoto(options?: PickOptions): Promise<PickedFile | null> {
-    return this.pickDocument(options);
+  pickPhoto(options?: PickOptions): Promise<TemporaryFile | null> {
+    return this.copyQueuedFile(options);
+  }
+
+  private async copyQueuedFile({
+    maxBytes = Infinity,
+  }: PickOptions = {}): Promise<TemporaryFile | null> {
+    const file = this.queuedFiles.shift();
+    if (!file) return null;
+    if (file.bytes.length > maxBytes) throw createFileTooLargeError(file.bytes.length, maxBytes);
+    return writeTemporaryFile(this.fileSystem, file);
   }
 
   private deleteOriginal(name: string): boolean {

@@ -13,5 +13,6 @@ export interface PickOptions {
 /** Each method resolves to a temporary copy of the chosen file, or null on cancellation. */
 export interface FilePicker {
   pickDocument(options?: PickOptions): Promise<PickedFile | null>;
-  pickPhoto(options?: PickOptions): Promise<PickedFile | null>;
+  /** Neither system's photo picker grants access to delete the original. */
+  pickPhoto(options?: PickOptions): Promise<TemporaryFile | null>;
 }
