@@ -1,6 +1,6 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import type { Attachment } from '../../core/records/record';
 import { createStyles } from '../../theme/createStyles';
@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { AsyncContent, type Query } from '../AsyncContent';
 import { useNativeViews } from '../componentContext';
 import { EmptyState } from '../EmptyState';
+import type { Action } from '../Touchable';
 import { ZoomableView } from './ZoomableView';
 
 export function getPreviewType({ mimeType }: Attachment): 'image' | 'pdf' | 'none' {
@@ -15,12 +16,13 @@ export function getPreviewType({ mimeType }: Attachment): 'image' | 'pdf' | 'non
   return mimeType.startsWith('image/') ? 'image' : 'none';
 }
 
-export function NoPreview(): ReactNode {
+export function NoPreview({ action }: { action?: Action }): ReactNode {
   return (
     <EmptyState
       icon={FileQuestionMark}
       title="Kinfolio can’t show this file"
-      message="It shows photos and PDFs without a password. Other files open in another app, from a saved copy."
+      message="It shows photos, and PDFs that have no password. Other files need another app."
+      action={action}
     />
   );
 }
@@ -32,13 +34,18 @@ interface AttachmentPreviewProps {
   pathQuery: Query<string>;
 }
 
-/** Fills a template that has `isScrollable={false}`. */
+/** Fills a template that has `isScrollable={false}`, so its failure states scroll by themselves. */
 export function AttachmentPreview({ attachment, pathQuery }: AttachmentPreviewProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { PdfView, ImageView } = useNativeViews();
   const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return <NoPreview />;
+  if (hasFailed)
+    return (
+      <ScrollView>
+        <NoPreview />
+      </ScrollView>
+    );
 
   function renderFile(path: string): ReactNode {
     const props = { path, accessibilityLabel: attachment.name, onError: () => setHasFailed(true) };
@@ -55,11 +62,12 @@ export function AttachmentPreview({ attachment, pathQuery }: AttachmentPreviewPr
       <ActivityIndicator aria-label="Opening the file" color={colors.textMuted} />
     </View>
   );
-  return (
+  const content = (
     <AsyncContent query={pathQuery} errorTitle="This file didn’t open" loading={loading}>
       {(path) => <View style={styles.frame}>{renderFile(path)}</View>}
     </AsyncContent>
   );
+  return pathQuery.error ? <ScrollView>{content}</ScrollView> : content;
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({

@@ -18,7 +18,8 @@ function describeRecord(values: RecordValues, locale: string): string {
   if (value !== null && currency) {
     parts.push(formatMoney(value, currency, locale) + (isLiability ? ' owed' : ''));
   }
-  return parts.join(' · ');
+  // The no-break space keeps a separator from starting a line.
+  return parts.join('\u00a0· ');
 }
 
 export function RecordHeader({ values }: { values: RecordValues }): ReactNode {

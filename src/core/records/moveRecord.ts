@@ -45,7 +45,7 @@ function copyRegisters(entity: Entity, copiesById: ReadonlyMap<string, Attachmen
 
 /**
  * Creates the record anew in `profileId`, puts the original with its history in Trash, and returns
- * the new id. The number of records stays the same, so the free limit does not apply.
+ * the new id. A move adds no record to the lists, so the free limit does not apply.
  */
 export async function moveRecord(
   session: Session,

@@ -20,7 +20,7 @@ function describeTrashOption(session: Session, error: unknown): string | null {
     index.getTrashedSummaries(),
   );
   return trashed.length >= excessCount
-    ? `Delete ${formatCount(excessCount, 'record')} in Trash for good to make room.`
+    ? `Or make room: delete ${formatCount(excessCount, 'record')} from Trash.`
     : null;
 }
 
@@ -38,7 +38,7 @@ export function FreeLimitSheet({ saver }: { saver: RecordSaver }): ReactNode {
       isOpen={hasErrorCode(saver.error, 'freeLimitReached')}
       onClose={saver.clearError}
       title="You’ve reached the free limit"
-      message={`The free version holds ${FREE_LIMITS.records} records, counting those in Trash. Unlock Kinfolio once to add as many as you like. What you entered stays here.`}
+      message={`The free version holds ${FREE_LIMITS.records} records, counting those in Trash. Unlock Kinfolio once to add more. What you entered stays here.`}
       confirmLabel="Unlock Kinfolio"
       cancelLabel="Not now"
       onConfirm={() => openScreen('Purchase')}

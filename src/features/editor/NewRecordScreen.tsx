@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,35 +11,54 @@ import { Section } from '../../components/Section';
 import { getTemplate } from '../../core/records/templates';
 import { useAppNavigation } from '../../state/navigation';
 import { usePermission } from '../../state/vaultHooks';
+import { createStyles } from '../../theme/createStyles';
+import { useLayout } from '../../theme/useLayout';
 import { CATEGORY_EXAMPLES } from './categoryExamples';
 import { EditingDenied } from './EditingDenied';
-import { searchCategories } from './searchCategories';
+import { searchCategories, type CategoryGroup } from './searchCategories';
 
 export function NewRecordScreen(): ReactNode {
   const navigation = useAppNavigation();
+  const styles = useStyles();
+  const { isWide, isLargeText } = useLayout();
   const canEdit = usePermission('canEdit');
   const [query, setQuery] = useState('');
   const groups = searchCategories(query);
+  const splitIndex = Math.ceil(groups.length / 2);
+  const hasTwoColumns = isWide && !isLargeText && groups.length > 1;
+  const columns = hasTwoColumns
+    ? [groups.slice(0, splitIndex), groups.slice(splitIndex)]
+    : [groups];
+
+  const renderGroup = ({ name, categories }: CategoryGroup): ReactNode => (
+    <Section key={name} label={name}>
+      {categories.map((category) => (
+        <Row
+          key={category}
+          leading={<CategoryIcon category={category} />}
+          title={getTemplate(category).singularName}
+          aria-label={getTemplate(category).singularName}
+          subtitle={CATEGORY_EXAMPLES[category]}
+          hasChevron
+          onPress={() => navigation.replace('RecordEditor', { category })}
+        />
+      ))}
+    </Section>
+  );
 
   if (!canEdit) return <EditingDenied title="New record" />;
   return (
     <FormScreen title="New record" onClose={() => navigation.goBack()}>
       <SearchField label="Search categories" value={query} onChangeText={setQuery} />
-      {groups.map(({ name, categories }) => (
-        <Section key={name} label={name}>
-          {categories.map((category) => (
-            <Row
-              key={category}
-              leading={<CategoryIcon category={category} />}
-              title={getTemplate(category).singularName}
-              aria-label={getTemplate(category).singularName}
-              subtitle={CATEGORY_EXAMPLES[category]}
-              hasChevron
-              onPress={() => navigation.replace('RecordEditor', { category })}
-            />
+      {groups.length > 0 && (
+        <View style={styles.columns}>
+          {columns.map((columnGroups, columnIndex) => (
+            <View key={columnIndex} style={styles.column}>
+              {columnGroups.map(renderGroup)}
+            </View>
           ))}
-        </Section>
-      ))}
+        </View>
+      )}
       {groups.length === 0 && (
         <EmptyState
           icon={SearchX}
@@ -50,3 +70,8 @@ export function NewRecordScreen(): ReactNode {
     </FormScreen>
   );
 }
+
+const useStyles = createStyles(({ sizes }) => ({
+  columns: { flexDirection: 'row', gap: sizes.cardGap },
+  column: { flex: 1, gap: sizes.cardGap },
+}));

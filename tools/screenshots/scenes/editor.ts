@@ -1,6 +1,11 @@
 import { createCardImageFile, createPdfFile } from '../../../dev/sample/sampleFiles';
 import { TEST_PIN } from '../../../dev/testPin';
 import type { DeviceDriver } from '../../browser/DeviceDriver';
+import {
+  joinThroughScreens,
+  openBankAccount,
+  openSyncScreen,
+} from '../../browser/flows/pairDevices';
 import type { Scenarios } from '../scenario';
 
 async function openNewRecord(device: DeviceDriver, categoryName: string): Promise<void> {
@@ -99,6 +104,8 @@ export const scenarios: Scenarios = {
     await device.pressButton(/^Password generator/);
     await device.waitForText('Strong');
     await capture('password-generator');
+    await device.scrollToText('Characters');
+    await capture('password-generator-options');
     await device.pressButton('Back');
 
     await device.pressButton('Search');
@@ -107,6 +114,13 @@ export const scenarios: Scenarios = {
     await device.pressButton('Edit');
     await device.waitForText('Edit credit card');
     await capture('editor-masked');
+    await device.pressButton(/^Remove Card agreement/);
+    await device.waitForText('Remove this file?');
+    await capture('editor-remove-file');
+    await device.closeSheet('Remove file');
+    await device.pressButton('Close');
+    await device.waitForText('Discard your changes?');
+    await capture('editor-discard');
   },
 
   async freeLimit({ openDevice, capture }) {
@@ -117,6 +131,53 @@ export const scenarios: Scenarios = {
     await device.pressButton('Save');
     await device.waitForText('You’ve reached the free limit');
     await capture('editor-free-limit');
+  },
+
+  async freeLimitWithTrash({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await device.controls.setConditions({ isPurchased: false });
+    await device.pressButton('Search');
+    await device.fillField('Search records', 'e');
+    await device.pressButton('Select records');
+    await device.pressButton('Select all');
+    await device.pressButton('Delete');
+    await device.waitForText(/moved to Trash$/);
+    await device.pressButton('Back');
+    await openNewRecord(device, 'Bank account');
+    await device.fillField('Title', 'Holiday fund');
+    await device.pressButton('Save');
+    await device.waitForText('Open Trash');
+    await capture('editor-free-limit-trash');
+  },
+
+  async deletedRecord({ openDevicePair, capture }) {
+    const [owner, partner] = await openDevicePair({ vault: 'sample' }, {});
+    await joinThroughScreens(owner, partner);
+    await openBankAccount(owner, 'Joint checking');
+    await owner.pressButton('Edit');
+    await owner.fillField('Balance', '8100');
+
+    await openBankAccount(partner, 'Joint checking');
+    await partner.pressButton('Delete record');
+    await partner.waitForText(/moved to Trash$/);
+    await partner.pressButton('Back');
+    await partner.pressText('Trash');
+    await partner.pressButton('Empty Trash');
+    await partner.closeSheet('Delete for good');
+    await partner.pressButton('Back');
+    await openSyncScreen(partner);
+    await partner.pressButton('Sync now');
+    // The record's screen, hidden under the editor, shows when the deletion has arrived.
+    await owner.page.getByText('This record is gone').waitFor({ state: 'attached' });
+
+    await owner.pressButton('Save');
+    await owner.waitForText('This record was deleted');
+    await capture('editor-record-deleted');
+    await owner.closeSheet('Keep editing');
+    await owner.pressButton('Close');
+    await owner.pressButton('Discard');
+    await owner.waitForText('This record is gone');
+    await capture('records-detail-gone');
   },
 
   async login({ openDevice, capture }) {

@@ -31,4 +31,39 @@ export const scenarios: Scenarios = {
     await device.getField('Search bills').waitFor();
     await capture('long-list');
   },
+
+  async attachmentAndHistory({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty' });
+    await device.pressButton('Add record');
+    await device.pressButton('Bank account');
+    await device.fillField('Title', LONG_TITLE);
+    await device.fillField('Bank', LONG_PROVIDER);
+    await device.pressButton('Tags');
+    await device.fillField('New tag', LONG_PROVIDER.replace(',', ''));
+    await device.closeSheet('Done');
+    await device.pressButton('Attach');
+    const file = {
+      name: `${LONG_TITLE}.txt`,
+      mimeType: 'text/plain',
+      buffer: Buffer.from('Terms'),
+    };
+    await device.chooseFile(file, () => device.pressButton('Choose a file'));
+    await device.waitForText(/original remains/);
+    await device.scrollToText(/original remains/);
+    await capture('long-editor-file');
+    await device.pressButton('Save');
+    await device.pressButton('Edit');
+    await device.fillField('Balance', '9876543210987.65');
+    await device.fillField('Bank', LONG_TITLE);
+    await device.pressButton('Save');
+    await device.scrollToText('History');
+    await capture('long-detail-file');
+    await device.pressText(/ · encrypted$/);
+    await device.waitForText('Kinfolio can’t show this file');
+    await capture('long-attachment');
+    await device.pressButton('Back');
+    await device.pressText('History');
+    await device.waitForText(/^Was /);
+    await capture('long-history');
+  },
 };

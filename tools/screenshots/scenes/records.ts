@@ -7,6 +7,12 @@ async function openCategory(device: DeviceDriver, name: string): Promise<void> {
   await device.pressButton(new RegExp(`^${name}, `));
 }
 
+/** In the wide layout a record opens beside its list, and has no Back button of its own. */
+async function closeRecord(device: DeviceDriver): Promise<void> {
+  await device.waitForText('History');
+  if (!(await device.getField(/^Search /).isVisible())) await device.pressButton('Back');
+}
+
 export const scenarios: Scenarios = {
   async lists({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
@@ -120,7 +126,7 @@ export const scenarios: Scenarios = {
     await device.waitForText('This file is damaged');
     await capture('records-attachment-damaged');
     await device.pressButton('Back');
-    await device.pressButton('Back');
+    await closeRecord(device);
     await device.pressButton('Back');
 
     await device.waitForText(/2 records are damaged/);

@@ -77,7 +77,7 @@ export function DraftOffer(): ReactNode {
       isOpen={canEdit && draft !== undefined}
       onClose={() => setDrafts([])}
       title="Continue your draft?"
-      message="Kinfolio kept the changes that you hadn’t saved."
+      message="Kinfolio kept your unsaved changes."
     >
       {draft && (
         <>

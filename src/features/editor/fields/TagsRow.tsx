@@ -72,7 +72,7 @@ export function TagsRow({ tags, onChange }: TagsRowProps): ReactNode {
         <TextField
           isOutlined
           label="New tag"
-          placeholder="Such as joint or kids"
+          placeholder="joint, kids"
           autoCapitalize="none"
           submitBehavior="submit"
           value={text}

@@ -47,8 +47,8 @@ export function GeneratorControls({ generator }: { generator: PasswordGenerator 
       <PasswordCard generator={generator} />
       <Card>
         <View style={styles.group}>
-          <View style={styles.row}>
-            <Text style={styles.fill}>Length</Text>
+          <View style={[styles.row, styles.lengthRow]}>
+            <Text>Length</Text>
             <Text variant="bodyStrong" isTabular aria-live="polite">
               {length} characters
             </Text>
@@ -108,6 +108,6 @@ export function GeneratorControls({ generator }: { generator: PasswordGenerator 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   group: { gap: spacing.xs, paddingHorizontal: sizes.cardPadding, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  lengthRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   slider: { flex: 1, height: sizes.touchTarget },
 }));

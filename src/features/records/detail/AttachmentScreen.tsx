@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { AsyncContent } from '../../../components/AsyncContent';
 import { EmptyState } from '../../../components/EmptyState';
@@ -13,6 +14,7 @@ import {
   NoPreview,
 } from '../../../components/record/AttachmentPreview';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
+import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/toast/useToast';
 import { exportAttachment } from '../../../core/attachments/exportAttachment';
@@ -23,7 +25,6 @@ import { useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useDecryptedFile } from '../../../state/useDecryptedFile';
 import { usePermission } from '../../../state/vaultHooks';
-import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { useRecord } from '../recordHooks';
 import { useHasAttachmentFile } from './AttachmentLink';
 import { RestoreFromBackup } from './RestoreFromBackup';
@@ -31,7 +32,11 @@ import { RestoreFromBackup } from './RestoreFromBackup';
 function DecryptedPreview({ attachment }: { attachment: Attachment }): ReactNode {
   const pathQuery = useDecryptedFile(attachment);
   if (hasErrorCode(pathQuery.error, 'decryptionFailed')) {
-    return <RestoreFromBackup title="This file is damaged" subject="file" />;
+    return (
+      <ScrollView>
+        <RestoreFromBackup title="This file is damaged" subject="file" />
+      </ScrollView>
+    );
   }
   return <AttachmentPreview attachment={attachment} pathQuery={pathQuery} />;
 }
@@ -51,6 +56,7 @@ function AttachmentView({
   const fileQuery = useHasAttachmentFile(attachment.id);
   const [openSheet, setOpenSheet] = useState<'export' | 'remove' | null>(null);
   const hasPreview = getPreviewType(attachment) !== 'none';
+  const exportAction = { label: 'Save a copy', onPress: () => setOpenSheet('export') };
 
   async function removeAttachment(): Promise<void> {
     await writeRecords(session, (writer) =>
@@ -63,7 +69,8 @@ function AttachmentView({
   }
 
   function renderFile(hasFile: boolean): ReactNode {
-    if (hasFile) return hasPreview ? <DecryptedPreview attachment={attachment} /> : <NoPreview />;
+    if (hasFile && hasPreview) return <DecryptedPreview attachment={attachment} />;
+    if (hasFile) return <NoPreview action={canExport ? exportAction : undefined} />;
     return (
       <EmptyState
         icon={RefreshCw}
@@ -83,12 +90,8 @@ function AttachmentView({
           {canEdit && (
             <IconButton icon={Trash} label="Remove file" onPress={() => setOpenSheet('remove')} />
           )}
-          {canExport && fileQuery.data && (
-            <IconButton
-              icon={Download}
-              label="Save a copy"
-              onPress={() => setOpenSheet('export')}
-            />
+          {canExport && hasPreview && fileQuery.data && (
+            <IconButton icon={Download} {...exportAction} />
           )}
         </>
       }

@@ -6,14 +6,13 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { useLocale } from '../../../components/componentContext';
 import { IconTile } from '../../../components/IconTile';
 import { RecordFields } from '../../../components/record/RecordFields';
 import { RecordHeader } from '../../../components/record/RecordHeader';
 import { TotpCard } from '../../../components/record/TotpCard';
 import { Row } from '../../../components/Row';
 import type { VaultRecord } from '../../../core/records/record';
-import { formatDateTime } from '../../../core/schedule/formatDate';
+import { formatTimeAgo } from '../../../core/schedule/formatDate';
 import { CurrentTime } from '../../../state/CurrentTime';
 import { FeatureSlot } from '../../../state/feature';
 import { useServices, useSession } from '../../../state/hooks';
@@ -34,8 +33,7 @@ export function RecordContent({
   onClose: () => void;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const locale = useLocale();
-  const { device } = useServices();
+  const { clock, device } = useServices();
   const { isOwner } = useSession();
   const profiles = useProfiles();
   const canEdit = usePermission('canEdit');
@@ -66,7 +64,7 @@ export function RecordContent({
           tone="warning"
           icon={Trash}
           title="This record is in Trash."
-          message={`Deleted ${formatDateTime(deletedAt, locale)}.`}
+          message={`Deleted ${formatTimeAgo(deletedAt, clock.getTimeMs())}.`}
           action={
             canEdit ? { label: 'Restore', onPress: () => restoreFromTrash([record]) } : undefined
           }

@@ -12,11 +12,15 @@ import { LOGIN, openLogin } from '../testing/recordActions';
 
 const PDF = { ...createPdfFile('Terms', ['Keep this safe']), name: 'Terms.pdf' };
 
-async function openAttachment({ isDelivered = true, isDamaged = false } = {}) {
+async function openAttachment({
+  isDelivered = true,
+  isDamaged = false,
+  mimeType = PDF.mimeType,
+} = {}) {
   const { services, session, vault } = await createTestVault();
   const attachment = await storeAttachment(
     session,
-    await writeTemporaryFile(services.fileSystem, PDF),
+    await writeTemporaryFile(services.fileSystem, { ...PDF, mimeType }),
   );
   await createRecord(session, createTestRecordValues({ ...LOGIN, attachments: [attachment] }));
   const ciphertextPath = getAttachmentPath(vault, attachment.id);
@@ -67,16 +71,19 @@ test('a damaged file points to the backups', async () => {
   expect(screen.getByRole('button', { name: 'Open backups' })).toBeOnTheScreen();
 });
 
-test('Save a copy offers the file after a confirmation', async () => {
-  const { services } = await openAttachment();
+test.each(['application/pdf', 'application/zip'])(
+  'Save a copy offers a file of type %s after a confirmation',
+  async (mimeType) => {
+    const { services } = await openAttachment({ mimeType });
 
-  await pressButton('Save a copy');
-  await pressButton('Choose where to save');
+    await pressButton('Save a copy');
+    await pressButton('Choose where to save');
 
-  await waitFor(() =>
-    expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'Terms.pdf' }]),
-  );
-});
+    await waitFor(() =>
+      expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'Terms.pdf' }]),
+    );
+  },
+);
 
 test('removing a file erases it and returns to the record', async () => {
   const { services, ciphertextPath } = await openAttachment();

@@ -94,6 +94,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   stackedLine: { alignItems: 'flex-start' },
   fill: { flex: 1 },
   texts: { maxWidth: '100%', paddingVertical: 10 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  controls: { flexDirection: 'row', alignSelf: 'flex-end', alignItems: 'center', gap: spacing.lg },
   badge: { alignItems: 'flex-start', paddingBottom: spacing.md },
 }));

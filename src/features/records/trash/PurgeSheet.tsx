@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { useToast } from '../../../components/toast/useToast';
 import { purgeRecords, purgeTrashedRecords } from '../../../core/records/recordStore';
 import { useSession } from '../../../state/hooks';
-import { ConfirmTaskSheet } from '../../../components/sheets/ConfirmTaskSheet';
 import { useOtherProfileName } from '../recordHooks';
 import { formatRecordNames, type NamedRecords } from './useTrashActions';
 
