@@ -9,7 +9,7 @@ import type { PurchaseStatus } from '../../state/usePurchaseStatus';
 function UsageRow(props: { title: string; count: number; limit: number }): ReactNode {
   const { title, count, limit } = props;
   // A restore or sync can bring more than the limit.
-  const usage = count > limit ? `${count} (${limit} free)` : `${count} of ${limit}`;
+  const usage = count > limit ? `${count}, limit ${limit}` : `${count} of ${limit}`;
   return (
     <Row title={title} trailingText={usage} aria-label={`${title}, ${usage}`}>
       <ProgressBar
