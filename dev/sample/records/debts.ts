@@ -1,5 +1,5 @@
 import { createPdfFile } from '../sampleFiles';
-import { type SampleRecord } from '../sampleRecord';
+import type { SampleRecord } from '../sampleRecord';
 
 export const DEBT_RECORDS: SampleRecord[] = [
   {

@@ -1,4 +1,4 @@
-import { type SampleRecord } from '../sampleRecord';
+import type { SampleRecord } from '../sampleRecord';
 
 export const PEOPLE_AND_LOGIN_RECORDS: SampleRecord[] = [
   {

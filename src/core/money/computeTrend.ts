@@ -7,7 +7,7 @@ import { sumAmounts } from './DecimalSum';
 import type { Snapshot, SnapshotTotals } from './snapshots';
 
 export const TREND_MONTH_COUNT = 12;
-/** A year is read weekly, and anything under two months daily. */
+/** Gives weekly points over a year, and daily points up to 52 days. */
 const MAX_INTERVAL_COUNT = 52;
 
 export interface TrendPoint {

@@ -76,7 +76,7 @@ function resolveQuotes({ table, manualRates }: Rates, targetCurrency: string): M
   const quotes = new Map<string, Quote>();
   const currentRates = removeSupersededRates(manualRates);
 
-  /** Also prices every currency that manual rates link to `currency`. The first price stands. */
+  /** Also prices every currency that manual rates link to `currency`. An existing quote takes precedence. */
   function addQuote(currency: string, quote: Quote): void {
     if (quotes.has(currency)) return;
     quotes.set(currency, quote);

@@ -8,7 +8,7 @@ export interface HealthRating {
   roundedValue: Big;
 }
 
-function rateValue(
+function createRating(
   value: Big,
   decimalPlaces: number,
   getLevel: (value: Big) => HealthLevel,
@@ -21,14 +21,14 @@ function rateValue(
 
 /** The rating's value is a percentage. */
 export function rateDebtRatio(debtRatio: Big): HealthRating {
-  return rateValue(debtRatio.times(100), 0, (percent) => {
+  return createRating(debtRatio.times(100), 0, (percent) => {
     if (percent.lt(40)) return 'healthy';
     return percent.lt(70) ? 'watch' : 'high';
   });
 }
 
 export function rateLiquidity(liquidityMonths: Big): HealthRating {
-  return rateValue(liquidityMonths, 1, (months) => {
+  return createRating(liquidityMonths, 1, (months) => {
     if (months.gte(6)) return 'healthy';
     return months.gte(3) ? 'watch' : 'low';
   });

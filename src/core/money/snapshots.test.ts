@@ -59,6 +59,20 @@ test('a change on a later day adds a snapshot', async () => {
   ]);
 });
 
+test('totals are not stored when a record changes before their transaction', async () => {
+  const { session, recordIds } = await createTestVault({ records: [{ value: '100' }] });
+  const { database } = session.vault;
+  const runTransaction = database.runTransaction.bind(database);
+  jest.spyOn(database, 'runTransaction').mockImplementationOnce(async (work) => {
+    await patchRecord(session, recordIds[0]!, { value: '200' });
+    return runTransaction(work);
+  });
+
+  await writeSnapshots(session);
+
+  expect(await readStoredSnapshots(session)).toEqual([]);
+});
+
 test('an unchanged day writes nothing', async () => {
   const { services, session } = await createVaultWithSnapshot();
   services.clock.advanceTime(DAY_MS);

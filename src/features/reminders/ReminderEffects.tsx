@@ -17,7 +17,7 @@ import { setTappedNotificationId } from '../../state/sessionSlice';
 import type { AppThunk } from '../../state/store';
 import { useVaultRevision } from '../../state/vaultHooks';
 
-/** Lets the screen that caused a change draw first, and joins changes that come in a burst. */
+/** Lets the screen that caused a change render first, and debounces consecutive changes. */
 const SCHEDULING_DELAY_MS = 300;
 
 /** Asks for permission once, when there is first something to be reminded of. */
