@@ -106,6 +106,7 @@ export function TestRecoveryScreen(): ReactNode {
       onBack={navigation.goBack}
       onSubmit={runTest}
     >
+      {fileErrorMessage && <Banner tone="danger" message={fileErrorMessage} />}
       <Card>
         <TestedBackupRow chosenFile={chosenFile} />
         {fraction === null ? (
@@ -114,7 +115,6 @@ export function TestRecoveryScreen(): ReactNode {
           <ProgressRow label="Reading every record and file" fraction={fraction} />
         )}
       </Card>
-      {fileErrorMessage && <Banner tone="danger" message={fileErrorMessage} />}
     </RecoveryCodeEntry>
   );
 }
