@@ -9,7 +9,7 @@ import { hasErrorCode } from '../../core/errors';
 import { diffDraft } from '../../core/records/draftChanges';
 import type { RecordValues } from '../../core/records/record';
 import { getTemplate } from '../../core/records/templates';
-import type { PickedFile } from '../../core/services/filePicker';
+import type { TemporaryFile } from '../../core/services/fileSystem';
 import { lowercaseName } from '../../core/text/lowercaseName';
 import { useSlotComponents } from '../../state/feature';
 import { useAppNavigation } from '../../state/navigation';
@@ -86,7 +86,7 @@ export function RecordEditor({ source }: { source: EditorSource }): ReactNode {
     setOverlay(name);
   }
 
-  function acceptPhoto(photo: PickedFile, scannedValues: Partial<RecordValues> = {}): void {
+  function acceptPhoto(photo: TemporaryFile, scannedValues: Partial<RecordValues> = {}): void {
     setOverlay(null);
     form.changeValues(scannedValues);
     void attachments.attachPhoto(photo);

@@ -18,8 +18,8 @@ export interface Attachments {
   error: string | undefined;
   originals: OriginalFile[];
   pickFile: (method: 'pickDocument' | 'pickPhoto') => Promise<void>;
-  /** Attaches a photo and deletes it. Offers to delete its original, if that is possible. */
-  attachPhoto: (photo: PickedFile) => Promise<void>;
+  /** Attaches a photo and deletes it. */
+  attachPhoto: (photo: TemporaryFile) => Promise<void>;
   removeAttachment: (attachmentId: string) => void;
   setOriginalChoice: (original: OriginalFile, choice: 'keep' | 'delete') => void;
   /** Call only after the record is saved: until then an original is the only lasting copy. */
@@ -74,8 +74,7 @@ export function useAttachments({ setValues }: RecordForm, resumedDraft?: Draft):
         if (file) await attachPickedFile(file);
       }),
 
-    attachPhoto: (photo) =>
-      reportErrors(() => (photo.deleteOriginal ? attachPickedFile(photo) : attachFile(photo))),
+    attachPhoto: (photo) => reportErrors(() => attachFile(photo)),
 
     removeAttachment(attachmentId) {
       setValues((values) => ({

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
@@ -9,7 +9,8 @@ import { InlineAction } from '../../../components/InlineAction';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/Section';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { listTags } from '../../../core/records/search';
+import { listTagsInSteps } from '../../../core/records/search';
+import { useComputation } from '../../../state/useComputation';
 import { useSummaries } from '../../../state/vaultHooks';
 import { addTags, suggestTags } from '../form/tags';
 
@@ -22,10 +23,10 @@ export function TagsRow({ tags, onChange }: TagsRowProps): ReactNode {
   const summaries = useSummaries();
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
-  const knownTags = useMemo(
-    () => (isOpen ? listTags(summaries).map(({ tag }) => tag) : []),
-    [isOpen, summaries],
+  const { data: tagCounts = [] } = useComputation(
+    useCallback(() => listTagsInSteps(isOpen ? summaries : []), [isOpen, summaries]),
   );
+  const knownTags = tagCounts.map(({ tag }) => tag);
   const suggestions = suggestTags(knownTags, tags, text);
 
   function submitTags(names = text.split(',')): void {
