@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { ChoiceMark } from '../../../components/ChoiceRow';
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,8 +9,9 @@ import { CardList } from '../../../components/screens/CardList';
 import { FormScreen } from '../../../components/screens/FormScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { findSummary } from '../../../core/records/readRecords';
-import { searchRecords } from '../../../core/records/search';
+import { searchRecordsInSteps } from '../../../core/records/search';
 import { useSession } from '../../../state/hooks';
+import { useComputation } from '../../../state/useComputation';
 import { useSortedSummaries } from '../../../state/useSortedSummaries';
 import { useSummaries } from '../../../state/vaultHooks';
 
@@ -52,11 +53,13 @@ export function RecordChooser({
     [summaries],
   );
   const sortedSummaries = useSortedSummaries(readableSummaries);
-  const matches = useMemo(
-    () =>
-      sortedSummaries && query.trim() ? searchRecords(sortedSummaries, { query }) : sortedSummaries,
-    [sortedSummaries, query],
+  const { data: matches = [], isPending } = useComputation(
+    useCallback(
+      () => searchRecordsInSteps(sortedSummaries ?? [], { query }),
+      [sortedSummaries, query],
+    ),
   );
+  const isLoading = !sortedSummaries || isPending;
 
   function toggleRecord(recordId: string): void {
     setRecordIds((ids) =>
@@ -73,7 +76,7 @@ export function RecordChooser({
       onSave={() => onConfirm(recordIds)}
       list={
         <CardList
-          items={matches ?? []}
+          items={matches}
           getKey={({ id }) => id}
           renderRow={(summary) => {
             const isChecked = recordIds.includes(summary.id);
@@ -88,7 +91,9 @@ export function RecordChooser({
               />
             );
           }}
-          empty={matches ? <NoRecordsState isVaultEmpty={summaries.length === 0} /> : <Skeleton />}
+          empty={
+            isLoading ? <Skeleton /> : <NoRecordsState isVaultEmpty={summaries.length === 0} />
+          }
         />
       }
     >

@@ -43,7 +43,7 @@ function ShareQrCode({ text, isHidden }: { text: string; isHidden: boolean }): R
         <View style={styles.cover}>
           <Icon icon={QrCodeIcon} size={40} color="textMuted" />
           <Text color="textBody" isCentered>
-            Hide the passcode to show the code.
+            Hide the passcode to show the QR code.
           </Text>
         </View>
       )}
