@@ -55,6 +55,7 @@ function ThemedText({
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
+  // A parent that centres its children does not limit their width, so a long word would overflow.
+  centered: { textAlign: 'center', maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
