@@ -1,7 +1,7 @@
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 
 import type { RecordValues, VaultRecord } from '../core/records/record';
-import type { PickedFile } from '../core/services/filePicker';
+import type { TemporaryFile } from '../core/services/fileSystem';
 import type { RouteName, ScreenProps, TabName } from './navigation';
 
 /** The props of each part that one feature contributes to another's screen. */
@@ -21,7 +21,7 @@ export interface SlotProps {
   /** Covers the editor while scanning. The editor attaches and deletes `photo`. */
   RecordScanner: {
     values: RecordValues;
-    onConfirm: (changes: Partial<RecordValues>, photo: PickedFile) => void;
+    onConfirm: (changes: Partial<RecordValues>, photo: TemporaryFile) => void;
     onClose: () => void;
   };
 }
