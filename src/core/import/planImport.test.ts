@@ -21,6 +21,16 @@ describe('duplicates', () => {
     expect(second).toMatchObject({ duplicate: { location: 'file' }, isSkippedByDefault: false });
   });
 
+  test('a row that repeats an earlier one exactly is skipped', async () => {
+    const { session } = await createTestVault();
+    const candidates = await planLines(session, [...LOGINS, LOGINS[2]!]);
+    expect(candidates.map(({ isSkippedByDefault }) => isSkippedByDefault)).toEqual([
+      false,
+      false,
+      true,
+    ]);
+  });
+
   test('importing a file again skips every row', async () => {
     const { session } = await createTestVault();
     await importRecords(session, parseLines(LOGINS).records);

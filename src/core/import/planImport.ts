@@ -1,3 +1,4 @@
+import { deriveIdentifier } from '../crypto/encryption';
 import { getProfileLog, type Session } from '../profiles/session';
 import { DuplicateIndex, type DuplicateMatch } from '../records/duplicates';
 import { listSummaries } from '../records/readRecords';
@@ -44,19 +45,21 @@ export async function planImport(
   });
 
   const fileIndex = new DuplicateIndex();
-  const serializedRows = new Set<string>();
+  const rowHashes = new Set<string>();
   function createCandidate(row: ImportedRow): ImportCandidate {
-    const summary = summarizeRecord(getProfileLog(session), `row-${row.rowNumber}`, row.values);
+    const log = getProfileLog(session);
+    const summary = summarizeRecord(log, `row-${row.rowNumber}`, row.values);
     const vaultMatch = vaultIndex.findDuplicate(summary);
     const match = vaultMatch ?? fileIndex.findDuplicate(summary);
-    const serializedRow = JSON.stringify(row.values);
+    // Keeping each row's JSON instead would double the memory of this step.
+    const rowHash = deriveIdentifier(log, JSON.stringify(row.values));
     const isSkippedByDefault =
-      serializedRows.has(serializedRow) ||
+      rowHashes.has(rowHash) ||
       vaultMatch?.reason === 'sameNumber' ||
       (vaultMatch !== null && !areDistinct(vaultMatch.summary, summary)) ||
       vaultIdentityKeys.has(getIdentityKey(summary));
     fileIndex.addSummary(summary);
-    serializedRows.add(serializedRow);
+    rowHashes.add(rowHash);
     const location = vaultMatch ? 'vault' : 'file';
     return { summary, duplicate: match && { location, ...match }, isSkippedByDefault, ...row };
   }
