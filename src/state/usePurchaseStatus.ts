@@ -12,10 +12,11 @@ export interface PurchaseStatus {
   profileCount: number;
 }
 
-async function loadStatus({ vault }: Session): Promise<PurchaseStatus> {
+async function loadStatus(session: Session): Promise<PurchaseStatus> {
+  const { vault } = session;
   return {
     isUnlocked: await vault.services.entitlements.isUnlocked(),
-    recordCount: await countVaultRecords(vault.database),
+    recordCount: await countVaultRecords(vault.database, session),
     profileCount: listProfiles(vault).length,
   };
 }

@@ -1,15 +1,8 @@
 import { createFamilyVault } from '../../../tests/support/createFamilyVault';
 import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { createTestRecordValues, createTestVault } from '../../../tests/support/createTestVault';
-import { listSummaries } from '../records/readRecords';
-import {
-  createRecord,
-  purgeRecords,
-  restoreRecords,
-  trashRecords,
-  writeRecords,
-} from '../records/recordStore';
-import { countVaultRecords, FREE_LIMITS } from './freeLimits';
+import { createRecord, purgeRecords, trashRecords, writeRecords } from '../records/recordStore';
+import { countVaultRecords, FREE_LIMITS, storeRecordCounts } from './freeLimits';
 import { createProfile, setProfilePin } from './manageProfiles';
 
 /** A vault before purchase that holds exactly the free number of records. */
@@ -24,33 +17,38 @@ async function createFullVault() {
 }
 
 test('a closed profile’s records count towards a member’s limit', async () => {
-  const { openMember } = await createFullVault();
+  const { session, openMember } = await createFullVault();
+  await storeRecordCounts(session);
   await expect(createRecord(await openMember(), createTestRecordValues())).rejects.toMatchObject({
     code: 'freeLimitReached',
   });
 });
 
-test('a record in Trash counts', async () => {
-  const { session, ownerRecordId } = await createFullVault();
+test('a closed profile’s Trash does not count', async () => {
+  const { session, vault, openMember, ownerRecordId } = await createFullVault();
   await trashRecords(session, [ownerRecordId]);
-  await expect(createRecord(session, createTestRecordValues())).rejects.toMatchObject({
-    code: 'freeLimitReached',
-  });
+  await storeRecordCounts(session);
+  expect(await countVaultRecords(vault.database, await openMember())).toBe(24);
 });
 
 test('a record that was purged does not count', async () => {
   const { session, vault, ownerRecordId } = await createFullVault();
   await purgeRecords(session, [ownerRecordId]);
-  expect(await countVaultRecords(vault.database)).toBe(FREE_LIMITS.records - 1);
+  expect(await countVaultRecords(vault.database, session)).toBe(FREE_LIMITS.records - 1);
 });
 
-test('a record is restored from Trash in a vault that is past the limit', async () => {
-  const records = Array.from({ length: FREE_LIMITS.records + 1 }, () => ({}));
-  const { services, session, recordIds } = await createTestVault({ records });
-  await trashRecords(session, recordIds);
-  services.entitlements.setUnlocked(false);
-  await restoreRecords(session, recordIds);
-  expect(listSummaries(session, 'profile')).toHaveLength(FREE_LIMITS.records + 1);
+test('a member’s stored count keeps the owner’s', async () => {
+  const { session, vault, openMember, ownerRecordId } = await createFullVault();
+  await trashRecords(session, [ownerRecordId]);
+  await storeRecordCounts(session);
+  const member = await openMember();
+  await storeRecordCounts(member);
+  expect(await countVaultRecords(vault.database, member)).toBe(24);
+});
+
+test('a closed profile without a stored count counts by its rows', async () => {
+  const { vault, openMember } = await createFullVault();
+  expect(await countVaultRecords(vault.database, await openMember())).toBe(25);
 });
 
 test('the records of a profile that was never open on this device count', async () => {
@@ -60,5 +58,5 @@ test('the records of a profile that was never open on this device count', async 
   const profileId = await createProfile(owner.session, partner);
   const { vault } = await createJoinedDevice(owner, { profileId });
   await syncVaults(owner.vault, vault);
-  expect(await countVaultRecords(vault.database)).toBe(2);
+  expect(await countVaultRecords(vault.database, vault.session)).toBe(2);
 });

@@ -7,6 +7,7 @@ import { MissingOwnerPinNotice } from './OwnerPinBanner';
 import { ProfileDetailScreen } from './ProfileDetailScreen';
 import { ProfilePickerScreen } from './ProfilePickerScreen';
 import { ProfilePinScreen } from './ProfilePinScreen';
+import { RecordCountEffect } from './RecordCountEffect';
 
 export const profilesFeature: Feature = {
   publicScreens: { ProfilePicker: ProfilePickerScreen },
@@ -20,5 +21,5 @@ export const profilesFeature: Feature = {
     EditProfile: EditProfileScreen,
     MoveRecord: MoveRecordScreen,
   },
-  slots: { HomeNotices: MissingOwnerPinNotice },
+  slots: { HomeNotices: MissingOwnerPinNotice, SessionEffects: RecordCountEffect },
 };

@@ -25,7 +25,7 @@ export function FreeUsageSection({ status }: { status: PurchaseStatus }): ReactN
   return (
     <Section
       label="Your free version"
-      footer="Records in Trash count until you empty it. Limits apply only to adding more: reading, editing, backups, exports and the Emergency Kit are always free."
+      footer="Limits apply only to adding more. Reading, editing, backups, exports and the Emergency Kit are always free."
     >
       <UsageRow title="Records" count={status.recordCount} limit={FREE_LIMITS.records} />
       <UsageRow title="Profiles" count={status.profileCount} limit={FREE_LIMITS.profiles} />

@@ -133,23 +133,6 @@ export const scenarios: Scenarios = {
     await capture('editor-free-limit');
   },
 
-  async freeLimitWithTrash({ openDevice, capture }) {
-    const device = await openDevice({ vault: 'sample' });
-    await device.controls.setConditions({ isPurchased: false });
-    await device.pressButton('Search');
-    await device.fillField('Search records', 'e');
-    await device.pressButton('Select records');
-    await device.pressButton('Select all');
-    await device.pressButton('Delete');
-    await device.waitForText(/moved to Trash$/);
-    await device.pressButton('Back');
-    await openNewRecord(device, 'Bank account');
-    await device.fillField('Title', 'Holiday fund');
-    await device.pressButton('Save');
-    await device.waitForText('Open Trash');
-    await capture('editor-free-limit-trash');
-  },
-
   async deletedRecord({ openDevicePair, capture }) {
     const [owner, partner] = await openDevicePair({ vault: 'sample' }, {});
     await joinThroughScreens(owner, partner);

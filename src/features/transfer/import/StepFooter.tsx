@@ -17,7 +17,7 @@ function ErrorBanner({ error }: { error: unknown }): ReactNode {
   return (
     <Banner
       tone="warning"
-      message={`The free version holds ${error.details.limit} records, counting Trash. Nothing was added.`}
+      message={`The free version holds ${error.details.limit} records. Nothing was added.`}
       action={{ label: 'Unlock', onPress: () => navigation.navigate('Purchase') }}
     />
   );
