@@ -113,7 +113,9 @@ export async function writeRecovery(
 
   const { backup, records, profiles } = recovery;
   const subtitle = describeBackup(backup, locale);
-  const summaryHtml = renderFamilySummary(await createFamilySummary(records, { profiles, locale }));
+  const summaryHtml = await renderFamilySummary(
+    await createFamilySummary(records, { profiles, locale }),
+  );
   const recordsHtml = await renderRecords(records, {
     profiles,
     locale,

@@ -127,7 +127,7 @@ test('no secret of any category reaches the summary', async () => {
 test('markup in any field is rendered as text', async () => {
   const summary = await createFamilySummary(createFilledRecords('0', '<img src=x>'), OPTIONS);
 
-  const markup = renderFamilySummary(summary).toString();
+  const markup = (await renderFamilySummary(summary)).toString();
 
   expect(markup).toContain('&lt;img src=x&gt;');
   expect(markup).not.toContain('<img');

@@ -1,5 +1,7 @@
+import { mapInBatches } from '../processInBatches';
 import { html, type SafeHtml } from '../text/escapeHtml';
-import type { FamilySummary, SummarySection } from './familySummary';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { FamilySummary } from './familySummary';
 import { renderEntry, renderSection } from './renderReport';
 import type { SummaryEntry } from './summaryEntry';
 
@@ -8,12 +10,13 @@ function renderSummaryEntry({ title, subtitle, amount, phone, details }: Summary
   return renderEntry({ title, subtitle, amount, details: [...phoneDetails, ...details] });
 }
 
-function renderSummarySection({ title, advice, totals, entries }: SummarySection): SafeHtml {
-  const note = [...totals.map(({ label, text }) => `${label} ${text}.`), advice].join(' ');
-  return renderSection(title, note, entries.map(renderSummaryEntry));
-}
-
 /** Sections for `renderReport`. */
-export function renderFamilySummary(summary: FamilySummary): SafeHtml {
-  return html`${summary.map(renderSummarySection)}`;
+export async function renderFamilySummary(summary: FamilySummary): Promise<SafeHtml> {
+  const sections: SafeHtml[] = [];
+  for (const { title, advice, totals, entries } of summary) {
+    await yieldToEventLoop();
+    const note = [...totals.map(({ label, text }) => `${label} ${text}.`), advice].join(' ');
+    sections.push(renderSection(title, note, await mapInBatches(entries, renderSummaryEntry)));
+  }
+  return html`${sections}`;
 }

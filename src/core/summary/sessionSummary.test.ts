@@ -1,6 +1,7 @@
 import { createTestVault } from '../../../tests/support/createTestVault';
+import { endSession } from '../profiles/session';
 import { listSummaries } from '../records/readRecords';
-import { readFamilySummary } from './sessionSummary';
+import { printFamilySummary, readFamilySummary } from './sessionSummary';
 
 test('progress is reported after each batch of records', async () => {
   const { session } = await createTestVault({ records: Array(150).fill({}) });
@@ -25,4 +26,15 @@ test('a damaged record is counted and left out', async () => {
 
   expect(unreadableCount).toBe(1);
   expect(summary.flatMap(({ entries }) => entries)).toHaveLength(1);
+});
+
+test('nothing is printed when the profile closes during rendering', async () => {
+  const { services, session, vault } = await createTestVault({ records: [{}] });
+  const { summary } = await readFamilySummary(session);
+
+  const printing = printFamilySummary(session, summary);
+  endSession(vault);
+
+  await expect(printing).rejects.toMatchObject({ code: 'vaultLocked' });
+  expect(services.printer.printedHtml).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { recordAuditEvent } from '../audit/auditLog';
 import { runInSlices } from '../computation';
 import { getProfile, listProfiles } from '../profiles/profile';
-import { assertPermission, type Session } from '../profiles/session';
+import { assertPermission, assertSessionActive, type Session } from '../profiles/session';
 import { listSummaries } from '../records/readRecords';
 import { forEachRecordBatch } from '../records/recordBatches';
 import { toCalendarDate } from '../schedule/calendarDate';
@@ -48,7 +48,11 @@ export async function printFamilySummary(session: Session, summary: FamilySummar
   assertPermission(session, 'canExport');
   const date = formatLongDate(toCalendarDate(clock.getTimeMs()), device.getInfo().locale);
   const subtitle = `Printed by ${getProfile(vault, session.profileId).name} from Kinfolio on ${date}`;
-  const page = renderReport({ title: 'Family summary', subtitle }, [renderFamilySummary(summary)]);
+  const page = renderReport({ title: 'Family summary', subtitle }, [
+    await renderFamilySummary(summary),
+  ]);
+  // The profile may have closed while the page was being rendered.
+  assertSessionActive(session);
   // Written first, because the vault can lock while the print sheet is open.
   await recordAuditEvent(vault, 'reportExported');
   await printer.printHtml(page);

@@ -37,7 +37,7 @@ function updateControls(state: ReaderState, matchCount: number): void {
 export async function showReader(recovery: Recovery): Promise<void> {
   const { backup, records, profiles } = recovery;
   const options = { profiles, locale: navigator.language };
-  const summaryHtml = renderFamilySummary(await createFamilySummary(records, options));
+  const summaryHtml = await renderFamilySummary(await createFamilySummary(records, options));
   const findRecords = createRecordSearch(records, options);
   const searchInput = getElement<HTMLInputElement>('search');
   let state: ReaderState = {
