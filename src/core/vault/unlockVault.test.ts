@@ -147,3 +147,16 @@ test('a fifth attempt whose key derivation fails is not counted', async () => {
   await expect(unlockWithPin(services, TEST_PIN)).rejects.toThrow('out of memory');
   expect(await inspectVault(services)).toEqual(createLockedStatus(4));
 });
+
+test('a fifth attempt is not counted when the keystore stores the count and then rejects', async () => {
+  const services = await createLockedVault();
+  await enterWrongPins(services, 4);
+  jest.spyOn(services.keystore, 'setItem').mockImplementationOnce(async (name, value) => {
+    services.keystore.items.set(name, value);
+    throw new Error('the read-back failed');
+  });
+  await expect(unlockWithPin(services, TEST_PIN)).rejects.toMatchObject({
+    code: 'keystoreUnavailable',
+  });
+  expect(await inspectVault(services)).toEqual(createLockedStatus(4));
+});

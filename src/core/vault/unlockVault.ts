@@ -69,10 +69,11 @@ async function runCountedAttempt(
   const previousCount = await readFailedAttemptCount(services);
   if (previousCount >= MAX_PIN_ATTEMPTS) return { status: 'wiped' };
   const failedAttemptCount = previousCount + 1;
-  // Persist failedAttemptCount before deriving the key, so terminating the process cannot skip it.
-  await writeFailedAttemptCount(services, failedAttemptCount);
   let pinWrapKey: Uint8Array;
   try {
+    // Persist the count before deriving the key, so terminating the process cannot skip it.
+    // The write can reject after it took effect, because the keystore reads it back.
+    await writeFailedAttemptCount(services, failedAttemptCount);
     pinWrapKey = await deriveWrapKey(deviceSecret, 'pin', { pin, kdf: slot.kdf });
   } catch (error) {
     // The slot was not tried, so restoring the count reveals nothing about `pin`.
