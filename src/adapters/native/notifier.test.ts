@@ -4,12 +4,14 @@ import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   AndroidNotificationVisibility: { PRIVATE: 2 },
+  PermissionStatus: { GRANTED: 'granted' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -20,6 +22,14 @@ jest.mock('expo-notifications', () => ({
 const library = jest.mocked(Notifications);
 const notifier = createNotifier(new FakeClock({ timeMs: 1000 }));
 const notification = { id: 'bill', fireAtMs: 2000, title: 'Reminder', body: 'A payment is due' };
+
+const PERMISSIONS = {
+  undetermined: { status: 'undetermined', granted: false, canAskAgain: true },
+  granted: { status: 'granted', granted: true, canAskAgain: true },
+  denied: { status: 'denied', granted: false, canAskAgain: false },
+  /** Android 13 and later: the runtime permission is held, and the app's notifications are off. */
+  disabled: { status: 'denied', granted: true, canAskAgain: true },
+};
 
 function createResponse(identifier: string, date: number) {
   return { notification: { date, request: { identifier } } };
@@ -53,17 +63,38 @@ test('does not reject when the system refuses an alarm', async () => {
 });
 
 test('creates the channel before asking for permission', async () => {
-  library.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  library.requestPermissionsAsync.mockImplementation(async () => ({
-    granted: library.setNotificationChannelAsync.mock.calls.length > 0,
-  }));
+  library.getPermissionsAsync.mockResolvedValue(PERMISSIONS.undetermined);
+  library.requestPermissionsAsync.mockImplementation(async () =>
+    library.setNotificationChannelAsync.mock.calls.length > 0
+      ? PERMISSIONS.granted
+      : PERMISSIONS.denied,
+  );
   expect(await notifier.requestPermission()).toBe(true);
 });
 
 test('does not prompt after a refusal', async () => {
-  library.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  library.getPermissionsAsync.mockResolvedValue(PERMISSIONS.denied);
   expect(await notifier.requestPermission()).toBe(false);
   expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+describe.each(['hasPermission', 'requestPermission'])('%s', (methodName) => {
+  test('resolves true while the channel is enabled', async () => {
+    library.getPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+    library.getNotificationChannelAsync.mockResolvedValue({ importance: 5 });
+    expect(await notifier[methodName]()).toBe(true);
+  });
+
+  test('resolves false when the user has disabled the channel', async () => {
+    library.getPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+    library.getNotificationChannelAsync.mockResolvedValue({ importance: 2 });
+    expect(await notifier[methodName]()).toBe(false);
+  });
+
+  test('resolves false when the user has disabled the app’s notifications', async () => {
+    library.getPermissionsAsync.mockResolvedValue(PERMISSIONS.disabled);
+    expect(await notifier[methodName]()).toBe(false);
+  });
 });
 
 test('reports the launching tap once when it also arrives as an event', () => {

@@ -28,6 +28,15 @@ async function scheduleNotification(notification: ScheduledNotification): Promis
   });
 }
 
+/** On Android, `granted` stays true when the user disables the channel or all notifications. */
+async function canShowReminders({
+  status,
+}: Notifications.NotificationPermissionsStatus): Promise<boolean> {
+  if (status !== Notifications.PermissionStatus.GRANTED) return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 function addResponseListener(listener: (id: string) => void): Unsubscribe {
   let lastResponseKey: string | undefined;
 
@@ -68,12 +77,12 @@ export function createNotifier(clock: Clock): Notifier {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
     },
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    hasPermission: async () => canShowReminders(await Notifications.getPermissionsAsync()),
     async requestPermission() {
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted || !canAskAgain) return granted;
+      const permission = await Notifications.getPermissionsAsync();
+      if (permission.granted || !permission.canAskAgain) return canShowReminders(permission);
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).granted;
+      return canShowReminders(await Notifications.requestPermissionsAsync());
     },
     addResponseListener,
   };
