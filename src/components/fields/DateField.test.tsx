@@ -1,11 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { renderComponent } from '../testing/renderComponent';
 import { DateField } from './DateField';
 
 function renderField(value) {
   const onChange = jest.fn();
-  renderComponent(<DateField label="Due" value={value} onChange={onChange} today="2027-01-11" />);
+  renderComponent(<DateField label="Due" value={value} onChange={onChange} today="2027-01-11" />, {
+    DatePicker: () => null,
+  });
   return onChange;
 }
 
@@ -29,4 +32,20 @@ test('a nonexistent date shows an error', () => {
   renderField('31/02/2027');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/doesn’t exist/);
+});
+
+test('opening the calendar of an empty field selects today on iOS only', () => {
+  const onChange = renderField('');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Calendar for Due' }));
+
+  expect(onChange.mock.calls).toEqual(Platform.OS === 'ios' ? [['2027-01-11']] : []);
+});
+
+test('opening the calendar keeps typed text', () => {
+  const onChange = renderField('31/02/2027');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Calendar for Due' }));
+
+  expect(onChange).not.toHaveBeenCalled();
 });

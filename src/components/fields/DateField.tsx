@@ -64,6 +64,13 @@ export function DateField({
   const isTyping = typedText !== null && readDate(typedText, order).value === value;
   const formattedText = date ? formatNumericDate(date, locale) : value;
 
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    // The iOS calendar opens with today selected, and reports no tap on the selected date.
+    if (Platform.OS === 'ios' && !isPickerOpen && value === '') onChange(today);
+    setIsPickerOpen(!isPickerOpen);
+  }
+
   return (
     <View>
       <TextField
@@ -85,10 +92,7 @@ export function DateField({
             icon={Calendar}
             color={isPickerOpen ? 'brand' : 'text'}
             label={`Calendar for ${fieldProps.label}`}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsPickerOpen(!isPickerOpen);
-            }}
+            onPress={togglePicker}
           />
         }
       />

@@ -4,12 +4,12 @@ import { FakeAppLifecycle } from '../../../dev/fakes/FakeAppLifecycle';
 import { FakeHaptics } from '../../../dev/fakes/FakeHaptics';
 import { ComponentProvider } from '../ComponentProvider';
 
-/** Renders without native views, for components that mount none. */
-export function renderComponent(element) {
+/** `views` holds the native views that `element` mounts. */
+export function renderComponent(element, views = {}) {
   const appLifecycle = new FakeAppLifecycle();
   const haptics = new FakeHaptics();
   render(
-    <ComponentProvider appLifecycle={appLifecycle} haptics={haptics} views={{}} locale="en-GB">
+    <ComponentProvider appLifecycle={appLifecycle} haptics={haptics} views={views} locale="en-GB">
       {element}
     </ComponentProvider>,
   );

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 
 import type { DatePickerProps } from '../../../core/services/nativeViewProps';
 
@@ -20,6 +20,7 @@ function InlineCalendar(props: DatePickerProps): ReactElement {
     <DateTimePicker
       mode="date"
       display="inline"
+      style={styles.calendar}
       value={parseCalendarDate(props.date)}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
@@ -60,3 +61,8 @@ function CalendarDialog({ date, onSelect, onDismiss }: DatePickerProps): null {
 }
 
 export const DatePicker = Platform.OS === 'android' ? CalendarDialog : InlineCalendar;
+
+const styles = StyleSheet.create({
+  // The library fixes the view at its intrinsic size, so it does not stretch to its parent's width.
+  calendar: { alignSelf: 'center' },
+});
