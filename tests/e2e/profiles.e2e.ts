@@ -6,7 +6,7 @@ import { testInPreview } from './testInPreview';
 
 const OWNER_PIN = '135790';
 
-testInPreview('a profile PIN guards the owner after a restart', async ({ openDevice }) => {
+testInPreview('the owner’s profile requires its PIN after a restart', async ({ openDevice }) => {
   const device = await openDevice({ vault: 'family' });
   await openSettings(device);
   await device.pressText('Family');

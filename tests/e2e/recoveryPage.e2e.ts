@@ -55,9 +55,13 @@ async function submitCode(code: string): Promise<void> {
   await pressButton('Open the backup');
 }
 
-async function openAndSearch(query: string): Promise<void> {
+async function openBackup(code = recoveryCode): Promise<void> {
   await choosePath('Choose the backup file', backupPath);
-  await submitCode(recoveryCode);
+  await submitCode(code);
+}
+
+async function openAndSearch(query: string): Promise<void> {
+  await openBackup();
   await page.getByRole('searchbox').fill(query);
 }
 
@@ -93,8 +97,7 @@ after(async () => {
 });
 
 test('the page opens the archive offline and shows the family summary', async () => {
-  await choosePath('Choose the backup file', backupPath);
-  await submitCode(recoveryCode.toLowerCase().replace(/.{5}/g, '$& '));
+  await openBackup(recoveryCode.toLowerCase().replace(/.{5}/g, '$& '));
 
   await page.getByRole('heading', { name: 'Where the will and originals are' }).waitFor();
   await page.getByRole('heading', { name: 'Will', exact: true }).waitFor();
@@ -124,8 +127,7 @@ test('a secret is in the page only after Show secrets', async () => {
 });
 
 test('Print starts the browser’s printing', async () => {
-  await choosePath('Choose the backup file', backupPath);
-  await submitCode(recoveryCode);
+  await openBackup();
   await page.evaluate("addEventListener('beforeprint', () => (document.title = 'Printing'))");
 
   await pressButton('Print');
@@ -133,9 +135,8 @@ test('Print starts the browser’s printing', async () => {
   await page.waitForFunction("document.title === 'Printing'");
 });
 
-test('the printed summary leaves out the page’s controls', async () => {
-  await choosePath('Choose the backup file', backupPath);
-  await submitCode(recoveryCode);
+test('the printed summary excludes the page’s controls', async () => {
+  await openBackup();
   await page.getByRole('heading', { name: 'Who to call' }).waitFor();
 
   const text = readPdfText(await page.pdf());
@@ -161,8 +162,7 @@ test('a mistyped group is named as it is typed', async () => {
 });
 
 test('the code of another kit is refused with the id of the right kit', async () => {
-  await choosePath('Choose the backup file', backupPath);
-  await submitCode(generateRecoveryCode(nodeCryptoProvider));
+  await openBackup(generateRecoveryCode(nodeCryptoProvider));
 
   await waitForAlert(/This backup opens with kit [0-9A-Z]{4}:/);
 });

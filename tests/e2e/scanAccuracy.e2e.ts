@@ -13,7 +13,7 @@ import { PROJECT_DIRECTORY } from '../../tools/projectDirectory';
 
 const SEED = Number(process.env.SCAN_SEED ?? 1);
 const ROUND_COUNT = Number(process.env.SCAN_ROUND_COUNT ?? 2);
-const MIN_CORRECT_SHARE = 0.6;
+const MIN_CORRECT_RATIO = 0.6;
 const LANGUAGE_DIRECTORY = 'node_modules/@tesseract.js-data/eng/4.0.0_best_int';
 
 const DISTORTIONS = {
@@ -105,5 +105,5 @@ test('generated photos give most fields and no wrong checksummed value', async (
   context.diagnostic(summarizeResults('checksummed', checksummedResults));
   context.diagnostic(summarizeResults('all', results));
   assert.deepEqual(checksummedResults.filter(isWrong), []);
-  assert.ok(results.filter(isCorrect).length / results.length >= MIN_CORRECT_SHARE);
+  assert.ok(results.filter(isCorrect).length / results.length >= MIN_CORRECT_RATIO);
 });

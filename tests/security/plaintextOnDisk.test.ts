@@ -113,7 +113,9 @@ test.each(DISTINCTIVE_TEXTS)('%s is in no file, setting or keystore item', (text
 });
 
 test('the PIN and the recovery code are stored nowhere', () => {
+  // The delimiters keep the digits from matching part of a hexadecimal id.
   expect(storedBytes.includes(`"${TEST_PIN}"`)).toBe(false);
+  expect(storedBytes.includes(`=${TEST_PIN}`)).toBe(false);
   expect(storedBytes.includes(device.recoveryCode)).toBe(false);
 });
 

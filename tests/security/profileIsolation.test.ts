@@ -44,19 +44,19 @@ describe('with a member’s profile open', () => {
     expect(searchRecords(listSummaries(member, 'family'), { query: 'mortgage' })).toEqual([]);
   });
 
-  test('totals leave out the owner’s record', async () => {
+  test('totals exclude the owner’s record', async () => {
     const rates = await readRates(family.vault);
     const { total } = computeNetWorth(listSummaries(member, 'family'), rates, 'USD');
     expect(total.toString()).toBe('-700');
   });
 
-  test('the family summary leaves out the owner’s record', async () => {
+  test('the family summary excludes the owner’s record', async () => {
     const text = JSON.stringify(await readFamilySummary(member));
     expect(text).toContain('Car loan');
     expect(text).not.toContain('Mortgage');
   });
 
-  test('a CSV export leaves out the owner’s record', async () => {
+  test('a CSV export excludes the owner’s record', async () => {
     await exportCsv(member, { scope: 'profile', includesSecrets: true });
     const text = decodeUtf8(family.services.shareSheet.sharedFiles[0].bytes);
     expect(text).toContain('Car loan');

@@ -5,7 +5,7 @@ export async function openSharesScreen(device: DeviceDriver): Promise<void> {
   await device.pressText('Shared records');
 }
 
-/** Starts on Shared records, and ends on the record chooser with `titles` ticked. */
+/** Starts on Shared records, and ends on the record chooser with `titles` selected. */
 export async function chooseRecords(device: DeviceDriver, titles: string[]): Promise<void> {
   await device.pressButton('Share records');
   for (const title of titles) {
