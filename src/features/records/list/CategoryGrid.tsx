@@ -45,7 +45,7 @@ function CategoryTile({
       <View style={styles.tileTop}>
         <CategoryIcon category={category} size={30} />
         <Text variant="heading" color={count === 0 ? 'textMuted' : 'text'} isTabular>
-          {count === undefined ? '…' : formatDecimal(count, locale)}
+          {count !== undefined && formatDecimal(count, locale)}
         </Text>
       </View>
       <Text variant="action">{pluralName}</Text>
