@@ -1,5 +1,6 @@
 import { openProfile } from '../core/profiles/openProfile';
 import { listProfiles } from '../core/profiles/profile';
+import type { ProgressListener } from '../core/progress';
 import { getCurrentKitId, readPendingKit } from '../core/vault/emergencyKit';
 import { lockVault, type Vault } from '../core/vault/vault';
 import { findVaultDirectory } from '../core/vault/vaultDirectories';
@@ -8,10 +9,10 @@ import { lockApp, showVault, startAutoLock } from './sessionThunks';
 import type { AppThunk } from './store';
 
 /** The profile picker is skipped while there is one profile without a PIN. */
-async function openOnlyProfile(vault: Vault): Promise<void> {
+async function openOnlyProfile(vault: Vault, onProgress?: ProgressListener): Promise<void> {
   const [profile, ...otherProfiles] = listProfiles(vault);
   if (profile && !profile.hasPin && otherProfiles.length === 0) {
-    await openProfile(vault, profile.id);
+    await openProfile(vault, profile.id, '', onProgress);
   }
 }
 
@@ -40,7 +41,10 @@ export function runOpeningExclusive<Result>(
  * Shows the vault that `unlock` opens, creates, restores or joins, and resolves whether it did.
  * Auto-lock already applies while `unlock` runs: if it falls due, the vault is locked unseen.
  */
-export function unlockApp(unlock: () => Promise<Vault | null>): AppThunk<Promise<boolean>> {
+export function unlockApp(
+  unlock: () => Promise<Vault | null>,
+  onProfileProgress?: ProgressListener,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, runtime) => {
     const { fileSystem } = runtime.services;
 
@@ -55,7 +59,7 @@ export function unlockApp(unlock: () => Promise<Vault | null>): AppThunk<Promise
       try {
         vault = await unlock();
         if (!vault) return false;
-        if (!vault.session) await openOnlyProfile(vault);
+        if (!vault.session) await openOnlyProfile(vault, onProfileProgress);
         const status = await readUnlockedStatus(vault);
         if (!isLockDue && !hasScreenClosed()) {
           dispatch(showVault(vault, status));

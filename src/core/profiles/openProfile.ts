@@ -1,5 +1,6 @@
 import { assertValidPin, openMemberSlot } from '../crypto/keySlots';
 import { VaultError } from '../errors';
+import type { ProgressListener } from '../progress';
 import { readLocalValue, writeLocalValue } from '../storage/localData';
 import type { Version } from '../storage/version';
 import type { Vault } from '../vault/vault';
@@ -64,15 +65,20 @@ function unwrapProfileKey(
   });
 }
 
-/** `pin` is ignored for a profile that has none. Wrong PINs block the profile and wipe nothing. */
+/**
+ * `pin` is ignored for a profile that has none. Wrong PINs block the profile and wipe nothing.
+ * `onProgress` follows a long merge of the changes that arrived while the profile was locked.
+ */
 export async function openProfile(
   vault: Vault,
   profileId: string,
   pin = '',
+  onProgress?: ProgressListener,
 ): Promise<{ status: 'opened'; session: Session } | ProfilePinFailure> {
   const result = await unwrapProfileKey(vault, profileId, pin);
   if ('status' in result) return result;
-  return { status: 'opened', session: await startSession(vault, profileId, result) };
+  const session = await startSession(vault, profileId, result, undefined, onProgress);
+  return { status: 'opened', session };
 }
 
 /** Checks a profile's PIN without opening it. It shares the counter, so it can block the profile. */

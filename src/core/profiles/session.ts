@@ -1,7 +1,9 @@
 import { openOwnerSlot } from '../crypto/keySlots';
 import { VaultError } from '../errors';
+import { DEFAULT_BATCH_SIZE } from '../processInBatches';
 import { SummaryIndex } from '../records/SummaryIndex';
 import { applyPendingChangeSets } from '../storage/applyPendingChangeSets';
+import { countPendingChangeSets } from '../storage/changeSetTable';
 import type { EntityLog } from '../storage/entityLog';
 import { assertWritable } from '../storage/writeEntities';
 import type { Vault } from '../vault/vault';
@@ -19,17 +21,38 @@ export interface Session {
   readonly profileLogs: Map<string, ProfileLog>;
 }
 
+/** Receives the number of pending change sets that have been applied to one log so far. */
+type MergeListener = (logId: string, appliedCount: number) => void;
+
+/** Reports the merges of all `logIds` as one task, unless that is too short to show. */
+async function createMergeListener(
+  { database }: Vault,
+  logIds: readonly string[],
+  onProgress: ProgressListener,
+): Promise<MergeListener | undefined> {
+  let totalCount = 0;
+  for (const id of logIds) totalCount += await countPendingChangeSets(database, id);
+  if (totalCount <= DEFAULT_BATCH_SIZE) return undefined;
+  const appliedCounts = new Map<string, number>();
+  return (logId, appliedCount) => {
+    appliedCounts.set(logId, appliedCount);
+    const completedCount = [...appliedCounts.values()].reduce((sum, count) => sum + count);
+    onProgress(completedCount, totalCount);
+  };
+}
+
 async function openProfileLog(
   vault: Vault,
   id: string,
   key: Uint8Array,
-  onProgress?: ProgressListener,
+  onMerge?: MergeListener,
+  onRebuildProgress?: ProgressListener,
 ): Promise<ProfileLog> {
   const index = new SummaryIndex({ crypto: vault.services.crypto, key, id });
   const log = { ...vault.log, id, key, index };
   await vault.database.runTransaction(async (transaction) => {
-    await index.loadPages(transaction, onProgress);
-    await applyPendingChangeSets(transaction, log);
+    await index.loadPages(transaction, onRebuildProgress);
+    await applyPendingChangeSets(transaction, log, (count) => onMerge?.(id, count));
   });
   return log;
 }
@@ -39,16 +62,19 @@ export async function startSession(
   vault: Vault,
   profileId: string,
   profileKey: Uint8Array,
-  onProgress?: ProgressListener,
+  onRebuildProgress?: ProgressListener,
+  onMergeProgress?: ProgressListener,
 ): Promise<Session> {
   const isOwner = getProfile(vault, profileId).relationship === 'owner';
   const session: Session = { vault, profileId, isOwner, profileLogs: new Map() };
   try {
+    const logIds = isOwner ? listProfiles(vault).map(({ id }) => id) : [profileId];
+    const onMerge = onMergeProgress && (await createMergeListener(vault, logIds, onMergeProgress));
     session.profileLogs.set(
       profileId,
-      await openProfileLog(vault, profileId, profileKey, onProgress),
+      await openProfileLog(vault, profileId, profileKey, onMerge, onRebuildProgress),
     );
-    await refreshProfileLogs(session);
+    await refreshProfileLogs(session, onMerge);
   } catch (error) {
     profileKey.fill(0);
     for (const log of session.profileLogs.values()) log.key.fill(0);
@@ -59,12 +85,16 @@ export async function startSession(
   return session;
 }
 
-async function openMemberLog(ownerSession: Session, id: string): Promise<void> {
+async function openMemberLog(
+  ownerSession: Session,
+  id: string,
+  onMerge?: MergeListener,
+): Promise<void> {
   const { vault, profileLogs } = ownerSession;
   const slot = vault.keySlots.getSlot(`owner/${id}`);
   const key = openOwnerSlot(getProfileLog(ownerSession), id, slot);
   try {
-    const log = await openProfileLog(vault, id, key);
+    const log = await openProfileLog(vault, id, key, onMerge);
     // While the log loads, the session can end, or an overlapping refresh can open the same log.
     assertSessionActive(ownerSession);
     if (profileLogs.has(id)) return;
@@ -76,7 +106,7 @@ async function openMemberLog(ownerSession: Session, id: string): Promise<void> {
 }
 
 /** Opens the profiles that the owner's session lacks, and closes deleted ones. */
-export async function refreshProfileLogs(session: Session): Promise<void> {
+export async function refreshProfileLogs(session: Session, onMerge?: MergeListener): Promise<void> {
   const { vault, profileLogs } = session;
   const profileIds = listProfiles(vault).map(({ id }) => id);
   for (const [id, log] of profileLogs) {
@@ -87,7 +117,7 @@ export async function refreshProfileLogs(session: Session): Promise<void> {
   }
   if (!session.isOwner) return;
   for (const id of profileIds) {
-    if (!profileLogs.has(id)) await openMemberLog(session, id);
+    if (!profileLogs.has(id)) await openMemberLog(session, id, onMerge);
   }
 }
 

@@ -4,13 +4,16 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { describeError } from '../../components/describeError';
 import { IconButton } from '../../components/IconButton';
+import { ProgressRow } from '../../components/ProgressRow';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import type { ProfilePinFailure } from '../../core/profiles/openProfile';
 import { getOwnerProfile, type Profile } from '../../core/profiles/profile';
 import { useAppDispatch, useVault } from '../../state/hooks';
 import { lockApp } from '../../state/sessionThunks';
+import { useProgress } from '../../state/useProgress';
 import { useProfiles } from '../../state/vaultHooks';
 import { enterProfile } from './enterProfile';
 import { ProfileGrid } from './ProfileGrid';
@@ -27,6 +30,7 @@ export function ProfilePickerScreen(): ReactNode {
   const profiles = useProfiles();
   const [selection, setSelection] = useState<Selection | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { fraction, runWithProgress } = useProgress();
   const isOpeningRef = useRef(false);
   const selectedProfile = profiles.find(({ id }) => id === selection?.profileId);
 
@@ -34,7 +38,10 @@ export function ProfilePickerScreen(): ReactNode {
     const nextRoute = target.isAddingMember ? ({ name: 'NewProfile' } as const) : null;
     isOpeningRef.current = true;
     try {
-      return await dispatch(enterProfile(vault, { profileId: target.profileId, pin, nextRoute }));
+      const entry = { profileId: target.profileId, pin, nextRoute };
+      return await runWithProgress((onProgress) =>
+        dispatch(enterProfile(vault, entry, onProgress)),
+      );
     } finally {
       isOpeningRef.current = false;
     }
@@ -55,6 +62,12 @@ export function ProfilePickerScreen(): ReactNode {
     }
   }
 
+  const progressCard = !!fraction && (
+    <Card>
+      <ProgressRow label="Adding synced records" fraction={fraction} />
+    </Card>
+  );
+
   if (selection && selectedProfile?.hasPin) {
     return (
       <ProfilePinPrompt
@@ -63,6 +76,7 @@ export function ProfilePickerScreen(): ReactNode {
         message={selection.isAddingMember ? 'Only the owner can add a family member.' : undefined}
         onBack={() => setSelection(null)}
         submitPin={(pin) => openSelection(selection, pin)}
+        progress={progressCard}
       />
     );
   }
@@ -83,6 +97,7 @@ export function ProfilePickerScreen(): ReactNode {
       }
     >
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      {progressCard}
       <ProfileGrid
         profiles={profiles}
         openingProfileId={selectedProfile?.id ?? null}

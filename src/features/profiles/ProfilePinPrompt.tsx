@@ -16,6 +16,8 @@ interface ProfilePinPromptProps {
   profile: Profile;
   title: string;
   message?: string;
+  /** Replaces the count of wrong tries while a correct PIN opens the profile. */
+  progress?: ReactNode;
   onBack: () => void;
   /** Resolves null when `pin` is correct. */
   submitPin: (pin: string) => Promise<ProfilePinFailure | null>;
@@ -29,7 +31,7 @@ function describeRemainingAttempts(remainingCount: number): string {
 
 /** It has no biometric key, because biometrics identify a device's users and not one person. */
 export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
-  const { profile, title, message, onBack, submitPin } = props;
+  const { profile, title, message, progress, onBack, submitPin } = props;
   const { isTextCramped } = useLayout();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const storedCount = useProfileAttemptCount(profile.id);
@@ -65,12 +67,14 @@ export function ProfilePinPrompt(props: ProfilePinPromptProps): ReactNode {
       message={message}
     >
       <PinPad onComplete={runAttempt}>
-        <PinAttemptNotice
-          failedAttemptCount={failedAttemptCount}
-          maxAttemptCount={MAX_PROFILE_PIN_ATTEMPTS}
-          describeRemainingAttempts={describeRemainingAttempts}
-          errorMessage={errorMessage}
-        />
+        {progress || (
+          <PinAttemptNotice
+            failedAttemptCount={failedAttemptCount}
+            maxAttemptCount={MAX_PROFILE_PIN_ATTEMPTS}
+            describeRemainingAttempts={describeRemainingAttempts}
+            errorMessage={errorMessage}
+          />
+        )}
       </PinPad>
       <Button label="Forgot this PIN?" variant="text" onPress={() => setIsHelpOpen(true)} />
     </FlowScreen>

@@ -1,5 +1,6 @@
 import { openProfile, type ProfilePinFailure } from '../../core/profiles/openProfile';
 import { endSession } from '../../core/profiles/session';
+import type { ProgressListener } from '../../core/progress';
 import type { Vault } from '../../core/vault/vault';
 import type { RouteTarget } from '../../state/navigation';
 import { setPendingRoute } from '../../state/sessionSlice';
@@ -18,11 +19,12 @@ interface ProfileEntry {
 export function enterProfile(
   vault: Vault,
   { profileId, pin, nextRoute }: ProfileEntry,
+  onProgress: ProgressListener,
 ): AppThunk<Promise<ProfilePinFailure | null>> {
   return (dispatch) =>
     dispatch(
       runOpeningExclusive(async (hasScreenClosed) => {
-        const result = await openProfile(vault, profileId, pin);
+        const result = await openProfile(vault, profileId, pin, onProgress);
         if (result.status !== 'opened') return result;
         const status = await readUnlockedStatus(vault).catch((error: unknown) => {
           endSession(vault);

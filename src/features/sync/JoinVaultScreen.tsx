@@ -10,11 +10,13 @@ import { FlowScreen } from '../../components/screens/FlowScreen';
 import type { BiometricType } from '../../core/services/biometrics';
 import { joinVault } from '../../core/sync/completePairing';
 import { parseDeviceName } from '../../core/sync/devices';
+import type { Vault } from '../../core/vault/vault';
 import { enableBiometricUnlock } from '../../state/deviceSettingsSlice';
 import { useAppDispatch, useServices } from '../../state/hooks';
 import { useAppNavigation } from '../../state/navigation';
 import { unlockApp } from '../../state/unlockThunks';
 import { useBiometricType } from '../../state/useBiometricType';
+import { useProgress } from '../../state/useProgress';
 import { PAIRING_FACTS } from './pairingFacts';
 import { PairingFlow } from './PairingFlow';
 import { INPUT_MESSAGES } from './syncText';
@@ -34,6 +36,7 @@ export function JoinVaultScreen(): ReactNode {
   const [step, setStep] = useState<Step>({ name: 'deviceName' });
   const [deviceName, setDeviceName] = useState(services.device.getInfo().modelName);
   const [nameErrorMessage, setNameErrorMessage] = useState<string>();
+  const { fraction, runWithProgress } = useProgress();
   const showNameStep = (): void => setStep({ name: 'deviceName' });
 
   function submitName(): void {
@@ -62,25 +65,30 @@ export function JoinVaultScreen(): ReactNode {
   }
   if (step.name === 'opening') {
     return (
-      <WaitingStep title="Opening the vault" message="The first time takes a little longer." />
+      <WaitingStep
+        title="Opening the vault"
+        message="The first time takes a little longer."
+        progress={fraction ? { label: 'Adding synced records', fraction } : undefined}
+      />
     );
   }
   if (step.name === 'pairing') {
+    const { pin, usesBiometrics } = step;
     return (
       <PairingFlow
         device={{ services, session: null, deviceName }}
         initialMode="scan"
         onBack={showNameStep}
         finishPairing={async (link, onProgress) => {
-          await dispatch(
-            unlockApp(async () => {
-              const vault = await joinVault(link, step.pin, onProgress);
-              setStep({ name: 'opening' });
-              // A cancelled system prompt leaves biometrics off, and the device is paired regardless.
-              if (step.usesBiometrics)
-                await dispatch(enableBiometricUnlock(vault)).catch(() => undefined);
-              return vault;
-            }),
+          async function joinAndUnlock(): Promise<Vault> {
+            const vault = await joinVault(link, pin, onProgress);
+            setStep({ name: 'opening' });
+            // A cancelled system prompt leaves biometrics off, and the device is paired regardless.
+            if (usesBiometrics) await dispatch(enableBiometricUnlock(vault)).catch(() => undefined);
+            return vault;
+          }
+          await runWithProgress((onProfileProgress) =>
+            dispatch(unlockApp(joinAndUnlock, onProfileProgress)),
           );
         }}
       />

@@ -1,23 +1,32 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { Card } from '../../components/Card';
 import { useKeepAwake } from '../../components/componentContext';
+import { ProgressRow } from '../../components/ProgressRow';
 import { FlowScreen } from '../../components/screens/FlowScreen';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface WaitingStepProps {
   title: string;
   message: string;
+  /** Replaces the spinner. */
+  progress?: { label: string; fraction: number };
   onBack?: () => void;
 }
 
-/** A step whose work reports no progress. */
-export function WaitingStep(props: WaitingStepProps): ReactNode {
+export function WaitingStep({ progress, ...props }: WaitingStepProps): ReactNode {
   const { colors } = useTheme();
   useKeepAwake();
   return (
     <FlowScreen isCentered {...props}>
-      <ActivityIndicator aria-label={props.title} color={colors.brand} />
+      {progress ? (
+        <Card>
+          <ProgressRow {...progress} />
+        </Card>
+      ) : (
+        <ActivityIndicator aria-label={props.title} color={colors.brand} />
+      )}
     </FlowScreen>
   );
 }
