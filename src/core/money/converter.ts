@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
 import type { RateTable } from '../services/rateSource';
+import { divideDecimals, multiplyDecimals } from './longDecimals';
 
 /** Quotients carry far more digits than results keep, so an exact result such as 0.005 stays exact. */
-const PreciseDecimal = Big();
-PreciseDecimal.DP = 60;
+const PRICE_DECIMAL_PLACES = 64;
 const RESULT_DECIMAL_PLACES = 20;
 
 /**
@@ -90,7 +90,7 @@ function resolveQuotes({ table, manualRates }: Rates, targetCurrency: string): M
     }
   }
 
-  const one = new PreciseDecimal(1);
+  const one = Big(1);
   addQuote(targetCurrency, { numerator: one, denominator: one, updatedAt: Infinity });
   if (!table) return quotes;
 
@@ -120,7 +120,7 @@ export function createConverter(rates: Rates, currency: string): Converter {
     const quote = quotes.get(sourceCurrency);
     if (!quote) return null;
     const rate = ratesByCurrency.get(sourceCurrency) ?? {
-      price: quote.numerator.div(quote.denominator),
+      price: divideDecimals(quote.numerator, quote.denominator, PRICE_DECIMAL_PLACES),
       updatedAt: quote.updatedAt,
     };
     ratesByCurrency.set(sourceCurrency, rate);
@@ -129,7 +129,7 @@ export function createConverter(rates: Rates, currency: string): Converter {
 
   function convert(amount: string | Big, sourceCurrency: string): Big | null {
     const rate = getRate(sourceCurrency);
-    return rate && new Big(amount).times(rate.price).round(RESULT_DECIMAL_PLACES);
+    return rate && multiplyDecimals(Big(amount), rate.price).round(RESULT_DECIMAL_PLACES);
   }
 
   return { currency, getRate, convert };
