@@ -8,7 +8,7 @@ const PROFILE = { id: 'profile', crypto: nodeCryptoProvider, key: new Uint8Array
 const PAGE = [
   createSummary('Only required properties'),
   createSummary('Every property', {
-    subtitle: 'Crédit Agricole',
+    subtitle: 'Crédit \\東京 🏦',
     lastFour: '4242',
     kind: 'Savings',
     numberHashes: ['ab12'],

@@ -1,4 +1,5 @@
-import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
+import { encryptBytes, tryDecryptJson, type Cipher } from '../crypto/encryption';
+import { encodeUtf8 } from '../encoding';
 import type { RecordSummary } from './record';
 
 export type SummaryPage = readonly RecordSummary[];
@@ -78,9 +79,18 @@ function trimRow(row: SummaryRow): unknown[] {
   return row.slice(0, length);
 }
 
+/** One accent would make the whole page a two-byte string, which decodes and parses more slowly. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 export function encryptPage(profile: Profile, pageIndex: number, page: SummaryPage): Uint8Array {
   const rows = page.map((summary) => trimRow(toRow(summary)));
-  return encryptJson(profile, `summaryRows/${pageIndex}`, rows);
+  const json = escapeNonAscii(JSON.stringify(rows));
+  return encryptBytes(profile, `summaryRows/${pageIndex}`, encodeUtf8(json));
 }
 
 /**
