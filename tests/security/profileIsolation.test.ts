@@ -1,7 +1,8 @@
 import { listAuditEvents, recordAuditEvent } from '../../src/core/audit/auditLog';
 import { decodeUtf8 } from '../../src/core/encoding';
 import { exportCsv } from '../../src/core/export/exportCsv';
-import { computeNetWorth } from '../../src/core/money/computeNetWorth';
+import { runToCompletion } from '../../src/core/computation';
+import { computeNetWorthInSteps } from '../../src/core/money/computeNetWorth';
 import { readRates } from '../../src/core/money/rateStore';
 import { writeSnapshots } from '../../src/core/money/snapshots';
 import {
@@ -13,7 +14,7 @@ import { getProfileLog } from '../../src/core/profiles/session';
 import { readRecordHistory } from '../../src/core/records/history';
 import { getRecord, listSummaries, readAllRecords } from '../../src/core/records/readRecords';
 import { patchRecord, purgeRecords, writeRecords } from '../../src/core/records/recordStore';
-import { searchRecords } from '../../src/core/records/search';
+import { searchRecordsInSteps } from '../../src/core/records/search';
 import { markPaid } from '../../src/core/schedule/payments';
 import { scheduleReminders } from '../../src/core/schedule/scheduleReminders';
 import { readLocalSecret } from '../../src/core/storage/localData';
@@ -41,12 +42,15 @@ describe('with a member’s profile open', () => {
   });
 
   test('search does not find the owner’s record', () => {
-    expect(searchRecords(listSummaries(member, 'family'), { query: 'mortgage' })).toEqual([]);
+    const search = searchRecordsInSteps(listSummaries(member, 'family'), { query: 'mortgage' });
+    expect(runToCompletion(search)).toEqual([]);
   });
 
   test('totals exclude the owner’s record', async () => {
     const rates = await readRates(family.vault);
-    const { total } = computeNetWorth(listSummaries(member, 'family'), rates, 'USD');
+    const { total } = runToCompletion(
+      computeNetWorthInSteps(listSummaries(member, 'family'), rates, 'USD'),
+    );
     expect(total.toString()).toBe('-700');
   });
 

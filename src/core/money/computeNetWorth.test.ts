@@ -1,9 +1,10 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 
+import { runToCompletion } from '../computation';
 import type { RecordSummary } from '../records/record';
 import { createSummary } from '../records/testing/createSummary';
-import { computeNetWorth } from './computeNetWorth';
+import { computeNetWorthInSteps } from './computeNetWorth';
 import { sumAmounts } from './DecimalSum';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
@@ -16,9 +17,13 @@ const US = { country: 'US', currency: 'USD' };
 const GERMANY = { country: 'DE', currency: 'EUR' };
 const INDIA = { country: 'IN', currency: 'INR' };
 
+function computeNetWorth(summaries: RecordSummary[], currency: string) {
+  return runToCompletion(computeNetWorthInSteps(summaries, RATES, currency));
+}
+
 function computeInDollars(records: Partial<RecordSummary>[]) {
   const summaries = records.map((record, index) => createSummary(`${index}`, { ...US, ...record }));
-  return computeNetWorth(summaries, RATES, 'USD');
+  return computeNetWorth(summaries, 'USD');
 }
 
 // The expected figures come from Python's fractions module, rounded to 10 decimal places.
@@ -100,7 +105,7 @@ describe('a household in three currencies', () => {
     }),
     createSummary('One-off repair', { ...US, category: 'bill', paymentAmount: '900' }),
   ];
-  const netWorth = computeNetWorth(household, RATES, 'USD');
+  const netWorth = computeNetWorth(household, 'USD');
 
   test.each([
     ['owned', '700634.1581521739'],
@@ -131,7 +136,7 @@ describe('a household in three currencies', () => {
   });
 
   test('has the equivalent total in rupees', () => {
-    expect(computeNetWorth(household, RATES, 'INR').total.toFixed(10)).toBe('35688773.8063636364');
+    expect(computeNetWorth(household, 'INR').total.toFixed(10)).toBe('35688773.8063636364');
   });
 });
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { groupBy } from '../collections';
-import { filterInSteps, runToCompletion, type Computation } from '../computation';
+import { filterInSteps, type Computation } from '../computation';
 import type { CategoryId } from '../records/categories';
 import type { RecordSummary } from '../records/record';
 import { createConverter, type Converter, type Rates } from './converter';
@@ -125,12 +125,4 @@ export function* computeNetWorthInSteps(
     excludedRecords:
       missingCurrencies.length > 0 ? yield* filterInSteps(summaries, isExcluded) : [],
   };
-}
-
-export function computeNetWorth(
-  summaries: readonly RecordSummary[],
-  rates: Rates,
-  currency: string,
-): NetWorth {
-  return runToCompletion(computeNetWorthInSteps(summaries, rates, currency));
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { STEP_SIZE } from '../computation';
-import { listTags, searchRecords, sortByTitle } from './search';
+import { runToCompletion, STEP_SIZE } from '../computation';
+import { listTagsInSteps, searchRecordsInSteps, sortByTitle } from './search';
 import { createSummary } from './testing/createSummary';
 
 const SUMMARIES = [
@@ -12,6 +12,10 @@ const SUMMARIES = [
   createSummary('Store credit', { kind: 'Savings', tags: ['joint'] }),
   createSummary('Crédit Agricole'),
 ];
+
+function searchRecords(summaries, filter) {
+  return runToCompletion(searchRecordsInSteps(summaries, filter));
+}
 
 test.each([
   [
@@ -66,7 +70,7 @@ test('sorts titles by letter and number, ignoring case and accents', () => {
 });
 
 test('lists the tags, most used first', () => {
-  expect(listTags(SUMMARIES)).toEqual([
+  expect(runToCompletion(listTagsInSteps(SUMMARIES))).toEqual([
     { tag: 'Joint', count: 2 },
     { tag: 'Home', count: 1 },
   ]);

@@ -68,13 +68,6 @@ export function* searchRecordsInSteps(
   return matches;
 }
 
-export function searchRecords(
-  summaries: readonly RecordSummary[],
-  filter: RecordFilter,
-): readonly RecordSummary[] {
-  return runToCompletion(searchRecordsInSteps(summaries, filter));
-}
-
 function padNumber(digits: string): string {
   return digits.padStart(SORT_KEY_NUMBER_WIDTH, '0');
 }
@@ -111,8 +104,4 @@ export function* listTagsInSteps(summaries: readonly RecordSummary[]): Computati
   yield* forEachInSteps(summaries, ({ tags }) => tags?.forEach(countTag));
   const byName = yield* sortByKeyInSteps([...countsByKey.values()], ({ tag }) => normalizeTag(tag));
   return yield* sortByKeyInSteps(byName, ({ count }) => -count);
-}
-
-export function listTags(summaries: readonly RecordSummary[]): TagCount[] {
-  return runToCompletion(listTagsInSteps(summaries));
 }

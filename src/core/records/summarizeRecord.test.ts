@@ -3,8 +3,9 @@ import {
   createTestVault,
   type TestRecord,
 } from '../../../tests/support/createTestVault';
+import { runToCompletion } from '../computation';
 import { getProfileLog } from '../profiles/session';
-import { searchRecords } from './search';
+import { searchRecordsInSteps } from './search';
 import { summarizeRecord } from './summarizeRecord';
 
 async function summarizeValues(values: TestRecord) {
@@ -20,7 +21,7 @@ test.each([
   ['phone', '+1 (608) 555-0142', '555-0142'],
 ])('the %s %s is found by "%s"', async (key, value, query) => {
   const summary = await summarizeValues({ fields: { [key]: value } });
-  expect(searchRecords([summary], { query })).toEqual([summary]);
+  expect(runToCompletion(searchRecordsInSteps([summary], { query }))).toEqual([summary]);
 });
 
 // Sync can merge such a value into a record whose category changed.
