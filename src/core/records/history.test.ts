@@ -117,6 +117,20 @@ describe('restoreRegisters', () => {
     expect(await record.readRecord()).toMatchObject({ value: '10', currency: 'EUR' });
   });
 
+  test('puts an amount field back with its currency', async () => {
+    const record = await createEditedRecord(
+      { category: 'creditCard', currency: 'EUR', fields: { creditLimit: '5000' } },
+      { currency: 'INR', fields: { creditLimit: '400000' } },
+    );
+
+    await record.restoreOldValue('Credit limit');
+
+    expect(await record.readRecord()).toMatchObject({
+      currency: 'EUR',
+      fields: { creditLimit: '5000' },
+    });
+  });
+
   test('puts a due date back with its day of the month', async () => {
     const record = await createEditedRecord(
       { dueDate: '2027-05-31' },

@@ -85,6 +85,13 @@ function wasEverSecret(name: string, { categories, secretRegisterNames }: Histor
   return [...categories].some((category) => getFieldDefinition(category, key)?.isSecret);
 }
 
+function getDependencyName(name: string, state: FieldValues): string | undefined {
+  const { kind, key } = parseRegisterName(name);
+  if (kind !== 'field') return DEPENDENCY_BY_REGISTER[name];
+  const isAmount = getFieldDefinition(state.category as CategoryId, key)?.type === 'amount';
+  return isAmount && state.currency ? 'currency' : undefined;
+}
+
 function getRestorableRegisters(
   name: string,
   state: FieldValues,
@@ -101,7 +108,7 @@ function getRestorableRegisters(
   if (name === 'dueDate' && isPaid(getCurrentValue(`payment.${state.dueDate as string}`))) {
     return null;
   }
-  const dependencyName = DEPENDENCY_BY_REGISTER[name];
+  const dependencyName = getDependencyName(name, state);
   const names = dependencyName ? [name, dependencyName] : [name];
   if (names.every((item) => areValuesEqual(state[item] ?? null, getCurrentValue(item))))
     return null;

@@ -40,7 +40,7 @@ function describeUnknownValue(key: string, value: unknown): RegisterDescription 
   return { label: formatFieldKey(key), text, isSecret: true };
 }
 
-function formatAmount(
+export function formatAmount(
   amount: string | null,
   currency: string | null,
   locale: string,

@@ -6,7 +6,7 @@ import { createTestVault, type TestRecord } from '../../../../tests/support/crea
 import { launchAndUnlockApp } from '../../../../tests/support/renderApp';
 import type { TestServices } from '../../../../tests/support/createTestServices';
 import { patchRecord } from '../../../core/records/recordStore';
-import { LOGIN, openLogin } from '../testing/recordActions';
+import { LOGIN, openLogin, openRecord } from '../testing/recordActions';
 
 async function openHistory(services: TestServices) {
   await launchAndUnlockApp(services);
@@ -71,4 +71,43 @@ test('a concurrent edit that lost shows with its device and can be put back', as
   expect(
     screen.getByRole('button', { name: 'Use this edit, Username: earlier' }),
   ).toBeOnTheScreen();
+});
+
+describe('putting back an amount of another currency', () => {
+  async function putBackEuroBalance() {
+    const { services, session, recordIds } = await createTestVault({
+      records: [{ category: 'creditCard', title: 'Visa', currency: 'EUR', value: '10' }],
+    });
+    await patchRecord(session, recordIds[0]!, { currency: 'USD', value: '20', paymentAmount: '3' });
+    await launchAndUnlockApp(services);
+    await openRecord('Credit cards', 'Visa');
+    await pressButton(/History/);
+    await pressButton(/^Put back, .*€10\.00$/);
+    await screen.findByText('Change this record to EUR?');
+  }
+
+  test('shows what happens to the other amounts', async () => {
+    await putBackEuroBalance();
+
+    expect(screen.getByText('$3.00 becomes €3.00')).toBeOnTheScreen();
+  });
+
+  test('changes nothing when cancelled', async () => {
+    await putBackEuroBalance();
+
+    await pressButton('Cancel');
+    await pressButton('Back');
+
+    expect(await screen.findByText('$20.00')).toBeOnTheScreen();
+  });
+
+  test('restores the amount and its currency when confirmed', async () => {
+    await putBackEuroBalance();
+
+    await pressButton('Put back in EUR');
+    await screen.findByText(/ put back$/);
+    await pressButton('Back');
+
+    expect(await screen.findByText('€10.00')).toBeOnTheScreen();
+  });
 });

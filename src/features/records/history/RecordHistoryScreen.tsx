@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { useLocale } from '../../../components/componentContext';
 import { EmptyState } from '../../../components/EmptyState';
@@ -8,6 +8,8 @@ import { CardList } from '../../../components/screens/CardList';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
 import type { FieldChange, HistoryEntry, HistoryValue } from '../../../core/records/history';
 import { restoreRegisters } from '../../../core/records/historyRestore';
+import { listAffectedAmounts } from '../../../core/records/listAffectedAmounts';
+import { getRecord } from '../../../core/records/readRecords';
 import { formatDateTime } from '../../../core/schedule/formatDate';
 import { listAllDevices } from '../../../core/sync/devices';
 import { useSession } from '../../../state/hooks';
@@ -16,6 +18,7 @@ import { useSecretAccess } from '../../../state/useSecretAccess';
 import { usePermission, useVaultValue } from '../../../state/vaultHooks';
 import { useSummary } from '../recordHooks';
 import { useUndoableWrite } from '../useUndoableWrite';
+import { CurrencyChangeSheet, type CurrencyChange } from './CurrencyChangeSheet';
 import { FieldChangeRow } from './FieldChangeRow';
 import { useRecordHistory } from './useRecordHistory';
 
@@ -62,6 +65,7 @@ export function RecordHistoryScreen({ route }: ScreenProps<'RecordHistory'>): Re
     tooManyTags: 'This record has no room for another tag. Remove one first.',
     tooManyCustomFields: 'This record has no room for another field. Remove one first.',
   });
+  const [currencyChange, setCurrencyChange] = useState<CurrencyChange | null>(null);
   const query = useRecordHistory(recordId);
   const items = useMemo(() => listItems(query.data ?? []), [query.data]);
 
@@ -72,7 +76,20 @@ export function RecordHistoryScreen({ route }: ScreenProps<'RecordHistory'>): Re
     // An earlier version of a secret may be one that the detail screen shows unmasked.
     if (!registers || (isSecret && !(await access.requestAccess('put back hidden details'))))
       return;
-    await runWrite(`${label} put back`, () => restoreRegisters(session, recordId, registers));
+    const restore = (): Promise<boolean> =>
+      runWrite(`${label} put back`, () => restoreRegisters(session, recordId, registers));
+    const record = await getRecord(session, recordId);
+    const affectedAmounts = listAffectedAmounts(record, registers);
+    if (affectedAmounts.length === 0) {
+      await restore();
+      return;
+    }
+    setCurrencyChange({
+      currentCurrency: record.currency,
+      restoredCurrency: registers.currency as string,
+      affectedAmounts,
+      restore,
+    });
   }
 
   function renderRow({ key, change }: HistoryItem): ReactNode {
@@ -88,28 +105,31 @@ export function RecordHistoryScreen({ route }: ScreenProps<'RecordHistory'>): Re
   }
 
   return (
-    <DetailScreen
-      title="History"
-      subtitle={summary?.title}
-      onBack={navigation.goBack}
-      list={
-        <CardList
-          query={query}
-          items={items}
-          getKey={({ key }) => key}
-          getSectionLabel={({ entry }) =>
-            `${formatDateTime(entry.changedAt, locale)} · ${getDeviceName(entry.deviceId)}`
-          }
-          renderRow={renderRow}
-          empty={
-            <EmptyState
-              icon={History}
-              title="No history to show"
-              message="Changes to this record appear here."
-            />
-          }
-        />
-      }
-    />
+    <>
+      <DetailScreen
+        title="History"
+        subtitle={summary?.title}
+        onBack={navigation.goBack}
+        list={
+          <CardList
+            query={query}
+            items={items}
+            getKey={({ key }) => key}
+            getSectionLabel={({ entry }) =>
+              `${formatDateTime(entry.changedAt, locale)} · ${getDeviceName(entry.deviceId)}`
+            }
+            renderRow={renderRow}
+            empty={
+              <EmptyState
+                icon={History}
+                title="No history to show"
+                message="Changes to this record appear here."
+              />
+            }
+          />
+        }
+      />
+      <CurrencyChangeSheet change={currencyChange} onClose={() => setCurrencyChange(null)} />
+    </>
   );
 }
