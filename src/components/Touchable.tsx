@@ -1,14 +1,15 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 import { OPACITIES } from '../theme/metrics';
-import { ActivityContext, InertContext } from './componentContext';
+import { ActivityContext, InertContext, PressedControlContext } from './componentContext';
 import { useExclusiveHandler } from './useExclusiveHandler';
 
 /**
@@ -39,16 +40,20 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const recordActivity = useContext(ActivityContext);
+  const recordPressedControl = useContext(PressedControlContext);
+  const controlRef = useRef<View>(null);
   const isInert = useContext(InertContext);
   const handlePress = useExclusiveHandler(() => {
     // A keyboard or a screen reader presses without a touch.
     recordActivity();
+    recordPressedControl(controlRef);
     return onPress();
   });
 
   return (
     <Pressable
       {...pressableProps}
+      ref={controlRef}
       role={role}
       disabled={isInert || Boolean(disabled)}
       focusable={!isInert}

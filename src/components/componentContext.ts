@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useEffectEvent, type Context } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  type Context,
+  type RefObject,
+} from 'react';
+import type { View } from 'react-native';
 
 import type { AppLifecycle } from '../core/services/appLifecycle';
 import type { Haptics } from '../core/services/haptics';
@@ -57,3 +65,8 @@ export const InertContext = createContext(false);
 
 /** Restarts the idle timeout, for activity that is not a touch: typing, and work in progress. */
 export const ActivityContext = createContext<() => void>(() => undefined);
+
+/** Receives each pressed control, so that the screen reader can return to it after a sheet. */
+export const PressedControlContext = createContext<(controlRef: RefObject<View | null>) => void>(
+  () => undefined,
+);

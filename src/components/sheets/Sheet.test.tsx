@@ -88,6 +88,18 @@ test('the screen reader moves to the title', async () => {
   expect([view.props.children, eventType]).toEqual(['Menu', 'focus']);
 });
 
+test('the screen reader returns to the button that opened the sheet', async () => {
+  renderComponent(<SheetButton title="Menu" />);
+  openSheet('Menu');
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  await waitFor(() => expect(sendEvent).toHaveBeenCalled());
+  const [[view, eventType]] = sendEvent.mock.calls;
+  expect([view.props.accessibilityLabel, eventType]).toEqual(['Open Menu', 'focus']);
+});
+
 describe('with a second sheet above the first', () => {
   function openBothSheets() {
     const { appLifecycle } = renderComponent(

@@ -8,7 +8,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InertContext, useProvidedContext } from '../componentContext';
+import { InertContext, PressedControlContext, useProvidedContext } from '../componentContext';
+import { useFocusRestoration } from './useFocusRestoration';
 
 /** Adds a sheet to the top of the stack, and returns the function that removes it. */
 const PushSheetContext = createContext<((sheetId: string) => () => void) | null>(null);
@@ -43,9 +44,12 @@ export function useIsTopSheet(sheetId: string): boolean {
 /** Hides `children` from screen readers and from keyboard focus while a sheet is open. */
 export function InertUnderSheet({ children }: { children: ReactNode }): ReactNode {
   const isInert = useContext(TopSheetIdContext) !== undefined;
+  const recordPressedControl = useFocusRestoration(isInert);
   return (
     <View style={styles.fill} aria-hidden={isInert} collapsable={false}>
-      <InertContext value={isInert}>{children}</InertContext>
+      <InertContext value={isInert}>
+        <PressedControlContext value={recordPressedControl}>{children}</PressedControlContext>
+      </InertContext>
     </View>
   );
 }
