@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 
 import { isCalendarDate } from '../../core/schedule/calendarDate';
 import { formatLongDate, formatNumericDate } from '../../core/schedule/formatDate';
@@ -18,6 +18,11 @@ const PLACEHOLDERS: Record<DateOrder, string> = {
   mdy: 'MM/DD/YYYY',
   ymd: 'YYYY-MM-DD',
 };
+
+/** The widest placeholder, at the default text size. */
+const PLACEHOLDER_WIDTH = 116;
+/** The screen's insets, the field's padding and the calendar button. */
+const RESERVED_WIDTH = 110;
 
 interface DateFieldProps extends FieldProps {
   /** YYYY-MM-DD, an empty string, or typed text that is not a date, which the form must refuse. */
@@ -54,6 +59,7 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactNode {
   const locale = useLocale();
+  const { width } = useWindowDimensions();
   const { colors, colorScheme } = useTheme();
   const { DatePicker } = useNativeViews();
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -77,6 +83,7 @@ export function DateField({
         {...fieldProps}
         value={isTyping ? typedText : formattedText}
         placeholder={PLACEHOLDERS[order]}
+        maxFontSizeMultiplier={Math.max(1, (width - RESERVED_WIDTH) / PLACEHOLDER_WIDTH)}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         error={error ?? (isTyping ? undefined : readDate(value, order).error)}

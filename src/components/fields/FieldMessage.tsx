@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { TEXT_STYLES } from '../../theme/typography';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
@@ -13,11 +14,16 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactNode {
+  const lineHeight = TEXT_STYLES.secondary.lineHeight * useWindowDimensions().fontScale;
   useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <View style={styles.row}>
-      {error ? <Icon icon={CircleAlert} size={16} color="danger" /> : null}
+      {error ? (
+        <View style={[styles.icon, { height: lineHeight }]}>
+          <Icon icon={CircleAlert} size={16} color="danger" />
+        </View>
+      ) : null}
       <Text
         role={error ? 'alert' : undefined}
         variant="secondary"
@@ -30,4 +36,8 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 6 }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  icon: { justifyContent: 'center' },
+  text: { flex: 1 },
+});
