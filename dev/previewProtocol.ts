@@ -30,6 +30,8 @@ export interface DeviceConditions {
   notificationPermission: 'undetermined' | 'granted' | 'denied';
   isCameraAllowed: boolean;
   hasCamera: boolean;
+  /** Offers to delete a picked document, as on Android. The file on the computer is never deleted. */
+  isOriginalDeletable: boolean;
   isLocalNetworkAllowed: boolean;
   isWifiOn: boolean;
   isDiskFull: boolean;

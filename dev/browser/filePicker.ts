@@ -16,7 +16,10 @@ export function promptForFile(acceptedTypes: string): Promise<File | null> {
   }).finally(() => input.remove());
 }
 
-export function createFilePicker(fileSystem: BrowserFileSystem): FilePicker {
+export function createFilePicker(
+  fileSystem: BrowserFileSystem,
+  isOriginalDeletable: () => boolean,
+): FilePicker {
   async function pickFile(
     acceptedTypes: string,
     { maxBytes = Infinity }: PickOptions = {},
@@ -30,7 +33,11 @@ export function createFilePicker(fileSystem: BrowserFileSystem): FilePicker {
   }
 
   return {
-    pickDocument: (options) => pickFile('', options),
+    async pickDocument(options) {
+      const file = await pickFile('', options);
+      if (!file || !isOriginalDeletable()) return file;
+      return { ...file, deleteOriginal: () => Promise.resolve(true) };
+    },
     pickPhoto: (options) => pickFile('image/*', options),
   };
 }

@@ -12,6 +12,7 @@ const DEFAULT_CONDITIONS: DeviceConditions = {
   notificationPermission: 'undetermined',
   isCameraAllowed: true,
   hasCamera: true,
+  isOriginalDeletable: false,
   isLocalNetworkAllowed: true,
   isWifiOn: true,
   isDiskFull: false,

@@ -102,7 +102,7 @@ export async function createPreviewDevice(deviceId: DeviceId): Promise<PreviewDe
       discovery: networkDevice,
       entitlements: new FakeEntitlements(),
       externalStorage: new BrowserExternalStorage(fileSystem),
-      filePicker: createFilePicker(fileSystem),
+      filePicker: createFilePicker(fileSystem, () => conditions.getValue().isOriginalDeletable),
       fileSystem,
       haptics: new FakeHaptics(),
       keystore: new FakeKeystore(biometrics, createStore('keystore')),

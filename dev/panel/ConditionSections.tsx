@@ -73,6 +73,7 @@ export function ConditionSections({
       <Section title="Device and failures">
         {renderSwitch('Wi-Fi on', 'isWifiOn')}
         {renderSwitch('Camera present', 'hasCamera')}
+        {renderSwitch('Picked files deletable', 'isOriginalDeletable')}
         {renderSwitch('Disk full', 'isDiskFull')}
         {renderSwitch('Backup location broken', 'isBackupLocationBroken')}
         {renderSwitch('Rate source failing', 'isRateSourceFailing')}

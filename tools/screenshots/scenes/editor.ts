@@ -14,6 +14,14 @@ async function openNewRecord(device: DeviceDriver, categoryName: string): Promis
   await device.getField('Title').waitFor();
 }
 
+/** From the Attach sheet. */
+async function chooseBillFile(device: DeviceDriver): Promise<void> {
+  const { name, mimeType, bytes } = createPdfFile('January bill', ['Amount due: 84.20']);
+  await device.chooseFile({ name, mimeType, buffer: Buffer.from(bytes) }, () =>
+    device.pressButton('Choose a file'),
+  );
+}
+
 export const scenarios: Scenarios = {
   async bankAccount({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
@@ -65,12 +73,9 @@ export const scenarios: Scenarios = {
     const device = await openDevice({ vault: 'empty' });
     await openNewRecord(device, 'Bill');
     await device.fillField('Title', 'Electricity');
-    const { name, mimeType, bytes } = createPdfFile('January bill', ['Amount due: 84.20']);
     await device.pressButton('Attach');
     await capture('editor-attach');
-    await device.chooseFile({ name, mimeType, buffer: Buffer.from(bytes) }, () =>
-      device.pressButton('Choose a file'),
-    );
+    await chooseBillFile(device);
     await device.waitForText(/original remains/);
     await capture('editor-attached');
 
@@ -96,6 +101,18 @@ export const scenarios: Scenarios = {
     await device.enterPin(TEST_PIN);
     await device.waitForText('Continue your draft?');
     await capture('editor-draft');
+  },
+
+  async originalFile({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty', conditions: { isOriginalDeletable: true } });
+    await openNewRecord(device, 'Bill');
+    await device.pressButton('Attach');
+    await chooseBillFile(device);
+    await device.waitForText('Delete the original?');
+    await capture('editor-delete-original');
+    await device.closeSheet('Delete after saving');
+    await device.waitForText('The original is deleted when you save.');
+    await capture('editor-original-to-delete');
   },
 
   async savedRecord({ openDevice, capture }) {

@@ -79,6 +79,21 @@ export const scenarios: Scenarios = {
     await capture('records-history-secret');
   },
 
+  async currencyHistory({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'sample' });
+    await openCategory(device, 'Credit cards');
+    await device.pressText('Travel Visa');
+    await device.pressButton('Edit');
+    await device.pressButton(/^Currency/);
+    await device.fillField('Search currencies', 'euro');
+    await device.pressText('Euro');
+    await device.pressButton('Save');
+    await device.pressText('History');
+    await device.pressButton('Put back, Currency: USD');
+    await device.waitForText('Change this record to USD?');
+    await capture('records-history-currency');
+  },
+
   async attachment({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
     await openCategory(device, 'ID cards');
