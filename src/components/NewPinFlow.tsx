@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useLayout } from '../theme/useLayout';
 import { Banner } from './Banner';
 import { describeError, type MessagesByCode } from './describeError';
 import { PinPad } from './PinPad';
@@ -28,6 +29,7 @@ export function NewPinFlow({
   onChoose,
   messagesByCode,
 }: NewPinFlowProps): ReactNode {
+  const { isLargeText } = useLayout();
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -36,6 +38,9 @@ export function NewPinFlow({
     setErrorMessage(reason);
     return false;
   }
+
+  // Two lines, like the first step's message, keep the keys in place. Enlarged text wraps by itself.
+  const repeatMessage = `Type the same 6 digits,${isLargeText ? ' ' : '\n'}to be sure of them.`;
 
   async function submitPin(pin: string): Promise<boolean> {
     if (firstPin === null) {
@@ -59,7 +64,7 @@ export function NewPinFlow({
       isCentered
       step={step}
       title={firstPin === null ? title : 'Enter it once more'}
-      message={firstPin === null ? message : 'Type the same 6 digits,\nto be sure of them.'}
+      message={firstPin === null ? message : repeatMessage}
       onBack={firstPin === null ? onBack : () => setFirstPin(null)}
     >
       <PinPad onComplete={submitPin}>

@@ -10,6 +10,8 @@ import { Text } from './Text';
 import { Touchable, type Action } from './Touchable';
 
 const MIN_FOUR_ROW_HEIGHT = 500;
+/** Keys keep their size at enlarged text, so a digit grows only until it fills its key. */
+const MAX_DIGIT_SCALE = 1.6;
 
 export interface BiometricKey extends Action {
   icon: LucideIcon;
@@ -41,7 +43,10 @@ export function PinKeys({ isDisabled, biometricKey, onDigit, onDelete }: PinKeys
         style={[styles.key, styles.digitKey, keySizeStyle]}
         pressedStyle={styles.pressed}
       >
-        <Text allowFontScaling={false} style={{ fontSize: keySize * 0.4, lineHeight: keySize / 2 }}>
+        <Text
+          maxFontSizeMultiplier={MAX_DIGIT_SCALE}
+          style={{ fontSize: keySize * 0.4, lineHeight: keySize / 2 }}
+        >
           {digit}
         </Text>
       </Touchable>

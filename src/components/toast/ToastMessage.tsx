@@ -19,10 +19,13 @@ export function ToastPositioner({ children }: { children: ReactNode }): ReactNod
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
+  const { isLargeText } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   // The library's container already applies the bottom inset on iOS.
   const appliedInset = Platform.OS === 'ios' ? insets.bottom : 0;
-  const clearance = Math.max(keyboardHeight, Math.max(insets.bottom, SPACING.lg) + SIZES.tabBar);
+  // A footer button grows with its label.
+  const footerHeight = SIZES.tabBar + (isLargeText ? SPACING.md : 0);
+  const clearance = Math.max(keyboardHeight, Math.max(insets.bottom, SPACING.lg) + footerHeight);
   const width = Math.min(windowWidth - 2 * SIZES.screenInset, SIZES.maxNarrowWidth);
 
   return (
