@@ -8,14 +8,11 @@ interface BackupSliceState {
   status: BackupStatus | null;
   /** The navigator restarts after a restore, so its confirmation waits here. */
   isRestoreToastDue: boolean;
-  /** Pauses automatic backups, which could prune the backup that is about to be restored. */
-  isRestoreOpen: boolean;
 }
 
 const initialState: BackupSliceState = {
   status: null,
   isRestoreToastDue: false,
-  isRestoreOpen: false,
 };
 
 export const backupSlice = createSlice({
@@ -28,11 +25,8 @@ export const backupSlice = createSlice({
     setRestoreToastDue(state, { payload }: PayloadAction<boolean>) {
       state.isRestoreToastDue = payload;
     },
-    setRestoreOpen(state, { payload }: PayloadAction<boolean>) {
-      state.isRestoreOpen = payload;
-    },
   },
   extraReducers: (builder) => builder.addCase(setStatus, () => initialState),
 });
 
-export const { setBackupStatus, setRestoreOpen, setRestoreToastDue } = backupSlice.actions;
+export const { setBackupStatus, setRestoreToastDue } = backupSlice.actions;

@@ -16,6 +16,7 @@ import {
   type BackupKind,
   type LocalBackup,
 } from './localBackups';
+import { isPruningSuspended } from './suspendPruning';
 import { writeBackupFile } from './writeBackupFile';
 
 export const MAX_LOCAL_BACKUP_COUNT = 7;
@@ -78,7 +79,7 @@ export async function createLocalBackup(
     await fileSystem.move(partialPath, path);
 
     for (const backup of selectObsoleteBackups(olderBackups, kind, header)) {
-      await removeQuietly(fileSystem, backup.path);
+      if (!isPruningSuspended(services)) await removeQuietly(fileSystem, backup.path);
     }
     return { path, vaultId, marker };
   } finally {

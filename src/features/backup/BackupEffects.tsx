@@ -27,13 +27,11 @@ export function BackupEffects(): null {
   const [scheduler] = useState(() => new BackupScheduler(vault));
   const { data: status } = useVaultQuery(loadStatus, STATUS_COLLECTIONS);
   const isRestoreToastDue = useAppSelector((state) => state.backup.isRestoreToastDue);
-  const isRestoreOpen = useAppSelector((state) => state.backup.isRestoreOpen);
 
   useEffect(() => {
-    if (isRestoreOpen) return;
     void scheduler.startWatching();
     return () => scheduler.stopWatching();
-  }, [scheduler, isRestoreOpen]);
+  }, [scheduler]);
   useBeforeProfileClose(useCallback(() => scheduler.flushEdits(), [scheduler]));
 
   useEffect(() => {

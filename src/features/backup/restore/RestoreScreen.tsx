@@ -8,9 +8,9 @@ import { RecoveryCodeEntry } from '../../../components/RecoveryCodeEntry';
 import { RecoveryPinsFlow } from '../../../components/RecoveryPinsFlow';
 import { DetailScreen } from '../../../components/screens/DetailScreen';
 import { listAllLocalBackups, type LocalBackup } from '../../../core/backup/localBackups';
+import { suspendPruning } from '../../../core/backup/suspendPruning';
 import type { Session } from '../../../core/profiles/session';
 import { authenticateUser } from '../../../state/authentication';
-import { setRestoreOpen } from '../../../state/backupSlice';
 import { useAppDispatch, useServices, useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useLockWhenUnattended } from '../../../state/useLockWhenUnattended';
@@ -42,10 +42,8 @@ function RestoreFlow({ session, backupPath, revision }: RestoreFlowProps): React
   const hasKeysInState = 'plan' in step || (step.name === 'failed' && step.review !== undefined);
   useLockWhenUnattended(session === null && hasKeysInState);
 
-  useEffect(() => {
-    dispatch(setRestoreOpen(true));
-    return () => void dispatch(setRestoreOpen(false));
-  }, [dispatch]);
+  // Otherwise a new backup could delete the one that is about to be restored.
+  useEffect(() => suspendPruning(services), [services]);
 
   const chosenBackup = query.data?.find(({ path }) => path === backupPath);
   const hasChosenBackup = chosenBackup !== undefined;

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { enterPin, openTab, pressButton, typeInField } from '../../../../tests/support/appActions';
 import { addRecord, listTitles } from '../../../../tests/support/backups';
@@ -26,7 +26,7 @@ test('the PIN restores a listed backup', async () => {
   expect(listTitles(await reopenTestVault(services))).toEqual(['Old']);
 });
 
-async function reviewBackupBeforeEdit() {
+async function openBackupsAfterEdit() {
   const { services } = await renderUnlockedApp({ records: [{ title: 'Old' }] });
   await screen.findByText('Backed up just now');
   await pressButton('Add record');
@@ -37,15 +37,40 @@ async function reviewBackupBeforeEdit() {
   await pressButton('Back');
   await openTab('Safety');
   await pressButton(/^Backup and export/);
-  await pressButton(/^Today at/);
-  await screen.findByText('1 record');
   return services;
 }
 
-test('an automatic backup does not replace the backup under review', async () => {
-  const services = await reviewBackupBeforeEdit();
+async function reviewBackup() {
+  await pressButton(/^Today at/);
+  await screen.findByText('1 record');
+}
+
+async function runAutomaticBackup(services) {
   await act(async () => {
     services.clock.advanceTime(LOCAL_BACKUP_DELAY_MS);
+    await runBackupExclusive(services, async () => undefined);
+  });
+}
+
+test('an automatic backup does not replace the backup under review', async () => {
+  const services = await openBackupsAfterEdit();
+  await reviewBackup();
+  await runAutomaticBackup(services);
+
+  await pressButton('Restore this backup');
+  await enterPin();
+
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+});
+
+test('a backup that was running when the review opened does not replace it', async () => {
+  const services = await openBackupsAfterEdit();
+  let releaseMutex;
+  void runBackupExclusive(services, () => new Promise((resolve) => (releaseMutex = resolve)));
+  await act(async () => services.clock.advanceTime(LOCAL_BACKUP_DELAY_MS));
+  await reviewBackup();
+  await act(async () => {
+    releaseMutex();
     await runBackupExclusive(services, async () => undefined);
   });
 
@@ -55,12 +80,12 @@ test('an automatic backup does not replace the backup under review', async () =>
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
 });
 
-test('automatic backups catch up after a restore is abandoned', async () => {
-  const services = await reviewBackupBeforeEdit();
-
+test('an automatic backup replaces the same-day one after a restore is abandoned', async () => {
+  const services = await openBackupsAfterEdit();
+  await reviewBackup();
   await pressButton('Back');
 
-  await waitFor(async () =>
-    expect(await listAllLocalBackups(services)).toMatchObject([{ sequence: 2 }]),
-  );
+  await runAutomaticBackup(services);
+
+  expect(await listAllLocalBackups(services)).toMatchObject([{ sequence: 2 }]);
 });
