@@ -12,6 +12,24 @@ async function restartWithDeviceSecret(device: DeviceDriver, value: string): Pro
   await device.restartApp();
 }
 
+/** Sets SQLite's `user_version`, at byte 60 of the stored database, past every migration. */
+async function restartWithNewerDatabase(device: DeviceDriver): Promise<void> {
+  await device.page.evaluate(async () => {
+    const openRequest = indexedDB.open('primary/files');
+    await new Promise((resolve) => (openRequest.onsuccess = resolve));
+    const transaction = openRequest.result.transaction('entries', 'readwrite');
+    const store = transaction.objectStore('entries');
+    const key = 'data/vaults/1/vault.db';
+    const readRequest = store.get(key) as IDBRequest<Uint8Array>;
+    await new Promise((resolve) => (readRequest.onsuccess = resolve));
+    const bytes = readRequest.result;
+    new DataView(bytes.buffer, bytes.byteOffset).setUint32(60, 1000);
+    store.put(bytes, key);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+  await device.restartApp();
+}
+
 export const scenarios: Scenarios = {
   async wipe({ openDevice, capture }) {
     const device = await openDevice({ vault: 'empty', isLocked: true });
@@ -64,5 +82,13 @@ export const scenarios: Scenarios = {
     await device.pressButton('Erase and start again');
     await device.waitForText('Erase this vault?');
     await capture('lock-erase');
+  },
+
+  async newerFormat({ openDevice, capture }) {
+    const device = await openDevice({ vault: 'empty', isLocked: true });
+    await device.waitForText('Enter your PIN');
+    await restartWithNewerDatabase(device);
+    await device.waitForText('Update Kinfolio to open this vault');
+    await capture('lock-newer-format');
   },
 };

@@ -1,6 +1,7 @@
 import { TEST_PIN } from '../../../dev/testPin';
 import { DAY_MS, MINUTE_MS } from '../../../src/core/durations';
-import { editBankAccount } from '../../browser/flows/pairDevices';
+import { editBankAccount, pairThroughScreens } from '../../browser/flows/pairDevices';
+import { openSettings } from '../../browser/flows/profiles';
 import {
   chooseRecords,
   enterPasscode,
@@ -106,6 +107,21 @@ export const scenarios: Scenarios = {
     await device.controls.moveClock(MINUTE_MS);
     await device.waitForText('This share has ended');
     await capture('share-ended');
+  },
+
+  async permissionRemoved({ openDevicePair, capture }) {
+    const [owner, partner] = await openDevicePair({ vault: 'family' }, {});
+    await pairThroughScreens(owner, partner);
+    await partner.pressText('Ravi');
+    await openSharesScreen(partner);
+    await partner.pressButton('Share records');
+    await owner.pressTab('Home');
+    await openSettings(owner);
+    await owner.pressText('Family');
+    await owner.pressButton(/^Ravi/);
+    await owner.getByRole('switch', /^Share records/).click();
+    await partner.waitForText('Sharing is off');
+    await capture('share-not-allowed', partner);
   },
 
   async longNames({ openDevice, capture }) {
