@@ -10,6 +10,7 @@ import {
   type ClockHistory,
   type ClockRollback,
 } from './clockHistory';
+import { readExpiredShareIds } from './expiredShareIds';
 
 export const CLOSED_SHARES_SECRET = 'closedShares';
 
@@ -36,7 +37,7 @@ interface ClosedShares extends ClockHistory {
 function hasExpired(share: ShareLifetime, rollbacks: ClockRollback[], nowMs: number): boolean {
   return (
     nowMs >= share.expiresAt ||
-    rollbacks.some(({ fromMs, toMs }) => fromMs >= share.expiresAt && !isFromFuture(share, toMs))
+    rollbacks.some(({ fromMs, toMs }) => fromMs >= share.expiresAt && share.createdAt <= toMs)
   );
 }
 
@@ -67,12 +68,14 @@ export async function evaluateShares(
     openShares.map(({ id }) => id),
   );
   const lockedHistory = await readLockedClockHistory(vault.services.settingsStore);
+  const expiredIds = await readExpiredShareIds(vault.services.settingsStore);
   const nowMs = vault.services.clock.getTimeMs();
   let state = observeClock(stored, nowMs);
   const rollbacks = [...state.clockRollbacks, ...observeClock(lockedHistory, nowMs).clockRollbacks];
   for (const share of openShares) {
+    const isExpired = expiredIds.includes(share.id) || hasExpired(share, rollbacks, nowMs);
     if (revocations.has(share.id)) state = addReason(state, share.id, 'revoked');
-    else if (hasExpired(share, rollbacks, nowMs)) state = addReason(state, share.id, 'expired');
+    else if (isExpired) state = addReason(state, share.id, 'expired');
   }
   return { state, hasChanged: state !== stored };
 }

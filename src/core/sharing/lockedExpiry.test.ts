@@ -2,12 +2,12 @@ import { Mutex } from 'async-mutex';
 
 import { reopenTestVault } from '../../../tests/support/createTestVault';
 import { waitUntil } from '../../../tests/support/waitUntil';
-import { DAY_MS, HOUR_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { attachFile } from '../sync/testing/syncTestSupport';
 import { lockVault } from '../vault/vault';
 import { recordLockedTime } from './clockHistory';
 import { deleteExpiredCopies, readCopyExpiries } from './lockedExpiry';
-import { listReceivedShares } from './receivedShares';
+import { deleteEndedShares, listReceivedShares } from './receivedShares';
 import {
   createSenderAndRecipient,
   createTestShare,
@@ -74,6 +74,35 @@ test('does not open the database after an unlock that held the mutex', async () 
   await unlockMutex.runExclusive(() => undefined);
 
   expect(openDatabase).not.toHaveBeenCalled();
+});
+
+test('a share whose copy expired stays refused after a rollback to before its creation', async () => {
+  const { services, clock, created } = await createLockedCopy();
+  clock.advanceTime(HOUR_MS);
+  await recordLockedTime(services);
+  await deleteExpiredCopies(services);
+  clock.setTime(created.share.createdAt - DAY_MS);
+  await recordLockedTime(services);
+  const session = await reopenTestVault(services);
+  await deleteEndedShares(session.vault);
+
+  clock.setTime(created.share.createdAt);
+
+  await expect(importTestShare(session, created)).rejects.toMatchObject({ code: 'shareExpired' });
+});
+
+test('a share that is created a minute after a fast clock was corrected opens', async () => {
+  const { sender, recipient, recordIds } = await createSenderAndRecipient();
+  const { services, session } = recipient;
+  for (const offsetMs of [7 * DAY_MS, 0]) {
+    services.clock.setTime(sender.services.clock.getTimeMs() + offsetMs);
+    await recordLockedTime(services);
+  }
+  for (const { clock } of [services, sender.services]) clock.advanceTime(MINUTE_MS);
+
+  await importTestShare(session, await createTestShare(sender.session, recordIds));
+
+  expect(await listReceivedShares(session)).toHaveLength(1);
 });
 
 describe('after the locked app saw the expiry and the clock was set back', () => {

@@ -3,6 +3,7 @@ import type { SettingsStore } from '../services/settingsStore';
 import { eraseLocalSecret } from '../storage/localData';
 import { openVaultDatabase } from '../vault/vault';
 import { findVaultDirectory } from '../vault/vaultDirectories';
+import { addExpiredShareIds } from './expiredShareIds';
 import { getCopyDirectory, getSecretName, type IndexEntry } from './receivedShares';
 
 const EXPIRIES_ITEM = 'shareExpiries';
@@ -36,6 +37,10 @@ export async function deleteExpiredCopies(services: Services): Promise<void> {
   const expiredCopies = copies.filter(({ expiresAt }) => expiresAt <= clock.getTimeMs());
   if (expiredCopies.length === 0) return;
 
+  await addExpiredShareIds(
+    settingsStore,
+    expiredCopies.map(({ id }) => id),
+  );
   const directory = await findVaultDirectory(fileSystem);
   if (directory) {
     for (const copy of expiredCopies)
