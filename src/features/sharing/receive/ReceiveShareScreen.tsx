@@ -88,6 +88,8 @@ export function ReceiveShareScreen(): ReactNode {
   }
   return (
     <FlowScreen
+      // Each step starts scrolled to its top.
+      key={isScanning ? 'scan' : 'source'}
       onBack={isScanning ? () => showSourceStep({ isScanning: false }) : navigation.goBack}
       title={isScanning ? 'Scan the share' : 'Receive a share'}
       message={
