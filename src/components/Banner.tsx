@@ -46,7 +46,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
       <View style={isLargeText && styles.topIcon}>
         <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       </View>
-      <View style={[styles.body, !isLargeText && styles.columns]}>
+      <View style={[styles.body, isLargeText ? action && styles.stacked : styles.columns]}>
         <Text
           role={isAlert ? 'alert' : undefined}
           variant="callout"
@@ -76,6 +76,7 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   },
   topIcon: { alignSelf: 'flex-start', paddingTop: spacing.lg + 2 },
   body: { flex: 1 },
+  stacked: { paddingBottom: spacing.sm },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { paddingVertical: spacing.md },
   messageColumn: { flex: 1 },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
+import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
 import { Card } from './Card';
 import { StatusIcon } from './IconTile';
@@ -31,8 +32,9 @@ export function EmptyState({
   actionVariant,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { isTextCramped } = useLayout();
   return (
-    <Card isPadded style={styles.card}>
+    <Card isPadded style={[styles.card, isTextCramped && styles.crampedCard]}>
       <View style={styles.picture}>
         {icon ? <StatusIcon icon={icon} tone={tone} size={56} /> : <Logo />}
       </View>
@@ -51,6 +53,7 @@ export function EmptyState({
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { alignItems: 'center', padding: 20, paddingTop: 28 },
+  crampedCard: { paddingHorizontal: spacing.md },
   picture: { marginBottom: spacing.xs },
   message: { maxWidth: 360, marginBottom: spacing.xs },
   button: { width: '100%', maxWidth: 360, marginTop: spacing.xs },

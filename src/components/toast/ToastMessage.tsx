@@ -45,7 +45,7 @@ export function ToastMessage({ message, tone, action, onHide }: ToastMessageProp
   return (
     <Animated.View
       entering={FadeInDown.duration(DURATIONS_MS.entrance)}
-      style={[styles.toast, !isTextCramped && styles.columns]}
+      style={[styles.toast, isTextCramped ? action && styles.stacked : styles.columns]}
     >
       {tone && !isTextCramped && (
         <Icon icon={tone === 'danger' ? CircleAlert : CircleCheck} color="onPrimary" />
@@ -84,6 +84,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     backgroundColor: colors.primary,
     boxShadow: FLOATING_SHADOW,
   },
+  stacked: { paddingBottom: spacing.sm },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { paddingVertical: spacing.md },
   messageColumn: { flex: 1 },

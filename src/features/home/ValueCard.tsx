@@ -115,6 +115,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingVertical: spacing.md,
   },
   texts: { flexGrow: 1, maxWidth: '100%', gap: 1 },

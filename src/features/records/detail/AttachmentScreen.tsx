@@ -3,7 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AsyncContent } from '../../../components/AsyncContent';
 import { EmptyState } from '../../../components/EmptyState';
@@ -25,6 +25,7 @@ import { useSession } from '../../../state/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../state/navigation';
 import { useDecryptedFile } from '../../../state/useDecryptedFile';
 import { usePermission } from '../../../state/vaultHooks';
+import { SPACING } from '../../../theme/metrics';
 import { useRecord } from '../recordHooks';
 import { useHasAttachmentFile } from './AttachmentLink';
 import { RestoreFromBackup } from './RestoreFromBackup';
@@ -96,7 +97,7 @@ function AttachmentView({
         </>
       }
     >
-      <Text role="heading" variant="heading" numberOfLines={2}>
+      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
         {attachment.name}
       </Text>
       <AsyncContent query={fileQuery}>{renderFile}</AsyncContent>
@@ -137,3 +138,5 @@ export function AttachmentScreen({ route }: ScreenProps<'Attachment'>): ReactNod
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: SPACING.xs } });
