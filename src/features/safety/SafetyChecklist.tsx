@@ -48,8 +48,10 @@ export function SafetyChecklist({ facts, steps }: SafetyStatus): ReactNode {
 
   function formatPassedAt({ check }: SafetyStep): string | undefined {
     if (check.problem !== null) return undefined;
-    if (check.id === 'backup' || check.id === 'offDevice')
-      return formatTimeAgo(check.passedAt, nowMs);
+    if (check.id === 'backup' || check.id === 'offDevice') {
+      const text = formatTimeAgo(check.passedAt, nowMs);
+      return text.charAt(0).toUpperCase() + text.slice(1);
+    }
     return formatShortDate(toCalendarDate(check.passedAt), locale, toCalendarDate(nowMs));
   }
 
