@@ -6,7 +6,7 @@ import {
   openSyncScreen,
   pairThroughScreens,
 } from '../../browser/flows/pairDevices';
-import { openSettings } from '../../browser/flows/profiles';
+import { choosePin, openSettings } from '../../browser/flows/profiles';
 import type { Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
@@ -53,6 +53,8 @@ export const scenarios: Scenarios = {
     await owner.pressText('Family');
     await owner.pressButton(/^Ravi/);
     await owner.pressText('Edit records');
+    await owner.pressButton('Set my PIN');
+    await choosePin(owner, 'Choose your profile PIN', '135790');
     await partner.waitForText('Records can’t be changed here');
     await capture('editor-denied', partner);
   },

@@ -81,7 +81,7 @@ export function FieldChangeRow({
           <View style={[styles.badge, textStyle]}>
             <Badge tone="warning" label="Another device’s edit was kept" />
           </View>
-          {renderRestoreAction(newValue, 'Use this edit')}
+          <View style={styles.controls}>{renderRestoreAction(newValue, 'Use this edit')}</View>
         </View>
       )}
     </View>
