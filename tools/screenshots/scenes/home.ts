@@ -22,6 +22,7 @@ export const scenarios: Scenarios = {
   async overview({ openDevice, capture }) {
     const device = await openDevice({ vault: 'sample' });
     await device.waitForText('Reveal');
+    await device.waitForText('Backed up just now');
     await capture('home-hidden');
     await revealNetWorth(device);
     await capture('home-revealed');
