@@ -37,10 +37,10 @@ export class SearchBlock {
 
   constructor(private readonly summaries: readonly RecordSummary[]) {
     let offset = 0;
-    const texts = summaries.map(({ searchText, title }) => {
+    const texts = summaries.map(({ searchText, searchTitleLength, title }) => {
       offset += searchText.length + RECORD_SEPARATOR.length;
       this.offsets.push(offset);
-      this.titleLengths.push(title.length);
+      this.titleLengths.push(searchTitleLength ?? title.length);
       return searchText;
     });
     this.text = texts.join(RECORD_SEPARATOR);
@@ -57,7 +57,8 @@ export class SearchBlock {
       const start = offsets[index] as number;
       const end = offsets[index + 1] as number;
       const firstWordEnd = wordOffset + firstWord.length - start;
-      const otherWordsEnd = otherWords.length && findMatchEnd(text.slice(start, end), otherWords);
+      const otherWordsEnd =
+        otherWords.length === 0 ? 0 : findMatchEnd(text.slice(start, end), otherWords);
       wordOffset = text.indexOf(firstWord, end);
       if (otherWordsEnd === -1) continue;
 

@@ -97,6 +97,8 @@ export interface RecordSummary {
   kind?: string;
   /** Title, tags, non-secret fields and last digits, normalised for search. */
   searchText: string;
+  /** The length of the title in `searchText`, where normalising changes it, as for "ß" or Hangul. */
+  searchTitleLength?: number;
   /** Keyed hashes of account and card numbers, for duplicate detection. */
   numberHashes?: string[];
   tags?: string[];

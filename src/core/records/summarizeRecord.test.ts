@@ -24,6 +24,18 @@ test.each([
   expect(runToCompletion(searchRecordsInSteps([summary], { query }))).toEqual([summary]);
 });
 
+test.each(['Hauptstraße', '국민은행', 'ガス'])(
+  'the title %s, which normalising lengthens, ranks above a field match',
+  async (title) => {
+    const fieldMatch = await summarizeValues({ title: 'Rent', fields: { institution: title } });
+    const titleMatch = await summarizeValues({ title });
+
+    const search = searchRecordsInSteps([fieldMatch, titleMatch], { query: title });
+
+    expect(runToCompletion(search)).toEqual([titleMatch, fieldMatch]);
+  },
+);
+
 // Sync can merge such a value into a record whose category changed.
 test.each([
   ['idCard', '2029-08'],

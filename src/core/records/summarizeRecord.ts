@@ -66,6 +66,8 @@ export function summarizeRecord(
     searchTerms.push(isSecret ? label : `${label} ${value}`);
   }
   summary.searchText = normalizeText(searchTerms.join(' '));
+  const searchTitleLength = normalizeText(record.title).length;
+  if (searchTitleLength !== record.title.length) summary.searchTitleLength = searchTitleLength;
 
   if (numberHashes.length > 0) summary.numberHashes = numberHashes;
   if (timelineDates.length > 0) summary.timelineDates = timelineDates;

@@ -28,6 +28,7 @@ const PAGE = [
     reminderOffsetsDays: [],
     deletedAt: 0,
     isUnreadable: true,
+    searchTitleLength: 15,
   }),
   ...['isLiability', 'isLiquid', 'isInvestment', 'isUnreadable'].map((flag) =>
     createSummary(flag, { [flag]: true }),

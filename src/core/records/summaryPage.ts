@@ -39,6 +39,7 @@ function toRow(summary: RecordSummary) {
     summary.paidDueDates,
     summary.deletedAt,
     summary.isUnreadable,
+    summary.searchTitleLength,
   ] as const;
 }
 
@@ -70,6 +71,7 @@ function fromRow(row: SummaryRow, profileId: string): RecordSummary {
     paidDueDates: row[21] ?? undefined,
     deletedAt: row[22] ?? undefined,
     isUnreadable: row[23] ?? undefined,
+    searchTitleLength: row[24] ?? undefined,
   } satisfies Record<keyof RecordSummary, unknown>;
 }
 
