@@ -1,10 +1,11 @@
 import { FakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { filterInSteps, runInSlices, SlicedRun, STEP_SIZE } from './computation';
+import { skipYieldsInBackground } from './yieldToEventLoop';
 
 /** Filters `itemCount` numbers on a clock that advances by `itemDurationMs` for each. */
 function createFilter(itemCount: number, itemDurationMs = 1) {
-  const services = { clock: new FakeClock({ timeMs: 0 }), appLifecycle: new FakeAppLifecycle() };
+  const services = { clock: new FakeClock({ timeMs: 0 }) };
   const items = Array.from({ length: itemCount }, (_, index) => index);
   const isIncluded = jest.fn(() => {
     services.clock.advanceTime(itemDurationMs);
@@ -13,7 +14,13 @@ function createFilter(itemCount: number, itemDurationMs = 1) {
   return { services, items, isIncluded, computation: filterInSteps(items, isIncluded) };
 }
 
-afterEach(() => jest.useRealTimers());
+const appLifecycle = new FakeAppLifecycle();
+skipYieldsInBackground(appLifecycle);
+
+afterEach(() => {
+  appLifecycle.setAppState('active');
+  jest.useRealTimers();
+});
 
 test('a list of one step ends in the first slice, however slow the device', () => {
   const { computation, services, items } = createFilter(STEP_SIZE);
@@ -58,7 +65,7 @@ test('a run ends without timers once the app moves to the background', async () 
   const { computation, services, items } = createFilter(STEP_SIZE * 3);
   const result = runInSlices(computation, services);
 
-  services.appLifecycle.setAppState('background');
+  appLifecycle.setAppState('background');
 
   expect(await result).toEqual(items);
 });

@@ -10,7 +10,7 @@ export const STEP_SIZE = 500;
 /** Leaves most of a 16 ms frame to rendering and to other computations. */
 const SLICE_DURATION_MS = 5;
 
-type SchedulingServices = Pick<Services, 'clock' | 'appLifecycle'>;
+type SchedulingServices = Pick<Services, 'clock'>;
 
 /** Calls `processBatch` on consecutive slices of `items`, one per step. */
 export function* forEachBatchInSteps<Item>(
@@ -69,7 +69,7 @@ export class SlicedRun<Result> {
   /** Runs the remaining slices. It stops early once `isPaused` holds, and can be called again. */
   async resume(isPaused: () => boolean = () => false): Promise<void> {
     while (!this.isDone) {
-      await this.waitForNextSlice();
+      await yieldToEventLoop();
       if (isPaused()) return;
       if (!this.isDone) this.step = this.runSlice();
     }
@@ -81,18 +81,6 @@ export class SlicedRun<Result> {
     let step = this.computation.next();
     while (!step.done && clock.getMonotonicMs() < deadlineMs) step = this.computation.next();
     return step;
-  }
-
-  /** Timers pause in the background, where there is also no frame to yield to. */
-  private async waitForNextSlice(): Promise<void> {
-    const { appLifecycle } = this.services;
-    if (appLifecycle.getAppState() === 'background') return;
-    let removeListener: (() => void) | undefined;
-    const appStateChange = new Promise<void>((resolve) => {
-      removeListener = appLifecycle.addAppStateListener(() => resolve());
-    });
-    await Promise.race([yieldToEventLoop(), appStateChange]);
-    removeListener?.();
   }
 }
 

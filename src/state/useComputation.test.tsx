@@ -1,12 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { renderHook, waitFor } from '@testing-library/react-native';
 
-import { FakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { RuntimeContext } from './hooks';
 import { useComputation } from './useComputation';
 
-const services = { clock: new FakeClock({ timeMs: 0 }), appLifecycle: new FakeAppLifecycle() };
+const services = { clock: new FakeClock({ timeMs: 0 }) };
 
 /** Each pause follows a whole frame of work. */
 function createCompute(result: string, pauseCount: number) {
