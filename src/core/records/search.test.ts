@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import { runToCompletion, STEP_SIZE } from '../computation';
-import { listTagsInSteps, searchRecordsInSteps, sortByTitle } from './search';
+import {
+  indexSummariesInSteps,
+  listTagsInSteps,
+  searchRecordsInSteps,
+  sortByTitle,
+} from './search';
 import { createSummary } from './testing/createSummary';
 
 const SUMMARIES = [
@@ -54,6 +59,18 @@ test('finds exactly the records that hold every word, across several blocks', ()
     }),
     { seed: 2, numRuns: 60 },
   );
+});
+
+test('a search of an indexed list reads no search text', () => {
+  const getSearchText = jest.fn(() => 'mortgage');
+  const summaries = [
+    Object.defineProperty(createSummary('Mortgage'), 'searchText', { get: getSearchText }),
+  ];
+  runToCompletion(indexSummariesInSteps(summaries));
+  getSearchText.mockClear();
+
+  expect(searchRecords(summaries, { query: 'mort' })).toHaveLength(1);
+  expect(getSearchText).not.toHaveBeenCalled();
 });
 
 test('sorts titles by letter and number, ignoring case and accents', () => {

@@ -31,17 +31,30 @@ const SORT_KEY_NUMBER_WIDTH = 12;
 const blocksByList = new WeakMap<readonly RecordSummary[], SearchBlock[]>();
 const sortKeys = new WeakMap<Titled, string>();
 
+/** Builds each block on its first visit. */
+function forEachBlockInSteps(
+  summaries: readonly RecordSummary[],
+  visitBlock?: (block: SearchBlock) => void,
+): Computation<void> {
+  const blocks = blocksByList.get(summaries) ?? [];
+  blocksByList.set(summaries, blocks);
+  return forEachBatchInSteps(summaries, (batch, batchIndex) => {
+    const block = (blocks[batchIndex] ??= new SearchBlock(batch));
+    visitBlock?.(block);
+  });
+}
+
+/** Indexing takes several times as long as a search, so a screen does it before the first one. */
+export function indexSummariesInSteps(summaries: readonly RecordSummary[]): Computation<void> {
+  return forEachBlockInSteps(summaries);
+}
+
 function* matchQueryInSteps(
   summaries: readonly RecordSummary[],
   normalizedQuery: string,
 ): Computation<RecordSummary[]> {
-  const blocks = blocksByList.get(summaries) ?? [];
-  blocksByList.set(summaries, blocks);
   const matches: RankedMatches = { prefix: [], title: [], field: [] };
-  yield* forEachBatchInSteps(summaries, (batch, batchIndex) => {
-    const block = (blocks[batchIndex] ??= new SearchBlock(batch));
-    block.collectMatches(normalizedQuery, matches);
-  });
+  yield* forEachBlockInSteps(summaries, (block) => block.collectMatches(normalizedQuery, matches));
   return matches.prefix.concat(matches.title, matches.field);
 }
 

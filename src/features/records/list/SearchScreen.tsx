@@ -7,7 +7,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/fields/SearchField';
 import type { Computation } from '../../../core/computation';
 import type { RecordSummary } from '../../../core/records/record';
-import { searchRecordsInSteps, sortByTitleInSteps } from '../../../core/records/search';
+import {
+  indexSummariesInSteps,
+  searchRecordsInSteps,
+  sortByTitleInSteps,
+} from '../../../core/records/search';
 import { formatCount } from '../../../core/text/formatCount';
 import { useSession } from '../../../state/hooks';
 import { useAppNavigation } from '../../../state/navigation';
@@ -43,6 +47,7 @@ export function SearchScreen(): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const summaries = useSummaries(isFamilyScope ? 'family' : 'profile');
+  useComputation(useCallback(() => indexSummariesInSteps(summaries), [summaries]));
   const { data: matches = [], isPending } = useComputation(
     useCallback(() => findMatchesInSteps(summaries, deferredFilter), [summaries, deferredFilter]),
   );
