@@ -1,7 +1,7 @@
 import { TEST_PIN } from '../../../dev/testPin';
 import { DAY_MS, MINUTE_MS } from '../../../src/core/durations';
 import { editBankAccount, pairThroughScreens } from '../../browser/flows/pairDevices';
-import { openSettings } from '../../browser/flows/profiles';
+import { choosePin, openSettings } from '../../browser/flows/profiles';
 import {
   chooseRecords,
   enterPasscode,
@@ -120,6 +120,8 @@ export const scenarios: Scenarios = {
     await owner.pressText('Family');
     await owner.pressButton(/^Ravi/);
     await owner.getByRole('switch', /^Share records/).click();
+    await owner.pressButton('Set my PIN');
+    await choosePin(owner, 'Choose your profile PIN', '135790');
     await partner.waitForText('Sharing is off');
     await capture('share-not-allowed', partner);
   },
