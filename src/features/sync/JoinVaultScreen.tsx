@@ -1,3 +1,4 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
 
 import { BenefitList } from '../../components/BenefitList';
@@ -66,6 +67,7 @@ export function JoinVaultScreen(): ReactNode {
   if (step.name === 'opening') {
     return (
       <WaitingStep
+        icon={LockOpen}
         title="Opening the vault"
         message="The first time takes a little longer."
         progress={fraction ? { label: 'Adding synced records', fraction } : undefined}

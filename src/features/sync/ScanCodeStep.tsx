@@ -1,5 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import Wifi from 'lucide-react-native/icons/wifi';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -55,6 +56,7 @@ export function ScanCodeStep({
   if (isConnecting) {
     return (
       <WaitingStep
+        icon={Wifi}
         title="Connecting"
         message="Keep Kinfolio open on both devices."
         onBack={onBack}

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -8,6 +9,7 @@ import { FlowScreen } from '../../components/screens/FlowScreen';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface WaitingStepProps {
+  icon: LucideIcon;
   title: string;
   message: string;
   /** Replaces the spinner. */
@@ -15,17 +17,21 @@ interface WaitingStepProps {
   onBack?: () => void;
 }
 
-export function WaitingStep({ progress, ...props }: WaitingStepProps): ReactNode {
-  const { colors } = useTheme();
+export function WaitingStep({ icon, progress, ...props }: WaitingStepProps): ReactNode {
+  const { colors, spacing } = useTheme();
   useKeepAwake();
   return (
-    <FlowScreen isCentered {...props}>
+    <FlowScreen status={{ icon, tone: 'brand' }} {...props}>
       {progress ? (
         <Card>
           <ProgressRow {...progress} />
         </Card>
       ) : (
-        <ActivityIndicator aria-label={props.title} color={colors.brand} />
+        <ActivityIndicator
+          aria-label={props.title}
+          color={colors.brand}
+          style={{ paddingTop: spacing.lg }}
+        />
       )}
     </FlowScreen>
   );
