@@ -114,10 +114,12 @@ export function formatSyncTime(timeMs: number, nowMs: number, locale: string): s
   return isToday ? `Today at ${formatTime(timeMs, locale)}` : formatDateTime(timeMs, locale);
 }
 
-export function describeCounts({ receivedCount, sentCount }: SyncResult): string {
-  return receivedCount + sentCount === 0
-    ? 'Up to date'
-    : `${formatCount(receivedCount, 'received', 'received')}, ${formatCount(sentCount, 'sent', 'sent')}`;
+export function describeCounts(result: SyncResult): string {
+  const { receivedCount, sentCount, missingFileCount } = result;
+  if (receivedCount + sentCount === 0) {
+    return missingFileCount > 0 ? 'No new changes' : 'Up to date';
+  }
+  return `${formatCount(receivedCount, 'received', 'received')}, ${formatCount(sentCount, 'sent', 'sent')}`;
 }
 
 export function describeClockOffset({ deviceName, clockOffsetMs }: LastSync): string {
