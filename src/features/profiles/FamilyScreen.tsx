@@ -55,7 +55,7 @@ export function FamilyScreen(): ReactNode {
   return (
     <DetailScreen
       title="Family"
-      subtitle="Each profile has its own records and its own key."
+      subtitle="Each profile has its own records and its own key"
       onBack={navigation.goBack}
       footer={
         !isReadOnly && (
