@@ -1,9 +1,9 @@
 import { listProfiles } from '../../src/core/profiles/profile';
 import type { Session } from '../../src/core/profiles/session';
-import { readAllRecords } from '../../src/core/records/readRecords';
 import type { VaultRecord } from '../../src/core/records/record';
 import { getFieldDefinition } from '../../src/core/records/templates';
 import { createTestServices } from '../../tests/support/createTestServices';
+import { readAllRecords } from '../../tests/support/readAllRecords';
 import { loadSampleFamily } from './loadSampleFamily';
 import { openOwnerSession } from './openOwnerSession';
 
@@ -14,7 +14,7 @@ beforeAll(async () => {
   const services = createTestServices();
   await loadSampleFamily(services, { includesRelatives: true });
   session = await openOwnerSession(services);
-  ({ records } = await readAllRecords(session, 'family'));
+  records = await readAllRecords(session, 'family');
 });
 
 test('creates the family in order', () => {

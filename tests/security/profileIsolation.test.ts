@@ -12,7 +12,7 @@ import {
 } from '../../src/core/profiles/manageProfiles';
 import { getProfileLog } from '../../src/core/profiles/session';
 import { readRecordHistory } from '../../src/core/records/history';
-import { getRecord, listSummaries, readAllRecords } from '../../src/core/records/readRecords';
+import { getRecord, listSummaries } from '../../src/core/records/readRecords';
 import { patchRecord, purgeRecords, writeRecords } from '../../src/core/records/recordStore';
 import { searchRecordsInSteps } from '../../src/core/records/search';
 import { markPaid } from '../../src/core/schedule/payments';
@@ -22,6 +22,7 @@ import { readCollection, readHistory } from '../../src/core/storage/readEntities
 import { readFamilySummary } from '../../src/core/summary/sessionSummary';
 import { createFamilyVault } from '../support/createFamilyVault';
 import { createTestRecordValues } from '../support/createTestVault';
+import { readAllRecords } from '../support/readAllRecords';
 
 describe('with a member’s profile open', () => {
   let family;
@@ -37,7 +38,7 @@ describe('with a member’s profile open', () => {
   });
 
   test('the family scope holds only the member’s records', async () => {
-    const { records } = await readAllRecords(member, 'family');
+    const records = await readAllRecords(member, 'family');
     expect(records.map(({ title }) => title)).toEqual(['Car loan']);
   });
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { readAllRecords } from '../../src/core/records/readRecords';
 import { pressButton, typeInField } from './appActions';
 import type { TestServices } from './createTestServices';
 import { reopenTestVault } from './createTestVault';
+import { readAllRecords } from './readAllRecords';
 
 /** From Home. `categoryName` is singular, such as "Bank account". */
 export async function openNewRecord(categoryName: string): Promise<void> {
@@ -36,5 +36,5 @@ export async function saveRecord(buttonName = 'Save'): Promise<void> {
 /** Ends the app and reads the records outside Trash from storage. */
 export async function readStoredRecords(services: TestServices) {
   await screen.unmountAsync();
-  return (await readAllRecords(await reopenTestVault(services), 'profile')).records;
+  return readAllRecords(await reopenTestVault(services), 'profile');
 }

@@ -13,10 +13,10 @@ import { createJoinedDevice, syncVaults } from '../../../tests/support/createPai
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { createTestVault } from '../../../tests/support/createTestVault';
 import { executeSql } from '../../../tests/support/executeSql';
+import { readAllRecords } from '../../../tests/support/readAllRecords';
 import { readRates, refreshRates, setManualRate } from '../money/rateStore';
 import { createProfile, deleteProfile, setProfilePin } from '../profiles/manageProfiles';
 import { openProfile } from '../profiles/openProfile';
-import { readAllRecords } from '../records/readRecords';
 import { patchRecord, purgeRecords, trashRecords } from '../records/recordStore';
 import { decryptBackupAttachment } from './openBackup';
 import { readBackupContents } from './readBackupContents';
@@ -33,7 +33,7 @@ test('yields the records that the vault holds', async () => {
 
   const { records } = await readContents(vault, recoveryCode);
 
-  expect(records).toEqual((await readAllRecords(session, 'family')).records);
+  expect(records).toEqual(await readAllRecords(session, 'family'));
 });
 
 test('yields the settings and both kinds of rates', async () => {

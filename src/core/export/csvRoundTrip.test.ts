@@ -3,12 +3,12 @@ import Papa from 'papaparse';
 
 import { generateRecords } from '../../../dev/sample/generateRecords';
 import { createTestRecordValues, createTestVault } from '../../../tests/support/createTestVault';
+import { readAllRecords } from '../../../tests/support/readAllRecords';
 import { encodeUtf8 } from '../encoding';
 import { importRecords } from '../import/importRecords';
 import { parseImportFile } from '../import/parseImportFile';
 import type { Session } from '../profiles/session';
 import { CATEGORY_IDS } from '../records/categories';
-import { readAllRecords } from '../records/readRecords';
 import type { RecordValues } from '../records/record';
 import { getRecordValues } from '../records/recordRegisters';
 import { getTemplate } from '../records/templates';
@@ -86,7 +86,7 @@ function formatCsv(records: RecordValues[]) {
 
 /** The vault's records without their generated ids, in a fixed order. */
 async function readComparableRecords(session: Session) {
-  const { records } = await readAllRecords(session, 'profile');
+  const records = await readAllRecords(session, 'profile');
   return records
     .map(getRecordValues)
     .map(({ fields, customFields, ...values }) =>

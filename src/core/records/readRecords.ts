@@ -2,8 +2,7 @@ import { VaultError } from '../errors';
 import { getProfileLog, type ProfileLog, type Session } from '../profiles/session';
 import type { SqlReader } from '../storage/Database';
 import type { Entity } from '../storage/entity';
-import { readCollection, readEntities } from '../storage/readEntities';
-import { processInBatches } from '../processInBatches';
+import { readEntities } from '../storage/readEntities';
 import type { RecordSummary, VaultRecord } from './record';
 import { decodeRecord } from './recordRegisters';
 
@@ -52,24 +51,4 @@ export async function getRecord(session: Session, recordId: string): Promise<Vau
   const log = getRecordLog(session, recordId);
   const entity = await readRecordEntity(session.vault.database, log, recordId);
   return decodeRecord(recordId, log.id, entity);
-}
-
-/** Decrypts every record outside Trash. */
-export async function readAllRecords(
-  session: Session,
-  scope: RecordScope,
-): Promise<{ records: VaultRecord[]; unreadableCount: number }> {
-  const records: VaultRecord[] = [];
-  let unreadableCount = 0;
-  for (const log of listScopeLogs(session, scope)) {
-    const entities = await readCollection(session.vault.database, log, 'record');
-    await processInBatches([...entities], (batch) => {
-      for (const [id, entity] of batch) {
-        const record = entity?.registers.category ? decodeRecord(id, log.id, entity) : null;
-        if (!record) unreadableCount++;
-        else if (record.deletedAt === null) records.push(record);
-      }
-    });
-  }
-  return { records, unreadableCount };
 }

@@ -1,12 +1,13 @@
 import { createFamilyVault, storeTestAttachment } from '../../../tests/support/createFamilyVault';
 import { createTestVault, reopenTestVault } from '../../../tests/support/createTestVault';
 import { failEachWrite } from '../../../tests/support/failEachWrite';
+import { readAllRecords } from '../../../tests/support/readAllRecords';
 import { hasAttachmentFile } from '../attachments/attachmentStore';
 import type { Session } from '../profiles/session';
 import { diffDraft } from './draftChanges';
 import { mergeIntoRecord } from './draftDuplicates';
 import { deleteOrphanedAttachments, listDrafts, writeDraft } from './draftStore';
-import { getRecord, readAllRecords } from './readRecords';
+import { getRecord } from './readRecords';
 import { getRecordValues } from './recordRegisters';
 import { purgeRecords } from './recordStore';
 import { convertToNewRecord, saveDraft, type RecordEdit } from './saveDraft';
@@ -42,7 +43,7 @@ test.each(Object.entries(SAVES))(
       async verify({ services, attachmentId }) {
         const session = await reopenTestVault(services);
         await deleteOrphanedAttachments(session);
-        const { records } = await readAllRecords(session, 'profile');
+        const records = await readAllRecords(session, 'profile');
         const savedCount = records.filter(({ attachments }) => attachments.length > 0).length;
 
         expect(savedCount + (await listDrafts(session)).length).toBe(1);

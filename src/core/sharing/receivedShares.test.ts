@@ -7,9 +7,10 @@ import {
 import { createFamilyVault } from '../../../tests/support/createFamilyVault';
 import { createJoinedDevice, syncVaults } from '../../../tests/support/createPairedVaults';
 import { reopenTestVault } from '../../../tests/support/createTestVault';
+import { readAllRecords } from '../../../tests/support/readAllRecords';
 import { DAY_MS, HOUR_MS } from '../durations';
 import { endSession } from '../profiles/session';
-import { listSummaries, readAllRecords } from '../records/readRecords';
+import { listSummaries } from '../records/readRecords';
 import { attachFile } from '../sync/testing/syncTestSupport';
 import { deleteEndedShares, listReceivedShares, removeReceivedShare } from './receivedShares';
 import {
@@ -48,7 +49,7 @@ describe('a received copy', () => {
     const { session } = await createReceivedCopy();
 
     expect(listSummaries(session, 'family')).toEqual([]);
-    expect((await readAllRecords(session, 'family')).records).toEqual([]);
+    expect(await readAllRecords(session, 'family')).toEqual([]);
   });
 
   test('is not in a backup', async () => {
