@@ -13,10 +13,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type PressHandler } from './Touchable';
 
-/** The share of the window's width beyond which an amount moves under the title. */
+/** The share of the pane's width beyond which an amount moves under the title. */
 const MAX_AMOUNT_WIDTH_RATIO = 0.42;
 /** The screen's insets, a row's padding, its leading icon and one compact button. */
 const RESERVED_WIDTH_WITH_CONTROLS = 225;
+/** The narrowest column or list pane of the wide layout, with its insets. */
+const MIN_PANE_WIDTH = 320;
 
 export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -44,11 +46,16 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label'
   onLongPress?: () => void;
 }
 
+function usePaneWidth(): number {
+  const { width } = useWindowDimensions();
+  return useLayout().isWide ? MIN_PANE_WIDTH : width;
+}
+
 export function Row(props: RowProps): ReactNode {
   const { controls, isSelected, isDisabled, onPress, onLongPress } = props;
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const { width } = useWindowDimensions();
+  const width = usePaneWidth();
   const longAmount = controls ? findLongAmount([props.title, ' ', props.subtitle]) : undefined;
   const amountWidth = estimateAmountWidth(longAmount ?? '', TEXT_STYLES.body.fontSize);
   const isStacked = isLargeText || amountWidth > width - RESERVED_WIDTH_WITH_CONTROLS;
@@ -88,7 +95,7 @@ function RowContent(props: RowProps): ReactNode {
   const { subtitle, trailingText, trailingSubtext, maxLineCount } = props;
   const styles = useStyles();
   const { isLargeText, isTextCramped } = useLayout();
-  const { width } = useWindowDimensions();
+  const width = usePaneWidth();
   const numberOfLines = isLargeText ? undefined : maxLineCount;
   const amountWidth = estimateAmountWidth(trailingText ?? '', TEXT_STYLES.bodyStrong.fontSize);
   const isStacked = isLargeText || amountWidth > width * MAX_AMOUNT_WIDTH_RATIO;
