@@ -125,7 +125,7 @@ export function describeCounts(result: SyncResult): string {
 export function describeClockOffset({ deviceName, clockOffsetMs }: LastSync): string {
   const span = formatCount(Math.round(Math.abs(clockOffsetMs) / DAY_MS), 'day');
   const direction = clockOffsetMs > 0 ? 'ahead of' : 'behind';
-  return `${deviceName} is ${span} ${direction} this device. Sync still works, but check the date on both.`;
+  return `${deviceName} is ${span} ${direction} this device. Check the date on both.`;
 }
 
 /** For use inside a sentence. */
