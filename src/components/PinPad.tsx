@@ -9,7 +9,6 @@ import Animated, {
 
 import { PIN_LENGTH } from '../core/crypto/keySlots';
 import { createStyles } from '../theme/createStyles';
-import { useLayout } from '../theme/useLayout';
 import { InertContext, useHaptics } from './componentContext';
 import { INERT_INPUT_PROPS } from './fields/Input';
 import { PinKeys, type BiometricKey } from './PinKeys';
@@ -34,7 +33,6 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
   const styles = useStyles();
   const haptics = useHaptics();
   const showError = useErrorToast();
-  const { isWide, isLargeText } = useLayout();
   const isInert = useContext(InertContext);
   const inputRef = useRef<TextInput>(null);
   const [pin, setPin] = useState('');
@@ -71,12 +69,7 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
   }
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={focusInput}
-      style={[styles.pad, isWide && !isLargeText && styles.widePad]}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.pad}>
       <View style={styles.status}>
         <Animated.View
           accessible
@@ -120,8 +113,6 @@ export function PinPad({ onComplete, biometricKey, isDisabled, children }: PinPa
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   pad: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
-  // Keeps the keys near the dots on a tablet, with room for two banners between them.
-  widePad: { maxHeight: 560 },
   status: { gap: spacing.sm },
   dots: { flexDirection: 'row', alignSelf: 'center', gap: spacing.lg, paddingVertical: spacing.md },
   dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5, borderColor: colors.outline },

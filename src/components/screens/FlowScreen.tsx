@@ -15,6 +15,7 @@ import { useTitleVariant } from '../useTitleVariant';
 import { ScreenFrame, type ScreenContentProps } from './ScreenFrame';
 
 const MIN_TALL_HEIGHT = 760;
+const MAX_HEIGHT = 900;
 const STATUS_ICON_SIZE = 72;
 
 interface FlowScreenProps extends ScreenContentProps {
@@ -64,7 +65,12 @@ export function FlowScreen({
   );
 
   return (
-    <ScreenFrame {...contentProps} topBar={topBar} maxWidth={SIZES.maxNarrowWidth}>
+    <ScreenFrame
+      {...contentProps}
+      topBar={topBar}
+      maxWidth={SIZES.maxNarrowWidth}
+      maxHeight={MAX_HEIGHT}
+    >
       <View
         style={[
           styles.heading,

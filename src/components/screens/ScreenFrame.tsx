@@ -57,6 +57,8 @@ interface ScreenFrameProps extends ScreenContentProps {
   /** Stays in place above the content. */
   topBar?: ReactNode;
   maxWidth?: number;
+  /** In a taller window of the wide layout, the screen is centred vertically. */
+  maxHeight?: number;
 }
 
 /** The safe areas, width cap, scrolling and keyboard handling that all templates share. */
@@ -69,12 +71,14 @@ export function ScreenFrame({
   scrollRef,
   onSubmit,
   maxWidth = SIZES.maxContentWidth,
+  maxHeight = Infinity,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { isLargeText } = useLayout();
-  const bottomInset = useBottomInset() + useContext(BottomClearanceContext);
+  const { isWide, isLargeText } = useLayout();
+  const verticalMargin = isWide && !isLargeText ? Math.max(0, (height - maxHeight) / 2) : 0;
+  const bottomInset = useBottomInset() + useContext(BottomClearanceContext) + verticalMargin;
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -129,7 +133,7 @@ export function ScreenFrame({
       style={[
         styles.screen,
         {
-          paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs,
+          paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs + verticalMargin,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
