@@ -1,5 +1,4 @@
-import { encryptBytes, tryDecryptJson, type Cipher } from '../crypto/encryption';
-import { encodeUtf8 } from '../encoding';
+import { encryptJson, tryDecryptJson, type Cipher } from '../crypto/encryption';
 import type { RecordSummary } from './record';
 
 export type SummaryPage = readonly RecordSummary[];
@@ -81,18 +80,9 @@ function trimRow(row: SummaryRow): unknown[] {
   return row.slice(0, length);
 }
 
-/** One accent would make the whole page a two-byte string, which decodes and parses more slowly. */
-function escapeNonAscii(json: string): string {
-  return json.replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
 export function encryptPage(profile: Profile, pageIndex: number, page: SummaryPage): Uint8Array {
   const rows = page.map((summary) => trimRow(toRow(summary)));
-  const json = escapeNonAscii(JSON.stringify(rows));
-  return encryptBytes(profile, `summaryRows/${pageIndex}`, encodeUtf8(json));
+  return encryptJson(profile, `summaryRows/${pageIndex}`, rows);
 }
 
 /**
