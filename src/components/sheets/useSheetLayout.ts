@@ -25,8 +25,7 @@ export function useSheetLayout(): SheetLayout {
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const isDetached = isTablet || !isLargeText;
   const margin = isDetached ? SPACING.sm : 0;
-  const bottomInset =
-    isTablet && keyboardHeight === 0 ? insets.bottom + SPACING.xxl : keyboardHeight + margin;
+  const bottomInset = Math.max(keyboardHeight, isTablet ? insets.bottom : 0) + margin;
   return {
     isDetached,
     topInset: insets.top + SPACING.xl,
