@@ -6,13 +6,13 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
 import { Row } from '../../components/Row';
+import { useHasColumns } from '../../components/screens/Columns';
 import { FormScreen } from '../../components/screens/FormScreen';
 import { Section } from '../../components/Section';
 import { getTemplate } from '../../core/records/templates';
 import { useAppNavigation } from '../../state/navigation';
 import { usePermission } from '../../state/vaultHooks';
 import { createStyles } from '../../theme/createStyles';
-import { useLayout } from '../../theme/useLayout';
 import { CATEGORY_EXAMPLES } from './categoryExamples';
 import { EditingDenied } from './EditingDenied';
 import { searchCategories, type CategoryGroup } from './searchCategories';
@@ -20,12 +20,12 @@ import { searchCategories, type CategoryGroup } from './searchCategories';
 export function NewRecordScreen(): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const { isWide, isLargeText } = useLayout();
+  const hasColumns = useHasColumns();
   const canEdit = usePermission('canEdit');
   const [query, setQuery] = useState('');
   const groups = searchCategories(query);
   const splitIndex = Math.ceil(groups.length / 2);
-  const hasTwoColumns = isWide && !isLargeText && groups.length > 1;
+  const hasTwoColumns = hasColumns && groups.length > 1;
   const columns = hasTwoColumns
     ? [groups.slice(0, splitIndex), groups.slice(splitIndex)]
     : [groups];
