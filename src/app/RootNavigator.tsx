@@ -7,7 +7,7 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 import { FeatureSlot } from '../state/feature';
 import { useAppDispatch, useAppSelector, useRuntime } from '../state/hooks';
-import { useAppNavigation, type RouteName } from '../state/navigation';
+import { navigateToTarget, useAppNavigation, type RouteName } from '../state/navigation';
 import { setPendingRoute, type AppStatus } from '../state/sessionSlice';
 import { useTheme } from '../theme/ThemeProvider';
 import { FEATURES } from './features';
@@ -39,7 +39,7 @@ function PendingRouteOpener(): null {
   const pendingRoute = useAppSelector((state) => state.session.pendingRoute);
   useEffect(() => {
     if (!pendingRoute) return;
-    navigation.dispatch({ type: 'NAVIGATE', payload: pendingRoute });
+    navigateToTarget(navigation, pendingRoute);
     dispatch(setPendingRoute(null));
   }, [dispatch, navigation, pendingRoute]);
   return null;

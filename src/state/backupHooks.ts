@@ -2,7 +2,7 @@ import type { BackupFailure } from '../core/backup/backupState';
 import type { BackupStatus } from '../core/backup/backupStatus';
 import { formatCount } from '../core/text/formatCount';
 import { useAppSelector, useSession } from './hooks';
-import { useAppNavigation, type RouteTarget } from './navigation';
+import { navigateToTarget, useAppNavigation, type RouteTarget } from './navigation';
 
 interface BackupNotice {
   tone: 'neutral' | 'warning' | 'danger';
@@ -83,7 +83,7 @@ export function useBackupBanner(): BackupBannerProps | null {
     ...notice,
     action: action && {
       label: action.label,
-      onPress: () => navigation.dispatch({ type: 'NAVIGATE', payload: action.route }),
+      onPress: () => navigateToTarget(navigation, action.route),
     },
   };
 }

@@ -70,3 +70,11 @@ export interface ScreenProps<Name extends RouteName> {
 export function useAppNavigation(): NativeStackNavigationProp<RouteParamList> {
   return useNavigation();
 }
+
+/** `navigate` cannot be typed for a union of routes, so this dispatches the action that it would. */
+export function navigateToTarget(
+  navigation: Pick<ReturnType<typeof useAppNavigation>, 'dispatch'>,
+  target: RouteTarget,
+): void {
+  navigation.dispatch({ type: 'NAVIGATE', payload: target });
+}

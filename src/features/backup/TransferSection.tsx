@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { useAppNavigation, type RouteTarget } from '../../state/navigation';
+import { navigateToTarget, useAppNavigation, type RouteTarget } from '../../state/navigation';
 
 const TRANSFER_ROWS = [
   {
@@ -42,7 +42,7 @@ export function TransferSection(): ReactNode {
           {...text}
           hasChevron
           leading={<IconTile icon={icon} accent={accent} />}
-          onPress={() => navigation.dispatch({ type: 'NAVIGATE', payload: route })}
+          onPress={() => navigateToTarget(navigation, route)}
         />
       ))}
     </Section>

@@ -8,7 +8,7 @@ import { StatusHeader } from '../../components/StatusHeader';
 import { toCalendarDate } from '../../core/schedule/calendarDate';
 import { formatShortDate, formatTimeAgo } from '../../core/schedule/formatDate';
 import { useSession } from '../../state/hooks';
-import { useAppNavigation } from '../../state/navigation';
+import { navigateToTarget, useAppNavigation } from '../../state/navigation';
 import { useNow, useToday } from '../../state/useNow';
 import { describeStepCount, describeUncopiedChanges, type SafetyStep } from './safetySteps';
 import { StepRow } from './StepRow';
@@ -65,9 +65,7 @@ export function SafetyChecklist({ facts, steps }: SafetyStatus): ReactNode {
         isDone={check.problem === null}
         note={notes.filter(Boolean).join('\n')}
         trailingSubtext={formatPassedAt(step)}
-        onPress={
-          route ? () => navigation.dispatch({ type: 'NAVIGATE', payload: route }) : undefined
-        }
+        onPress={route ? () => navigateToTarget(navigation, route) : undefined}
       />
     );
   }

@@ -9,7 +9,7 @@ import { acknowledgeKit, readKitChange, type KitChange } from '../../core/kit/ki
 import type { Session } from '../../core/profiles/session';
 import { useBackupBanner } from '../../state/backupHooks';
 import { useSession, useVault } from '../../state/hooks';
-import { useAppNavigation } from '../../state/navigation';
+import { navigateToTarget, useAppNavigation } from '../../state/navigation';
 import { useVaultQuery } from '../../state/vaultHooks';
 import { describeStepCount, describeUncopiedChanges } from './safetySteps';
 import { useSafetySteps, type SafetyStatus } from './useSafetySteps';
@@ -69,7 +69,7 @@ function NextStepNotice({ status }: { status: SafetyStatus | undefined }): React
         subtitle={lines.filter(Boolean).join('\n')}
         leading={<StatusIcon icon={LifeBuoy} tone="warning" size={40} />}
         hasChevron
-        onPress={() => navigation.dispatch({ type: 'NAVIGATE', payload: route })}
+        onPress={() => navigateToTarget(navigation, route)}
       />
     </Card>
   );
